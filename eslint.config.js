@@ -1,0 +1,53 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+// Imports run down this list, never up.
+const LAYERS = [
+  ['index.ts'],
+  ['app'],
+  ['components'],
+  ['contexts', 'hooks'],
+  ['lib/services.ts', 'lib/useCases.ts'],
+  ['lib/registration', 'lib/sync', 'lib/session'],
+  ['lib/storage', 'lib/api', 'lib/platform'],
+  ['constants', 'utils'],
+  ['lib/domain'],
+  ['data'],
+];
+const APP = LAYERS.flat();
+const SHARED_WITH_SERVER = ['lib/domain', 'data'];
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, above) => ({ target: layer, from: LAYERS.slice(0, above + 1).flat() })),
+  { target: APP, from: ['server', 'tests', 'bench', 'scripts'] },
+  { target: 'server', from: [...APP.filter((path) => !SHARED_WITH_SERVER.includes(path)), 'tests', 'bench'] },
+];
+
+const FRAMEWORKS = ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo/*', '@sentry/*'];
+
+module.exports = defineConfig([
+  expoConfig,
+  { ignores: ['dist', '.expo', 'android', 'ios', 'test-results'] },
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones }] },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['tests/**'],
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    // An error's text can hold patient data.
+    files: APP.map((path) => (path.endsWith('.ts') ? path : `${path}/**`)),
+    rules: { 'no-console': 'error' },
+  },
+  {
+    files: ['data/**', 'lib/{domain,storage,api,registration,sync,session}/**', 'lib/useCases.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [...FRAMEWORKS, 'node:*'] }] },
+  },
+  {
+    files: ['*.js', 'scripts/**', 'plugins/**'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);

@@ -1,0 +1,36 @@
+import { LIMITS } from './limits';
+import type { Problem } from './problems';
+import { characterCount } from './text';
+
+/** Straight, curly, the modifier letters that look like them, and the Hebrew geresh. */
+export const APOSTROPHES = "'\u2018\u2019\u02BB\u02BC\u05F3";
+export const HYPHENS = '\\-\u2010\u2011\u05BE';
+/** Zero-width joiners, and the dots that Catalan, Japanese and Tibetan write inside a name. */
+export const JOINERS = '\u200C\u200D\u00B7\u30FB\u0F0B';
+
+/** As a family name, this says that the patient has only one name. */
+export const NO_FAMILY_NAME = '-';
+
+const NOT_IN_A_NAME = new RegExp(`[^\\p{L}\\p{M} ${APOSTROPHES}${HYPHENS}${JOINERS}]`, 'u');
+const LETTER = new RegExp(`(?![${APOSTROPHES}])\\p{L}`, 'u');
+const RIDES_ON_A_LETTER = /[\p{M}\u200C\u200D]/gu;
+const MARKS_PER_LETTER = 3;
+
+export function givenNameProblem(name: string): Problem | undefined {
+  if (name === '') return { code: 'required' };
+  const character = NOT_IN_A_NAME.exec(name)?.[0];
+  if (character) return { code: 'bad_character', character };
+  if (!LETTER.test(name)) return { code: 'needs_letter' };
+  const tooLong =
+    characterCount(name.replace(RIDES_ON_A_LETTER, '')) > LIMITS.nameLetters ||
+    characterCount(name) > LIMITS.nameLetters * (1 + MARKS_PER_LETTER);
+  return tooLong ? { code: 'too_long', max: LIMITS.nameLetters } : undefined;
+}
+
+export function familyNameProblem(name: string): Problem | undefined {
+  return name === NO_FAMILY_NAME ? undefined : givenNameProblem(name);
+}
+
+export function fullName({ givenName, familyName }: { givenName: string; familyName: string }): string {
+  return (familyName === NO_FAMILY_NAME ? givenName : `${givenName} ${familyName}`).trim();
+}
