@@ -1,0 +1,50 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+
+import type { Command } from 'commander';
+
+import type { MasterRow } from '../database/tables';
+import { SERVER_LIMITS } from '../limits';
+import { applyChanges, type Difference, type ImportResult } from '../master/applyChanges';
+import { MASTER_COLUMNS } from '../master/lists';
+import { masterCsv } from '../master/read';
+import { readChanges } from '../master/readChanges';
+import { typedPath, withDatabase } from './settings';
+
+function shown(entry: MasterRow, field: Difference['fields'][number]): string {
+  if (field !== 'active') return JSON.stringify(entry[field]);
+  return entry.active ? 'yes' : 'no';
+}
+
+function describeDifference({ before, after, fields }: Difference): string {
+  const name = `${after.list} ${after.code}`;
+  if (!before) return `Added ${name}: ${shown(after, 'label')}${after.active ? '' : ', inactive'}`;
+  const edits = fields.map((field) => `${field} ${shown(before, field)} -> ${shown(after, field)}`);
+  return `Changed ${name}: ${edits.join(', ')}`;
+}
+
+function describeImport({ version, differences, unchanged }: ImportResult): string {
+  const changed = differences.filter(({ before }) => before).length;
+  const added = differences.length - changed;
+  const totals = `${added} added, ${changed} changed, ${unchanged} unchanged. The master version is ${version}.`;
+  return [...differences.map(describeDifference), totals].join('\n');
+}
+
+async function importFile(file: string): Promise<void> {
+  // One byte past the limit is enough to refuse the file.
+  const changes = readChanges(await buffer(createReadStream(typedPath(file), { end: SERVER_LIMITS.importBytes })));
+  await withDatabase({ create: true }, async (db) => console.log(describeImport(await applyChanges(db, changes))));
+}
+
+export function addMasterCommands(program: Command): void {
+  const master = program.command('master').description('manage the sites and lists that phones offer');
+  master
+    .command('import <file>')
+    .description(`add and change entries from a CSV file with the columns ${MASTER_COLUMNS.join(', ')}`)
+    .action(importFile);
+  master
+    .command('export')
+    .description('print every entry as CSV')
+    .action(() => withDatabase({ create: false }, async (db) => pipeline([await masterCsv(db)], process.stdout)));
+}

@@ -1,0 +1,44 @@
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import * as z from 'zod';
+
+import { timestamp, type Timestamp } from '@/lib/domain/time';
+
+import { backUpSqlite } from '../database/sqlite';
+import { EXPORT_FORMATS, exportPatients, type ExportRequest } from '../patients/export';
+import { Refusal } from '../refusal';
+import { databaseLocation, typedPath, withDatabase } from './settings';
+
+const sinceSchema = z.union([z.iso.date(), z.iso.datetime({ offset: true })]);
+
+function parseSince(typed: string): Timestamp {
+  if (!sinceSchema.safeParse(typed).success) {
+    throw new InvalidArgumentError(
+      'Give a UTC day like 2027-01-31, or a time with its zone like 2027-01-31T08:00:00Z.',
+    );
+  }
+  return timestamp(Date.parse(typed));
+}
+
+async function backUp(typed: string): Promise<void> {
+  if (databaseLocation().databaseUrl) {
+    throw new Refusal('"backup" is for the embedded database. With DATABASE_URL, use pg_dump.');
+  }
+  const file = typedPath(typed);
+  await withDatabase({ create: false }, (db) => backUpSqlite(db, file));
+  console.log(`Backed up to ${file}`);
+}
+
+export function addRecordCommands(program: Command): void {
+  program
+    .command('patients')
+    .description('read the records that phones have uploaded')
+    .command('export')
+    .description('print the records, in the order that the server stored them')
+    .addOption(new Option('--format <format>', 'the form to print').choices(EXPORT_FORMATS).default('csv'))
+    .option('--since <time>', 'only records that the server stored or corrected from this day or time on', parseSince)
+    .option('--site <code>', 'only records of this site')
+    .action((request: ExportRequest) =>
+      withDatabase({ create: false }, (db) => exportPatients(db, request, process.stdout)),
+    );
+  program.command('backup <file>').description('copy the embedded database, also while serving').action(backUp);
+}

@@ -1,0 +1,82 @@
+import type { AddressInfo } from 'node:net';
+
+import type { Command } from 'commander';
+
+import { SECOND, timestamp } from '@/lib/domain/time';
+
+import { claimDatabaseFor } from '../database/purpose';
+import type { Database } from '../database/tables';
+import { builtPreviewDir } from '../demo/preview';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD, seedDemo } from '../demo/seed';
+import { buildApp, type AppOptions } from '../http/app';
+import { Refusal } from '../refusal';
+import { networkSettings, withDatabase } from './settings';
+
+const STOP_GRACE_MS = 10 * SECOND;
+
+interface Service {
+  prepare: (db: Database) => Promise<void>;
+  options: AppOptions;
+  announce: (url: string) => string;
+}
+
+function logLine(entry: Record<string, unknown>): void {
+  console.log(JSON.stringify({ time: timestamp(Date.now()), ...entry }));
+}
+
+/** The listeners stay, because Ctrl+C under npm delivers the signal twice. */
+function stopRequested(): Promise<void> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+}
+
+function run({ prepare, options, announce }: Service): Promise<void> {
+  const { host, port, trustProxy } = networkSettings();
+  return withDatabase({ create: true }, async (db) => {
+    await prepare(db);
+    const app = buildApp(db, { ...options, trustProxy });
+    const stop = stopRequested();
+    await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+      throw error.code === 'EADDRINUSE' ? new Refusal(`Port ${port} is in use. Set PORT to another.`) : error;
+    });
+    const urlHost = host.includes(':') ? `[${host}]` : host;
+    console.log(announce(`http://${urlHost}:${(app.server.address() as AddressInfo).port}`));
+
+    await stop;
+    // Requests under way may finish. A phone that is cut off has no acknowledgement, and sends again.
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+    await app.close();
+    clearTimeout(cutOff);
+  });
+}
+
+function serve(): Promise<void> {
+  return run({
+    prepare: (db) => claimDatabaseFor(db, 'live'),
+    options: { log: logLine },
+    announce: (url) => `Listening on ${url}`,
+  });
+}
+
+function demo(): Promise<void> {
+  const previewDir = builtPreviewDir();
+  return run({
+    prepare: seedDemo,
+    // Failures only, so that the address and the accounts stay on the screen.
+    options: { previewDir, log: (entry) => 'failure' in entry && logLine(entry) },
+    announce: (url) =>
+      [
+        `The demo is at ${url}`,
+        ...(previewDir ? [] : ['It serves the API only: the web preview is not built. "npm start" builds it.']),
+        `Accounts, all with the password ${DEMO_PASSWORD}:`,
+        ...DEMO_ACCOUNTS.map(({ email, role }) => `  ${email} (${role})`),
+        'Not for real patients. Press Ctrl+C to stop.',
+      ].join('\n'),
+  });
+}
+
+export function addServerCommands(program: Command): void {
+  program.command('serve').description('serve the API for a real programme').action(serve);
+  program.command('demo').description('serve the API and the web preview, with demo accounts and lists').action(demo);
+}

@@ -1,0 +1,20 @@
+import { Refusal } from '../refusal';
+import type { Database, Purpose } from './tables';
+import { inWriteTurn } from './transactions';
+
+const REFUSALS: Record<Purpose, string> = {
+  live: "This is a demo's data, and its passwords are public. Set DATA_DIR or DATABASE_URL to a new place for real data.",
+  demo: 'This is a real registry, so the demo will not add its accounts. Set DATA_DIR to another folder, and unset DATABASE_URL.',
+};
+
+/** Marks the database as a demo's or a real programme's, and refuses if it is already the other. */
+export function claimDatabaseFor(db: Database, wanted: Purpose): Promise<void> {
+  return inWriteTurn(db, 'accounts', async (trx) => {
+    const { purpose, masterVersion } = await trx.selectFrom('registry').selectAll().executeTakeFirstOrThrow();
+    const anyUser = await trx.selectFrom('users').select('id').limit(1).executeTakeFirst();
+    const setUpByAnOffice = anyUser !== undefined || masterVersion > 0;
+    const actual = purpose ?? (setUpByAnOffice ? 'live' : wanted);
+    if (actual !== wanted) throw new Refusal(REFUSALS[wanted]);
+    await trx.updateTable('registry').set({ purpose: wanted }).execute();
+  });
+}

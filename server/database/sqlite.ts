@@ -1,0 +1,62 @@
+import { closeSync, existsSync, mkdirSync, openSync, renameSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+import { sql, SqliteAdapter, SqliteDialect, type Dialect, type DialectAdapter } from 'kysely';
+
+import { SECOND } from '@/lib/domain/time';
+
+import { Refusal } from '../refusal';
+import type { Database } from './tables';
+
+const OWNER_ONLY_FOLDER = 0o700;
+const OWNER_ONLY_FILE = 0o600;
+
+/** SQLite can roll back a schema change, but Kysely's adapter says that it can't. A kill must not leave half of one. */
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class AtomicMigrationDialect extends SqliteDialect {
+  override createAdapter(): DialectAdapter {
+    return new AtomicMigrationAdapter();
+  }
+}
+
+export function sqliteDialect(connection: Sqlite.Database): Dialect {
+  connection.pragma('journal_mode = WAL');
+  // A phone takes an acknowledgement as final, so each commit must reach the disk.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  return new AtomicMigrationDialect({ database: connection });
+}
+
+export function sqliteFileIn(dataDir: string): string {
+  return path.join(dataDir, 'registry.db');
+}
+
+export function openSqliteFile(dataDir: string, { create }: { create: boolean }): Sqlite.Database {
+  const file = sqliteFileIn(dataDir);
+  if (!existsSync(file)) {
+    if (!create) throw new Refusal(`There is no registry in ${dataDir}. Set DATA_DIR to the server's data folder.`);
+    mkdirSync(dataDir, { recursive: true, mode: OWNER_ONLY_FOLDER });
+    // SQLite gives its journal files the permissions of this one.
+    closeSync(openSync(file, 'a', OWNER_ONLY_FILE));
+  }
+  return new Sqlite(file, { timeout: 30 * SECOND });
+}
+
+/** Copies one snapshot without holding up writers. The file gets its name only once it is whole. */
+export async function backUpSqlite(db: Database, file: string): Promise<void> {
+  if (existsSync(file)) throw new Refusal(`${file} already exists. Choose a new name.`);
+  const partial = `${file}.${process.pid}.partial`;
+  closeSync(openSync(partial, 'wx', OWNER_ONLY_FILE));
+  try {
+    await sql`vacuum into ${partial}`.execute(db);
+    renameSync(partial, file);
+  } finally {
+    rmSync(partial, { force: true });
+  }
+}

@@ -1,0 +1,69 @@
+import fastifyStatic from '@fastify/static';
+import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+
+import { PASSWORD_COST, type PasswordCost } from '../accounts/secrets';
+import type { Database } from '../database/tables';
+import { SERVER_LIMITS, SIGN_IN_LIMITS, type SignInLimits } from '../limits';
+import { describeFailure, HttpRefusal, refusalFor } from './errors';
+import { addOpenRoutes, addStaffRoutes } from './routes';
+
+export interface AppOptions {
+  /** Gets one entry for each request, and one for each failure. */
+  log?: (entry: Record<string, unknown>) => void;
+  /** The proxies whose X-Forwarded-For is believed, separated by commas. */
+  trustProxy?: string;
+  /** The folder of the web preview, to serve beside the API. */
+  previewDir?: string;
+  signInLimits?: SignInLimits;
+  passwordCost?: PasswordCost;
+}
+
+const REPLY_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
+export function buildApp(db: Database, options: AppOptions = {}): FastifyInstance {
+  const { log, trustProxy, previewDir, signInLimits = SIGN_IN_LIMITS, passwordCost = PASSWORD_COST } = options;
+
+  const answerError = (error: FastifyError | HttpRefusal, request: FastifyRequest, reply: FastifyReply): void => {
+    const { statusCode, message, headers } = refusalFor(error);
+    if (statusCode >= 500) log?.({ route: request.routeOptions.url, ...describeFailure(error) });
+    reply
+      .code(statusCode)
+      .headers({ ...REPLY_HEADERS, ...headers })
+      .send({ error: message });
+  };
+
+  // Fastify's own logger stays off: it writes URLs and error messages, and either can hold what staff typed.
+  const app = Fastify({
+    trustProxy,
+    bodyLimit: SERVER_LIMITS.otherBodyBytes,
+    requestTimeout: SERVER_LIMITS.requestMs,
+    frameworkErrors: answerError,
+    // By default such a key in one record would fail its whole batch.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+  });
+
+  app.decorateRequest('userId', '');
+  app.removeContentTypeParser('text/plain');
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(new HttpRefusal(404, 'No such route'), request, reply));
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.headers(REPLY_HEADERS);
+  });
+  if (log) {
+    app.addHook('onResponse', async ({ method, routeOptions, userId }, { statusCode, elapsedTime }) => {
+      log({
+        method,
+        route: routeOptions.url,
+        status: statusCode,
+        ms: Math.round(elapsedTime),
+        userId: userId || undefined,
+      });
+    });
+  }
+
+  addOpenRoutes(app, db, { limits: signInLimits, passwordCost });
+  app.register(async (scope) => addStaffRoutes(scope, db));
+  if (previewDir) app.register(fastifyStatic, { root: previewDir });
+  return app;
+}

@@ -1,0 +1,40 @@
+import type { FastifyError } from 'fastify';
+import type * as z from 'zod';
+
+import { MIB, SERVER_LIMITS } from '../limits';
+
+export class HttpRefusal extends Error {
+  constructor(
+    readonly statusCode: number,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+}
+
+/** `expected` is all that a refusal says, since a parser's own message can quote the request. */
+export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown, expected: string): Value {
+  const parsed = schema.safeParse(input);
+  if (!parsed.success) throw new HttpRefusal(400, `Expected ${expected}`);
+  return parsed.data;
+}
+
+const FRAMEWORK_REFUSALS: Record<number, string> = {
+  413: `The body is too large: the limit is ${SERVER_LIMITS.batchBytes / MIB} MiB for a batch, and ${SERVER_LIMITS.otherBodyBytes} bytes otherwise`,
+  415: 'Send the body as application/json',
+};
+
+export function refusalFor(error: FastifyError | HttpRefusal): HttpRefusal {
+  if (error instanceof HttpRefusal) return error;
+  const status = error.statusCode ?? 500;
+  if (status >= 500) return new HttpRefusal(500, 'The server could not finish the request. Try again later');
+  return new HttpRefusal(status, FRAMEWORK_REFUSALS[status] ?? 'The request is malformed, or its body is not JSON');
+}
+
+/** Where a failure came from, without its message: a database's message can quote a patient's data. */
+export function describeFailure(error: Error & { code?: string }): Record<string, unknown> {
+  const [, afterMessage = ''] = error.message ? (error.stack ?? '').split(error.message) : ['', error.stack];
+  const frames = afterMessage.split('\n').filter((line) => line.startsWith('    at '));
+  return { failure: error.name, code: error.code, stack: frames.map((frame) => frame.trim()) };
+}

@@ -1,0 +1,29 @@
+import { DAY, MINUTE } from '@/lib/domain/time';
+
+const KIB = 1024;
+export const MIB = 1024 * KIB;
+
+export const SERVER_LIMITS = {
+  /** A full batch at every field's limit, with each character escaped, is about 700 KiB. */
+  batchBytes: MIB,
+  otherBodyBytes: 8 * KIB,
+  /** Twice as long as the app waits for a batch. */
+  requestMs: 2 * MINUTE,
+  emailLength: 254,
+  passwordLengthMin: 10,
+  passwordLengthMax: 200,
+  /** Outlasts the 30 days that the app works offline. */
+  tokenMs: 35 * DAY,
+  importBytes: 10 * MIB,
+  importRows: 100_000,
+  labelLength: 200,
+} as const;
+
+/** Failed sign-ins allowed within the window. */
+export interface SignInLimits {
+  windowMs: number;
+  perAccount: number;
+  perAddress: number;
+}
+
+export const SIGN_IN_LIMITS: SignInLimits = { windowMs: 15 * MINUTE, perAccount: 10, perAddress: 200 };

@@ -1,0 +1,103 @@
+import type { Timestamp } from '@/lib/domain/time';
+
+import type { Database, MasterList, MasterRow } from '../database/tables';
+import { inWriteTurn } from '../database/transactions';
+import { entryId, type MasterChange } from './lists';
+import { masterVersion } from './read';
+import { importRefusal, quoted } from './rowFaults';
+
+const EDITABLE_FIELDS = ['label', 'sortOrder', 'active', 'region'] as const;
+const ROWS_PER_STATEMENT = 500;
+
+export interface Difference {
+  /** Undefined for a new entry. */
+  before: MasterRow | undefined;
+  after: MasterRow;
+  fields: (typeof EDITABLE_FIELDS)[number][];
+}
+
+export interface ImportResult {
+  version: number;
+  differences: Difference[];
+  unchanged: number;
+}
+
+/** A spreadsheet turns 007 into 7. Importing that would add a second entry and split its patients between the two. */
+function refuseMangledCodes(changes: MasterChange[], stored: Map<string, MasterRow>): void {
+  const looseId = (list: MasterList, code: string): string => entryId(list, code.toLowerCase().replace(/^0+/, ''));
+  const named = new Set(changes.map(({ list, code }) => entryId(list, code)));
+  const leftOut = [...stored.values()].filter(({ id }) => !named.has(id));
+  const lookalikes = new Map(leftOut.map(({ list, code }) => [looseId(list, code), code]));
+  const faults = changes.flatMap(({ row, list, code }) => {
+    const existing = stored.has(entryId(list, code)) ? undefined : lookalikes.get(looseId(list, code));
+    if (existing === undefined) return [];
+    const cause = `${list} ${quoted(code)} differs from the existing ${quoted(existing)} only in case or leading zeros. Write the existing code, in a column formatted as text.`;
+    return [{ row, cause }];
+  });
+  if (faults.length > 0) throw importRefusal(faults);
+}
+
+function differencesFrom(stored: Map<string, MasterRow>, changes: MasterChange[], updatedAt: Timestamp): Difference[] {
+  const lastPlace = new Map<MasterList, number>();
+  const notePlace = ({ list, sortOrder }: MasterRow): void => {
+    lastPlace.set(list, Math.max(sortOrder, lastPlace.get(list) ?? 0));
+  };
+  stored.forEach(notePlace);
+
+  return changes.flatMap(({ list, code, label, sortOrder, active, region }) => {
+    const id = entryId(list, code);
+    const before = stored.get(id);
+    const after: MasterRow = {
+      id,
+      list,
+      code,
+      label,
+      sortOrder: sortOrder ?? before?.sortOrder ?? (lastPlace.get(list) ?? 0) + 1,
+      active: (active ?? before?.active ?? true) ? 1 : 0,
+      region: region ?? before?.region ?? '',
+      updatedAt,
+    };
+    notePlace(after);
+    const fields = EDITABLE_FIELDS.filter((field) => before?.[field] !== after[field]);
+    return fields.length > 0 ? [{ before, after, fields }] : [];
+  });
+}
+
+async function upsert(trx: Database, rows: MasterRow[]): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    await trx
+      .insertInto('masterEntries')
+      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
+      .onConflict((conflict) =>
+        conflict
+          .column('id')
+          .doUpdateSet((eb) =>
+            Object.fromEntries(
+              [...EDITABLE_FIELDS, 'updatedAt' as const].map((field) => [field, eb.ref(`excluded.${field}`)]),
+            ),
+          ),
+      )
+      .execute();
+  }
+}
+
+/** All or nothing. Only the rows that differ get a new stamp, so phones pull only those. */
+export function applyChanges(db: Database, changes: MasterChange[]): Promise<ImportResult> {
+  return inWriteTurn(db, 'master', async (trx, stamp) => {
+    const rows = await trx.selectFrom('masterEntries').selectAll().execute();
+    const stored = new Map(rows.map((row) => [row.id, row]));
+    refuseMangledCodes(changes, stored);
+    const differences = differencesFrom(stored, changes, stamp);
+    if (differences.length > 0) {
+      await upsert(
+        trx,
+        differences.map(({ after }) => after),
+      );
+      await trx
+        .updateTable('registry')
+        .set((eb) => ({ masterVersion: eb('masterVersion', '+', 1) }))
+        .execute();
+    }
+    return { version: await masterVersion(trx), differences, unchanged: changes.length - differences.length };
+  });
+}

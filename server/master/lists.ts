@@ -1,0 +1,25 @@
+import { LIST_TYPES } from '@/lib/domain/master';
+
+import type { MasterList } from '../database/tables';
+
+export const MASTER_LISTS: readonly MasterList[] = ['site', ...LIST_TYPES];
+
+export const REQUIRED_COLUMNS = ['list', 'code', 'label'] as const;
+export const MASTER_COLUMNS = [...REQUIRED_COLUMNS, 'sortOrder', 'active', 'region'] as const;
+export type MasterColumn = (typeof MASTER_COLUMNS)[number];
+
+/** One row of an import. What it leaves undefined stays as it is. */
+export interface MasterChange {
+  row: number;
+  list: MasterList;
+  code: string;
+  label: string;
+  sortOrder?: number;
+  active?: boolean;
+  region?: string;
+}
+
+/** Not random, so that importing the same file after a restore gives the ids that phones already hold. */
+export function entryId(list: MasterList, code: string): string {
+  return `${list}:${code}`;
+}

@@ -1,0 +1,48 @@
+import { stringify } from 'csv-stringify/sync';
+
+import type { Timestamp } from '@/lib/domain/time';
+import type { MasterReply } from '@/lib/domain/wire';
+
+import type { Database, MasterRow } from '../database/tables';
+import { inSnapshot } from '../database/transactions';
+import { CSV_FOR_SPREADSHEETS, inertText } from '../spreadsheet';
+import { MASTER_COLUMNS } from './lists';
+
+export async function masterVersion(db: Database): Promise<number> {
+  return (await db.selectFrom('registry').select('masterVersion').executeTakeFirstOrThrow()).masterVersion;
+}
+
+function entriesChangedAfter(db: Database, since: Timestamp | undefined): Promise<MasterRow[]> {
+  const all = db.selectFrom('masterEntries').selectAll().orderBy('list').orderBy('sortOrder').orderBy('code');
+  return (since === undefined ? all : all.where('updatedAt', '>', since)).execute();
+}
+
+export function pullMaster(db: Database, since?: Timestamp): Promise<MasterReply> {
+  return inSnapshot(db, async (trx) => {
+    const reply: MasterReply = { version: await masterVersion(trx), sites: [], items: [] };
+    for (const entry of await entriesChangedAfter(trx, since)) {
+      const { id, list, code, label, sortOrder, region, updatedAt } = entry;
+      const active = entry.active === 1;
+      // A site's id is its code, so that an export's siteId can be read without a lookup.
+      if (list === 'site') reply.sites.push({ id: code, code, name: label, region, active, updatedAt });
+      else reply.items.push({ id, listType: list, code, label, sortOrder, active, updatedAt });
+    }
+    return reply;
+  });
+}
+
+/** In the form that an import reads. */
+export async function masterCsv(db: Database): Promise<string> {
+  const entries = await entriesChangedAfter(db, undefined);
+  return stringify(
+    entries.map((entry) => ({ ...entry, active: entry.active ? 'yes' : 'no' })),
+    { ...CSV_FOR_SPREADSHEETS, header: true, columns: MASTER_COLUMNS, cast: { string: inertText } },
+  );
+}
+
+/** Those of `ids` that name an entry, active or not. */
+export async function existingEntryIds(db: Database, ids: string[]): Promise<Set<string>> {
+  if (ids.length === 0) return new Set();
+  const rows = await db.selectFrom('masterEntries').select('id').where('id', 'in', ids).execute();
+  return new Set(rows.map(({ id }) => id));
+}

@@ -1,0 +1,90 @@
+import { LIMITS } from '@/lib/domain/limits';
+import { tidyLine, withAsciiDigits } from '@/lib/domain/text';
+
+import type { MasterList } from '../database/tables';
+import { SERVER_LIMITS } from '../limits';
+import { Refusal } from '../refusal';
+import { fromInertText } from '../spreadsheet';
+import { entryId, MASTER_LISTS, type MasterChange, type MasterColumn } from './lists';
+import { looseName, readTable, type TableRow } from './readTable';
+import { importRefusal, quoted, type RowFault } from './rowFaults';
+
+const YES = ['true', 'yes', 'y', '1'];
+const NO = ['false', 'no', 'n', '0'];
+const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
+const FORMULA_ERROR = /^#(N\/A|REF!|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!)$/;
+
+function readText(column: MasterColumn, cell: string | undefined, maxLength: number): string {
+  const text = fromInertText(tidyLine(cell ?? ''));
+  if (text === '') throw new Refusal(`${column} is empty.`);
+  if (text.length > maxLength) throw new Refusal(`${column} ${quoted(text)} is over ${maxLength} characters.`);
+  if (text.includes('\uFFFD') || FORMULA_ERROR.test(text)) {
+    throw new Refusal(`${column} ${quoted(text)} was damaged before the file was saved. Type it again.`);
+  }
+  return text;
+}
+
+function readList(cell = ''): MasterList {
+  const list = MASTER_LISTS.find((name) => looseName(name) === looseName(tidyLine(cell)));
+  if (!list) throw new Refusal(`list ${quoted(cell)} is not one of ${MASTER_LISTS.join(', ')}.`);
+  return list;
+}
+
+function readCode(cell: string | undefined): string {
+  const code = readText('code', cell, LIMITS.codeLength);
+  if (SHORTENED_NUMBER.test(code)) {
+    throw new Refusal(`code ${quoted(code)} is a number that a spreadsheet shortened. Format the column as text.`);
+  }
+  return code;
+}
+
+/** "1.000" is a thousand in some countries and one in others, so it is refused; "1.0" and "1,00" are not. */
+function readSortOrder(cell: string): number {
+  const digits = /^([+-]?\d{1,9})([.,]0{1,2})?$/.exec(withAsciiDigits(tidyLine(cell)))?.[1];
+  if (digits === undefined) {
+    throw new Refusal(`sortOrder ${quoted(cell)} must be a whole number of up to 9 digits, with no separators.`);
+  }
+  return Number(digits);
+}
+
+function readActive(cell: string): boolean {
+  const word = tidyLine(cell).toLowerCase();
+  if (![...YES, ...NO].includes(word)) throw new Refusal(`active ${quoted(cell)} must be yes or no.`);
+  return YES.includes(word);
+}
+
+function readChange({ row, cells, stray }: TableRow): MasterChange {
+  if (stray !== undefined) {
+    throw new Refusal(`${quoted(stray)} is under no heading. If a cell holds the separator, put that cell in quotes.`);
+  }
+  const { sortOrder, active, region } = cells;
+  return {
+    row,
+    list: readList(cells.list),
+    code: readCode(cells.code),
+    label: readText('label', cells.label, SERVER_LIMITS.labelLength),
+    sortOrder: sortOrder === undefined ? undefined : readSortOrder(sortOrder),
+    active: active === undefined ? undefined : readActive(active),
+    region: region === undefined ? undefined : readText('region', region, SERVER_LIMITS.labelLength),
+  };
+}
+
+/** Reads a master file, or refuses it with every row that is at fault. */
+export function readChanges(bytes: Uint8Array): MasterChange[] {
+  const changes = new Map<string, MasterChange>();
+  const faults: RowFault[] = [];
+  for (const tableRow of readTable(bytes)) {
+    try {
+      const change = readChange(tableRow);
+      const key = entryId(change.list, change.code.toLowerCase());
+      const earlier = changes.get(key);
+      if (earlier) throw new Refusal(`${change.list} ${quoted(change.code)} is also in row ${earlier.row}. Keep one.`);
+      changes.set(key, change);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      faults.push({ row: tableRow.row, cause: error.message });
+    }
+  }
+  if (faults.length > 0) throw importRefusal(faults);
+  return [...changes.values()];
+}

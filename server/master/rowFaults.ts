@@ -1,0 +1,19 @@
+import { Refusal } from '../refusal';
+
+export interface RowFault {
+  row: number;
+  cause: string;
+}
+
+const FAULTS_SHOWN = 20;
+
+export function importRefusal(faults: RowFault[]): Refusal {
+  const lines = faults.slice(0, FAULTS_SHOWN).map(({ row, cause }) => `Row ${row}: ${cause}`);
+  if (faults.length > FAULTS_SHOWN) lines.push(`… and ${faults.length - FAULTS_SHOWN} more.`);
+  return new Refusal(['Nothing was imported.', ...lines].join('\n'));
+}
+
+/** Shows a cell in a message, shortened and with its control characters escaped. */
+export function quoted(cell: string): string {
+  return JSON.stringify(cell.length > 40 ? `${cell.slice(0, 40)}…` : cell);
+}
