@@ -1,4 +1,4 @@
-import { bmiOf, mapVitals } from '@/lib/domain/vitals';
+import { bmiOf } from '@/lib/domain/vitals';
 import type { WirePatient } from '@/lib/domain/wire';
 
 import type { PatientRow } from '../database/tables';
@@ -13,14 +13,73 @@ export function storedId(localId: string): string {
   return localId.toLowerCase();
 }
 
-export function toRow({ vitals, ...patient }: WirePatient, receipt: Receipt): PatientRow {
-  const { id: vitalsId, ...measured } = vitals;
-  return { ...patient, localId: storedId(patient.localId), vitalsId, ...measured, bmi: bmiOf(vitals), ...receipt };
+/** Spelt out, because spreading this many fields took a tenth of a batch's time. */
+export function toRow(patient: WirePatient, receipt: Receipt): PatientRow {
+  const { vitals } = patient;
+  return {
+    localId: storedId(patient.localId),
+    siteId: patient.siteId,
+    givenName: patient.givenName,
+    familyName: patient.familyName,
+    sexCode: patient.sexCode,
+    dateOfBirth: patient.dateOfBirth,
+    estimatedAgeYears: patient.estimatedAgeYears,
+    phone: patient.phone,
+    villageCode: patient.villageCode,
+    idDocTypeCode: patient.idDocTypeCode,
+    idDocNumber: patient.idDocNumber,
+    visitTypeCode: patient.visitTypeCode,
+    programCode: patient.programCode,
+    payerCode: patient.payerCode,
+    notes: patient.notes,
+    masterVersion: patient.masterVersion,
+    createdBy: patient.createdBy,
+    createdAt: patient.createdAt,
+    updatedAt: patient.updatedAt,
+    vitalsId: vitals.id,
+    weightKg: vitals.weightKg,
+    heightCm: vitals.heightCm,
+    temperatureC: vitals.temperatureC,
+    systolic: vitals.systolic,
+    diastolic: vitals.diastolic,
+    pulseBpm: vitals.pulseBpm,
+    spo2Pct: vitals.spo2Pct,
+    respRate: vitals.respRate,
+    bmi: bmiOf(vitals),
+    takenAt: vitals.takenAt,
+    serverId: receipt.serverId,
+    storedAt: receipt.storedAt,
+    uploadedBy: receipt.uploadedBy,
+  };
 }
 
 export function fromRow(row: PatientRow): ExportedPatient {
-  const { vitalsId, bmi, takenAt, ...rest } = row;
-  const measured = mapVitals((name) => row[name]);
-  const patient = Object.fromEntries(Object.entries(rest).filter(([column]) => !(column in measured)));
-  return { ...(patient as Omit<ExportedPatient, 'vitals'>), vitals: { id: vitalsId, ...measured, bmi, takenAt } };
+  const {
+    vitalsId,
+    weightKg,
+    heightCm,
+    temperatureC,
+    systolic,
+    diastolic,
+    pulseBpm,
+    spo2Pct,
+    respRate,
+    bmi,
+    takenAt,
+    ...patient
+  } = row;
+  const vitals = {
+    id: vitalsId,
+    weightKg,
+    heightCm,
+    temperatureC,
+    systolic,
+    diastolic,
+    pulseBpm,
+    spo2Pct,
+    respRate,
+    bmi,
+    takenAt,
+  };
+  return Object.assign(patient, { vitals });
 }
