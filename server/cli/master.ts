@@ -10,6 +10,7 @@ import { applyChanges, type Difference, type ImportResult } from '../master/appl
 import { MASTER_COLUMNS } from '../master/lists';
 import { masterCsv } from '../master/read';
 import { readChanges } from '../master/readChanges';
+import { quoted } from '../master/rowFaults';
 import { typedPath, withDatabase } from './settings';
 
 function shown(entry: MasterRow, field: Difference['fields'][number]): string {
@@ -33,8 +34,10 @@ function describeImport({ version, differences, unchanged }: ImportResult): stri
 
 async function importFile(file: string): Promise<void> {
   // One byte past the limit is enough to refuse the file.
-  const changes = readChanges(await buffer(createReadStream(typedPath(file), { end: SERVER_LIMITS.importBytes })));
+  const bytes = await buffer(createReadStream(typedPath(file), { end: SERVER_LIMITS.importBytes }));
+  const { changes, otherColumns } = readChanges(bytes);
   await withDatabase({ create: true }, async (db) => console.log(describeImport(await applyChanges(db, changes))));
+  if (otherColumns.length > 0) console.log(`Columns not imported: ${otherColumns.map(quoted).join(', ')}.`);
 }
 
 export function addMasterCommands(program: Command): void {

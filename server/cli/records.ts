@@ -1,22 +1,21 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import * as z from 'zod';
 
-import { timestamp, type Timestamp } from '@/lib/domain/time';
+import type { Timestamp } from '@/lib/domain/time';
 
 import { backUpSqlite } from '../database/sqlite';
+import { momentSchema } from '../moment';
 import { EXPORT_FORMATS, exportPatients, type ExportRequest } from '../patients/export';
 import { Refusal } from '../refusal';
 import { databaseLocation, typedPath, withDatabase } from './settings';
 
-const sinceSchema = z.union([z.iso.date(), z.iso.datetime({ offset: true })]);
-
 function parseSince(typed: string): Timestamp {
-  if (!sinceSchema.safeParse(typed).success) {
+  const since = momentSchema.safeParse(typed);
+  if (!since.success) {
     throw new InvalidArgumentError(
       'Give a UTC day like 2027-01-31, or a time with its zone like 2027-01-31T08:00:00Z.',
     );
   }
-  return timestamp(Date.parse(typed));
+  return since.data;
 }
 
 async function backUp(typed: string): Promise<void> {

@@ -2,13 +2,13 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import { LIMITS } from '@/lib/domain/limits';
-import { timestamp } from '@/lib/domain/time';
 import { withdrawalSchema, type LoginReply } from '@/lib/domain/wire';
 
 import { holderOfToken, signIn, type SignInPolicy, type SignInResult } from '../accounts/signIn';
 import type { Database } from '../database/tables';
 import { SERVER_LIMITS } from '../limits';
 import { pullMaster } from '../master/read';
+import { momentSchema } from '../moment';
 import { receiveBatch, withdraw } from '../patients/receive';
 import { HttpRefusal, parseOrRefuse } from './errors';
 
@@ -22,7 +22,7 @@ declare module 'fastify' {
 const ACCOUNT_DISABLED = 'Account disabled';
 
 const credentialsSchema = z.object({ email: z.string(), password: z.string() });
-const masterQuerySchema = z.object({ since: z.union([z.iso.datetime({ offset: true }), z.literal('')]).optional() });
+const masterQuerySchema = z.object({ since: z.union([momentSchema, z.literal('')]).optional() });
 // The items are checked one by one later, so that a bad one doesn't fail its batch.
 const batchSchema = z.object({ patients: z.array(z.unknown()).max(LIMITS.batchSize) });
 
@@ -65,7 +65,7 @@ export function addStaffRoutes(scope: FastifyInstance, db: Database): void {
 
   scope.get('/master', async (request) => {
     const { since } = parseOrRefuse(masterQuerySchema, request.query, 'since as a time like 2027-01-31T08:00:00.000Z');
-    return pullMaster(db, since ? timestamp(Date.parse(since)) : undefined);
+    return pullMaster(db, since || undefined);
   });
 
   scope.post('/patients/batch', { bodyLimit: SERVER_LIMITS.batchBytes }, async (request) => {

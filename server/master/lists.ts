@@ -23,3 +23,12 @@ export interface MasterChange {
 export function entryId(list: MasterList, code: string): string {
   return `${list}:${code}`;
 }
+
+/** "Sort order", "sort_order" and "SORTORDER" are one name. */
+export function looseName(text: string): string {
+  return text.toLowerCase().replace(/[\s_"-]/g, '');
+}
+
+export function listNamed(text: string): MasterList | undefined {
+  return MASTER_LISTS.find((list) => looseName(list) === looseName(text));
+}

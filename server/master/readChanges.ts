@@ -5,8 +5,8 @@ import type { MasterList } from '../database/tables';
 import { SERVER_LIMITS } from '../limits';
 import { Refusal } from '../refusal';
 import { fromInertText } from '../spreadsheet';
-import { entryId, MASTER_LISTS, type MasterChange, type MasterColumn } from './lists';
-import { looseName, readTable, type TableRow } from './readTable';
+import { entryId, listNamed, MASTER_LISTS, type MasterChange, type MasterColumn } from './lists';
+import { readTable, type TableRow } from './readTable';
 import { importRefusal, quoted, type RowFault } from './rowFaults';
 
 const YES = ['true', 'yes', 'y', '1'];
@@ -25,7 +25,7 @@ function readText(column: MasterColumn, cell: string | undefined, maxLength: num
 }
 
 function readList(cell = ''): MasterList {
-  const list = MASTER_LISTS.find((name) => looseName(name) === looseName(tidyLine(cell)));
+  const list = listNamed(tidyLine(cell));
   if (!list) throw new Refusal(`list ${quoted(cell)} is not one of ${MASTER_LISTS.join(', ')}.`);
   return list;
 }
@@ -70,10 +70,11 @@ function readChange({ row, cells, stray }: TableRow): MasterChange {
 }
 
 /** Reads a master file, or refuses it with every row that is at fault. */
-export function readChanges(bytes: Uint8Array): MasterChange[] {
+export function readChanges(bytes: Uint8Array): { changes: MasterChange[]; otherColumns: string[] } {
+  const { rows, otherColumns } = readTable(bytes);
   const changes = new Map<string, MasterChange>();
   const faults: RowFault[] = [];
-  for (const tableRow of readTable(bytes)) {
+  for (const tableRow of rows) {
     try {
       const change = readChange(tableRow);
       const key = entryId(change.list, change.code.toLowerCase());
@@ -86,5 +87,5 @@ export function readChanges(bytes: Uint8Array): MasterChange[] {
     }
   }
   if (faults.length > 0) throw importRefusal(faults);
-  return [...changes.values()];
+  return { changes: [...changes.values()], otherColumns };
 }

@@ -2,7 +2,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 
 import { MIB, SERVER_LIMITS } from '../limits';
 import { Refusal } from '../refusal';
-import { MASTER_COLUMNS, REQUIRED_COLUMNS, type MasterColumn } from './lists';
+import { listNamed, looseName, MASTER_COLUMNS, REQUIRED_COLUMNS, type MasterColumn } from './lists';
 import { importRefusal, quoted } from './rowFaults';
 
 /** A non-empty row under the header, numbered as a spreadsheet shows it. */
@@ -16,11 +16,11 @@ export interface TableRow {
 const HOW_TO_SAVE = 'In the spreadsheet, choose Save As and the type "CSV UTF-8".';
 const DELIMITER = /[,;\t]/;
 const LINES_SEARCHED_FOR_HEADER = 50;
-
-/** "Sort order", "sort_order" and "SORTORDER" are one name. */
-export function looseName(text: string): string {
-  return text.toLowerCase().replace(/[\s_"-]/g, '');
-}
+const LOOKALIKE_HEADINGS: Partial<Record<MasterColumn, RegExp>> = {
+  sortOrder: /sort|order/i,
+  active: /activ|enabled|disabled|retired|status/i,
+  region: /regi[oó]/i,
+};
 
 function decode(bytes: Uint8Array): string {
   if (bytes.length > SERVER_LIMITS.importBytes) {
@@ -38,20 +38,30 @@ function isHeader(line: string): boolean {
   return REQUIRED_COLUMNS.every((column) => names.includes(column));
 }
 
-function columnsOf(header: string[], row: number): (MasterColumn | undefined)[] {
-  const seen = new Set<MasterColumn>();
-  return header.map((heading) => {
-    if (heading === '') return undefined;
-    const column = MASTER_COLUMNS.find((name) => looseName(name) === looseName(heading));
-    // Passing over a misspelt "active" would leave retired entries in use.
-    if (!column) {
-      const cause = `the column ${quoted(heading)} is not one of ${MASTER_COLUMNS.join(', ')}. Rename or remove it.`;
-      throw importRefusal([{ row, cause }]);
-    }
-    if (seen.has(column)) throw importRefusal([{ row, cause: `there are two ${column} columns. Remove one.` }]);
-    seen.add(column);
-    return column;
+/** A title may stand above the header, but an entry there would be lost without a word. */
+function refuseEntriesIn(titleLines: string[]): void {
+  const faults = titleLines.flatMap((line, index) => {
+    const cells = line.split(DELIMITER).map(looseName).filter(Boolean);
+    const isEntry = cells.length >= REQUIRED_COLUMNS.length && cells.some((cell) => listNamed(cell));
+    return isEntry ? [{ row: index + 1, cause: 'this entry is above the header. Move the header to the top.' }] : [];
   });
+  if (faults.length > 0) throw importRefusal(faults);
+}
+
+function columnNamed(heading: string): MasterColumn | undefined {
+  return MASTER_COLUMNS.find((column) => looseName(column) === looseName(heading));
+}
+
+/** Other columns are passed over, unless one may be a misspelt "active" or the like: that would change the result. */
+function refuseUnclearHeadings(header: string[], row: number): void {
+  const faults = MASTER_COLUMNS.flatMap((column) => {
+    const count = header.filter((heading) => columnNamed(heading) === column).length;
+    if (count > 1) return [{ row, cause: `there are two ${column} columns. Remove one.` }];
+    const lookalike = count === 0 && header.find((heading) => LOOKALIKE_HEADINGS[column]?.test(heading));
+    if (!lookalike) return [];
+    return [{ row, cause: `the column ${quoted(lookalike)} may mean ${column}. Name it ${column}, or remove it.` }];
+  });
+  if (faults.length > 0) throw importRefusal(faults);
 }
 
 function parseRecords(lines: string[], firstRow: number): string[][] {
@@ -66,7 +76,7 @@ function parseRecords(lines: string[], firstRow: number): string[][] {
 }
 
 /** Finds the table in a CSV file as a spreadsheet saves it, below any title. */
-export function readTable(bytes: Uint8Array): TableRow[] {
+export function readTable(bytes: Uint8Array): { rows: TableRow[]; otherColumns: string[] } {
   const lines = decode(bytes).split(/\r\n?|\n/);
   const headerIndex = lines.slice(0, LINES_SEARCHED_FOR_HEADER).findIndex(isHeader);
   if (headerIndex === -1) {
@@ -74,21 +84,24 @@ export function readTable(bytes: Uint8Array): TableRow[] {
       `The file has no header row with the columns ${REQUIRED_COLUMNS.join(', ')}, separated by commas, semicolons or tabs. ${HOW_TO_SAVE}`,
     );
   }
+  refuseEntriesIn(lines.slice(0, headerIndex));
   const headerRow = headerIndex + 1;
   if (lines.findLastIndex((line) => line !== '') - headerIndex > SERVER_LIMITS.importRows) {
     throw new Refusal(`The file has over ${SERVER_LIMITS.importRows} rows. Split it, and import each part.`);
   }
 
   const [header = [], ...records] = parseRecords(lines.slice(headerIndex), headerRow);
-  const columns = columnsOf(header, headerRow);
-  return records.flatMap((record, index) => {
+  refuseUnclearHeadings(header, headerRow);
+  const columns = header.map(columnNamed);
+  const rows = records.flatMap((record, index) => {
     const tableRow: TableRow = { row: headerRow + 1 + index, cells: {} };
     const filled = [...record.entries()].filter(([, cell]) => cell.trim() !== '');
     for (const [position, cell] of filled) {
       const column = columns[position];
       if (column) tableRow.cells[column] = cell;
-      else tableRow.stray ??= cell;
+      else if (!header[position]) tableRow.stray ??= cell;
     }
     return filled.length > 0 ? [tableRow] : [];
   });
+  return { rows, otherColumns: header.filter((heading) => heading !== '' && !columnNamed(heading)) };
 }

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 
 import Sqlite from 'better-sqlite3';
 
@@ -24,15 +24,15 @@ export const CHEAP_PASSWORD_COST = { N: 16, r: 1, p: 1 };
 
 export async function exportText(db: Database, request: ExportRequest) {
   const output = new PassThrough();
-  const [printed] = await Promise.all([text(output), exportPatients(db, request, output)]);
-  return printed;
+  const [printed] = await Promise.all([buffer(output), exportPatients(db, request, output)]);
+  return printed.toString();
 }
 
 /** What the central office can do to a running server. */
 export function officeOf(db: Database) {
   return {
     exportPatients: async (): Promise<ExportedPatient[]> => JSON.parse(await exportText(db, { format: 'json' })),
-    importMaster: async (csvText: string) => applyChanges(db, readChanges(Buffer.from(csvText))),
+    importMaster: async (csvText: string) => applyChanges(db, readChanges(Buffer.from(csvText)).changes),
     setUserEnabled: (email: string, enabled: boolean) => setUserEnabled(db, email, enabled),
     revokeTokens: async () => {
       await db.deleteFrom('tokens').execute();

@@ -1,0 +1,132 @@
+import { afterEach, describe, expect, test, vi } from 'vitest';
+
+import { DAY, MINUTE } from '@/lib/domain/time';
+import { loginReplySchema } from '@/lib/domain/wire';
+import { hashPassword, PASSWORD_COST, passwordMatches } from '@/server/accounts/secrets';
+import { addUser, setPassword } from '@/server/accounts/users';
+import { SIGN_IN_LIMITS } from '@/server/limits';
+
+import { CHEAP_PASSWORD_COST } from '../support/server';
+import { aPatient, clientOf, COLLEAGUE, ENGINES, REGISTRAR, signedIn, startApi } from './harness';
+
+afterEach(() => void vi.useRealTimers());
+
+function moveClock(ms: number) {
+  vi.setSystemTime(Date.now() + ms);
+}
+
+test('a password hash is salted, slow by default, and blind to how accents are composed', async () => {
+  const [first, second] = await Promise.all([1, 2].map(() => hashPassword('caf\u00E9 au lait', PASSWORD_COST)));
+  expect(first).toMatch(/^scrypt\$32768\$8\$3\$/);
+  expect(first).not.toBe(second);
+  expect(await passwordMatches('cafe\u0301 au lait', first!)).toBe(true);
+  expect(await passwordMatches('cafe au lait', first!)).toBe(false);
+});
+
+describe.each(ENGINES)('accounts on %s', (engine) => {
+  test('sign-in ignores case and spaces in the e-mail, and stores no secret as given', async () => {
+    const { stranger, db } = await startApi(engine);
+    const reply = loginReplySchema.parse((await stranger.login('  Supervisor@Example.ORG ')).body);
+    expect(reply).toMatchObject({ email: 'supervisor@example.org', role: 'supervisor' });
+    expect(Date.parse(reply.tokenExpiresAt) - Date.now()).toBeGreaterThan(30 * DAY);
+
+    await stranger.login('typed-in-the-wrong-field');
+    const tables = ['users', 'tokens', 'signInAttempts'] as const;
+    const stored = JSON.stringify(await Promise.all(tables.map((table) => db.selectFrom(table).selectAll().execute())));
+    for (const secret of [reply.token, 'demo-password', 'wrong-field']) expect(stored).not.toContain(secret);
+  });
+
+  test('an unknown account, a wrong password and a disabled account with a wrong password look alike', async () => {
+    const { stranger, setUserEnabled } = await startApi(engine);
+    await setUserEnabled(COLLEAGUE, false);
+    for (const email of ['nobody@example.org', REGISTRAR, COLLEAGUE, 'nul\0@example.org', '']) {
+      expect(await stranger.login(email, 'guess')).toMatchObject({ status: 401, body: { error: 'Wrong credentials' } });
+    }
+    expect(await stranger.login(COLLEAGUE)).toMatchObject({ status: 403, body: { error: 'Account disabled' } });
+  });
+
+  test('only health and sign-in answer without a valid token', async () => {
+    const { url, exportPatients } = await startApi(engine);
+    for (const client of [clientOf(url), clientOf(url, 'made-up')]) {
+      expect((await client.send('/health')).body).toEqual({ ok: true });
+      for (const reply of [await client.pull(), await client.upload(aPatient()), await client.withdraw()]) {
+        expect(reply).toMatchObject({ status: 401, body: { error: expect.any(String) } });
+      }
+    }
+    expect(await exportPatients()).toEqual([]);
+  });
+
+  test('disabling takes effect on the next request, and enabling undoes it', async () => {
+    const { phone, setUserEnabled } = await startApi(engine);
+    await setUserEnabled(REGISTRAR, false);
+    expect(await phone.upload(aPatient())).toMatchObject({ status: 403, body: { error: 'Account disabled' } });
+    await setUserEnabled(REGISTRAR, true);
+    expect((await phone.pull()).status).toBe(200);
+  });
+
+  test("a new password ends that account's tokens, and no one else's", async () => {
+    const { url, db, phone, stranger } = await startApi(engine);
+    const colleague = await signedIn(url, COLLEAGUE);
+    await setPassword(db, REGISTRAR, 'another password', CHEAP_PASSWORD_COST);
+    expect((await phone.pull()).status).toBe(401);
+    expect((await colleague.pull()).status).toBe(200);
+    expect((await stranger.login(REGISTRAR)).status).toBe(401);
+    expect((await stranger.login(REGISTRAR, 'another password')).status).toBe(200);
+  });
+
+  test('a token works on day 34, beside a newer one, and not on day 36', async () => {
+    const { url, phone } = await startApi(engine);
+    moveClock(34 * DAY);
+    await signedIn(url);
+    expect((await phone.pull()).status).toBe(200);
+    moveClock(2 * DAY);
+    expect((await phone.pull()).status).toBe(401);
+  });
+
+  test('a bad new account is refused with the cause', async () => {
+    const { db } = await startApi(engine);
+    const add = async (email: string, password: string) =>
+      addUser(db, { email, password, role: 'registrar' }, CHEAP_PASSWORD_COST);
+    await expect(add('no address', 'long enough password')).rejects.toThrow('not an e-mail address');
+    await expect(add('new@example.org', 'short')).rejects.toThrow('10 to 200 characters');
+    await expect(add('REGISTRAR@example.org', 'long enough password')).rejects.toThrow('already has an account');
+  });
+
+  test('ten guesses, even at once, pause one account for 15 minutes and leave the clinic working', async () => {
+    const { stranger, phone } = await startApi(engine, { signInLimits: { ...SIGN_IN_LIMITS, perAddress: 15 } });
+    const replies = await Promise.all(Array.from({ length: 30 }, () => stranger.login(REGISTRAR, 'guess')));
+    expect(replies.filter(({ status }) => status === 401)).toHaveLength(10);
+    expect(replies.filter(({ status }) => status === 429)).toHaveLength(20);
+
+    const refused = await stranger.login(REGISTRAR);
+    expect(refused.status).toBe(429);
+    expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
+    expect(Number(refused.headers.get('retry-after'))).toBeLessThanOrEqual(15 * 60);
+    expect((await stranger.login(COLLEAGUE)).status).toBe(200);
+    expect((await phone.pull()).status).toBe(200);
+
+    moveClock(15 * MINUTE);
+    expect((await stranger.login(REGISTRAR)).status).toBe(200);
+  });
+
+  test('right passwords never count, and a new password ends the pause', async () => {
+    const { stranger, db } = await startApi(engine, {
+      signInLimits: { ...SIGN_IN_LIMITS, perAccount: 2, perAddress: 3 },
+    });
+    for (let count = 0; count < 5; count += 1) expect((await stranger.login(REGISTRAR)).status).toBe(200);
+    for (const status of [401, 401, 429]) expect((await stranger.login(REGISTRAR, 'guess')).status).toBe(status);
+    await setPassword(db, REGISTRAR, 'another password', CHEAP_PASSWORD_COST);
+    expect((await stranger.login(REGISTRAR, 'another password')).status).toBe(200);
+  });
+
+  test.each([
+    { trustProxy: 'loopback', otherAddressGets: 200 },
+    { trustProxy: '192.0.2.1', otherAddressGets: 429 },
+  ])('the address limit believes only a trusted proxy: $trustProxy', async ({ trustProxy, otherAddressGets }) => {
+    const { stranger } = await startApi(engine, { trustProxy, signInLimits: { ...SIGN_IN_LIMITS, perAddress: 3 } });
+    const from = (address: string) => ({ 'x-forwarded-for': address });
+    for (const name of ['a', 'b', 'c']) await stranger.login(`${name}@example.org`, 'guess', from('198.51.100.1'));
+    expect((await stranger.login(REGISTRAR, undefined, from('198.51.100.1'))).status).toBe(429);
+    expect((await stranger.login(REGISTRAR, undefined, from('198.51.100.2'))).status).toBe(otherAddressGets);
+  });
+});

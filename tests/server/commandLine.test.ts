@@ -1,0 +1,141 @@
+import { copyFileSync, existsSync, mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { sql } from 'kysely';
+import { describe, expect, test } from 'vitest';
+
+import { bundledCommand } from './command';
+import { aPatient, connect, demoRegistry, emptyLocation, ENGINES, patients, scratchFolder, signedIn } from './harness';
+
+const commandFor = bundledCommand();
+
+const refusal = (cause: string) => ({ code: 1, stdout: '', stderr: expect.stringContaining(cause) });
+const permissionsOf = (file: string) => (statSync(file).mode & 0o777).toString(8);
+
+function csvFile(content: string) {
+  const file = path.join(scratchFolder(), 'lists.csv');
+  writeFileSync(file, content);
+  return file;
+}
+
+describe.each(ENGINES)('patient-registry on %s', (engine) => {
+  test('an office goes from nothing to its first export, and the log holds no secret', async () => {
+    const { run, start } = commandFor(await emptyLocation(engine));
+    const [email, password] = ['nurse@example.org', ' correct horse '];
+    expect((await run(['user', 'add', email, '--role', 'registrar'], `${password}\r\n`)).code).toBe(0);
+    const lists = csvFile('list,code,label\nsite,01,Clinic\nsex,F,Female\nvisit_type,NEW,New visit');
+    expect((await run(['master', 'import', lists])).stdout).toBe(
+      'Added site 01: "Clinic"\nAdded sex F: "Female"\nAdded visit_type NEW: "New visit"\n' +
+        '3 added, 0 changed, 0 unchanged. The master version is 1.\n',
+    );
+
+    const server = await start('serve');
+    await expect(signedIn(server.url)).rejects.toThrow('401');
+    const phone = await signedIn(server.url, email, password);
+    const noCodes = { villageCode: null, idDocTypeCode: null, programCode: null, payerCode: null };
+    const patient = aPatient({ givenName: 'Secretname', siteId: '01', sexCode: 'F', visitTypeCode: 'NEW', ...noCodes });
+    await phone.upload(patient, { ...patient, phone: 'Secretname' });
+    await phone.send('/patients/batch', { method: 'POST', body: '{"Secretname' });
+    await phone.send('/Secretname?since=Secretname');
+    const exported = await run(['patients', 'export', '--format', 'json', '--site', '01', '--since', '2020-01-01']);
+    expect(JSON.parse(exported.stdout)).toMatchObject([patient]);
+
+    const retire = await run(['master', 'import', csvFile('list,code,label,active,Why\nsex,F,Woman,no,Asked')]);
+    expect(retire.stdout).toContain('Changed sex F: label "Female" -> "Woman", active yes -> no');
+    expect(retire.stdout).toContain('Columns not imported: "Why"');
+    expect((await run(['master', 'export'])).stdout).toContain('sex,F,Woman,1,no,\r\nsite,01,Clinic,1,yes,\r\n');
+
+    await run(['user', 'disable', email]);
+    expect((await phone.pull()).status).toBe(403);
+    expect((await run(['user', 'list'])).stdout).toBe(`${phone.userId}  registrar   disabled  ${email}\n`);
+    await run(['user', 'enable', email]);
+    expect((await phone.pull()).status).toBe(200);
+    await run(['user', 'password', email], 'another password');
+    expect((await phone.pull()).status).toBe(401);
+    await signedIn(server.url, email, 'another password');
+
+    expect(await server.stop('SIGTERM')).toBe(0);
+    expect(server.output()).toContain('"route":"/patients/batch","status":200');
+    for (const secret of ['Secretname', 'correct horse', phone.token]) expect(server.output()).not.toContain(secret);
+  });
+
+  test("serve refuses a demo's data, and the demo refuses real data", async () => {
+    const demo = commandFor((await demoRegistry(engine)).location);
+    expect(await demo.run(['serve'])).toEqual(refusal("This is a demo's data"));
+
+    const real = commandFor(await emptyLocation(engine));
+    await real.run(['master', 'import', csvFile('list,code,label\nsex,F,Female')]);
+    expect(await real.run(['demo'])).toEqual(refusal('This is a real registry'));
+    expect((await real.run(['user', 'list'])).stdout).toContain('There are no accounts');
+  });
+
+  test("a later release's database is refused", async () => {
+    const location = await emptyLocation(engine);
+    await sql`insert into kysely_migration values ('9999_later', '9999-01-01')`.execute(await connect(location));
+    expect(await commandFor(location).run(['serve'])).toEqual(refusal('A later release wrote this database'));
+  });
+});
+
+test('the demo prints its address and accounts, and keeps its files to their owner', async () => {
+  const location = await emptyLocation('SQLite');
+  const server = await commandFor(location).start('demo');
+  await (await signedIn(server.url, 'supervisor@example.org')).upload(aPatient());
+  expect(server.output()).toMatch(/http:\/\/127\.0\.0\.1:\d+[^]*demo-password[^]*registrar2@example\.org/);
+  expect(permissionsOf(location.dataDir)).toBe('700');
+  const files = readdirSync(location.dataDir).map((name) => path.join(location.dataDir, name));
+  expect(files.map(permissionsOf)).toEqual(['600', '600', '600']);
+
+  const second = commandFor(location, { PORT: new URL(server.url).port });
+  expect(await second.run(['demo'])).toEqual(refusal('is in use. Set PORT'));
+  expect(await server.stop('SIGINT')).toBe(0);
+  expect(readdirSync(location.dataDir)).toEqual(['registry.db']);
+});
+
+test('a backup taken under upload load restores all that was acknowledged before it', async () => {
+  const { location } = await demoRegistry('SQLite');
+  const { run, start } = commandFor(location);
+  const phone = await signedIn((await start('demo')).url);
+  const before = patients(20);
+  await phone.upload(...before);
+
+  const file = path.join(scratchFolder(), 'backup.db');
+  let finished = false;
+  const backup = run(['backup', file]).finally(() => (finished = true));
+  while (!finished) expect((await phone.upload(...patients(20))).status).toBe(200);
+  expect((await backup).code).toBe(0);
+  expect(permissionsOf(file)).toBe('600');
+  expect(readdirSync(path.dirname(file))).toEqual(['backup.db']);
+  expect(await run(['backup', file])).toEqual(refusal('already exists'));
+
+  const restored = await emptyLocation('SQLite');
+  mkdirSync(restored.dataDir);
+  copyFileSync(file, path.join(restored.dataDir, 'registry.db'));
+  const exported = JSON.parse((await commandFor(restored).run(['patients', 'export', '--format', 'json'])).stdout);
+  expect(exported.length % 20).toBe(0);
+  expect(exported).toEqual(expect.arrayContaining(before.map((patient) => expect.objectContaining(patient))));
+});
+
+test('under `npm run registry`, a relative path means the folder that it was typed in', async () => {
+  const typedIn = path.dirname(csvFile('list,code,label\nsex,F,Female'));
+  const { run } = commandFor({ dataDir: 'here' }, { npm_lifecycle_event: 'registry', INIT_CWD: typedIn });
+  expect((await run(['master', 'import', 'lists.csv'])).code).toBe(0);
+  expect(existsSync(path.join(typedIn, 'here/registry.db'))).toBe(true);
+});
+
+test('a mistake gets a message and exit code 1, and creates no registry', async () => {
+  const location = await emptyLocation('SQLite');
+  const mistakes: [string[], string, Record<string, string>?][] = [
+    [['patients', 'export'], 'There is no registry in'],
+    [['patients', 'export', '--since', '01/02/2027'], 'Give a UTC day like'],
+    [['user', 'add', 'a@example.org', '--role', 'admin'], 'registrar, supervisor'],
+    [['master', 'import', 'missing.csv'], 'no such file'],
+    [['master', 'import', csvFile('list,code,label\nsex,F,Female\nsex,M')], 'Row 3: label is empty'],
+    [['serve'], 'PORT must be a number', { PORT: 'eighty' }],
+    [['serve'], 'DATABASE_URL must look like', { DATABASE_URL: 'registry.db' }],
+    [['backup', 'file'], 'use pg_dump', { DATABASE_URL: 'postgresql://unused.invalid/registry' }],
+  ];
+  for (const [args, cause, settings] of mistakes) {
+    expect(await commandFor(location, settings).run(args)).toEqual(refusal(cause));
+  }
+  expect(existsSync(location.dataDir)).toBe(false);
+});

@@ -1,0 +1,32 @@
+import { describe, expect, test, vi } from 'vitest';
+
+import { bundledCommand } from './command';
+import { aPatient, asPostgresAdmin, clientOf, demoRegistry, emptyLocation, POSTGRES_URL, signedIn } from './harness';
+
+if (!POSTGRES_URL) {
+  process.stderr.write(
+    '\nPostgreSQL was left out: the server was tested on SQLite only. For both, run: scripts/with-postgres.sh npm test\n\n',
+  );
+}
+
+describe.skipIf(!POSTGRES_URL)('only on PostgreSQL', () => {
+  const commandFor = bundledCommand();
+
+  test('three processes can start at once on an empty database', async () => {
+    const { start } = commandFor(await emptyLocation('PostgreSQL'));
+    for (const { url } of await Promise.all([1, 2, 3].map(() => start('serve')))) {
+      expect((await clientOf(url).login('nobody@example.org')).status).toBe(401);
+    }
+  });
+
+  test('the server outlives the loss of its connections', async () => {
+    const { location } = await demoRegistry('PostgreSQL');
+    const phone = await signedIn((await commandFor(location).start('demo')).url);
+    const name = new URL(location.databaseUrl!).pathname.slice(1);
+    const { rowCount } = await asPostgresAdmin(
+      `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
+    );
+    expect(rowCount).toBeGreaterThan(1);
+    await vi.waitFor(async () => expect((await phone.upload(aPatient())).status).toBe(200), { timeout: 30_000 });
+  });
+});
