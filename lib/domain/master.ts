@@ -15,3 +15,7 @@ export const LIST_OF_FIELD = {
 export type CodedField = keyof typeof LIST_OF_FIELD;
 
 export const CODED_FIELDS = Object.keys(LIST_OF_FIELD) as CodedField[];
+
+export function isCodedField(field: string): field is CodedField {
+  return field in LIST_OF_FIELD;
+}

@@ -1,0 +1,47 @@
+import { isRealDate, toCalendarDate, yearsBefore, type CalendarDate } from './calendar';
+import type { FormText } from './formText';
+import { LIMITS } from './limits';
+import { parseNumber, rangeProblem, type Parsed } from './numbers';
+import { presentProblems, type Problem, type Problems } from './problems';
+import { tidyLine } from './text';
+
+export const BIRTH_FIELDS = ['birthDay', 'birthMonth', 'birthYear'] as const;
+type BirthField = (typeof BIRTH_FIELDS)[number];
+
+export interface BirthDateReading {
+  /** Whether any part of a date was typed. */
+  begun: boolean;
+  date: CalendarDate | null;
+  problems: Problems<BirthField>;
+}
+
+function readPart(typed: string, check: (value: number) => Problem | undefined): Parsed<number> {
+  const parsed = parseNumber(typed);
+  const problem = parsed.problem ?? (parsed.value === null ? { code: 'required' as const } : check(parsed.value));
+  return problem ? { value: null, problem } : parsed;
+}
+
+// "88" could be 1988, and "24" either century, so a year needs all its digits.
+function yearProblem(year: number): Problem | undefined {
+  return Number.isInteger(year) && year >= 1000 && year <= 9999 ? undefined : { code: 'short_year' };
+}
+
+function dateProblems(date: CalendarDate, today: CalendarDate): Problems<BirthField> {
+  if (date > today) return { birthYear: { code: 'born_in_future' } };
+  if (date < yearsBefore(today, LIMITS.ageYears)) return { birthYear: { code: 'born_too_long_ago' } };
+  return isRealDate(date) ? {} : { birthDay: { code: 'no_such_date' } };
+}
+
+export function readBirthDate(text: Pick<FormText, BirthField>, today: CalendarDate): BirthDateReading {
+  if (BIRTH_FIELDS.every((field) => tidyLine(text[field]) === '')) return { begun: false, date: null, problems: {} };
+  const day = readPart(text.birthDay, (value) => rangeProblem(value, { min: 1, max: 31, whole: true }));
+  const month = readPart(text.birthMonth, (value) => rangeProblem(value, { min: 1, max: 12, whole: true }));
+  const year = readPart(text.birthYear, yearProblem);
+  if (day.value === null || month.value === null || year.value === null) {
+    const problems = presentProblems({ birthDay: day.problem, birthMonth: month.problem, birthYear: year.problem });
+    return { begun: true, date: null, problems };
+  }
+  const date = toCalendarDate({ day: day.value, month: month.value, year: year.value });
+  const problems = dateProblems(date, today);
+  return { begun: true, date: Object.keys(problems).length === 0 ? date : null, problems };
+}

@@ -1,0 +1,74 @@
+import type { Birth } from './age';
+import type { CalendarDate } from './calendar';
+import type { PatientDetails } from './details';
+import type { FormText } from './formText';
+import type { Timestamp } from './time';
+import type { Failure, Status, UploadState } from './uploadState';
+import type { Measurements } from './vitals';
+import type { WirePatient } from './wire';
+
+export interface VitalSigns extends Measurements {
+  id: string;
+  bmi: number | null;
+  takenAt: Timestamp;
+}
+
+export interface Patient {
+  localId: string;
+  siteId: string;
+  /** On a draft these are the values that could be read so far; `draftText` is what was typed. */
+  details: PatientDetails;
+  vitals: VitalSigns;
+  birth: Birth | null;
+  /** The day from which an estimated age grows. */
+  ageEnteredOn: CalendarDate;
+  draftText: FormText | null;
+  masterVersion: number;
+  createdBy: string;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+  upload: UploadState;
+}
+
+/** What a row of the list needs. */
+export interface PatientSummary {
+  localId: string;
+  givenName: string;
+  familyName: string;
+  sexCode: string;
+  birth: Birth | null;
+  createdAt: Timestamp;
+  status: Status;
+}
+
+/** `seq` counts up as records are first saved, whatever the clock does. */
+export type Sequenced<Row> = Row & { seq: number };
+
+export interface StatusEvent {
+  id: string;
+  patientLocalId: string;
+  fromStatus: Status | null;
+  toStatus: Status;
+  at: Timestamp;
+  message: Failure['code'] | 'edited' | 'interrupted' | 'postponed' | null;
+}
+
+/** As much of a local ID as staff see, and as the upload log keeps. */
+export function shortId(localId: string): string {
+  return localId.slice(0, 8);
+}
+
+/** Always later than the version before, since the server keeps the newest and the clock may go back. */
+export function nextVersionTime(previous: Timestamp, now: number): number {
+  return Math.max(now, Date.parse(previous) + 1);
+}
+
+export function summaryOf({ localId, details, birth, createdAt, upload }: Patient): PatientSummary {
+  const { givenName, familyName, sexCode } = details;
+  return { localId, givenName, familyName, sexCode, birth, createdAt, status: upload.status };
+}
+
+export function toWire(patient: Patient): WirePatient {
+  const { localId, siteId, details, masterVersion, createdBy, createdAt, updatedAt, vitals } = patient;
+  return { localId, siteId, ...details, masterVersion, createdBy, createdAt, updatedAt, vitals };
+}

@@ -1,0 +1,40 @@
+import type { Api } from '@/lib/api/api';
+import type { Clock } from '@/lib/domain/time';
+import type { Store } from '@/lib/storage/store';
+
+export interface Connection {
+  connected: boolean;
+  wifi: boolean;
+}
+
+export interface Network {
+  current(): Promise<Connection>;
+  /** Fires when the connection may have changed, which includes the app coming to the front. */
+  subscribe(listener: () => void): () => void;
+}
+
+/** One value in the keystore. A call that throws means "not just now", never "there is none". */
+export interface Secret {
+  read(): Promise<string | null>;
+  write(value: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Preferences {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** All that the use cases need from outside. */
+export interface Dependencies {
+  store: Store;
+  api: Api;
+  network: Network;
+  token: Secret;
+  preferences: Preferences;
+  now: Clock;
+  newId(): string;
+  /** For failures that no user is waiting on. */
+  report(error: unknown): void;
+}

@@ -1,0 +1,41 @@
+import type { Site } from '@/lib/domain/wire';
+import type { Dependencies } from '@/lib/platform/dependencies';
+import { createSignal, type Signal } from '@/utils/signal';
+
+export interface Settings {
+  /** The site that the user chose, which the office may have closed since. */
+  site(userId: string): Promise<Site | null>;
+  chooseSite(userId: string, siteId: string): Promise<void>;
+  forgetSite(userId: string): Promise<void>;
+  wifiOnly(): Promise<boolean>;
+  setWifiOnly(wifiOnly: boolean): Promise<void>;
+  wifiOnlyChanged: Signal;
+}
+
+const WIFI_ONLY = 'wifiOnly';
+
+// Per user, so that nobody registers at a colleague's site without having chosen it.
+const siteKey = (userId: string): string => `site:${userId}`;
+
+export function createSettings({ store, preferences }: Dependencies): Settings {
+  const wifiOnlyChanged = createSignal();
+  return {
+    wifiOnlyChanged,
+    async site(userId) {
+      const siteId = await preferences.getItem(siteKey(userId));
+      const sites = await store.read(({ master }) => master.sites());
+      return sites.find(({ id }) => id === siteId) ?? null;
+    },
+    async chooseSite(userId, siteId) {
+      await preferences.setItem(siteKey(userId), siteId);
+      store.changes.emit();
+    },
+    forgetSite: (userId) => preferences.removeItem(siteKey(userId)),
+    wifiOnly: async () => (await preferences.getItem(WIFI_ONLY)) === 'true',
+    async setWifiOnly(wifiOnly) {
+      await preferences.setItem(WIFI_ONLY, String(wifiOnly));
+      store.changes.emit();
+      wifiOnlyChanged.emit();
+    },
+  };
+}

@@ -1,0 +1,26 @@
+export type SqlValue = string | number | null;
+
+/** The little that the store needs of a SQLite driver. */
+export interface SqlConnection {
+  /** Runs one or more statements that take no parameters. */
+  exec(sql: string): Promise<void>;
+  /** Runs one statement, and gives each row as an array. */
+  query(sql: string, params: SqlValue[]): Promise<SqlValue[][]>;
+}
+
+/**
+ * Not expo-sqlite's own helpers, which roll back each other's work or open a second connection
+ * without the key, nor Drizzle's, whose ROLLBACK can hide the real error.
+ */
+export async function inTransaction<Result>(connection: SqlConnection, job: () => Promise<Result>): Promise<Result> {
+  try {
+    await connection.exec('BEGIN IMMEDIATE');
+    const result = await job();
+    await connection.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite may have rolled back already.
+    await connection.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}

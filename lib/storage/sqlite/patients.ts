@@ -1,0 +1,123 @@
+import { and, between, desc, eq, getTableColumns, inArray, lt, sql, type SQL } from 'drizzle-orm';
+
+import { matchKeysOf } from '@/lib/domain/duplicates';
+import { searchTextOf } from '@/lib/domain/search';
+import { ownerShownTo, type Viewer } from '@/lib/domain/session';
+
+import type { PatientRepository } from '../repository';
+import { birthColumns, selectPatients, toBirth } from './patientRows';
+import { patients, statusEvents, vitalSigns, type Database } from './schema';
+import { addToSearchIndex, removeFromSearchIndex, searchCondition } from './searchIndex';
+
+const summaryColumns = {
+  seq: patients.seq,
+  localId: patients.localId,
+  givenName: patients.givenName,
+  familyName: patients.familyName,
+  sexCode: patients.sexCode,
+  birth: birthColumns,
+  createdAt: patients.createdAt,
+  status: patients.status,
+};
+
+const candidateColumns = {
+  localId: patients.localId,
+  nameKey: patients.nameKey,
+  sexCode: patients.sexCode,
+  idKey: patients.idKey,
+  ...birthColumns,
+};
+
+function visibleTo(viewer: Viewer): SQL | undefined {
+  const owner = ownerShownTo(viewer);
+  return owner === null ? undefined : eq(patients.createdBy, owner);
+}
+
+export function sqlitePatients(db: Database): PatientRepository {
+  /** Takes a record's old text out of the search index. */
+  async function unindex(localId: string): Promise<void> {
+    const [old] = await db
+      .select({ seq: patients.seq, searchText: patients.searchText })
+      .from(patients)
+      .where(eq(patients.localId, localId));
+    if (old) await removeFromSearchIndex(db, old.seq, old.searchText);
+  }
+
+  return {
+    async get(viewer, localId) {
+      const [row] = await selectPatients(db, and(eq(patients.localId, localId), visibleTo(viewer)));
+      if (!row) return null;
+      const { seq: _seq, ...patient } = row;
+      return patient;
+    },
+
+    async page(viewer, { terms, status, before, limit }) {
+      const filter = and(
+        visibleTo(viewer),
+        status ? eq(patients.status, status) : undefined,
+        before === null ? undefined : lt(patients.seq, before),
+        await searchCondition(db, terms),
+      );
+      const index = sql.raw(status ? 'patients_listed_by_status' : 'patients_listed');
+      const found = sql`(SELECT seq FROM patients INDEXED BY ${index} WHERE ${filter ?? sql`1`} ORDER BY seq DESC LIMIT ${limit})`;
+      const rows = await db
+        .select(summaryColumns)
+        .from(patients)
+        .where(inArray(patients.seq, found))
+        .orderBy(desc(patients.seq));
+      return rows.map((row) => ({ ...row, birth: toBirth(row.birth) }));
+    },
+
+    history: (viewer, localId) =>
+      db
+        .select(getTableColumns(statusEvents))
+        .from(statusEvents)
+        .innerJoin(patients, eq(patients.localId, statusEvents.patientLocalId))
+        .where(and(eq(patients.localId, localId), visibleTo(viewer)))
+        .orderBy(sql`status_events.seq`),
+
+    async candidates(siteId, { sexCode, bornOn, nameKeys, bornBetween, idKey }) {
+      const atSite = (...conditions: SQL[]): SQL | undefined => and(eq(patients.siteId, siteId), ...conditions);
+      const byBirth = atSite(eq(patients.sexCode, sexCode), inArray(patients.bornOn, bornOn));
+      // The + keeps SQLite on the name index, away from six years of births.
+      const sameSex = sql`+${patients.sexCode} = ${sexCode}`;
+      const byName = atSite(inArray(patients.nameKey, nameKeys), between(patients.bornOn, ...bornBetween), sameSex);
+      const byId = atSite(sql`${patients.idKey} = ${idKey}`);
+      const rows = await db
+        .select(candidateColumns)
+        .from(patients)
+        .where(byBirth)
+        .unionAll(db.select(candidateColumns).from(patients).where(byName))
+        .unionAll(db.select(candidateColumns).from(patients).where(byId));
+      return rows.map(({ bornOn, estimated, ...keys }) => ({ ...keys, birth: toBirth({ bornOn, estimated }) }));
+    },
+
+    async save({ details, vitals, birth, upload, ...rest }) {
+      const { nameKey, idKey } = matchKeysOf(details, birth);
+      const searchText = searchTextOf(details);
+      const born = { bornOn: birth?.bornOn ?? null, bornEstimated: birth?.estimated ?? null };
+      const row = { ...rest, ...details, ...upload, ...born, nameKey, idKey, searchText };
+      await unindex(rest.localId);
+      const saved = await db
+        .insert(patients)
+        .values(row)
+        .onConflictDoUpdate({ target: patients.localId, set: row })
+        .returning({ seq: patients.seq })
+        .get();
+      await db
+        .insert(vitalSigns)
+        .values({ ...vitals, patientSeq: saved.seq })
+        .onConflictDoUpdate({ target: vitalSigns.patientSeq, set: vitals });
+      await addToSearchIndex(db, saved.seq, searchText);
+    },
+
+    async addEvents(events) {
+      if (events.length > 0) await db.insert(statusEvents).values(events);
+    },
+
+    async remove(localId) {
+      await unindex(localId);
+      await db.delete(patients).where(eq(patients.localId, localId));
+    },
+  };
+}

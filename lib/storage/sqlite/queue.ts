@@ -1,0 +1,42 @@
+import { eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
+
+import { NO_COUNTS, type QueueEntry, type QueueRepository } from '../repository';
+import { selectPatients, uploadColumns } from './patientRows';
+import { patients, statusCounts, type Database } from './schema';
+
+export function sqliteQueue(db: Database): QueueRepository {
+  const entriesWhere = (where: SQL): Promise<QueueEntry[]> =>
+    db.select({ localId: patients.localId, upload: uploadColumns }).from(patients).where(where);
+
+  return {
+    waiting({ afterSeq, excluding, backingOff, limit }) {
+      const free = sql`seq > ${afterSeq} AND ${notInArray(patients.localId, excluding)}`;
+      const due = backingOff ? sql`(retry_at <= ${backingOff.from} OR retry_at > ${backingOff.to})` : sql`1`;
+      const oldest = sql`(
+        SELECT seq FROM patients WHERE status = 'pending' AND ${free}
+        UNION ALL
+        SELECT seq FROM patients INDEXED BY patients_failed WHERE status = 'failed' AND ${due} AND ${free}
+        ORDER BY seq LIMIT ${limit})`;
+      return selectPatients(db, inArray(patients.seq, oldest));
+    },
+
+    uploading: () => entriesWhere(eq(patients.status, 'uploading')),
+
+    entries: (localIds) => entriesWhere(inArray(patients.localId, localIds)),
+
+    async update(entries) {
+      for (const { localId, upload } of entries) {
+        await db.update(patients).set(upload).where(eq(patients.localId, localId));
+      }
+    },
+
+    async counts() {
+      const counts = { ...NO_COUNTS };
+      for (const { status, hasRetry, total } of await db.select().from(statusCounts)) {
+        counts[status] += total;
+        if (status === 'failed' && !hasRetry) counts.stalled = total;
+      }
+      return counts;
+    },
+  };
+}

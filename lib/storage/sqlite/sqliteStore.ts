@@ -1,0 +1,57 @@
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+
+import type { Repository } from '../repository';
+import { createStore, type Store } from '../store';
+import { toStoreError } from '../storeError';
+import { inTransaction, type SqlConnection } from './connection';
+import { sqliteMaster } from './master';
+import { migrate } from './migrations';
+import { sqlitePatients } from './patients';
+import { sqliteQueue } from './queue';
+import { sqliteUnsavedForms, sqliteUploadLog, sqliteValues, sqliteWithdrawals } from './smallTables';
+
+// FULL, because "Saved" must outlive a dead battery. secure_delete, because a deleted patient must be gone.
+const PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA busy_timeout = 5000;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -8000;`;
+
+function rethrow(error: unknown): never {
+  throw toStoreError(error);
+}
+
+/** Takes an open connection, already keyed if it is encrypted. Every failure is a `StoreError`. */
+export async function openSqliteStore(driver: SqlConnection): Promise<Store> {
+  const connection: SqlConnection = {
+    exec: (sql) => driver.exec(sql).catch(rethrow),
+    query: (sql, params) => driver.query(sql, params).catch(rethrow),
+  };
+  await connection.exec(PRAGMAS);
+  await migrate(connection);
+
+  const db = drizzle(
+    async (sql, params, method) => {
+      const rows = await connection.query(sql, params);
+      return { rows: method === 'get' ? (rows[0] ?? []) : rows };
+    },
+    // Drizzle reads `casing` only from its third argument.
+    undefined,
+    { casing: 'snake_case' },
+  );
+  const repository: Repository = {
+    patients: sqlitePatients(db),
+    queue: sqliteQueue(db),
+    withdrawals: sqliteWithdrawals(db),
+    unsaved: sqliteUnsavedForms(db),
+    master: sqliteMaster(db),
+    log: sqliteUploadLog(db),
+    values: sqliteValues(db),
+  };
+  return createStore(repository, {
+    read: (job) => job().catch(rethrow),
+    write: (job) => inTransaction(connection, job).catch(rethrow),
+  });
+}

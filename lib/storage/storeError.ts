@@ -1,0 +1,33 @@
+import { CodedError } from '@/utils/codedError';
+
+export type StoreErrorCode =
+  | 'disk_full'
+  | 'damaged'
+  | 'newer_format'
+  | 'key_unavailable'
+  | 'key_lost'
+  | 'no_encryption'
+  | 'open_elsewhere'
+  | 'insecure_page'
+  | 'failed';
+
+/** Carries a code and no more: the text of a driver's or Drizzle's error can hold patient data. */
+export class StoreError extends CodedError<StoreErrorCode> {
+  constructor(code: StoreErrorCode) {
+    super('StoreError', code);
+  }
+}
+
+/** expo-sqlite passes on SQLite's result only as text. */
+export function toStoreError(error: unknown): StoreError {
+  if (error instanceof StoreError) return error;
+  // Drizzle wraps the driver's error in one that quotes the bound values.
+  if (error instanceof Error && error.cause instanceof StoreError) return error.cause;
+  const text = error instanceof Error ? error.message : '';
+  if (/disk is full|quota/i.test(text)) return new StoreError('disk_full');
+  return new StoreError(/not a database|malformed/i.test(text) ? 'damaged' : 'failed');
+}
+
+export function isDiskFull(error: unknown): boolean {
+  return error instanceof StoreError && error.code === 'disk_full';
+}

@@ -1,0 +1,97 @@
+import { wasAnswered, type Refusal } from '@/lib/api/api';
+import type { WirePatient } from '@/lib/domain/wire';
+import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Credentials } from '@/lib/session/sessions';
+
+import type { Claim, Claims, Mode, Verdict } from './claims';
+import { noteServerTime } from './clockReading';
+import type { Gate, Obstacle } from './gate';
+import { logTrouble } from './logTrouble';
+import { pausesQueue, postponed, verdictsOn } from './verdicts';
+import { sendWithdrawals } from './withdrawals';
+
+/** Why a pass ended. */
+export type PassEnd = Obstacle | 'nothing_due' | 'finished' | 'unreachable' | 'batch_failed';
+
+export interface PassObserver {
+  onHealth(healthy: boolean): void;
+  onStart(): Promise<void>;
+  onVerdicts(verdicts: Verdict[]): void;
+}
+
+export interface PassParts {
+  dependencies: Dependencies;
+  claims: Claims;
+  gate: Gate;
+  observer: PassObserver;
+}
+
+/** Walks the queue once, oldest first, so no record uses more than one attempt. */
+export async function runUploadPass({ dependencies, claims, gate, observer }: PassParts, mode: Mode): Promise<PassEnd> {
+  const { store, api, now } = dependencies;
+
+  async function checkHealth(token: string): Promise<{ healthy: boolean; goAhead: boolean }> {
+    const reply = await api.health(token);
+    observer.onHealth(reply.ok);
+    if (reply.ok) await store.write((repository) => noteServerTime(repository, reply, now()));
+    else await logTrouble(dependencies, 'server_unreachable');
+    return { healthy: reply.ok, goAhead: mode === 'manual' ? wasAnswered(reply) : reply.ok };
+  }
+
+  async function pauseAfter(used: Credentials, refusal: Refusal): Promise<PassEnd> {
+    await gate.noteRefusal(used, refusal);
+    return (await gate.obstacle(mode)) ?? 'batch_failed';
+  }
+
+  async function endAfter(used: Credentials, refusal: Refusal): Promise<PassEnd | null> {
+    if (pausesQueue(refusal.failure)) return pauseAfter(used, refusal);
+    if (refusal.failure.code === 'bad_request') return null;
+    if (mode === 'automatic') return 'batch_failed';
+    return (await checkHealth(used.token)).goAhead ? null : 'unreachable';
+  }
+
+  async function send(claim: Claim, credentials: Credentials): Promise<PassEnd | null> {
+    const parts: WirePatient[][] = [claim.patients];
+    for (let part = parts.shift(); part; part = parts.shift()) {
+      const reply = await api.uploadBatch(credentials.token, part);
+      if (!reply.ok && reply.failure.code === 'bad_request' && part.length > 1) {
+        const half = Math.ceil(part.length / 2);
+        parts.unshift(part.slice(0, half), part.slice(half));
+        continue;
+      }
+      const verdicts = verdictsOn(part, reply);
+      await claims.settle(claim, verdicts);
+      observer.onVerdicts([...verdicts.values()]);
+      const end = reply.ok ? null : await endAfter(credentials, reply);
+      if (end) {
+        if (parts.length > 0) await claims.settle(claim, postponed(parts.flat()));
+        return end;
+      }
+    }
+    return null;
+  }
+
+  await claims.requeueInterrupted();
+  const anyDue = await claims.anyDue(mode);
+  if (!anyDue && (await store.read(({ withdrawals }) => withdrawals.all())).length === 0) return 'nothing_due';
+
+  const first = await gate.enter(mode);
+  if (typeof first === 'string') return first;
+  const { healthy, goAhead } = await checkHealth(first.token);
+  if (!goAhead) return 'unreachable';
+
+  const refusal = await sendWithdrawals(dependencies, first.token, healthy);
+  if (refusal && pausesQueue(refusal.failure)) return pauseAfter(first, refusal);
+
+  if (anyDue) await observer.onStart();
+  for (let afterSeq = 0; ;) {
+    // The network, the setting and the user can all change during a long pass.
+    const credentials = await gate.enter(mode);
+    if (typeof credentials === 'string') return credentials;
+    const claim = await claims.claimNext(mode, afterSeq);
+    if (!claim) return 'finished';
+    afterSeq = claim.lastSeq;
+    const end = await send(claim, credentials);
+    if (end) return end;
+  }
+}

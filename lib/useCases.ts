@@ -1,0 +1,69 @@
+import type { Clock } from '@/lib/domain/time';
+import type { Dependencies } from '@/lib/platform/dependencies';
+import { createForms, type Forms } from '@/lib/registration/forms';
+import { createLists, type Lists } from '@/lib/registration/lists';
+import { createRecords, type Records } from '@/lib/registration/records';
+import { createSessions, type Sessions } from '@/lib/session/sessions';
+import { createSettings, type Settings } from '@/lib/session/settings';
+import { UPLOAD_LOG_LENGTH, type UploadLogEntry } from '@/lib/storage/repository';
+import { startAutoSync } from '@/lib/sync/autoSync';
+import { createClaims } from '@/lib/sync/claims';
+import { createGate } from '@/lib/sync/gate';
+import { createHolds } from '@/lib/sync/holds';
+import { createMasterSync, type MasterSync } from '@/lib/sync/masterSync';
+import { readSyncStatus, type SyncStatus } from '@/lib/sync/syncStatus';
+import { createUploader, type Uploader } from '@/lib/sync/uploader';
+import type { Signal } from '@/utils/signal';
+
+export interface UseCases {
+  forms: Forms;
+  records: Records;
+  lists: Lists;
+  sessions: Sessions;
+  settings: Settings;
+  uploader: Uploader;
+  masterSync: MasterSync;
+  syncStatus(): Promise<SyncStatus>;
+  uploadLog(): Promise<UploadLogEntry[]>;
+  /** Returns the function that stops it. */
+  startAutoSync(): () => void;
+  /** Fires when anything that a screen shows may have changed. */
+  changes: Signal;
+  now: Clock;
+}
+
+/** One launch of the app, on whatever platform `dependencies` stands for. */
+export async function launchUseCases(dependencies: Dependencies): Promise<UseCases> {
+  const { store, now, report } = dependencies;
+  const holds = createHolds();
+  const settings = createSettings(dependencies);
+  const sessions = createSessions(dependencies, settings);
+  const claims = createClaims(dependencies, holds);
+  const gate = createGate(dependencies, sessions, settings);
+  const uploader = createUploader(dependencies, claims, gate);
+  const masterSync = createMasterSync(dependencies, sessions);
+
+  // On a full disk the app must still open; every pass tries this again.
+  await claims.requeueInterrupted().catch(report);
+
+  return {
+    forms: createForms(dependencies, holds),
+    records: createRecords(dependencies, holds),
+    lists: createLists(dependencies),
+    sessions,
+    settings,
+    uploader,
+    masterSync,
+    syncStatus: () => readSyncStatus(dependencies, { gate, holds, uploader, masterSync }),
+    uploadLog: () => store.read(({ log }) => log.latest(UPLOAD_LOG_LENGTH)),
+    startAutoSync: () =>
+      startAutoSync(dependencies, {
+        uploader,
+        masterSync,
+        signedIn: sessions.signedIn,
+        uploadTriggers: [holds.released, settings.wifiOnlyChanged],
+      }),
+    changes: store.changes,
+    now,
+  };
+}
