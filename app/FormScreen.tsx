@@ -1,0 +1,34 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { RegistrationForm } from '@/components/registration/RegistrationForm';
+import { Notice } from '@/components/ui/Notice';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { form } from '@/constants/strings/form';
+import { useEditor } from '@/hooks/useEditor';
+import type { Patient } from '@/lib/domain/patient';
+import { lightBuzz } from '@/lib/platform/haptics';
+import { keepScreenAwake } from '@/lib/platform/screenAwake';
+
+import type { StackProps } from './routes';
+
+export function FormScreen({ route, navigation }: StackProps<'Form'>): ReactNode {
+  const editor = useEditor(route.params.request);
+  useFocusEffect(keepScreenAwake);
+
+  function showSaved({ upload }: Patient): void {
+    lightBuzz();
+    const saved = upload.status === 'draft' ? 'draft' : editor?.subject === 'submitted' ? 'edited' : 'submitted';
+    navigation.popTo('Home', { screen: 'Patients', params: { saved } });
+  }
+
+  if (editor === undefined) return null;
+  if (editor) return <RegistrationForm editor={editor} onSaved={showSaved} onLeft={() => navigation.goBack()} />;
+  return (
+    <Screen title={form.titles.submitted} onBack={() => navigation.goBack()}>
+      <ScreenBody>
+        <Notice tone="warning" message={form.cannotOpen} />
+      </ScreenBody>
+    </Screen>
+  );
+}

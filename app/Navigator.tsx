@@ -1,0 +1,65 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { navigationTheme } from '@/constants/theme';
+import { useServices } from '@/contexts/ServicesContext';
+import { SessionContext } from '@/contexts/SessionContext';
+import { useCurrentSite, useStoredSession } from '@/hooks/queries';
+import { hasExpired, type StaffSession } from '@/lib/domain/session';
+
+import { DetailScreen } from './DetailScreen';
+import { FormScreen } from './FormScreen';
+import type { StackProps, StackRoutes } from './routes';
+import { SignInScreen } from './SignInScreen';
+import { SitePickerScreen } from './SitePickerScreen';
+import { Tabs } from './tabs/Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** The site is asked for here, under any open form, so that a site closing mid-entry loses nothing. */
+function Home({ navigation }: StackProps<'Home'>): ReactNode {
+  const site = useCurrentSite();
+  if (site === undefined) return null;
+  return site?.active ? <Tabs /> : <SitePickerScreen onSignIn={() => navigation.navigate('SignInAgain')} />;
+}
+
+function ChangeSite({ navigation }: StackProps<'ChangeSite'>): ReactNode {
+  return <SitePickerScreen onDone={() => navigation.goBack()} onSignIn={() => navigation.navigate('SignInAgain')} />;
+}
+
+function SignInAgain({ navigation }: StackProps<'SignInAgain'>): ReactNode {
+  return <SignInScreen reason="again" onSkip={() => navigation.goBack()} />;
+}
+
+function SignedIn({ session }: { session: StaffSession }): ReactNode {
+  const { now } = useServices();
+  // Asked at launch only: a session that runs out mid-shift must not take the screen away.
+  const [askToSignIn, setAskToSignIn] = useState(() => hasExpired(session, now()));
+  if (askToSignIn) return <SignInScreen reason="expired" onSkip={() => setAskToSignIn(false)} />;
+
+  return (
+    <SessionContext value={session}>
+      {/* Dialogs and sheets are drawn here, where the providers reach them. */}
+      <Portal.Host>
+        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Home" component={Home} />
+            <Stack.Screen name="Form" component={FormScreen} />
+            <Stack.Screen name="Detail" component={DetailScreen} />
+            <Stack.Screen name="ChangeSite" component={ChangeSite} />
+            <Stack.Screen name="SignInAgain" component={SignInAgain} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </Portal.Host>
+    </SessionContext>
+  );
+}
+
+export function Navigator(): ReactNode {
+  const session = useStoredSession();
+  if (session === undefined) return null;
+  // The key drops every screen of the sign-in before.
+  return session ? <SignedIn key={session.signInId} session={session} /> : <SignInScreen reason="first" />;
+}

@@ -1,0 +1,28 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Confirmation } from '@/components/patients/RegisterBar';
+import type { FormRequest } from '@/lib/registration/forms';
+
+export type TabRoutes = {
+  /** `saved` comes from the form that has just closed. */
+  Patients: { saved?: Confirmation } | undefined;
+  Sync: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  Form: { request: FormRequest };
+  Detail: { localId: string };
+  ChangeSite: undefined;
+  SignInAgain: undefined;
+};
+
+export type StackProps<Route extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Route>;
+
+export type TabProps<Route extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Route>,
+  StackProps<'Home'>
+>;

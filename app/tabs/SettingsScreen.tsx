@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SignOutButton } from '@/components/SignOutButton';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Choice } from '@/components/ui/Choice';
+import { Fact } from '@/components/ui/Fact';
+import { Notice } from '@/components/ui/Notice';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { Txt } from '@/components/ui/Txt';
+import { settings as words } from '@/constants/strings/account';
+import { common } from '@/constants/strings/common';
+import { space } from '@/constants/tokens';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import { useCurrentSite, useWifiOnly } from '@/hooks/queries';
+import { useAction } from '@/hooks/useAction';
+import { shortId } from '@/lib/domain/patient';
+
+import type { TabProps } from '../routes';
+
+export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode {
+  const { settings } = useServices();
+  const { email, role, deviceId } = useSession();
+  const site = useCurrentSite();
+  const wifiOnly = useWifiOnly();
+  const { run, error } = useAction();
+  const signInAgain = (): void => navigation.navigate('SignInAgain');
+
+  return (
+    <Screen inTab title={common.tabs.Settings}>
+      <ScreenBody>
+        <Card title={words.site}>
+          <Txt variant="strong">{site?.name}</Txt>
+          <Button variant="outline" label={words.changeSite} onPress={() => navigation.navigate('ChangeSite')} />
+        </Card>
+        <Card title={words.autoUpload}>
+          <View role="radiogroup" aria-label={words.autoUpload} style={styles.choices}>
+            <Choice
+              label={words.anyConnection}
+              chosen={wifiOnly === false}
+              onChoose={() => run(() => settings.setWifiOnly(false))}
+            />
+            <Choice
+              label={words.wifiOnly}
+              chosen={wifiOnly === true}
+              onChoose={() => run(() => settings.setWifiOnly(true))}
+            />
+          </View>
+          <Notice tone="error" message={error} />
+        </Card>
+        <Card title={words.account}>
+          <Fact label={words.roles[role]} value={email} />
+          <Fact label={words.device} value={shortId(deviceId)} />
+          <Button variant="outline" label={words.signInAgain} onPress={signInAgain} />
+          <SignOutButton onSignInAgain={signInAgain} />
+        </Card>
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: space.sm },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { MasterDataCard } from '@/components/sync/MasterDataCard';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { UploadLogCard } from '@/components/sync/UploadLogCard';
+import { UploadNowButton } from '@/components/sync/UploadNowButton';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { Txt } from '@/components/ui/Txt';
+import { syncCenter } from '@/constants/strings/sync';
+import { useSyncStatus } from '@/hooks/queries';
+import { STATUSES } from '@/lib/domain/uploadState';
+
+import type { TabProps } from '../routes';
+
+export function SyncScreen({ navigation }: TabProps<'Sync'>): ReactNode {
+  const status = useSyncStatus();
+  if (!status) return null;
+  return (
+    <Screen inTab title={syncCenter.title}>
+      <ScreenBody>
+        <SyncBanner onSignIn={() => navigation.navigate('SignInAgain')} />
+        <UploadNowButton online={status.online} />
+        <Card title={syncCenter.records}>
+          {STATUSES.map((name) => (
+            <Row key={name} spread testID={`count-${name}`}>
+              <Badge status={name} />
+              <Txt variant="name">{status.counts[name]}</Txt>
+            </Row>
+          ))}
+        </Card>
+        <MasterDataCard master={status.master} online={status.online} />
+        <UploadLogCard />
+      </ScreenBody>
+    </Screen>
+  );
+}

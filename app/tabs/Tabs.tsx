@@ -1,0 +1,49 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { common } from '@/constants/strings/common';
+import { capitals, colors, fontSize, stroke } from '@/constants/tokens';
+import { lightBuzz } from '@/lib/platform/haptics';
+
+import type { TabRoutes } from '../routes';
+import { PatientsScreen } from './PatientsScreen';
+import { SettingsScreen } from './SettingsScreen';
+import { SyncScreen } from './SyncScreen';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const BAR_HEIGHT = 64;
+const ICONS: Record<keyof TabRoutes, IconName> = { Patients: 'people', Sync: 'sync', Settings: 'settings' };
+
+export function Tabs(): ReactNode {
+  const insets = useSafeAreaInsets();
+
+  const optionsFor = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
+    headerShown: false,
+    title: common.tabs[name],
+    tabBarAccessibilityLabel: common.tabs[name],
+    tabBarIcon: ({ color }) => <Icon name={ICONS[name]} size={28} color={String(color)} />,
+    tabBarActiveTintColor: colors.primary,
+    tabBarActiveBackgroundColor: colors.blueTint,
+    tabBarInactiveTintColor: colors.textSecondary,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: styles.label,
+    tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
+  });
+
+  return (
+    <Tab.Navigator screenOptions={({ route }) => optionsFor(route.name)} screenListeners={{ tabPress: lightBuzz }}>
+      <Tab.Screen name="Patients" component={PatientsScreen} />
+      <Tab.Screen name="Sync" component={SyncScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: stroke.thick, borderTopColor: colors.outline },
+  label: { ...capitals, fontSize: fontSize.xs },
+});

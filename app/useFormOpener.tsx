@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+
+import { UnsavedNotice, UnsavedPrompt } from '@/components/patients/UnsavedForms';
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import { useUnsavedForms } from '@/hooks/queries';
+import { useAction } from '@/hooks/useAction';
+import type { FormRequest, UnsavedForm } from '@/lib/registration/forms';
+
+interface FormOpener {
+  /** Opens the form, unless recovered text has to be resumed or discarded first. */
+  open(request: FormRequest): void;
+  /** The offers to resume, and any question that is open. */
+  offers: ReactNode;
+}
+
+/** `localId` narrows the recovered text to that of one record. */
+export function useFormOpener(show: (request: FormRequest) => void, localId?: string): FormOpener {
+  const { forms } = useServices();
+  const viewer = useSession();
+  const recovered = (useUnsavedForms() ?? []).filter((unsaved) => !localId || unsaved.localId === localId);
+  const [asking, setAsking] = useState<{ unsaved: UnsavedForm; then: FormRequest } | null>(null);
+  const { run, error } = useAction();
+
+  function resume(unsaved: UnsavedForm): void {
+    setAsking(null);
+    show({ kind: 'resume', localId: unsaved.localId });
+  }
+
+  function discard(unsaved: UnsavedForm, then?: FormRequest): void {
+    setAsking(null);
+    run(async () => {
+      await forms.discardUnsaved(viewer, unsaved.localId);
+      if (then) show(then);
+    });
+  }
+
+  function open(request: FormRequest): void {
+    // Text that can't be resumed stands only in the way of editing its own record.
+    const unsaved = recovered.find(({ state }) => localId || state === 'resumable');
+    if (unsaved) setAsking({ unsaved, then: request });
+    else show(request);
+  }
+
+  const offers = (
+    <>
+      <Notice tone="error" message={error} />
+      {asking ? (
+        <UnsavedPrompt
+          unsaved={asking.unsaved}
+          onResume={() => resume(asking.unsaved)}
+          onDiscard={() => discard(asking.unsaved, asking.then)}
+          onDismiss={() => setAsking(null)}
+        />
+      ) : (
+        recovered.map((unsaved) => (
+          <UnsavedNotice
+            key={unsaved.localId}
+            unsaved={unsaved}
+            onResume={() => resume(unsaved)}
+            onDiscard={() => discard(unsaved)}
+          />
+        ))
+      )}
+    </>
+  );
+
+  return { open, offers };
+}

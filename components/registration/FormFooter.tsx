@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { ScreenFooter, screenStyles } from '@/components/ui/Screen';
+import { common } from '@/constants/strings/common';
+import { form } from '@/constants/strings/form';
+
+interface FormFooterProps {
+  onBack(): void;
+  /** Absent on the last step. */
+  onNext?(): void;
+  onSubmit(): void;
+  children: ReactNode;
+}
+
+export function FormFooter({ onBack, onNext, onSubmit, children }: FormFooterProps): ReactNode {
+  return (
+    <ScreenFooter>
+      {children}
+      <Row>
+        <Button variant="outline" label={common.back} onPress={onBack} style={screenStyles.grow} />
+        {onNext ? <Button variant="outline" label={form.next} onPress={onNext} style={screenStyles.grow} /> : null}
+        <Button label={form.submit} onPress={onSubmit} style={screenStyles.grow} />
+      </Row>
+    </ScreenFooter>
+  );
+}

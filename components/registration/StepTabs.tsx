@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Txt } from '@/components/ui/Txt';
+import { form, stepNames } from '@/constants/strings/form';
+import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { STEPS, type Step } from '@/lib/domain/formText';
+
+interface StepTabsProps {
+  current: Step;
+  faultySteps: Step[];
+  onChoose(step: Step): void;
+}
+
+export function StepTabs({ current, faultySteps, onChoose }: StepTabsProps): ReactNode {
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {STEPS.map((step) => {
+        const faulty = faultySteps.includes(step);
+        const color = step === current ? colors.textOnFill : faulty ? colors.error : colors.primary;
+        return (
+          <Pressable
+            key={step}
+            role="tab"
+            aria-selected={step === current}
+            aria-label={faulty ? `${stepNames[step]}, ${form.stepHasErrors}` : stepNames[step]}
+            onPress={() => onChoose(step)}
+            style={({ pressed }) => [styles.tab, pressed && styles.pressed, step === current && styles.current]}
+          >
+            {faulty ? <Icon name="error" size={16} color={color} /> : null}
+            <Txt variant="caps" style={{ color }}>
+              {stepNames[step]}
+            </Txt>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    backgroundColor: colors.surface,
+    borderBottomWidth: stroke.thick,
+    borderColor: colors.primary,
+  },
+  tab: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressed: { backgroundColor: colors.blueTint },
+  current: { backgroundColor: colors.primary },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { statusNames } from '@/constants/strings/common';
+import { colors, radius, space, statusColors, stroke } from '@/constants/tokens';
+import type { Status } from '@/lib/domain/uploadState';
+
+import { Txt } from './Txt';
+
+export function Badge({ status }: { status: Status }): ReactNode {
+  return (
+    <View style={[styles.badge, { backgroundColor: statusColors[status] }]}>
+      <Txt variant="caps">{statusNames[status]}</Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs / 2,
+    borderWidth: stroke.thin,
+    borderColor: colors.text,
+    borderRadius: radius.badge,
+  },
+});

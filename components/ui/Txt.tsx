@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { capitals, colors, fontSize } from '@/constants/tokens';
+
+type Variant = keyof typeof variants;
+
+export function Txt({ variant = 'body', style, ...props }: TextProps & { variant?: Variant }): ReactNode {
+  const role = variant === 'title' || variant === 'heading' ? 'heading' : undefined;
+  return <Text role={role} {...props} style={[styles.base, variants[variant], style]} />;
+}
+
+const styles = StyleSheet.create({
+  // Left, so that a right-to-left name lines up with its neighbours.
+  base: { color: colors.text, textAlign: 'left', flexShrink: 1 },
+});
+
+const variants = StyleSheet.create({
+  title: { ...capitals, fontSize: fontSize.xl, fontWeight: '900' },
+  heading: { ...capitals, fontSize: fontSize.lg },
+  caps: { ...capitals, fontSize: fontSize.xs },
+  name: { fontSize: fontSize.lg, fontWeight: '800' },
+  strong: { fontSize: fontSize.md, fontWeight: '700' },
+  body: { fontSize: fontSize.md },
+  small: { fontSize: fontSize.sm },
+  hint: { fontSize: fontSize.sm, color: colors.textSecondary },
+  error: { fontSize: fontSize.sm, fontWeight: '700', color: colors.error },
+});

@@ -1,0 +1,3 @@
+declare module 'react-native-paper/lib/module/styles/themes' {
+  export { MD3LightTheme } from 'react-native-paper';
+}

@@ -1,0 +1,28 @@
+import type { Age } from '@/lib/domain/age';
+import { dateParts, localDate, type CalendarDate } from '@/lib/domain/calendar';
+import type { Timestamp } from '@/lib/domain/time';
+
+// prettier-ignore
+const MONTHS = [
+  'January', 'February', 'March', 'April', 'May', 'June',
+  'July', 'August', 'September', 'October', 'November', 'December',
+];
+
+export function formatDate(date: CalendarDate): string {
+  const { day, month, year } = dateParts(date);
+  return `${day} ${MONTHS[month - 1]} ${year}`;
+}
+
+/** In the phone's time zone: "Today 14:05", or "5 Jan 2027 14:05". */
+export function formatMoment(moment: Timestamp, today: CalendarDate): string {
+  const date = localDate(moment);
+  const { day, month, year } = dateParts(date);
+  const time = new Date(moment).toTimeString().slice(0, 5);
+  return date === today ? `Today ${time}` : `${day} ${MONTHS[month - 1]?.slice(0, 3)} ${year} ${time}`;
+}
+
+export function formatAge({ years, months, days, estimated }: Age): string {
+  if (estimated) return years === 0 ? 'under 1 y' : `about ${years} y`;
+  if (months === 0) return `${days} d`;
+  return years < 2 ? `${months} mo` : `${years} y`;
+}

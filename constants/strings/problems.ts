@@ -1,0 +1,55 @@
+import { LIMITS } from '@/lib/domain/limits';
+import type { Problem } from '@/lib/domain/problems';
+import type { ProblemPlace } from '@/lib/domain/readForm';
+
+import { fieldLabels, fieldUnits, stepNames } from './form';
+
+export function placeLabel(place: ProblemPlace): string {
+  return place === 'vitals' ? stepNames.vitals : fieldLabels[place];
+}
+
+/** Says how to put it right. */
+export function problemMessage(place: ProblemPlace, problem: Problem): string {
+  const label = placeLabel(place);
+  const unit = place === 'vitals' ? undefined : fieldUnits[place];
+  switch (problem.code) {
+    case 'required':
+      return `${place.endsWith('Code') ? 'Choose' : 'Enter'} the ${label.toLowerCase()}`;
+    case 'bad_character':
+      return `Remove “${problem.character}”. A name can have letters, spaces, hyphens and apostrophes`;
+    case 'needs_letter':
+      return 'A name needs at least one letter';
+    case 'too_long':
+      return `Too long. Shorten it to ${problem.max.toLocaleString('en')} characters`;
+    case 'not_a_number':
+      return `${label}: enter one number, with no letters or spaces`;
+    case 'not_whole':
+      return `${label}: enter a whole number`;
+    case 'too_precise':
+      return `Use at most ${LIMITS.decimalPlaces} digits after the point`;
+    case 'out_of_range':
+      return `${label} must be from ${problem.min} to ${problem.max}${unit ? ` ${unit}` : ''}`;
+    case 'fahrenheit':
+      return 'Enter °C. This looks like °F';
+    case 'not_below_systolic':
+      return 'Diastolic must be below systolic';
+    case 'no_vitals':
+      return 'Enter at least one vital sign';
+    case 'bad_phone':
+      return `Enter ${LIMITS.phoneDigitsMin} to ${LIMITS.phoneDigitsMax} digits. A + may come first`;
+    case 'short_year':
+      return 'Enter the year with 4 digits, like 1988';
+    case 'no_such_date':
+      return 'That month has no such day. Check the day and month';
+    case 'born_in_future':
+      return 'This date is in the future. Check it, and the phone’s own date';
+    case 'born_too_long_ago':
+      return `This date is over ${LIMITS.ageYears} years ago. Check the year`;
+    case 'no_age':
+      return 'Enter a date of birth or an estimated age';
+    case 'both_ages':
+      return 'Keep the date of birth or the estimated age, not both';
+    case 'retired':
+      return `This ${place === 'idDocTypeCode' ? label : label.toLowerCase()} is no longer in use. Choose another`;
+  }
+}

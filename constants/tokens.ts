@@ -1,0 +1,43 @@
+import type { Status } from '@/lib/domain/uploadState';
+
+export const colors = {
+  ground: '#FFFFFF',
+  surface: '#F1F3F4',
+  text: '#000000',
+  textSecondary: '#666666',
+  textOnFill: '#FFFFFF',
+  outline: '#007AFF',
+  primary: '#0056CC',
+  secondary: '#5856D6',
+  error: '#C4001A',
+  grey: '#D5D8DC',
+  amber: '#FF9500',
+  cyan: '#00C7FF',
+  red: '#FF3B30',
+  green: '#34C759',
+  amberTint: '#FFF1DB',
+  redTint: '#FFECEB',
+  greenTint: '#E6F8EA',
+  blueTint: '#E8F2FF',
+} as const;
+
+export const statusColors: Record<Status, string> = {
+  draft: colors.grey,
+  pending: colors.amber,
+  uploading: colors.cyan,
+  failed: colors.red,
+  uploaded: colors.green,
+};
+
+export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
+export const fontSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 24, xxl: 32 } as const;
+export const stroke = { thin: 2, thick: 4 } as const;
+export const radius = { badge: 2, control: 4, card: 8 } as const;
+
+export const TOUCH_TARGET = 48;
+export const SHADOW_OFFSET = 4;
+
+// Android's `elevation` can't draw a shadow with no blur.
+export const hardShadow = `${SHADOW_OFFSET}px ${SHADOW_OFFSET}px 0 ${colors.outline}`;
+
+export const capitals = { fontWeight: '800', letterSpacing: 1, textTransform: 'uppercase' } as const;

@@ -1,0 +1,9 @@
+import { useServices } from '@/contexts/ServicesContext';
+import { localDate, type CalendarDate } from '@/lib/domain/calendar';
+import { useSyncExternalStore } from 'react';
+
+/** Changes when the day does, so that ages and "Today" don't go stale on a screen left open overnight. */
+export function useToday(): CalendarDate {
+  const { changes, now } = useServices();
+  return useSyncExternalStore(changes.subscribe, () => localDate(now()));
+}
