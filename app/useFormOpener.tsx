@@ -19,7 +19,8 @@ interface FormOpener {
 export function useFormOpener(show: (request: FormRequest) => void, localId?: string): FormOpener {
   const { forms } = useServices();
   const viewer = useSession();
-  const recovered = (useUnsavedForms() ?? []).filter((unsaved) => !localId || unsaved.localId === localId);
+  const concerns = (unsaved: UnsavedForm): boolean => !localId || unsaved.localId === localId;
+  const recovered = useUnsavedForms()?.filter(concerns) ?? [];
   const [asking, setAsking] = useState<{ unsaved: UnsavedForm; then: FormRequest } | null>(null);
   const { run, error } = useAction();
 
@@ -37,10 +38,14 @@ export function useFormOpener(show: (request: FormRequest) => void, localId?: st
   }
 
   function open(request: FormRequest): void {
-    // Text that can't be resumed stands only in the way of editing its own record.
-    const unsaved = recovered.find(({ state }) => localId || state === 'resumable');
-    if (unsaved) setAsking({ unsaved, then: request });
-    else show(request);
+    run(async () => {
+      // Read afresh, since a tap can come before the list above has loaded.
+      const waiting = (await forms.unsaved(viewer)).filter(concerns);
+      // Text that can't be resumed stands only in the way of editing its own record.
+      const unsaved = waiting.find(({ state }) => localId || state === 'resumable');
+      if (unsaved) setAsking({ unsaved, then: request });
+      else show(request);
+    });
   }
 
   const offers = (

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PatientRow } from '@/components/patients/PatientRow';
-import { REGISTER_BAR_HEIGHT, RegisterBar } from '@/components/patients/RegisterBar';
+import { PLUS_CLEARANCE, RegisterBar } from '@/components/patients/RegisterBar';
 import { StatusChips } from '@/components/patients/StatusChips';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -100,7 +100,7 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
 
 const styles = StyleSheet.create({
   site: { flex: 1, flexGrow: 99, textAlign: 'right', fontWeight: '700' },
-  list: { paddingBottom: REGISTER_BAR_HEIGHT },
+  list: { paddingBottom: PLUS_CLEARANCE },
   header: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
   empty: { padding: space.lg, textAlign: 'center' },
 });

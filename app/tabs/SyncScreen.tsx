@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { MasterDataCard } from '@/components/sync/MasterDataCard';
@@ -17,7 +18,9 @@ import type { TabProps } from '../routes';
 
 export function SyncScreen({ navigation }: TabProps<'Sync'>): ReactNode {
   const status = useSyncStatus();
-  if (!status) return null;
+  // Leaving the tab drops its messages, which would be out of date on return.
+  const focused = useIsFocused();
+  if (!status || !focused) return null;
   return (
     <Screen inTab title={syncCenter.title}>
       <ScreenBody>

@@ -1,52 +1,48 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Txt } from '@/components/ui/Txt';
 import { list } from '@/constants/strings/patients';
-import { space } from '@/constants/tokens';
+import { colors, space, stroke } from '@/constants/tokens';
 
 export type Confirmation = keyof typeof list.confirmations;
 
 const PLUS_SIZE = 64;
 
-/** How much of the list's foot the bar can cover. */
-export const REGISTER_BAR_HEIGHT = 2 * PLUS_SIZE;
+/** How much of the list's foot the floating "+" covers. */
+export const PLUS_CLEARANCE = PLUS_SIZE + space.md;
 
-/** The "+", and beside it the word that the last form was saved. */
-export function RegisterBar({
-  confirmation,
-  onRegister,
-}: {
+interface RegisterBarProps {
   confirmation?: Confirmation;
   onRegister(): void;
-}): ReactNode {
+}
+
+/** The floating "+", which docks beside the word that the last form was saved. */
+export function RegisterBar({ confirmation, onRegister }: RegisterBarProps): ReactNode {
+  if (!confirmation) return <Button icon="add" label={list.register} onPress={onRegister} style={styles.floating} />;
   return (
-    <View style={styles.bar}>
-      {confirmation ? (
-        <View style={styles.confirmation}>
-          <Notice tone="success" message={list.confirmations[confirmation]}>
-            <Button variant="outline" label={list.registerNext} onPress={onRegister} />
-          </Notice>
-        </View>
-      ) : null}
-      <Button icon="add" label={list.register} onPress={onRegister} style={styles.plus} />
-    </View>
+    <Row style={styles.bar}>
+      <Txt variant="small" role="status" aria-live="polite" style={styles.confirmation}>
+        {list.confirmations[confirmation]}
+      </Txt>
+      <Button variant="outline" label={list.registerNext} onPress={onRegister} style={styles.next} />
+      <Button icon="add" label={list.register} onPress={onRegister} style={styles.docked} />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  floating: { position: 'absolute', right: space.md, bottom: space.md, width: PLUS_SIZE, height: PLUS_SIZE },
   bar: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
-    bottom: space.md,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    gap: space.sm,
-    pointerEvents: 'box-none',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    backgroundColor: colors.greenTint,
+    borderTopWidth: stroke.thick,
+    borderColor: colors.green,
   },
-  confirmation: { flex: 1 },
-  plus: { width: PLUS_SIZE, height: PLUS_SIZE },
+  confirmation: { flex: 1, fontWeight: '700' },
+  next: { maxWidth: '52%' },
+  docked: { paddingHorizontal: 0 },
 });

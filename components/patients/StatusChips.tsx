@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Choice } from '@/components/ui/Choice';
 import { statusNames } from '@/constants/strings/common';
@@ -7,23 +7,15 @@ import { list } from '@/constants/strings/patients';
 import { space } from '@/constants/tokens';
 import { STATUSES, type Status } from '@/lib/domain/uploadState';
 
-export function StatusChips({
-  chosen,
-  onChoose,
-}: {
+interface StatusChipsProps {
   chosen: Status | null;
   onChoose(status: Status | null): void;
-}): ReactNode {
+}
+
+/** Wrapped, not scrolled sideways: Failed must not be out of sight. */
+export function StatusChips({ chosen, onChoose }: StatusChipsProps): ReactNode {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={list.filters}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <View role="radiogroup" aria-label={list.filters} style={styles.chips}>
       {[null, ...STATUSES].map((status) => (
         <Choice
           key={status ?? 'all'}
@@ -31,13 +23,14 @@ export function StatusChips({
           label={status ? statusNames[status] : list.all}
           chosen={status === chosen}
           onChoose={() => onChoose(status)}
+          style={styles.chip}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -space.md },
-  chips: { gap: space.sm, paddingHorizontal: space.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  chip: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.xs },
 });

@@ -50,10 +50,10 @@ export function useFormSteps(
     else Keyboard.dismiss();
   }, [position, form, scroller, content]);
 
-  function goTo(next: Step): void {
+  function goTo(next: Step, place?: ProblemPlace): void {
     // Going back to check something is no reason to be told off for the step not yet done.
     if (STEPS.indexOf(next) > STEPS.indexOf(step)) reveal(placesOfStep(step));
-    setPosition({ step: next });
+    setPosition({ step: next, place });
   }
 
   return {
@@ -73,7 +73,7 @@ export function useFormSteps(
       const next = fields.slice(fields.indexOf(field) + 1).find(takesTyping);
       const nextStep = STEPS[STEPS.indexOf(step) + 1];
       if (next) form.setFocus(next);
-      else if (nextStep) goTo(nextStep);
+      else if (nextStep) goTo(nextStep, FIELDS_OF_STEP[nextStep][0]);
     },
   };
 }

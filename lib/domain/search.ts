@@ -24,6 +24,8 @@ const SPACE_IN_PHONE = /([+\d()[\].-]) (?=[\d()[\].-]+(?: |$))/g;
 const ID_LIKE = /^([\da-f]{4,8}|[\da-f]{8}-[\da-f-]*)$/;
 const LONGEST_COUNTRY_CODE = 3;
 const SHORTEST_SUBSCRIBER_NUMBER = LIMITS.phoneDigitsMin - 1;
+/** Two numbers that end in this many of the same digits are nearly always one number. */
+const TELLING_DIGITS = 8;
 const MAX_QUERY_LENGTH = 130;
 const MAX_TERMS = 12;
 
@@ -54,8 +56,8 @@ function phoneTerm(digits: string): Pick<SearchTerm, 'needles' | 'core'> {
     const rest = typed.slice(dropped);
     if (rest.length >= SHORTEST_SUBSCRIBER_NUMBER) needles.push(`${EDGE}${rest}${EDGE}`, `${EDGE}0${rest}${EDGE}`);
   }
-  // Some countries' trunk prefix is 8 or 1, before ten digits.
-  if (typed.length > 10) needles.push(`${typed.slice(-10)}${EDGE}`);
+  // Not every trunk prefix is 0: some are 8, 80 or 1.
+  if (typed.length > TELLING_DIGITS) needles.push(`${typed.slice(-TELLING_DIGITS)}${EDGE}`);
   return { needles, core: typed.slice(-SHORTEST_SUBSCRIBER_NUMBER) };
 }
 

@@ -1,4 +1,5 @@
-import { API_ROUTES, BATCH_ROUTE, patient, SUPERVISOR } from './support/app';
+import { SUPERVISOR } from '../support/accounts';
+import { API_ROUTES, BATCH_ROUTE, patient } from './support/app';
 import { expect, test } from './support/fixtures';
 
 test('1. First sign-in offline', async ({ app }) => {

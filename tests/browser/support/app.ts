@@ -1,9 +1,8 @@
 import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 
-export const PASSWORD = 'demo-password';
-export const REGISTRAR = 'registrar@example.org';
-export const SECOND_REGISTRAR = 'registrar2@example.org';
-export const SUPERVISOR = 'supervisor@example.org';
+import { PASSWORD, REGISTRAR } from '../../support/accounts';
+import { changeDatabaseFile } from './deviceDatabase';
+
 export const API_ROUTES = /\/(auth\/login|health|master|patients\/\w+)(\?|$)/;
 export const BATCH_ROUTE = '**/patients/batch';
 
@@ -141,6 +140,10 @@ export class App {
     session.send('Page.crash').catch(() => undefined);
     await crashed;
     await this.closeAndReopen();
+  }
+
+  async reopenAfterChanging(change: (file: string) => unknown) {
+    await this.closeAndReopen(() => changeDatabaseFile(this.context, this.url, change));
   }
 
   async closeAndReopen(meanwhile?: () => Promise<unknown>) {

@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+import { createHttpApi } from '@/lib/api/httpApi';
+
+async function clientOf(handler) {
+  const server = createServer(handler).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => void server.close().closeAllConnections());
+  return createHttpApi({ baseURL: `http://127.0.0.1:${server.address().port}` });
+}
+
+test.each([
+  [200, '<html>Log in</html>', 'unreadable'],
+  [200, '{"results":[{"localId":', 'unreadable'],
+  [200, '{}', 'unreadable'],
+  [307, '', 'unexpected_status'],
+  [401, '<html>Proxy</html>', 'unexpected_status'],
+  [401, '{"error":"No"}', 'unauthorized'],
+  [403, '<html>Firewall</html>', 'unexpected_status'],
+  [413, '<html>Too large</html>', 'bad_request'],
+  [503, '', 'server_error'],
+])('%i with %s is %s', async (status, body, code) => {
+  const api = await clientOf((_, response) => response.writeHead(status, { location: '/elsewhere' }).end(body));
+  expect((await api.uploadBatch('token', [])).failure.code).toBe(code);
+});
+
+test('a dropped connection is a plain code, with no token or body in it', async () => {
+  const api = await clientOf((request) => request.socket.destroy());
+  expect(await api.uploadBatch('token', [])).toEqual({ ok: false, failure: { code: 'no_connection' } });
+});
+
+test.each([
+  [{ 'retry-after': '90' }, 90_000],
+  [{ 'retry-after': 'Wed, 06 Jan 2010 12:02:00 GMT', date: 'Wed, 06 Jan 2010 12:00:00 GMT' }, 120_000],
+  [{}, undefined],
+])('%j means a wait of %s ms', async (headers, retryAfter) => {
+  const api = await clientOf((_, response) => response.writeHead(429, headers).end());
+  expect(await api.uploadBatch('token', [])).toMatchObject({ failure: { code: 'rate_limited' }, retryAfter });
+});
+
+test('a body that never ends is cut off at the deadline', async () => {
+  let began;
+  const beginning = new Promise((resolve) => (began = resolve));
+  const api = await clientOf((_, response) => response.writeHead(200).write('{"ok":', began));
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => vi.useRealTimers());
+  const reply = api.health('token');
+  await beginning;
+  vi.advanceTimersByTime(5000);
+  expect((await reply).failure.code).toBe('timeout');
+});

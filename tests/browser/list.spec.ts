@@ -1,0 +1,48 @@
+import Sqlite from 'better-sqlite3';
+
+import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
+
+import { storedPatient } from '../support/patients';
+import { nodeConnection } from '../support/sqlite';
+import { patient } from './support/app';
+import { expect, test } from './support/fixtures';
+
+test('search and chips narrow the list, and a save clears them', async ({ app }) => {
+  await app.start();
+  await app.register(patient('Chebet', { 'Family name': 'Ng’etich', Phone: '0700 123456' }));
+  await app.begin({ 'Given name': 'Ruma', 'Family name': '-' });
+  await app.tap('Save draft');
+  const shortId = (await app.row('Chebet').textContent()).slice(-8);
+  for (const search of ["ng'etich CHEB", '+256 700 123456', shortId]) {
+    await app.field('Search patients').fill('%');
+    await expect(app.text('No patient matches')).toBeVisible();
+    await app.field('Search patients').fill(search);
+    await expect(app.rows()).toHaveText([/^Chebet Ng’etich/]);
+  }
+  await app.tap('Clear search');
+  await app.radio('Draft').click();
+  await expect(app.rows()).toHaveText([/^RumaDraft/]);
+  await app.register(patient('Amina'));
+  await expect(app.rows()).toHaveCount(3);
+});
+
+test('a long list pages to its end, and draws only a few rows at a time', async ({ app }) => {
+  await app.start();
+  await app.cutApi();
+  await app.reopenAfterChanging(async (file) => {
+    const database = new Sqlite(file);
+    const store = await openSqliteStore(nodeConnection(database));
+    await store.write(async ({ patients, values }) => {
+      const createdBy = (await values.get('session')).userId;
+      for (const givenName of ['Oldest', ...Array(199).fill('Other')])
+        await patients.save(storedPatient({ givenName }, { createdBy }));
+    });
+    database.close();
+  });
+  await app.rows().first().hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 3000);
+    await expect(app.row('Oldest')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  expect(await app.rows().count()).toBeLessThan(45);
+});

@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+
+import { ageOn, birthFrom } from '@/lib/domain/age';
+import { flagFor } from '@/lib/domain/flags';
+
+const TODAY = '2027-01-06';
+const bornOn = (date) => ageOn({ bornOn: date, estimated: false }, TODAY);
+const estimated = (years) => ageOn(birthFrom({ dateOfBirth: null, estimatedAgeYears: years }, TODAY), TODAY);
+const level = (name, value, age) => flagFor(name, value, age)?.level ?? 'normal';
+
+test('55 breaths a minute is normal at 3 weeks and amber at 4 months', () => {
+  expect(flagFor('respRate', 55, bornOn('2026-12-16'))).toBeNull();
+  expect(flagFor('respRate', 55, bornOn('2026-09-06'))).toEqual({ level: 'high', forAge: true });
+});
+
+// The lowest and highest normal values of pulse, breaths, systolic and diastolic; null where there is no limit.
+// prettier-ignore
+test.each([
+  ['28 days', bornOn('2026-12-09'), [100, 160], [30, 59], [60, 104], [null, 56]],
+  ['29 days', bornOn('2026-12-08'), [100, 160], [30, 59], [70, 104], [null, 56]],
+  ['2 months', bornOn('2026-11-06'), [100, 160], [30, 49], [70, 104], [null, 56]],
+  ['an estimate of 0', estimated(0), [100, 160], [30, 49], [70, 104], [null, 56]],
+  ['1 year', estimated(1), [80, 140], [20, 39], [72, 112], [null, 72]],
+  ['4 years', estimated(4), [80, 140], [20, 39], [78, 112], [null, 72]],
+  ['5 years', estimated(5), [75, 120], [18, 25], [80, 120], [null, 80]],
+  ['11 years', estimated(11), [75, 120], [18, 25], [90, 120], [null, 80]],
+  ['12 years', estimated(12), [60, 100], [12, 20], [90, 131], [null, 83]],
+  ['17 years', bornOn('2009-01-07'), [60, 100], [12, 20], [90, 131], [null, 83]],
+  ['18 years', bornOn('2009-01-06'), [60, 100], [12, 20], [90, 139], [60, 89]],
+])('the bands at %s', (_, age, ...bands) => {
+  ['pulseBpm', 'respRate', 'systolic', 'diastolic'].forEach((name, at) => {
+    const [low, high] = bands[at];
+    const levels = [(low ?? 31) - 1, low ?? 31, high, high + 1].map((value) => level(name, value, age));
+    expect(levels, name).toEqual([low ? 'low' : 'normal', 'normal', 'normal', 'high']);
+  });
+});
+
+test('with no age, only temperature and SpO₂ are flagged', () => {
+  expect([35.4, 35.5, 37.9, 38].map((value) => level('temperatureC', value, null))).toEqual([
+    'low',
+    'normal',
+    'normal',
+    'high',
+  ]);
+  expect([91, 92].map((value) => level('spo2Pct', value, null))).toEqual(['low', 'normal']);
+  expect(flagFor('pulseBpm', 240, null)).toBeNull();
+  expect(flagFor('temperatureC', 39, estimated(30))).toEqual({ level: 'high', forAge: false });
+});

@@ -1,0 +1,221 @@
+import { describe, expect, test } from 'vitest';
+
+import { formatAge } from '@/constants/strings/dates';
+import { problemMessage } from '@/constants/strings/problems';
+import { VITAL_NAMES } from '@/data/vitals';
+import { ageOn, birthFrom } from '@/lib/domain/age';
+import { fullName } from '@/lib/domain/names';
+import { readForm } from '@/lib/domain/readForm';
+import { bmiOf } from '@/lib/domain/vitals';
+
+import { formText } from '../support/phone';
+
+const TODAY = '2027-01-06';
+const read = (changes) => readForm(formText(changes), TODAY);
+const codes = (changes) =>
+  Object.fromEntries(Object.entries(read(changes).problems).map(([place, { code }]) => [place, code]));
+const born = (birthDay, birthMonth, birthYear) => ({ birthDay, birthMonth, birthYear });
+
+test('names, sex, an age, one vital and a visit type are required, and nothing else', () => {
+  expect(codes({})).toEqual({});
+  expect(
+    codes({ givenName: ' ', familyName: '', sexCode: '', estimatedAgeYears: '', temperatureC: '', visitTypeCode: '' }),
+  ).toEqual({
+    givenName: 'required',
+    familyName: 'required',
+    sexCode: 'required',
+    estimatedAgeYears: 'no_age',
+    vitals: 'no_vitals',
+    visitTypeCode: 'required',
+  });
+});
+
+describe('names', () => {
+  test.each([
+    "Ng'etich",
+    'Ng’etich',
+    'सुनीता',
+    'Ọláyẹ́mí',
+    '李',
+    'Anne-Marie',
+    'Рамада́н',
+    'علی\u200Cرضا',
+    'Gal·la',
+    'བསྟན་འཛིན',
+    '𠮷田',
+  ])('%s is accepted as written', (name) => {
+    const { details, problems } = read({ givenName: name, familyName: name });
+    expect(problems).toEqual({});
+    expect(details.givenName).toBe(name.normalize('NFC'));
+  });
+
+  test('stray spaces and invisible marks go, and accents are composed', () => {
+    expect(read({ givenName: '\u200F Jose\u0301 \u00A0\tMaría ' }).details.givenName).toBe('José María');
+  });
+
+  test.each([
+    ['Ruma2', '2'],
+    ['A.B', '.'],
+    ['Ruma🙂', '🙂'],
+  ])('the error for %s names "%s"', (name, character) => {
+    expect(problemMessage('givenName', read({ givenName: name }).problems.givenName)).toContain(`“${character}”`);
+  });
+
+  test.each(['---', '-', "'", 'ʼ', '\u0301'])('%s has no letter', (name) => {
+    expect(codes({ givenName: name })).toEqual({ givenName: 'needs_letter' });
+  });
+
+  test('a lone hyphen as family name means one name, and the list leaves it out', () => {
+    const { details, problems } = read({ givenName: 'Ruma', familyName: ' - ' });
+    expect(problems).toEqual({});
+    expect(fullName(details)).toBe('Ruma');
+    expect(codes({ familyName: '---' })).toEqual({ familyName: 'needs_letter' });
+  });
+
+  test('60 letters fit, whatever marks they carry, and 61 do not', () => {
+    expect(codes({ givenName: 'ẹ́'.repeat(60), familyName: '𠮷'.repeat(60) })).toEqual({});
+    expect(codes({ givenName: 'a'.repeat(61) })).toEqual({ givenName: 'too_long' });
+  });
+});
+
+describe('numbers', () => {
+  test.each([
+    ['weightKg', '3,4', 3.4],
+    ['weightKg', ' 70. ', 70],
+    ['weightKg', '.5', 0.5],
+    ['temperatureC', '٣٧٫٥', 37.5],
+    ['temperatureC', '۳۷٫۵', 37.5],
+    ['temperatureC', '３７．５', 37.5],
+    ['pulseBpm', '७८', 78],
+    ['pulseBpm', '৭৮', 78],
+    ['pulseBpm', '072', 72],
+  ])('%s "%s" is %d', (name, typed, value) => {
+    expect(read({ [name]: typed })).toMatchObject({ measured: { [name]: value }, problems: {} });
+  });
+
+  test.each(['3,4,5', '70kg5', '70 5', '1e2', '0x40', '-70', '+70', '.', '7²', '1٬000'])(
+    'weight "%s" is an error',
+    (typed) => {
+      expect(codes({ weightKg: typed, temperatureC: '' })).toEqual({ weightKg: 'not_a_number' });
+      expect(read({ weightKg: typed }).measured.weightKg).toBeNull();
+    },
+  );
+
+  test('0 is a value, not a blank', () => {
+    expect(read({ estimatedAgeYears: '0' }).details.estimatedAgeYears).toBe(0);
+    expect(codes({ weightKg: '0' })).toEqual({ weightKg: 'out_of_range' });
+  });
+
+  test('nothing is rounded', () => {
+    expect(codes({ pulseBpm: '72.5', weightKg: '70.1234', estimatedAgeYears: '1,5' })).toEqual({
+      pulseBpm: 'not_whole',
+      weightKg: 'too_precise',
+      estimatedAgeYears: 'not_whole',
+    });
+  });
+
+  test('a temperature that looks like °F says "Enter °C"', () => {
+    expect(problemMessage('temperatureC', read({ temperatureC: '98.6' }).problems.temperatureC)).toContain('Enter °C');
+    expect(codes({ temperatureC: '372' })).toEqual({ temperatureC: 'out_of_range' });
+  });
+});
+
+describe('vitals', () => {
+  // prettier-ignore
+  const RANGES = [[0.5, 300], [30, 250], [30, 45], [50, 260], [30, 160], [20, 250], [50, 100], [5, 80]];
+
+  test.each(VITAL_NAMES.map((name, at) => [name, ...RANGES[at]]))('%s runs from %d to %d', (name, min, max) => {
+    for (const value of [min, max]) expect(codes({ [name]: String(value) })).toEqual({});
+    for (const value of [min - 0.1, max + 0.1])
+      expect(codes({ [name]: value.toFixed(1) })).toEqual({ [name]: 'out_of_range' });
+  });
+
+  test('diastolic must be below systolic, if both are given', () => {
+    expect(codes({ systolic: '80', diastolic: '80' })).toEqual({ diastolic: 'not_below_systolic' });
+    expect(codes({ systolic: '81', diastolic: '80' })).toEqual({});
+    expect(read({ temperatureC: '36.8' })).toMatchObject({
+      measured: { systolic: null, diastolic: null },
+      problems: {},
+    });
+  });
+
+  test.each([
+    [70, 175, 22.9],
+    [48, 160, 18.8],
+    [72.2, 200, 18.1],
+    [70, null, null],
+  ])('the BMI of %d kg at %s cm is %s', (weightKg, heightCm, bmi) => {
+    expect(bmiOf({ weightKg, heightCm })).toBe(bmi);
+  });
+});
+
+describe('phones', () => {
+  test.each([
+    ['+977 971-0000000', '+9779710000000'],
+    ['(020) 7000.0000', '02070000000'],
+    ['\u202A+256 700 000000\u202C', '+256700000000'],
+    ['٠٧٠٠٠٠٠٠٠١', '0700000001'],
+    ['1234567', '1234567'],
+  ])('%s is kept as %s', (typed, phone) => {
+    expect(read({ phone: typed })).toMatchObject({ details: { phone }, problems: {} });
+  });
+
+  test.each(['123456', '1234567890123456', '0700+000001', '0700000001 / 0700000002', 'none'])(
+    '%s is an error',
+    (phone) => {
+      expect(codes({ phone })).toEqual({ phone: 'bad_phone' });
+    },
+  );
+});
+
+describe('birth', () => {
+  test('the typed day, month and year are the date', () => {
+    expect(read(born('1', '٣', '1988')).details).toMatchObject({ dateOfBirth: '1988-03-01', estimatedAgeYears: null });
+  });
+
+  test.each([
+    [born('30', '2', '1988'), { birthDay: 'no_such_date' }],
+    [born('29', '2', '2023'), { birthDay: 'no_such_date' }],
+    [born('29', '2', '2024'), {}],
+    [born('1', '13', '1988'), { birthMonth: 'out_of_range' }],
+    [born('1', '3', '88'), { birthYear: 'short_year' }],
+    [born('', '', '1988'), { birthDay: 'required', birthMonth: 'required' }],
+    [born('6', '1', '2027'), {}],
+    [born('7', '1', '2027'), { birthYear: 'born_in_future' }],
+    [born('6', '1', '1907'), {}],
+    [born('5', '1', '1907'), { birthYear: 'born_too_long_ago' }],
+    [{ ...born('1', '3', '1988'), estimatedAgeYears: '38' }, { estimatedAgeYears: 'both_ages' }],
+    [{ estimatedAgeYears: '121' }, { estimatedAgeYears: 'out_of_range' }],
+  ])('%j gives %j', (changes, expected) => {
+    expect(codes(changes)).toEqual(expected);
+  });
+
+  test.each([
+    ['2027-01-06', '0 d'],
+    ['2026-12-16', '21 d'],
+    ['2026-08-02', '5 mo'],
+    ['2025-01-07', '23 mo'],
+    ['1988-01-07', '38 y'],
+    ['1988-01-06', '39 y'],
+  ])('born %s is "%s"', (bornOn, shown) => {
+    expect(formatAge(ageOn({ bornOn, estimated: false }, TODAY))).toBe(shown);
+  });
+
+  test('an estimate ages from the day of entry', () => {
+    const birth = birthFrom({ dateOfBirth: null, estimatedAgeYears: 55 }, '2024-02-29');
+    const shown = ['2024-02-29', '2025-02-28', '2025-03-01'].map((day) => formatAge(ageOn(birth, day)));
+    expect(shown).toEqual(['about 55 y', 'about 55 y', 'about 56 y']);
+  });
+});
+
+test('notes keep their line breaks and lose other control characters', () => {
+  expect(read({ notes: 'One\r\nTwo\u0000\u0007 =SUM(A1) <b>' }).details.notes).toBe('One\nTwo =SUM(A1) <b>');
+});
+
+test('notes hold 2,000 characters and an ID number 64', () => {
+  expect(codes({ notes: '🙂'.repeat(2000), idDocNumber: '1'.repeat(64) })).toEqual({});
+  expect(codes({ notes: 'a'.repeat(2001), idDocNumber: '1'.repeat(65) })).toEqual({
+    notes: 'too_long',
+    idDocNumber: 'too_long',
+  });
+});

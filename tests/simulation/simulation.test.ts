@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest';
+
+import { simulate } from './simulate';
+
+test.each([1, 51, 101, 151, 201, 251])('nothing is lost, doubled or stuck in 50 seeds from %i', async (first) => {
+  for (let seed = first; seed < first + 50; seed += 1) {
+    await expect(simulate(seed), `Replay with: npm run -s simulate -- --seed ${seed}`).resolves.not.toHaveLength(0);
+  }
+});
+
+test('a seed replays the same run', async () => {
+  expect(await simulate(7)).toEqual(await simulate(7));
+  expect(await simulate(7)).not.toEqual(await simulate(8));
+});

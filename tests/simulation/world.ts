@@ -1,0 +1,167 @@
+import assert from 'node:assert/strict';
+import { setImmediate as idle } from 'node:timers/promises';
+
+import Sqlite from 'better-sqlite3';
+
+import type { FormText } from '@/lib/domain/formText';
+import type { StaffSession } from '@/lib/domain/session';
+import { DAY, MINUTE } from '@/lib/domain/time';
+import type { Editor } from '@/lib/registration/editor';
+import { StoreError } from '@/lib/storage/storeError';
+
+import { apiOver, type Link } from '../support/link';
+import { PASSWORD, REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
+import { formText, Phone, type Launched } from '../support/phone';
+import { seededRandom, type Random } from '../support/random';
+import type { InProcessServer } from '../support/server';
+import { Life } from './life';
+import { UnreliableNetwork } from './network';
+
+const USERS = [REGISTRAR, SECOND_REGISTRAR, SUPERVISOR];
+const CLOCK_JUMPS = [
+  0,
+  2 * MINUTE,
+  20 * MINUTE,
+  61 * MINUTE,
+  -5 * MINUTE,
+  -DAY,
+  31 * DAY,
+  -17 * 365 * DAY,
+  3 * 365 * DAY,
+];
+
+/** What the user was told is saved. It is kept apart from the app, and is the measure of both databases. */
+export interface Saved {
+  text: FormText;
+  submitted: boolean;
+  createdBy: string;
+}
+
+/** A phone, its users and the server, and all that can happen to them. */
+export class World {
+  readonly random: Random;
+  readonly phone: Phone;
+  readonly network: UnreliableNetwork;
+  readonly saved = new Map<string, Saved>();
+  life!: Life;
+  app!: Launched;
+  viewer!: StaffSession;
+  editor: Editor | null = null;
+  healthy = true;
+  private siteId = '';
+  private versions = 0;
+  private failure: unknown;
+
+  constructor(
+    seed: number,
+    readonly server: InProcessServer,
+  ) {
+    this.random = seededRandom(seed);
+    this.phone = new Phone(new Sqlite(':memory:'), this.random.uuid);
+    this.network = new UnreliableNetwork(this.random);
+  }
+
+  async begin() {
+    await this.launch();
+    await this.signIn();
+    await this.app.masterSync.pull('changes');
+    this.siteId = (await this.app.lists.sites())[0]!.id;
+    this.healthy = false;
+  }
+
+  async launch() {
+    const life = new Life(this.phone);
+    const link: Link = (request) => {
+      if (life.dead) return Promise.resolve(null);
+      return this.healthy ? request.deliver() : new Promise((reply) => this.network.inFlight.push({ request, reply }));
+    };
+    this.life = life;
+    this.editor = null;
+    this.app = await this.phone.launch(apiOver(link, this.server), life.beforeStatement);
+  }
+
+  /** Lets a job run as far as it can. It may never end, since the app can die under it. */
+  async act(job: () => Promise<unknown>) {
+    job().catch((error: unknown) => {
+      if (!(error instanceof StoreError && error.code === 'disk_full')) this.failure ??= error;
+    });
+    await idle();
+    if (this.failure) throw this.failure;
+    if (this.life.dead) await this.launch();
+  }
+
+  async signIn() {
+    await this.closeEditor();
+    this.life.calm();
+    const wasHealthy = this.healthy;
+    this.healthy = true;
+    const signingIn = this.app.sessions.signIn(this.random.pick(USERS), PASSWORD);
+    await idle();
+    this.healthy = wasHealthy;
+    assert.equal(await signingIn, null);
+    this.viewer = (await this.app.sessions.current())!;
+  }
+
+  jumpClock() {
+    this.phone.time += this.random.pick(CLOCK_JUMPS);
+  }
+
+  private anyRecord() {
+    const ids = [...this.saved.keys()];
+    return this.random.pick(this.random.chance(0.7) ? ids.slice(-3) : ids) ?? '';
+  }
+
+  async openNew() {
+    this.editor ??= await this.app.forms.open(this.viewer, { kind: 'new', siteId: this.siteId });
+  }
+
+  async openEdit() {
+    this.editor ??= await this.app.forms.open(this.viewer, { kind: 'edit', localId: this.anyRecord() });
+  }
+
+  async resumeOrDiscard() {
+    const [unsaved] = await this.app.forms.unsaved(this.viewer);
+    if (!unsaved || this.editor) return;
+    const { localId } = unsaved;
+    if (this.random.chance(0.3)) return this.app.forms.discardUnsaved(this.viewer, localId);
+    this.editor = await this.app.forms.open(this.viewer, { kind: 'resume', localId });
+  }
+
+  /** Every version differs from every other, in its details and in its vitals. */
+  type(editor: Editor) {
+    this.versions += 1;
+    const text = formText({ notes: `Version ${this.versions}`, weightKg: String(1 + this.versions / 4) });
+    editor.type(text);
+    void editor.flush();
+    return text;
+  }
+
+  async save() {
+    const { editor } = this;
+    if (!editor) return;
+    const text = this.type(editor);
+    const draft = editor.subject !== 'submitted' && this.random.chance(0.15);
+    const result = await editor.save(draft ? 'draft' : 'submit_despite_duplicate');
+    assert.equal(result.kind, 'saved', 'An open editor must be able to save');
+    const { localId } = editor.target;
+    this.saved.set(localId, {
+      text,
+      submitted: !draft,
+      createdBy: this.saved.get(localId)?.createdBy ?? this.viewer.userId,
+    });
+    this.editor = null;
+  }
+
+  async closeEditor() {
+    const { editor } = this;
+    this.editor = null;
+    if (editor)
+      await this.act(() => (this.random.chance(0.5) ? editor.discard().finally(editor.close) : editor.close()));
+  }
+
+  async remove() {
+    const localId = this.anyRecord();
+    if (this.editor?.target.localId === localId) return;
+    if (await this.app.records.remove(this.viewer, localId)) this.saved.delete(localId);
+  }
+}

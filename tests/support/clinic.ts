@@ -1,0 +1,110 @@
+import { onTestFinished } from 'vitest';
+
+import type { FormText } from '@/lib/domain/formText';
+import type { StaffSession } from '@/lib/domain/session';
+import type { WirePatient } from '@/lib/domain/wire';
+import type { SaveIntent } from '@/lib/registration/savePatient';
+
+import { apiOver, type Link, type LinkRequest } from './link';
+import { PASSWORD, REGISTRAR } from './accounts';
+import { formText, Phone, type Launched } from './phone';
+import { startInProcessServer, type InProcessServer } from './server';
+import type { BeforeStatement } from './sqlite';
+
+export const BATCH = '/patients/batch';
+
+export const delivered: Link = (request) => request.deliver();
+export const patientsIn = ({ body }: LinkRequest): WirePatient[] => JSON.parse(body!).patients;
+
+/** A signed-in phone and the real server, with a link between them that a test can break. */
+export class Clinic {
+  readonly phone = new Phone();
+  readonly requests: LinkRequest[] = [];
+  readonly faults = new Map<string, Link>();
+  beforeStatement?: BeforeStatement;
+  app!: Launched;
+  viewer!: StaffSession;
+  siteId = '';
+
+  constructor(readonly server: InProcessServer) {}
+
+  async relaunch() {
+    const link: Link = (request) => {
+      this.requests.push(request);
+      return (this.faults.get(request.path) ?? delivered)(request);
+    };
+    this.app = await this.phone.launch(apiOver(link, this.server), (sql) => this.beforeStatement?.(sql));
+  }
+
+  async signIn(email: string) {
+    const failure = await this.app.sessions.signIn(email, PASSWORD);
+    if (failure) throw new Error(`Sign-in failed: ${failure.code}`);
+    this.viewer = (await this.app.sessions.current())!;
+  }
+
+  openNew = async () => (await this.app.forms.open(this.viewer, { kind: 'new', siteId: this.siteId }))!;
+  openEdit = async (localId: string) => (await this.app.forms.open(this.viewer, { kind: 'edit', localId }))!;
+
+  async trySave(changes: Partial<FormText>, intent: SaveIntent = 'submit') {
+    const editor = await this.openNew();
+    editor.type(formText(changes));
+    const result = await editor.save(intent);
+    await editor.discard();
+    return result;
+  }
+
+  /** Resolves to the new record's local ID. */
+  async register(changes: Partial<FormText> = {}, intent: SaveIntent = 'submit_despite_duplicate') {
+    const result = await this.trySave(changes, intent);
+    if (result.kind !== 'saved') throw new Error(`Not saved: ${JSON.stringify(result)}`);
+    return result.patient.localId;
+  }
+
+  async registerMany(count: number) {
+    const ids = [];
+    while (ids.length < count) ids.push(await this.register({ notes: `Number ${ids.length + 1}` }));
+    return ids;
+  }
+
+  async edit(localId: string, changes: Partial<FormText>) {
+    const editor = await this.openEdit(localId);
+    editor.type({ ...editor.opening, ...changes });
+    const result = await editor.save('submit_despite_duplicate');
+    if (result.kind !== 'saved') throw new Error(`Not saved: ${JSON.stringify(result)}`);
+  }
+
+  record = async (localId: string) =>
+    (await this.app.records.open({ userId: '', role: 'supervisor' }, localId))!.patient;
+  upload = async (localId: string) => (await this.record(localId)).upload;
+  counts = async () => (await this.app.syncStatus()).counts;
+  outlook = async () => (await this.app.syncStatus()).outlook;
+  sync = () => this.app.uploader.run('automatic');
+  uploadNow = () => this.app.uploader.run('manual');
+  sent = (path: string) => this.requests.filter((request) => request.path === path);
+  batchSizes = () => this.sent(BATCH).map((request) => patientsIn(request).length);
+
+  /** The server stores the batch, and the phone never hears. */
+  loseBatchReplies() {
+    this.faults.set(BATCH, async ({ deliver }) => (await deliver(), null));
+  }
+
+  /** Stops the next request to `path` on its way. Resolves once it is there, to the function that ends it. */
+  stall(path: string) {
+    return new Promise<(fate?: Link) => void>((arrived) => {
+      this.faults.set(path, (request) => {
+        this.faults.delete(path);
+        return new Promise((reply) => arrived((fate = delivered) => reply(fate(request))));
+      });
+    });
+  }
+}
+
+export async function openClinic(email = REGISTRAR) {
+  const clinic = new Clinic(await startInProcessServer());
+  onTestFinished(() => clinic.server.close());
+  await clinic.relaunch();
+  await clinic.signIn(email);
+  await clinic.app.masterSync.pull('changes');
+  clinic.siteId = (await clinic.app.lists.sites())[0]!.id;
+  return clinic;
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import Sqlite from 'better-sqlite3';
+
+import type { Api } from '@/lib/api/api';
+import { BLANK_FORM, type FormText } from '@/lib/domain/formText';
+import type { Connection, Dependencies } from '@/lib/platform/dependencies';
+import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
+import { launchUseCases } from '@/lib/useCases';
+import { createSignal } from '@/utils/signal';
+
+import { nodeConnection, type BeforeStatement } from './sqlite';
+
+export const NOON = new Date(2027, 0, 6, 12).getTime();
+
+/** The least that can be submitted, with any changes. */
+export function formText(changes: Partial<FormText> = {}): FormText {
+  const least = {
+    givenName: 'Amina',
+    familyName: 'Testperson',
+    sexCode: 'F',
+    temperatureC: '37.2',
+    visitTypeCode: 'NEW',
+  };
+  return { ...BLANK_FORM, ...least, estimatedAgeYears: changes.birthYear ? '' : '30', ...changes };
+}
+
+/** What outlives a launch: real SQLite, and stand-ins for the keystore, the settings, the network and the clock. */
+export class Phone {
+  time = NOON;
+  connection: Connection = { connected: true, wifi: true };
+  token: string | null = null;
+  readonly preferences = new Map<string, string>();
+  readonly networkChanged = createSignal();
+  readonly reported: unknown[] = [];
+
+  constructor(
+    readonly database = new Sqlite(':memory:'),
+    readonly newId: () => string = randomUUID,
+  ) {}
+
+  setConnection(change: Partial<Connection>) {
+    this.connection = { ...this.connection, ...change };
+    this.networkChanged.emit();
+  }
+
+  async launch(api: Api, beforeStatement?: BeforeStatement) {
+    const dependencies: Dependencies = {
+      api,
+      store: await openSqliteStore(nodeConnection(this.database, beforeStatement)),
+      network: { current: async () => this.connection, subscribe: this.networkChanged.subscribe },
+      token: {
+        read: async () => this.token,
+        write: async (token) => void (this.token = token),
+        clear: async () => void (this.token = null),
+      },
+      preferences: {
+        getItem: async (key) => this.preferences.get(key) ?? null,
+        setItem: async (key, value) => void this.preferences.set(key, value),
+        removeItem: async (key) => void this.preferences.delete(key),
+      },
+      now: () => this.time,
+      newId: this.newId,
+      report: (error) => this.reported.push(error),
+    };
+    return { ...(await launchUseCases(dependencies)), dependencies, store: dependencies.store };
+  }
+}
+export type Launched = Awaited<ReturnType<Phone['launch']>>;

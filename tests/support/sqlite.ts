@@ -1,0 +1,27 @@
+import Sqlite from 'better-sqlite3';
+
+import type { SqlConnection, SqlValue } from '@/lib/storage/sqlite/connection';
+import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
+
+export type BeforeStatement = (sql: string) => void | Promise<void>;
+
+/** Real SQLite behind the app's connection. Like the app's own, it prepares each statement anew. */
+export function nodeConnection(database: Sqlite.Database, before?: BeforeStatement): SqlConnection {
+  return {
+    async exec(sql) {
+      await before?.(sql);
+      database.exec(sql);
+    },
+    async query(sql, params) {
+      await before?.(sql);
+      const statement = database.prepare(sql);
+      if (statement.reader) return statement.raw().all(params) as SqlValue[][];
+      statement.run(params);
+      return [];
+    },
+  };
+}
+
+export function openNodeStore(file = ':memory:') {
+  return openSqliteStore(nodeConnection(new Sqlite(file)));
+}
