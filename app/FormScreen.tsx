@@ -23,7 +23,15 @@ export function FormScreen({ route, navigation }: StackProps<'Form'>): ReactNode
   }
 
   if (editor === undefined) return null;
-  if (editor) return <RegistrationForm editor={editor} onSaved={showSaved} onLeft={() => navigation.goBack()} />;
+  if (editor)
+    return (
+      <RegistrationForm
+        key={editor.target.localId}
+        editor={editor}
+        onSaved={showSaved}
+        onLeft={() => navigation.goBack()}
+      />
+    );
   return (
     <Screen title={form.titles.submitted} onBack={() => navigation.goBack()}>
       <ScreenBody>

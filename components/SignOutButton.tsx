@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Prompt } from '@/components/ui/Prompt';
 import { settings as words } from '@/constants/strings/account';
 import { common } from '@/constants/strings/common';
+import { banner } from '@/constants/strings/sync';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSyncStatus } from '@/hooks/queries';
 import { useAction } from '@/hooks/useAction';
@@ -16,7 +17,7 @@ export function SignOutButton({ onSignInAgain }: { onSignInAgain(): void }): Rea
   const [asking, setAsking] = useState(false);
   const { run, error } = useAction();
   if (!status) return null;
-  const { queued, online } = status;
+  const { queued, held, online } = status;
   const close = (): void => setAsking(false);
 
   function signOut(): void {
@@ -38,6 +39,7 @@ export function SignOutButton({ onSignInAgain }: { onSignInAgain(): void }): Rea
         { label: common.close, onPress: close },
       ]}
     >
+      <Notice tone="warning" message={held > 0 ? banner.held(held) : null} />
       <UploadNowButton online={online} />
     </Prompt>
   );

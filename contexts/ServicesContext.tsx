@@ -1,12 +1,15 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
+import { reportError } from '@/lib/platform/crashReports';
 import type { UseCases } from '@/lib/useCases';
 
 const ServicesContext = createContext<UseCases | null>(null);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
+    // A first read that fails goes to the crash screen, which reports it. A later one leaves the old data showing.
+    queryCache: new QueryCache({ onError: (error, query) => query.state.data !== undefined && reportError(error) }),
     defaultOptions: {
       queries: {
         // Queries read the device, so they need no network, and go stale only when the store says so.

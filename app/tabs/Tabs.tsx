@@ -1,11 +1,11 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { common } from '@/constants/strings/common';
-import { capitals, colors, fontSize, stroke } from '@/constants/tokens';
+import { capitals, colors, fontSize, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { lightBuzz } from '@/lib/platform/haptics';
 
 import type { TabRoutes } from '../routes';
@@ -15,11 +15,12 @@ import { SyncScreen } from './SyncScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const BAR_HEIGHT = 64;
+const LABEL_HEIGHT = 16;
 const ICONS: Record<keyof TabRoutes, IconName> = { Patients: 'people', Sync: 'sync', Settings: 'settings' };
 
 export function Tabs(): ReactNode {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
 
   const optionsFor = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
     headerShown: false,
@@ -31,7 +32,7 @@ export function Tabs(): ReactNode {
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
-    tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
+    tabBarStyle: [styles.bar, { height: TOUCH_TARGET + LABEL_HEIGHT * fontScale + insets.bottom }],
   });
 
   return (

@@ -20,7 +20,14 @@ export function FormFooter({ onBack, onNext, onSubmit, children }: FormFooterPro
       {children}
       <Row>
         <Button variant="outline" label={common.back} onPress={onBack} style={screenStyles.grow} />
-        {onNext ? <Button variant="outline" label={form.next} onPress={onNext} style={screenStyles.grow} /> : null}
+        {/* It keeps its place on the last step, so that a double tap on it can't land on Submit. */}
+        <Button
+          variant="outline"
+          label={form.next}
+          disabled={!onNext}
+          onPress={() => onNext?.()}
+          style={screenStyles.grow}
+        />
         <Button label={form.submit} onPress={onSubmit} style={screenStyles.grow} />
       </Row>
     </ScreenFooter>

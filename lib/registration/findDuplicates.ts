@@ -39,7 +39,8 @@ export async function showMatches(
   const shown: ShownMatch[] = [];
   for (const { localId, reason } of matches.slice(0, MATCHES_SHOWN)) {
     const patient = await patients.get(viewer, localId);
-    shown.push(patient ? { patient, reason } : { patient: null });
+    if (patient) shown.push({ patient, reason });
+    else if (shown.every((match) => match.patient)) shown.push({ patient: null });
   }
   return shown;
 }

@@ -10,7 +10,7 @@ import type { Repository, UnsavedFormRow } from '@/lib/storage/repository';
 import type { Holds } from '@/lib/sync/holds';
 
 import { createEditor, type Editor, type EditorStart } from './editor';
-import { carriedOver } from './habits';
+import { carriedOver, type CarriedOver } from './habits';
 import { isStillOpenToEdit } from './savePatient';
 
 /** Typing that a kill or a crash cut short. */
@@ -40,7 +40,7 @@ function assess(row: UnsavedFormRow, record: Patient | null): UnsavedForm {
   return { localId, typedAt, text, state: resumable ? 'resumable' : 'not_sent' };
 }
 
-function startFrom(viewer: Viewer, record: Patient): EditorStart {
+function startFrom(viewer: Viewer, record: Patient, carried: CarriedOver): EditorStart {
   const { localId, siteId, updatedAt, draftText, details, vitals } = record;
   const untouched = draftText ?? formTextOf(details, vitals);
   return {
@@ -48,36 +48,37 @@ function startFrom(viewer: Viewer, record: Patient): EditorStart {
     subject: draftText ? 'draft' : 'submitted',
     untouched,
     opening: untouched,
-    carriedOver: {},
+    // A draft keeps its own values, which may have been carried over when it was begun.
+    carriedOver: draftText ? carried : {},
     measuredOn: hasAnyVital(vitals) ? localDate(vitals.takenAt) : null,
   };
 }
 
-function startBlank(viewer: Viewer, localId: string, siteId: string): EditorStart {
+function startBlank(
+  viewer: Viewer,
+  { localId, siteId }: Pick<Patient, 'localId' | 'siteId'>,
+  carried: CarriedOver,
+): EditorStart {
   const target = { viewer, localId, siteId, editedVersion: null };
-  return { target, subject: 'new', untouched: BLANK_FORM, opening: BLANK_FORM, carriedOver: {}, measuredOn: null };
+  const untouched = { ...BLANK_FORM, ...carried };
+  return { target, subject: 'new', untouched, opening: untouched, carriedOver: carried, measuredOn: null };
 }
 
 export function createForms(dependencies: Dependencies, holds: Holds): Forms {
   const { store, newId } = dependencies;
 
   async function startOf(repository: Repository, viewer: Viewer, request: FormRequest): Promise<EditorStart | null> {
-    if (request.kind === 'new') {
-      const carried = await carriedOver(repository, viewer.userId);
-      const text = { ...BLANK_FORM, ...carried };
-      return { ...startBlank(viewer, newId(), request.siteId), untouched: text, opening: text, carriedOver: carried };
-    }
+    const carried = await carriedOver(repository, viewer.userId);
+    if (request.kind === 'new') return startBlank(viewer, { localId: newId(), siteId: request.siteId }, carried);
     const record = await repository.patients.get(viewer, request.localId);
     const row = (await repository.unsaved.ofUser(viewer.userId)).find(({ localId }) => localId === request.localId);
-    // Editing afresh would write over recovered text that the user has not yet resumed or discarded.
-    if (request.kind === 'edit')
-      return record && !row && isEditable(record.upload.status) ? startFrom(viewer, record) : null;
+    if (request.kind === 'edit') {
+      // Editing afresh would write over recovered text that the user has not yet resumed or discarded.
+      return record && !row && isEditable(record.upload.status) ? startFrom(viewer, record, carried) : null;
+    }
     const form = row && assess(row, record);
     if (!row || form?.state !== 'resumable') return null;
-    return {
-      ...(record ? startFrom(viewer, record) : startBlank(viewer, row.localId, row.siteId)),
-      opening: form.text,
-    };
+    return { ...(record ? startFrom(viewer, record, carried) : startBlank(viewer, row, carried)), opening: form.text };
   }
 
   return {

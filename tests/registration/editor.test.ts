@@ -248,6 +248,7 @@ describe('possible duplicates', () => {
   test('of a colleague’s record it says only that there is one', async () => {
     const clinic = await openClinic();
     await clinic.register(BORN);
+    await clinic.register(BORN);
     await clinic.signIn(SECOND_REGISTRAR);
     expect(await clinic.trySave(BORN)).toEqual({ kind: 'possible_duplicate', matches: [{ patient: null }] });
   });

@@ -20,13 +20,14 @@ const summaryColumns = {
   status: patients.status,
 };
 
-const candidateColumns = {
-  localId: patients.localId,
-  nameKey: patients.nameKey,
-  sexCode: patients.sexCode,
-  idKey: patients.idKey,
-  ...birthColumns,
-};
+type CandidateRow = [
+  localId: string,
+  nameKey: string,
+  sexCode: string,
+  idKey: string | null,
+  bornOn: string | null,
+  estimated: number | null,
+];
 
 function visibleTo(viewer: Viewer): SQL | undefined {
   const owner = ownerShownTo(viewer);
@@ -77,19 +78,24 @@ export function sqlitePatients(db: Database): PatientRepository {
         .orderBy(sql`status_events.seq`),
 
     async candidates(siteId, { sexCode, bornOn, nameKeys, bornBetween, idKey }) {
-      const atSite = (...conditions: SQL[]): SQL | undefined => and(eq(patients.siteId, siteId), ...conditions);
-      const byBirth = atSite(eq(patients.sexCode, sexCode), inArray(patients.bornOn, bornOn));
-      // The + keeps SQLite on the name index, away from six years of births.
-      const sameSex = sql`+${patients.sexCode} = ${sexCode}`;
-      const byName = atSite(inArray(patients.nameKey, nameKeys), between(patients.bornOn, ...bornBetween), sameSex);
-      const byId = atSite(sql`${patients.idKey} = ${idKey}`);
-      const rows = await db
-        .select(candidateColumns)
-        .from(patients)
-        .where(byBirth)
-        .unionAll(db.select(candidateColumns).from(patients).where(byName))
-        .unionAll(db.select(candidateColumns).from(patients).where(byId));
-      return rows.map(({ bornOn, estimated, ...keys }) => ({ ...keys, birth: toBirth({ bornOn, estimated }) }));
+      // Left to choose, SQLite reads the whole site from the birth index, because that one covers the columns.
+      const through = (index: string, condition: SQL | undefined): SQL => sql`
+        SELECT local_id, name_key, sex_code, id_key, born_on, born_estimated
+        FROM patients INDEXED BY ${sql.raw(index)} WHERE site_id = ${siteId} AND ${condition}`;
+      const sameSex = eq(patients.sexCode, sexCode);
+      const sameName = and(sameSex, inArray(patients.nameKey, nameKeys), between(patients.bornOn, ...bornBetween));
+      const searches = [through('patients_by_name', sameName)];
+      if (bornOn.length > 0)
+        searches.push(through('patients_by_birth', and(sameSex, inArray(patients.bornOn, bornOn))));
+      if (idKey) searches.push(through('patients_by_id_key', eq(patients.idKey, idKey)));
+      const rows = await db.values<CandidateRow>(sql.join(searches, sql` UNION ALL `));
+      return rows.map(([localId, nameKey, sex, id, born, estimated]) => ({
+        localId,
+        nameKey,
+        sexCode: sex,
+        idKey: id,
+        birth: toBirth({ bornOn: born, estimated: estimated === 1 }),
+      }));
     },
 
     async save({ details, vitals, birth, upload, ...rest }) {
