@@ -6,8 +6,8 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 // These settings are written into the code, and Metro's cache would hand back the last build's.
-const { EXPO_PUBLIC_API_URL, EXPO_PUBLIC_SENTRY_DSN } = process.env;
-config.cacheVersion = JSON.stringify([EXPO_PUBLIC_API_URL ?? '', EXPO_PUBLIC_SENTRY_DSN ?? '']);
+const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN ?? '';
+config.cacheVersion = JSON.stringify([process.env.EXPO_PUBLIC_API_URL ?? '', sentryDsn]);
 
 // Metro bundles whatever is imported, used or not.
 const UNUSED = [
@@ -15,7 +15,7 @@ const UNUSED = [
   /^\.\.\/locales\/index\.c?js$/,
   // A second icon font, which Paper loads for components that we don't use.
   /vector-icons\/MaterialCommunityIcons$/,
-  EXPO_PUBLIC_SENTRY_DSN ? /^@sentry-internal\/replay/ : /^@sentry\/react-native$/,
+  sentryDsn ? /^@sentry-internal\/replay/ : /^@sentry\/react-native$/,
 ];
 
 config.resolver.resolveRequest = (context, name, platform) =>

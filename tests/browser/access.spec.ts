@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { API_ROUTES, patient } from './support/app';
 import { expect, test } from './support/fixtures';

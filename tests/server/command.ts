@@ -7,7 +7,7 @@ import { buffer } from 'node:stream/consumers';
 
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
-import { bundle, environmentFor, startServerProcess } from '@/bench/server/processes';
+import { bundle, environmentFor, startServerProcess } from '../support/processes';
 import type { DatabaseLocation } from '@/server/database/open';
 
 function settingsFor({ dataDir, databaseUrl = '' }: DatabaseLocation) {

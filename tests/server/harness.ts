@@ -6,12 +6,12 @@ import path from 'node:path';
 import { Client } from 'pg';
 import { onTestFinished } from 'vitest';
 
-import { patientSource } from '@/bench/server/patients';
 import type { WirePatient } from '@/lib/domain/wire';
 import { openDatabase, type DatabaseLocation } from '@/server/database/open';
 import { DEMO_PASSWORD, seedDemo } from '@/server/demo/seed';
 import { buildApp, type AppOptions } from '@/server/http/app';
 
+import { wireSource } from '../support/people';
 import { CHEAP_PASSWORD_COST, officeOf } from '../support/server';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
@@ -102,7 +102,7 @@ export async function startApi(engine: Engine, options: AppOptions = {}) {
   return { ...registry, app, url, stranger: clientOf(url), phone: await signedIn(url) };
 }
 
-const nextPatient = patientSource(7);
+const nextPatient = wireSource(7);
 
 export function aPatient(fields: Partial<WirePatient> = {}): WirePatient {
   return { ...nextPatient(), ...fields };

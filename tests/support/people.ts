@@ -1,10 +1,12 @@
 import type { FormText } from '@/lib/domain/formText';
-import type { Patient } from '@/lib/domain/patient';
+import { toWire, type Patient } from '@/lib/domain/patient';
 import { MINUTE, timestamp } from '@/lib/domain/time';
 import { DRAFT_STATE } from '@/lib/domain/uploadState';
-import { storedPatient } from '@/tests/support/patients';
-import { formText } from '@/tests/support/phone';
-import { seededRandom, type Random } from '@/tests/support/random';
+import type { WirePatient } from '@/lib/domain/wire';
+
+import { storedPatient } from './patients';
+import { formText } from './phone';
+import { seededRandom, type Random } from './random';
 
 interface Community {
   /** Commonest first. */
@@ -96,6 +98,11 @@ export function patientSource(seed: number, mainUser: string = STAFF[0]): () => 
       upload: { ...DRAFT_STATE, status, retryAt: status === 'failed' ? FIRST_ENTRY : null },
     });
   };
+}
+
+export function wireSource(seed: number): () => WirePatient {
+  const next = patientSource(seed);
+  return () => toWire(next());
 }
 
 export function inventPatients(count: number, mainUser?: string): Patient[] {
