@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Choice } from '@/components/ui/Choice';
 import { statusNames } from '@/constants/strings/common';
@@ -14,6 +14,8 @@ interface StatusChipsProps {
 
 /** Wrapped, not scrolled sideways: Failed must not be out of sight. */
 export function StatusChips({ chosen, onChoose }: StatusChipsProps): ReactNode {
+  // Three to a row, or fewer when the text is large.
+  const flexBasis = `${30 * useWindowDimensions().fontScale}%` as const;
   return (
     <View role="radiogroup" aria-label={list.filters} style={styles.chips}>
       {[null, ...STATUSES].map((status) => (
@@ -23,7 +25,7 @@ export function StatusChips({ chosen, onChoose }: StatusChipsProps): ReactNode {
           label={status ? statusNames[status] : list.all}
           chosen={status === chosen}
           onChoose={() => onChoose(status)}
-          style={styles.chip}
+          style={[styles.chip, { flexBasis }]}
         />
       ))}
     </View>
@@ -32,5 +34,5 @@ export function StatusChips({ chosen, onChoose }: StatusChipsProps): ReactNode {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  chip: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.xs },
+  chip: { flexGrow: 1, paddingHorizontal: space.xs / 2 },
 });

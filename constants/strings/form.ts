@@ -55,7 +55,7 @@ export const form = {
   stepHasErrors: 'has errors',
   toFix: (labels: string[]): string =>
     `Not saved yet. Check: ${labels.slice(0, 3).join(', ')}${labels.length > 3 ? ` and ${labels.length - 3} more` : ''}`,
-  oneNameHint: 'Only one name? Type - here.',
+  oneNameHint: 'Only one name? Type “-” here.',
   dateOfBirth: 'Date of birth',
   estimateHint: 'Only if the date of birth is not known.',
   vitalsHint: 'Enter at least one.',
