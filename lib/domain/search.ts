@@ -2,6 +2,7 @@ import type { PatientDetails } from './details';
 import { fold } from './fold';
 import { LIMITS } from './limits';
 import { HYPHENS } from './names';
+import { shortId } from './patient';
 import { tidyLine, withAsciiDigits } from './text';
 
 /** One word of a query. A record matches the query when it matches every term. */
@@ -10,7 +11,7 @@ export interface SearchTerm {
   needles: string[];
   /** …or its local ID must start with this. */
   idPrefix: string | null;
-  /** Text that every needle contains, by which an index can narrow the search. */
+  /** Text that every needle contains, as does the short form of every such ID, by which an index can narrow the search. */
   core: string;
 }
 
@@ -63,9 +64,9 @@ function phoneTerm(digits: string): Pick<SearchTerm, 'needles' | 'core'> {
 
 function termsOf(token: string): SearchTerm[] {
   const idPrefix = ID_LIKE.test(token) ? token : null;
+  if (idPrefix && idPrefix !== shortId(idPrefix)) return [{ needles: [], core: shortId(idPrefix), idPrefix }];
   if (PHONE_LIKE.test(token)) return [{ ...phoneTerm(token.replace(/\D/g, '')), idPrefix }];
-  const words = idPrefix ? [token] : searchWords(token);
-  return words.map((word) => ({ needles: [word], core: word, idPrefix }));
+  return searchWords(token).map((word) => ({ needles: [word], core: word, idPrefix }));
 }
 
 export function parseSearch(query: string): SearchTerm[] {

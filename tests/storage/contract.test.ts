@@ -9,6 +9,7 @@ import { createMemoryStore } from '@/lib/storage/memory/memoryStore';
 import { anyText, SEEDED } from '../support/arbitraries';
 import { AT, storedPatient, TODAY } from '../support/patients';
 import { formText } from '../support/phone';
+import { seededRandom } from '../support/random';
 import { openNodeStore } from '../support/sqlite';
 
 const A = { userId: 'user-a', role: 'registrar' };
@@ -336,15 +337,28 @@ test('the search index finds just what a plain scan finds, among rare and very c
     ...SEEDED,
     numRuns: 1800,
   });
-  const records = people.map((text) => storedPatient(text));
+  const { uuid, pick } = seededRandom(1);
+  const records = people.map((text) => storedPatient(text, { localId: uuid(), createdBy: pick([A, A, B]).userId }));
   const stores = [await openNodeStore(), createMemoryStore()];
-  for (const store of stores) await saveAll(store, records);
-  const words = fc.array(fc.oneof(letters, digits(1), anyText), { maxLength: 2 });
+  for (const store of stores) {
+    await saveAll(store, records);
+    await saveAll(
+      store,
+      records.slice(0, 200).map((record, at) => ({ ...record, details: records[at + 1].details })),
+    );
+    for (const { localId } of records.slice(150, 300)) await store.write(({ patients }) => patients.remove(localId));
+  }
+  const idStarts = fc
+    .tuple(fc.constantFrom(...records), fc.nat(14))
+    .map(([{ localId }, length]) => localId.slice(0, length));
+  const words = fc.array(fc.oneof(letters, digits(1), idStarts, anyText), { maxLength: 2 });
   await fc.assert(
-    fc.asyncProperty(words, async (query) => {
-      const [indexed, scanned] = await Promise.all(stores.map((store) => page(store, A, { search: query.join(' ') })));
+    fc.asyncProperty(words, fc.option(fc.nat(1800)), fc.constantFrom(A, SUPERVISOR), async (query, before, viewer) => {
+      const [indexed, scanned] = await Promise.all(
+        stores.map((store) => page(store, viewer, { search: query.join(' '), before })),
+      );
       expect(indexed).toEqual(scanned);
     }),
-    { ...SEEDED, numRuns: 200 },
+    { ...SEEDED, numRuns: 400 },
   );
 });

@@ -6,7 +6,7 @@ import { ownerShownTo, type Viewer } from '@/lib/domain/session';
 import { NO_COUNTS, type PatientRepository, type QueueEntry, type QueueRepository } from '../repository';
 import { upserted, type MemoryState } from './state';
 
-function matches({ details, localId }: Patient, { needles, idPrefix }: SearchTerm): boolean {
+export function matchesTerm({ details, localId }: Patient, { needles, idPrefix }: SearchTerm): boolean {
   const text = searchTextOf(details);
   return needles.some((needle) => text.includes(needle)) || (idPrefix !== null && localId.startsWith(idPrefix));
 }
@@ -23,7 +23,7 @@ export function memoryPatients(state: MemoryState): PatientRepository {
     page: async (viewer, { terms, status, before, limit }) =>
       visibleTo(viewer)
         .filter(({ seq, patient }) => seq < (before ?? Infinity) && [null, patient.upload.status].includes(status))
-        .filter(({ patient }) => terms.every((term) => matches(patient, term)))
+        .filter(({ patient }) => terms.every((term) => matchesTerm(patient, term)))
         .reverse()
         .slice(0, limit)
         .map(({ seq, patient }) => ({ ...summaryOf(patient), seq })),

@@ -41,7 +41,7 @@ export const MIGRATIONS: string[] = [
     notes TEXT,
     draft_text TEXT
   );
-  -- The list and its search. These two hold all that a filter reads, so a scan never loads a record.
+  -- The list and its search. These two hold what a filter reads, so that it needn't load the record.
   CREATE INDEX patients_listed ON patients (seq, created_by, status, search_text);
   -- The list under a status chip, and the queue's Pending and Uploading records.
   CREATE INDEX patients_listed_by_status ON patients (status, seq, created_by, search_text);
@@ -52,8 +52,13 @@ export const MIGRATIONS: string[] = [
   CREATE INDEX patients_by_name ON patients (site_id, name_key, born_on);
   CREATE INDEX patients_by_id_key ON patients (site_id, id_key) WHERE id_key IS NOT NULL;
 
-  -- Which records hold each run of up to three characters. The web build of SQLite has no FTS.
-  CREATE TABLE search_grams (gram TEXT NOT NULL, seq INTEGER NOT NULL, PRIMARY KEY (gram, seq)) WITHOUT ROWID;
+  -- The search index of searchIndex.ts. The web build of SQLite has no FTS.
+  CREATE TABLE search_grams (
+    gram TEXT NOT NULL,
+    block INTEGER NOT NULL,
+    bits INTEGER NOT NULL,
+    PRIMARY KEY (gram, block)
+  ) WITHOUT ROWID;
 
   CREATE TABLE vital_signs (
     patient_seq INTEGER PRIMARY KEY REFERENCES patients (seq) ON DELETE CASCADE,

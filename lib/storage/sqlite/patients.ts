@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { matchKeysOf } from '@/lib/domain/duplicates';
 import { searchTextOf } from '@/lib/domain/search';
@@ -7,7 +7,7 @@ import { ownerShownTo, type Viewer } from '@/lib/domain/session';
 import type { PatientRepository } from '../repository';
 import { birthColumns, selectPatients, toBirth } from './patientRows';
 import { patients, statusEvents, vitalSigns, type Database } from './schema';
-import { addToSearchIndex, removeFromSearchIndex, searchCondition } from './searchIndex';
+import { addToSearchIndex, matchingRecords, removeFromSearchIndex } from './searchIndex';
 
 const summaryColumns = {
   seq: patients.seq,
@@ -38,10 +38,10 @@ export function sqlitePatients(db: Database): PatientRepository {
   /** Takes a record's old text out of the search index. */
   async function unindex(localId: string): Promise<void> {
     const [old] = await db
-      .select({ seq: patients.seq, searchText: patients.searchText })
+      .select({ seq: patients.seq, createdBy: patients.createdBy, searchText: patients.searchText })
       .from(patients)
       .where(eq(patients.localId, localId));
-    if (old) await removeFromSearchIndex(db, old.seq, old.searchText);
+    if (old) await removeFromSearchIndex(db, { ...old, localId });
   }
 
   return {
@@ -53,18 +53,17 @@ export function sqlitePatients(db: Database): PatientRepository {
     },
 
     async page(viewer, { terms, status, before, limit }) {
-      const filter = and(
-        visibleTo(viewer),
-        status ? eq(patients.status, status) : undefined,
-        before === null ? undefined : lt(patients.seq, before),
-        await searchCondition(db, terms),
-      );
-      const index = sql.raw(status ? 'patients_listed_by_status' : 'patients_listed');
-      const found = sql`(SELECT seq FROM patients INDEXED BY ${index} WHERE ${filter ?? sql`1`} ORDER BY seq DESC LIMIT ${limit})`;
+      const found = matchingRecords({
+        terms,
+        owner: ownerShownTo(viewer),
+        before: before ?? Number.MAX_SAFE_INTEGER,
+        source: sql.raw(`patients INDEXED BY ${status ? 'patients_listed_by_status' : 'patients_listed'}`),
+        filter: and(visibleTo(viewer), status ? eq(patients.status, status) : undefined),
+      });
       const rows = await db
         .select(summaryColumns)
         .from(patients)
-        .where(inArray(patients.seq, found))
+        .where(inArray(patients.seq, sql`(${found} LIMIT ${limit})`))
         .orderBy(desc(patients.seq));
       return rows.map((row) => ({ ...row, birth: toBirth(row.birth) }));
     },
@@ -114,7 +113,7 @@ export function sqlitePatients(db: Database): PatientRepository {
         .insert(vitalSigns)
         .values({ ...vitals, patientSeq: saved.seq })
         .onConflictDoUpdate({ target: vitalSigns.patientSeq, set: vitals });
-      await addToSearchIndex(db, saved.seq, searchText);
+      await addToSearchIndex(db, { ...row, seq: saved.seq });
     },
 
     async addEvents(events) {

@@ -1,67 +1,104 @@
+// For each run of one to three characters, and each block of 64 records, the index keeps one bit a
+// record. A search ANDs a few of those words for each block, and reads only the records left.
 import { and, or, sql, type SQL } from 'drizzle-orm';
 
+import { shortId } from '@/lib/domain/patient';
 import type { SearchTerm } from '@/lib/domain/search';
 
 import type { Database } from './schema';
 
-const GRAM_LENGTH = 3;
-const LAST_CHARACTER = '\u{10FFFF}';
-/** With this many records to check, reading newest first fills a page sooner than the index would. */
-const TOO_COMMON = 1500;
-const PROBES_PER_TERM = 4;
+const LONGEST_GRAM = 3;
+const BLOCK_SIZE = 64;
+const MOST_GRAMS_TRIED = 10;
 
-/** The run of up to three characters that starts at each place, so any shorter text is a prefix of one. */
-function gramsOf(text: string): string[] {
+export interface Indexed {
+  seq: number;
+  localId: string;
+  createdBy: string;
+  searchText: string;
+}
+
+function runsOf(text: string, length: number): string[] {
   const characters = Array.from(text);
-  return characters.map((_, at) => characters.slice(at, at + GRAM_LENGTH).join(''));
+  return characters.slice(length - 1).map((_, at) => characters.slice(at, at + length).join(''));
 }
 
-function storedGrams(searchText: string): string {
-  return JSON.stringify([...new Set(searchText.split(/[ -]/).flatMap(gramsOf))]);
+/** The owner is indexed too, so that a registrar's search skips colleagues' records unread. */
+function ownerGram(userId: string): string {
+  return `owner:${userId}`;
 }
 
-export async function addToSearchIndex(db: Database, seq: number, searchText: string): Promise<void> {
-  await db.run(sql`INSERT INTO search_grams SELECT value, ${seq} FROM json_each(${storedGrams(searchText)})`);
+function gramsOf({ localId, createdBy, searchText }: Indexed): string {
+  const ofText = searchText
+    .split(/[ -]/)
+    .flatMap((word) => [1, 2, LONGEST_GRAM].flatMap((length) => runsOf(word, length)));
+  return JSON.stringify([...new Set([...ofText, ...runsOf(shortId(localId), LONGEST_GRAM), ownerGram(createdBy)])]);
 }
 
-export async function removeFromSearchIndex(db: Database, seq: number, searchText: string): Promise<void> {
-  await db.run(
-    sql`DELETE FROM search_grams WHERE seq = ${seq} AND gram IN (SELECT value FROM json_each(${storedGrams(searchText)}))`,
+const blockOf = (seq: number): number => Math.floor(seq / BLOCK_SIZE);
+// In SQL, because JavaScript's bit operators stop at 32.
+const bitOf = (seq: number): SQL => sql`(1 << ${seq % BLOCK_SIZE})`;
+
+export async function addToSearchIndex(db: Database, record: Indexed): Promise<void> {
+  await db.run(sql`
+    INSERT INTO search_grams SELECT value, ${blockOf(record.seq)}, ${bitOf(record.seq)} FROM json_each(${gramsOf(record)}) WHERE true
+    ON CONFLICT (gram, block) DO UPDATE SET bits = bits | excluded.bits`);
+}
+
+export async function removeFromSearchIndex(db: Database, record: Indexed): Promise<void> {
+  const its = sql`block = ${blockOf(record.seq)} AND gram IN (SELECT value FROM json_each(${gramsOf(record)}))`;
+  await db.run(sql`UPDATE search_grams SET bits = bits & ~${bitOf(record.seq)} WHERE ${its}`);
+  await db.run(sql`DELETE FROM search_grams WHERE bits = 0 AND ${its}`);
+}
+
+/** Grams that every match has. The terms take turns, since two words rule out more than one word's halves. */
+function gramsToTry(terms: SearchTerm[], owner: string | null): string[] {
+  const runs = terms.map(({ core }) => runsOf(core, Math.min(LONGEST_GRAM, Array.from(core).length)));
+  const spread = [0, 1, 0.5, 0.75, 0.25].flatMap((along) =>
+    runs.flatMap((ofTerm) => ofTerm[Math.floor(along * (ofTerm.length - 1))] ?? []),
+  );
+  return [...new Set([...(owner === null ? [] : [ownerGram(owner)]), ...spread])].slice(0, MOST_GRAMS_TRIED);
+}
+
+function matching({ needles, idPrefix }: SearchTerm): SQL | undefined {
+  return or(
+    ...needles.map((needle) => sql`instr(search_text, ${needle})`),
+    idPrefix ? sql`substr(local_id, 1, ${idPrefix.length}) = ${idPrefix}` : undefined,
   );
 }
 
-function withIdPrefix(prefix: string): SQL {
-  return sql`SELECT seq FROM patients WHERE local_id BETWEEN ${prefix} AND ${prefix + LAST_CHARACTER}`;
+interface Search {
+  terms: SearchTerm[];
+  owner: string | null;
+  before: number;
+  /** `patients`, with the index to read it by. */
+  source: SQL;
+  filter: SQL | undefined;
 }
 
-/** Queries that each list every record that could match the term, and some that don't. */
-function probesFor({ core, idPrefix }: SearchTerm): SQL[] {
-  const grams = gramsOf(core);
-  const longest = grams.slice(0, Math.max(1, grams.length - GRAM_LENGTH + 1));
-  const stride = Math.ceil(longest.length / PROBES_PER_TERM);
-  return longest
-    .filter((_, at) => at % stride === 0)
-    .map((gram) => sql`SELECT seq FROM search_grams WHERE gram BETWEEN ${gram} AND ${gram + LAST_CHARACTER}`)
-    .map((probe) => (idPrefix ? sql`${probe} UNION ALL ${withIdPrefix(idPrefix)}` : probe));
-}
+/** A query for the `seq` of each record that matches, newest first. */
+export function matchingRecords({ terms, owner, before, source, filter }: Search): SQL {
+  const grams = gramsToTry(terms, owner);
+  if (grams.length === 0)
+    return sql`SELECT seq FROM ${source} WHERE ${and(sql`seq < ${before}`, filter)} ORDER BY seq DESC`;
 
-async function rarestProbe(db: Database, terms: SearchTerm[]): Promise<SQL | undefined> {
-  const probes = terms.flatMap(probesFor);
-  const counts = probes.map((probe) => sql`(SELECT count(*) FROM (${probe} LIMIT ${TOO_COMMON}))`);
-  const [sizes = []] = await db.values<number[]>(sql`SELECT ${sql.join(counts, sql`, `)}`);
-  const smallest = Math.min(...sizes);
-  return smallest < TOO_COMMON ? probes[sizes.indexOf(smallest)] : undefined;
-}
-
-/** The condition on `patients` that finds the terms, led by the rarest run of characters among them. */
-export async function searchCondition(db: Database, terms: SearchTerm[]): Promise<SQL | undefined> {
-  if (terms.length === 0) return undefined;
-  const probe = await rarestProbe(db, terms);
-  const matches = terms.map(({ needles, idPrefix }) =>
-    or(
-      ...needles.map((needle) => sql`instr(search_text, ${needle})`),
-      idPrefix ? sql`seq IN (${withIdPrefix(idPrefix)})` : undefined,
-    ),
+  const bitsUpTo = (last: number): string =>
+    grams
+      .slice(0, last + 1)
+      .map((_, at) => `g${at}.bits`)
+      .join(' & ');
+  const conditions = and(
+    sql`g0.block <= ${blockOf(before)}`,
+    ...grams.map((gram, at) => sql`${sql.raw(`g${at}.gram`)} = ${gram} AND ${sql.raw(bitsUpTo(at))}`),
+    ...grams.slice(1).map((_, at) => sql.raw(`g${at + 1}.block = g0.block`)),
+    sql.raw(`seq >= g0.block * ${BLOCK_SIZE} AND seq < (g0.block + 1) * ${BLOCK_SIZE}`),
+    sql.raw(`${bitsUpTo(grams.length - 1)} & (1 << (seq % ${BLOCK_SIZE}))`),
+    // The + keeps SQLite to the block's own bounds.
+    sql`+seq < ${before}`,
+    filter,
+    ...terms.map(matching),
   );
-  return and(probe && sql`seq IN (${probe})`, ...matches);
+  // CROSS JOIN fixes the order of the loops.
+  const words = sql.raw(grams.map((_, at) => `search_grams g${at}`).join(' CROSS JOIN '));
+  return sql`SELECT seq FROM ${words} CROSS JOIN ${source} WHERE ${conditions} ORDER BY g0.block DESC, seq DESC`;
 }
