@@ -30,7 +30,7 @@ export const statusColors: Record<Status, string> = {
 };
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
-export const fontSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 24, xxl: 32 } as const;
+export const fontSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 24 } as const;
 export const stroke = { thin: 2, thick: 4 } as const;
 export const radius = { badge: 2, control: 4, card: 8 } as const;
 

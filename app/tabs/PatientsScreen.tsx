@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PatientRow } from '@/components/patients/PatientRow';
-import { PLUS_CLEARANCE, RegisterBar } from '@/components/patients/RegisterBar';
+import { RegisterBar } from '@/components/patients/RegisterBar';
 import { StatusChips } from '@/components/patients/StatusChips';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -77,7 +77,6 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
             <SyncBanner onSignIn={() => navigation.navigate('SignInAgain')} />
@@ -100,7 +99,6 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
 
 const styles = StyleSheet.create({
   site: { flex: 1, flexGrow: 99, textAlign: 'right', fontWeight: '700' },
-  list: { paddingBottom: PLUS_CLEARANCE },
   header: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
   empty: { padding: space.lg, textAlign: 'center' },
 });

@@ -10,15 +10,24 @@ export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof variants;
-  /** Shown in place of the label, which screen readers still get. */
   icon?: IconName;
+  /** Screen readers still get the label. */
+  iconOnly?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 const INK = { primary: colors.textOnFill, outline: colors.primary, danger: colors.error, plain: colors.primary };
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled, style }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  iconOnly,
+  disabled,
+  style,
+}: ButtonProps): ReactNode {
   const color = disabled ? colors.textSecondary : INK[variant];
   return (
     <Pressable
@@ -34,9 +43,8 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, st
         style,
       ]}
     >
-      {icon ? (
-        <Icon name={icon} size={variant === 'primary' ? 36 : 24} color={color} />
-      ) : (
+      {icon ? <Icon name={icon} color={color} /> : null}
+      {iconOnly ? null : (
         <Txt variant="caps" style={[styles.label, { color }]}>
           {label}
         </Txt>
@@ -57,6 +65,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     paddingHorizontal: space.sm,
+    flexDirection: 'row',
+    gap: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: stroke.thick,

@@ -23,16 +23,16 @@ export function Prompt({ title, body, actions, onDismiss, children }: PromptProp
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
         <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView focusable contentContainerStyle={styles.content}>
             <Txt variant="heading">{title}</Txt>
             {body ? <Txt>{body}</Txt> : null}
             {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} variant="outline" {...action} />
-              ))}
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} variant="outline" {...action} />
+            ))}
+          </View>
         </View>
       </Dialog>
     </Portal>
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
   },
   // Paper gives a dialog's first child a top margin.
   frame: { flexShrink: 1, marginTop: 0 },
-  content: { gap: space.sm, padding: space.md },
-  actions: { gap: space.sm + space.xs, marginTop: space.sm },
+  content: { gap: space.sm, padding: space.md, paddingBottom: space.sm },
+  actions: { gap: space.sm + space.xs, padding: space.md, paddingTop: space.sm },
 });

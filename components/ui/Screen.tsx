@@ -25,7 +25,7 @@ export function Screen({ title, onBack, aside, inTab, children }: ScreenProps): 
   return (
     <SafeAreaView edges={inTab ? TAB_EDGES : undefined} style={styles.screen}>
       <Row style={[styles.header, onBack && styles.headerWithBack]}>
-        {onBack ? <Button variant="plain" icon="arrow-back" label={common.back} onPress={onBack} /> : null}
+        {onBack ? <Button variant="plain" icon="arrow-back" iconOnly label={common.back} onPress={onBack} /> : null}
         <Txt variant="title" style={styles.title}>
           {title}
         </Txt>

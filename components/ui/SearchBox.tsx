@@ -13,7 +13,7 @@ interface SearchBoxProps {
 }
 
 export function SearchBox({ label, placeholder = label, value, onChange }: SearchBoxProps): ReactNode {
-  const clear = <Button variant="plain" icon="close" label={list.clearSearch} onPress={() => onChange('')} />;
+  const clear = <Button variant="plain" icon="close" iconOnly label={list.clearSearch} onPress={() => onChange('')} />;
   return (
     <Input
       aria-label={label}

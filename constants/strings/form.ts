@@ -101,7 +101,7 @@ export const form = {
 export const recovery = {
   resumable: 'Unfinished form',
   notSent: 'These changes were not sent',
-  notSentBody: 'The record moved on before they were submitted. Tell the office if they matter.',
+  notSentBody: 'Someone else used this phone before you submitted them. Tell the office if they matter.',
   unreadable: 'An unfinished form could not be read back. Saved records are not affected.',
   finishFirst: 'Resume it, or discard it to go on.',
   resume: 'Resume',

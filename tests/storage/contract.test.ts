@@ -144,7 +144,16 @@ describe.each([
     expect(ids(await store.read(({ queue }) => queue.uploading()))).toEqual([uploading.localId]);
     expect(ids(await page(store, A, { status: 'pending' }))).toEqual(ids([pending, held]));
 
-    const entry = { localId: due.localId, upload: { ...DRAFT_STATE, status: 'uploaded', serverId: 's' } };
+    const entry = {
+      localId: due.localId,
+      upload: {
+        ...DRAFT_STATE,
+        status: 'uploaded',
+        serverId: '007',
+        everClaimed: true,
+        lastError: { code: 'rejected', detail: '"é"' },
+      },
+    };
     await store.write(({ queue }) => queue.update([entry]));
     expect(await store.read(({ queue }) => queue.entries([due.localId, 'unknown']))).toEqual([entry]);
     expect(await store.read(({ queue }) => queue.counts())).toEqual({

@@ -24,10 +24,14 @@ export function sqliteQueue(db: Database): QueueRepository {
 
     entries: (localIds) => entriesWhere(inArray(patients.localId, localIds)),
 
+    // One statement for the batch: on a phone each one is several calls into native code.
     async update(entries) {
-      for (const { localId, upload } of entries) {
-        await db.update(patients).set(upload).where(eq(patients.localId, localId));
-      }
+      const changes = Object.keys(uploadColumns).map((field) => [field, sql.raw(`entry.value->>'$.upload.${field}'`)]);
+      await db
+        .update(patients)
+        .set(Object.fromEntries(changes))
+        .from(sql`json_each(${JSON.stringify(entries)}) AS entry`)
+        .where(eq(patients.localId, sql`entry.value->>'localId'`));
     },
 
     async counts() {
