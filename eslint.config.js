@@ -7,7 +7,7 @@ const LAYERS = [
   ['app'],
   ['components'],
   ['contexts', 'hooks'],
-  ['lib/services.ts', 'lib/useCases.ts'],
+  ['lib/services.ts', 'lib/deviceServices.ts', 'lib/changes.ts'],
   ['lib/registration', 'lib/sync', 'lib/session'],
   ['lib/storage', 'lib/api', 'lib/platform'],
   ['constants', 'utils'],
@@ -43,7 +43,7 @@ module.exports = defineConfig([
     rules: { 'no-console': 'error' },
   },
   {
-    files: ['data/**', 'lib/{domain,storage,api,registration,sync,session}/**', 'lib/useCases.ts'],
+    files: ['data/**', 'lib/{domain,storage,api,registration,sync,session}/**', 'lib/services.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [...FRAMEWORKS, 'node:*'] }] },
   },
   {

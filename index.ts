@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';
+import { uploadInBackground } from '@/lib/deviceServices';
 import { defineBackgroundTask } from '@/lib/platform/backgroundTask';
 import { reportError, startCrashReports } from '@/lib/platform/crashReports';
-import { uploadInBackground } from '@/lib/services';
 
 startCrashReports();
 defineBackgroundTask(uploadInBackground, reportError);

@@ -5,7 +5,7 @@ import { PatientLines } from '@/components/patients/PatientLines';
 import { RecordValues } from '@/components/patients/RecordValues';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Fact } from '@/components/ui/Fact';
+import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Notice } from '@/components/ui/Notice';
 import { Prompt } from '@/components/ui/Prompt';
 import { Row } from '@/components/ui/Row';
@@ -14,9 +14,11 @@ import { stepNames } from '@/constants/strings/form';
 import { detail } from '@/constants/strings/patients';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import { useRecord, useSites } from '@/hooks/queries';
+import { STEPS } from '@/data/fields';
+import { useSites } from '@/hooks/listQueries';
+import { useRecord } from '@/hooks/recordQueries';
 import { useAction } from '@/hooks/useAction';
-import { formTextOf, STEPS } from '@/lib/domain/formText';
+import { formTextOf } from '@/lib/domain/formText';
 import { summaryOf } from '@/lib/domain/patient';
 import { isEditable } from '@/lib/domain/uploadState';
 import type { OpenedRecord } from '@/lib/registration/records';
@@ -38,7 +40,7 @@ function RecordCards({ patient, history }: OpenedRecord): ReactNode {
       {STEPS.map((step) => (
         <Card key={step} title={stepNames[step]}>
           <RecordValues step={step} text={text} saved={patient} />
-          {step === 'administrative' ? <Fact label={detail.site} value={site?.name ?? ''} /> : null}
+          {step === 'administrative' ? <LabelledValue label={detail.site} value={site?.name ?? ''} /> : null}
         </Card>
       ))}
       <History events={history} />

@@ -6,16 +6,16 @@ import { ActivityIndicator } from 'react-native-paper';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { common } from '@/constants/strings/common';
 import { ServicesProvider } from '@/contexts/ServicesContext';
+import { getServices } from '@/lib/deviceServices';
 import { scheduleBackgroundTask } from '@/lib/platform/backgroundTask';
 import { reportError } from '@/lib/platform/crashReports';
-import { getServices } from '@/lib/services';
-import type { UseCases } from '@/lib/useCases';
+import type { Services } from '@/lib/services';
 import { CodedError } from '@/utils/codedError';
 
 import { LaunchTroubleScreen } from './LaunchTroubleScreen';
 import { Navigator } from './Navigator';
 
-type Outcome = { services: UseCases } | { trouble: string };
+type Outcome = { services: Services } | { trouble: string };
 
 async function launch(): Promise<Outcome> {
   try {

@@ -6,7 +6,7 @@ import { Portal } from 'react-native-paper';
 import { navigationTheme } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { SessionContext } from '@/contexts/SessionContext';
-import { useCurrentSite, useStoredSession } from '@/hooks/queries';
+import { useCurrentSite, useStoredSession } from '@/hooks/accountQueries';
 import { hasExpired, type StaffSession } from '@/lib/domain/session';
 
 import { DetailScreen } from './DetailScreen';

@@ -12,7 +12,9 @@ import { failureMessage } from '@/constants/strings/sync';
 import { space } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import { useCurrentSite, useSites, useSyncStatus } from '@/hooks/queries';
+import { useCurrentSite } from '@/hooks/accountQueries';
+import { useSites } from '@/hooks/listQueries';
+import { useSyncStatus } from '@/hooks/syncQueries';
 import { useAction } from '@/hooks/useAction';
 
 function NoSites({ onSignIn }: { onSignIn(): void }): ReactNode {

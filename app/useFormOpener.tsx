@@ -4,7 +4,7 @@ import { UnsavedNotice, UnsavedPrompt } from '@/components/patients/UnsavedForms
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import { useUnsavedForms } from '@/hooks/queries';
+import { useUnsavedForms } from '@/hooks/recordQueries';
 import { useAction } from '@/hooks/useAction';
 import type { FormRequest, UnsavedForm } from '@/lib/registration/forms';
 

@@ -8,7 +8,7 @@ import { settings as words } from '@/constants/strings/account';
 import { common } from '@/constants/strings/common';
 import { banner } from '@/constants/strings/sync';
 import { useServices } from '@/contexts/ServicesContext';
-import { useSyncStatus } from '@/hooks/queries';
+import { useSyncStatus } from '@/hooks/syncQueries';
 import { useAction } from '@/hooks/useAction';
 
 export function SignOutButton({ onSignInAgain }: { onSignInAgain(): void }): ReactNode {

@@ -2,9 +2,11 @@ import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-qu
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import { reportError } from '@/lib/platform/crashReports';
-import type { UseCases } from '@/lib/useCases';
+import type { Services } from '@/lib/services';
 
-const ServicesContext = createContext<UseCases | null>(null);
+import { requeryOnChange } from './requeryOnChange';
+
+const ServicesContext = createContext<Services | null>(null);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -23,27 +25,9 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** A burst of changes, as in a long upload, is answered by one re-query at a time. */
-function requeryOnChange({ changes }: UseCases, client: QueryClient): () => void {
-  let stale = false;
-  let running = false;
-  return changes.subscribe(async () => {
-    stale = true;
-    if (running) return;
-    running = true;
-    while (stale) {
-      // A query under way may have read before the change, and invalidating doesn't restart a first load.
-      await client.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
-      stale = false;
-      await client.invalidateQueries();
-    }
-    running = false;
-  });
-}
-
-export function ServicesProvider({ services, children }: { services: UseCases; children: ReactNode }): ReactNode {
+export function ServicesProvider({ services, children }: { services: Services; children: ReactNode }): ReactNode {
   const [client] = useState(createQueryClient);
-  useEffect(() => requeryOnChange(services, client), [services, client]);
+  useEffect(() => requeryOnChange(services.changes, client), [services, client]);
   useEffect(() => services.startAutoSync(), [services]);
   return (
     <ServicesContext value={services}>
@@ -52,7 +36,7 @@ export function ServicesProvider({ services, children }: { services: UseCases; c
   );
 }
 
-export function useServices(): UseCases {
+export function useServices(): Services {
   const services = use(ServicesContext);
   if (!services) throw new Error('useServices needs a ServicesProvider');
   return services;

@@ -1,33 +1,6 @@
-export const VITAL_NAMES = [
-  'weightKg',
-  'heightCm',
-  'temperatureC',
-  'systolic',
-  'diastolic',
-  'pulseBpm',
-  'spo2Pct',
-  'respRate',
-] as const;
+import type { FIELDS } from './fields';
 
-export type VitalName = (typeof VITAL_NAMES)[number];
-
-export interface VitalRange {
-  min: number;
-  max: number;
-  whole: boolean;
-}
-
-/** Values outside these are refused, by the form and by the server. */
-export const VITAL_RANGES: Record<VitalName, VitalRange> = {
-  weightKg: { min: 0.5, max: 300, whole: false },
-  heightCm: { min: 30, max: 250, whole: false },
-  temperatureC: { min: 30, max: 45, whole: false },
-  systolic: { min: 50, max: 260, whole: true },
-  diastolic: { min: 30, max: 160, whole: true },
-  pulseBpm: { min: 20, max: 250, whole: true },
-  spo2Pct: { min: 50, max: 100, whole: true },
-  respRate: { min: 5, max: 80, whole: true },
-};
+type VitalName = Extract<(typeof FIELDS)[number], { step: 'vitals' }>['name'];
 
 export interface NormalBand {
   lowBelow?: number;

@@ -20,6 +20,7 @@ export function usePatientList(filter: ListFilter): PatientList {
     queryFn: ({ pageParam }) => records.page(viewer, filter, pageParam),
     initialPageParam: null as number | null,
     getNextPageParam: (page) => page[PAGE_SIZE - 1]?.seq,
+    meta: { isAffectedBy: ({ topic }) => topic === 'records' },
     placeholderData: keepPreviousData,
   });
 

@@ -1,6 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
 import { useServices } from '@/contexts/ServicesContext';
 import { localDate, type CalendarDate } from '@/lib/domain/calendar';
-import { useSyncExternalStore } from 'react';
 
 /** Changes when the day does, so that ages and "Today" don't go stale on a screen left open overnight. */
 export function useToday(): CalendarDate {

@@ -1,40 +1,74 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
+import { mergeChanges, type Change } from '@/lib/changes';
+import type { Clock } from '@/lib/domain/time';
+import type { Dependencies } from '@/lib/platform/dependencies';
+import { createForms, type Forms } from '@/lib/registration/forms';
+import { createLists, type Lists } from '@/lib/registration/lists';
+import { createRecords, type Records } from '@/lib/registration/records';
+import { createSessions, type Sessions } from '@/lib/session/sessions';
+import { createSettings, type Settings } from '@/lib/session/settings';
+import { UPLOAD_LOG_LENGTH, type UploadLogEntry } from '@/lib/storage/repository/uploadLog';
+import { startAutoSync } from '@/lib/sync/autoSync';
+import { createClaims } from '@/lib/sync/claims';
+import { createGate } from '@/lib/sync/gate';
+import { createHolds } from '@/lib/sync/holds';
+import { createMasterSync, type MasterSync } from '@/lib/sync/masterSync';
+import { readSyncStatus, type SyncStatus } from '@/lib/sync/syncStatus';
+import { createUploader, type Uploader } from '@/lib/sync/uploader';
+import type { Source } from '@/utils/signal';
 
-import { createHttpApi } from '@/lib/api/httpApi';
-import { reportError } from '@/lib/platform/crashReports';
-import { openDeviceStore } from '@/lib/platform/database';
-import { network } from '@/lib/platform/network';
-import { secret } from '@/lib/platform/secrets';
-import { serverAddress } from '@/lib/platform/serverAddress';
-import type { PassResult } from '@/lib/sync/uploader';
-import { launchUseCases, type UseCases } from '@/lib/useCases';
-
-let launched: Promise<UseCases> | undefined;
-
-async function launch(): Promise<UseCases> {
-  const api = createHttpApi({ baseURL: serverAddress() });
-  return launchUseCases({
-    api,
-    store: await openDeviceStore(),
-    network,
-    token: secret('token'),
-    preferences: AsyncStorage,
-    now: () => Date.now(),
-    newId: randomUUID,
-    report: reportError,
-  });
+export interface Services {
+  forms: Forms;
+  records: Records;
+  lists: Lists;
+  sessions: Sessions;
+  settings: Settings;
+  uploader: Uploader;
+  masterSync: MasterSync;
+  syncStatus(): Promise<SyncStatus>;
+  uploadLog(): Promise<UploadLogEntry[]>;
+  /** Returns the function that stops it. */
+  startAutoSync(): () => void;
+  changes: Source<Change>;
+  now: Clock;
 }
 
-/** The screens and the background task share one database connection and one uploader. */
-export function getServices(): Promise<UseCases> {
-  launched ??= launch().catch((error: unknown) => {
-    launched = undefined;
-    throw error;
-  });
-  return launched;
-}
+/** One launch of the app, on whatever platform `dependencies` stands for. */
+export async function launchServices(dependencies: Dependencies): Promise<Services> {
+  const { store, network, now, report } = dependencies;
+  const holds = createHolds();
+  const settings = createSettings(dependencies);
+  const sessions = createSessions(dependencies, settings);
+  const claims = createClaims(dependencies, holds);
+  const gate = createGate(dependencies, sessions, settings);
+  const uploader = createUploader(dependencies, claims, gate);
+  const masterSync = createMasterSync(dependencies, sessions);
 
-export async function uploadInBackground(): Promise<PassResult> {
-  return (await getServices()).uploader.run('automatic');
+  // On a full disk the app must still open; every pass tries this again.
+  await claims.requeueInterrupted().catch(report);
+
+  return {
+    forms: createForms(dependencies, holds),
+    records: createRecords(dependencies, holds),
+    lists: createLists(dependencies),
+    sessions,
+    settings,
+    uploader,
+    masterSync,
+    syncStatus: () => readSyncStatus(dependencies, { gate, holds, uploader, masterSync }),
+    uploadLog: () => store.read(({ log }) => log.latest(UPLOAD_LOG_LENGTH)),
+    startAutoSync: () =>
+      startAutoSync(dependencies, {
+        uploader,
+        masterSync,
+        signedIn: sessions.signedIn,
+        uploadTriggers: [holds.released, settings.changed],
+      }),
+    changes: mergeChanges(store.changes, {
+      settings: [settings.changed],
+      holds: [holds.taken, holds.released],
+      syncActivity: [uploader.changed, masterSync.changed],
+      network: [network],
+    }),
+    now,
+  };
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { timestamp } from '@/lib/domain/time';
-import { timestampSchema } from '@/lib/domain/wire';
+import { timestampSchema } from '@/lib/domain/wire/common';
 
 /** A UTC day, or an ISO time with its zone, as a timestamp that compares with the stored ones. */
 export const momentSchema = z

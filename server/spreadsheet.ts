@@ -9,16 +9,16 @@ const NUMBER_OR_DATE = /^[\s.(]*\p{Nd}|^[a-z]{3,9}[ /-]?\d{1,4}$|^(true|false)$/
 export const CSV_FOR_SPREADSHEETS: Options = { bom: true, record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ };
 
 /** Keeps a spreadsheet from running the text as a formula. */
-export function inertText(text: string): string {
+export function escapeFormula(text: string): string {
   return FORMULA.test(text) ? `'${text}` : text;
 }
 
 /** Also keeps a spreadsheet from turning the text into a number or a date. */
 export function literalText(text: string): string {
-  return NUMBER_OR_DATE.test(text) ? `'${text}` : inertText(text);
+  return NUMBER_OR_DATE.test(text) ? `'${text}` : escapeFormula(text);
 }
 
-/** Undoes `inertText`, and leaves any other leading apostrophe alone. */
-export function fromInertText(cell: string): string {
-  return inertText(cell.slice(1)) === cell ? cell.slice(1) : cell;
+/** Undoes `escapeFormula`, and leaves any other leading apostrophe alone. */
+export function unescapeFormula(cell: string): string {
+  return escapeFormula(cell.slice(1)) === cell ? cell.slice(1) : cell;
 }

@@ -12,7 +12,7 @@ import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
 import { list } from '@/constants/strings/patients';
 import { space } from '@/constants/tokens';
-import { useCurrentSite } from '@/hooks/queries';
+import { useCurrentSite } from '@/hooks/accountQueries';
 import { usePatientList } from '@/hooks/usePatientList';
 import type { PatientSummary } from '@/lib/domain/patient';
 import type { ListFilter } from '@/lib/registration/records';

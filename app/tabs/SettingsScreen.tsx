@@ -5,7 +5,7 @@ import { SignOutButton } from '@/components/SignOutButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
-import { Fact } from '@/components/ui/Fact';
+import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
@@ -14,7 +14,7 @@ import { common } from '@/constants/strings/common';
 import { space } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import { useCurrentSite, useWifiOnly } from '@/hooks/queries';
+import { useCurrentSite, useWifiOnly } from '@/hooks/accountQueries';
 import { useAction } from '@/hooks/useAction';
 import { shortId } from '@/lib/domain/patient';
 
@@ -51,8 +51,8 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
           <Notice tone="error" message={error} />
         </Card>
         <Card title={words.account}>
-          <Fact label={words.roles[role]} value={email} />
-          <Fact label={words.device} value={shortId(deviceId)} />
+          <LabelledValue label={words.roles[role]} value={email} />
+          <LabelledValue label={words.device} value={shortId(deviceId)} />
           <Button variant="outline" label={words.signInAgain} onPress={signInAgain} />
           <SignOutButton onSignInAgain={signInAgain} />
         </Card>

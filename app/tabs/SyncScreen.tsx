@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
 import { syncCenter } from '@/constants/strings/sync';
-import { useSyncStatus } from '@/hooks/queries';
+import { useSyncStatus } from '@/hooks/syncQueries';
 import { STATUSES } from '@/lib/domain/uploadState';
 
 import type { TabProps } from '../routes';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { Fact } from '@/components/ui/Fact';
+import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { statusNames } from '@/constants/strings/common';
@@ -34,7 +34,7 @@ export function History({ events }: { events: StatusEvent[] }): ReactNode {
   return (
     <Card title={detail.history}>
       {events.map(({ id, at, toStatus, message }) => (
-        <Fact
+        <LabelledValue
           key={id}
           label={formatMoment(at, today)}
           value={statusNames[toStatus] + (message ? ` – ${eventNames[message]}` : '')}

@@ -6,7 +6,7 @@ import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
 import { formatAge, formatMoment } from '@/constants/strings/dates';
 import { list } from '@/constants/strings/patients';
-import { useMasterItem } from '@/hooks/queries';
+import { useMasterItem } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
 import { ageOn } from '@/lib/domain/age';
 import { fullName } from '@/lib/domain/names';

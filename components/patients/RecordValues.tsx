@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { Fact } from '@/components/ui/Fact';
+import { LabelledValue } from '@/components/ui/LabelledValue';
 import { formatDate } from '@/constants/strings/dates';
 import { fieldLabels, fieldUnits, form } from '@/constants/strings/form';
-import { VITAL_NAMES, type VitalName } from '@/data/vitals';
-import { useMasterItem } from '@/hooks/queries';
+import type { Step } from '@/data/fields';
+import { useMasterItem } from '@/hooks/listQueries';
 import { ageOn } from '@/lib/domain/age';
-import { BIRTH_FIELDS } from '@/lib/domain/birthDate';
 import { localDate } from '@/lib/domain/calendar';
+import { isCodedField, LIST_OF_FIELD, VITAL_NAMES, type CodedField, type VitalName } from '@/lib/domain/fields';
 import { flagFor } from '@/lib/domain/flags';
-import { FIELDS_OF_STEP, type FormField, type FormText, type Step } from '@/lib/domain/formText';
-import { isCodedField, LIST_OF_FIELD, type CodedField } from '@/lib/domain/master';
+import { BIRTH_FIELDS, FIELDS_OF_STEP, type FormField, type FormText } from '@/lib/domain/formText';
 import type { Patient } from '@/lib/domain/patient';
 
 import { AmberFlag } from './AmberFlag';
@@ -24,14 +23,14 @@ interface ValuesProps {
 function CodedValue({ field, code }: { field: CodedField; code: string }): ReactNode {
   const item = useMasterItem(LIST_OF_FIELD[field], code);
   const label = item?.active === false ? `${item.label} ${form.retiredMark}` : (item?.label ?? code);
-  return <Fact label={fieldLabels[field]} value={label} />;
+  return <LabelledValue label={fieldLabels[field]} value={label} />;
 }
 
 function BirthDateValue({ text, saved }: ValuesProps): ReactNode {
   const date = saved?.details.dateOfBirth;
   const typed = BIRTH_FIELDS.map((part) => text[part]);
   const asTyped = typed.some(Boolean) ? typed.map((part) => part || '?').join(' / ') : '';
-  return <Fact label={form.dateOfBirth} value={date ? `${formatDate(date)} (${date})` : asTyped} />;
+  return <LabelledValue label={form.dateOfBirth} value={date ? `${formatDate(date)} (${date})` : asTyped} />;
 }
 
 function VitalFlag({ name, saved: { vitals, birth } }: { name: VitalName; saved: Patient }): ReactNode {
@@ -46,10 +45,12 @@ function Value({ field, text, saved }: ValuesProps & { field: FormField }): Reac
   const unit = fieldUnits[field];
   return (
     <>
-      <Fact label={fieldLabels[field]} value={text[field] && unit ? `${text[field]} ${unit}` : text[field]}>
+      <LabelledValue label={fieldLabels[field]} value={text[field] && unit ? `${text[field]} ${unit}` : text[field]}>
         {vital && saved ? <VitalFlag name={vital} saved={saved} /> : null}
-      </Fact>
-      {field === 'heightCm' && saved ? <Fact label={form.bmi} value={saved.vitals.bmi?.toFixed(1) ?? ''} /> : null}
+      </LabelledValue>
+      {field === 'heightCm' && saved ? (
+        <LabelledValue label={form.bmi} value={saved.vitals.bmi?.toFixed(1) ?? ''} />
+      ) : null}
     </>
   );
 }

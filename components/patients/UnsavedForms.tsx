@@ -10,8 +10,8 @@ import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
 import { formatMoment } from '@/constants/strings/dates';
 import { recovery } from '@/constants/strings/form';
+import { STEPS } from '@/data/fields';
 import { useToday } from '@/hooks/useToday';
-import { STEPS } from '@/lib/domain/formText';
 import { fullName } from '@/lib/domain/names';
 import type { UnsavedForm } from '@/lib/registration/forms';
 

@@ -10,8 +10,8 @@ import { form } from '@/constants/strings/form';
 import { colors, space } from '@/constants/tokens';
 import { useToday } from '@/hooks/useToday';
 import { ageOn } from '@/lib/domain/age';
-import { BIRTH_FIELDS, readBirthDate } from '@/lib/domain/birthDate';
-import type { FormField } from '@/lib/domain/formText';
+import { readBirthDate } from '@/lib/domain/birthDate';
+import { BIRTH_FIELDS, type FormField } from '@/lib/domain/formText';
 
 import { useFormWiring } from './FormContext';
 import { TypedField } from './TypedField';

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Txt } from '@/components/ui/Txt';
 import { form } from '@/constants/strings/form';
-import { useMasterItem } from '@/hooks/queries';
+import { useMasterItem } from '@/hooks/listQueries';
 import { CARRIED_FIELDS, type CarriedOver } from '@/lib/registration/habits';
 
 import { useFormWiring } from './FormContext';

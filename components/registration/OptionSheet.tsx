@@ -9,8 +9,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { form } from '@/constants/strings/form';
 import { space } from '@/constants/tokens';
-import { useOptions } from '@/hooks/queries';
-import type { ListType } from '@/lib/domain/master';
+import type { ListType } from '@/data/fields';
+import { useOptions } from '@/hooks/listQueries';
 
 interface OptionSheetProps {
   title: string;
@@ -41,10 +41,10 @@ export function OptionSheet({
   const options = useOptions(listType, search);
   const insets = useSafeAreaInsets();
 
-  const found = (options?.items ?? []).map(({ code, label, recent }, _, all): Option => {
+  const found = (options?.items ?? []).map(({ code, label }, _, all): Option => {
     // Two villages can share a name, and then only the code tells them apart.
     const ambiguous = all.some((other) => other.label === label && other.code !== code);
-    return { code, label, note: [recent && form.recent, ambiguous && code].filter(Boolean).join(' · ') };
+    return { code, label, note: [ambiguous && code].filter(Boolean).join(' · ') };
   });
   const clearing = allowNone && chosen && !search ? [{ code: '', label: form.none }] : [];
 

@@ -9,8 +9,8 @@ import { Txt } from '@/components/ui/Txt';
 import { fieldLabels, form } from '@/constants/strings/form';
 import { problemMessage } from '@/constants/strings/problems';
 import { colors, fontSize, space } from '@/constants/tokens';
-import { useMasterItem, useOptions } from '@/hooks/queries';
-import { LIST_OF_FIELD, type CodedField } from '@/lib/domain/master';
+import { useMasterItem, useOptions } from '@/hooks/listQueries';
+import { LIST_OF_FIELD, type CodedField } from '@/lib/domain/fields';
 
 import { useFormWiring } from './FormContext';
 import { OptionSheet } from './OptionSheet';

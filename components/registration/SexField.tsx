@@ -6,7 +6,7 @@ import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
 import { fieldLabels } from '@/constants/strings/form';
 import { space, TOUCH_TARGET } from '@/constants/tokens';
-import { useOptions } from '@/hooks/queries';
+import { useOptions } from '@/hooks/listQueries';
 
 import { useFormWiring } from './FormContext';
 

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { form, stepNames } from '@/constants/strings/form';
 import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
-import { STEPS, type Step } from '@/lib/domain/formText';
+import { STEPS, type Step } from '@/data/fields';
 
 interface StepTabsProps {
   current: Step;

@@ -9,12 +9,11 @@ import { Txt } from '@/components/ui/Txt';
 import { form } from '@/constants/strings/form';
 import { problemMessage } from '@/constants/strings/problems';
 import { colors, radius, space } from '@/constants/tokens';
-import { VITAL_RANGES, type VitalName } from '@/data/vitals';
 import { useToday } from '@/hooks/useToday';
 import { ageOn, birthFrom } from '@/lib/domain/age';
-import { BIRTH_FIELDS } from '@/lib/domain/birthDate';
+import { VITAL_FIELDS, type VitalName } from '@/lib/domain/fields';
 import { flagFor } from '@/lib/domain/flags';
-import { BLANK_FORM } from '@/lib/domain/formText';
+import { BIRTH_FIELDS, BLANK_FORM } from '@/lib/domain/formText';
 import { readForm } from '@/lib/domain/readForm';
 import { bmiOf } from '@/lib/domain/vitals';
 
@@ -51,7 +50,10 @@ function Pair({ names }: { names: VitalName[] }): ReactNode {
     <Row style={styles.pair}>
       {names.map((name) => (
         <View key={name} style={styles.half}>
-          <TypedField name={name} inputMode={VITAL_RANGES[name].whole ? 'numeric' : 'decimal'}>
+          <TypedField
+            name={name}
+            inputMode={VITAL_FIELDS.some((field) => field.name === name && field.whole) ? 'numeric' : 'decimal'}
+          >
             <LiveFlag name={name} />
           </TypedField>
         </View>

@@ -15,6 +15,7 @@ export function IdentityStep({ autoFocus }: { autoFocus: boolean }): ReactNode {
       <SexField />
       <BirthDateFields />
       <TypedField name="estimatedAgeYears" inputMode="numeric" hint={form.estimateHint} />
+      <TypedField name="estimatedAgeMonths" inputMode="numeric" optional />
       <TypedField name="phone" inputMode="tel" optional />
       <PickField name="villageCode" optional />
       <PickField name="idDocTypeCode" optional />

@@ -3,8 +3,9 @@ import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard, type ScrollView, type View } from 'react-native';
 
 import { space } from '@/constants/tokens';
-import { FIELDS_OF_STEP, STEPS, type FormField, type FormText, type Step } from '@/lib/domain/formText';
-import { isCodedField } from '@/lib/domain/master';
+import { STEPS, type Step } from '@/data/fields';
+import { isCodedField } from '@/lib/domain/fields';
+import { FIELDS_OF_STEP, type FormField, type FormText } from '@/lib/domain/formText';
 import { placesOfStep, type FormProblems, type ProblemPlace } from '@/lib/domain/readForm';
 
 import type { FormWiring } from './FormContext';

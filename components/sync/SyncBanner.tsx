@@ -10,13 +10,13 @@ import { Txt } from '@/components/ui/Txt';
 import { signIn } from '@/constants/strings/account';
 import { common } from '@/constants/strings/common';
 import { formatMoment } from '@/constants/strings/dates';
-import { banner, outlooks } from '@/constants/strings/sync';
+import { banner, queueStateMessages } from '@/constants/strings/sync';
 import { colors, radius, space, stroke } from '@/constants/tokens';
-import { useSyncStatus } from '@/hooks/queries';
+import { useSyncStatus } from '@/hooks/syncQueries';
 import { useToday } from '@/hooks/useToday';
-import type { Outlook, SyncStatus } from '@/lib/sync/syncStatus';
+import type { QueueState, SyncStatus } from '@/lib/sync/syncStatus';
 
-const NEEDS_THE_USER: Outlook[] = ['sign_in', 'account_disabled', 'stalled', 'device_error'];
+const NEEDS_THE_USER: QueueState[] = ['sign_in', 'account_disabled', 'stalled', 'device_error'];
 
 function Progress({ done, total }: NonNullable<SyncStatus['progress']>): ReactNode {
   return (
@@ -34,9 +34,9 @@ export function SyncBanner({ onSignIn }: { onSignIn(): void }): ReactNode {
   const status = useSyncStatus();
   const today = useToday();
   if (!status) return null;
-  const { online, queued, outlook, progress, held, withdrawals, master, clockWrong } = status;
-  const paused = outlook === 'sign_in' || outlook === 'account_disabled';
-  const urgent = NEEDS_THE_USER.includes(outlook);
+  const { online, queued, queueState, progress, held, withdrawals, master, clockWrong } = status;
+  const paused = queueState === 'sign_in' || queueState === 'account_disabled';
+  const urgent = NEEDS_THE_USER.includes(queueState);
 
   return (
     <>
@@ -48,14 +48,14 @@ export function SyncBanner({ onSignIn }: { onSignIn(): void }): ReactNode {
           </Row>
           <Txt variant="strong">{banner.pending(queued)}</Txt>
         </Row>
-        {progress && outlook === 'uploading' ? (
+        {progress && queueState === 'uploading' ? (
           <Progress {...progress} />
         ) : (
           <Txt variant={urgent ? 'strong' : 'small'} aria-live="polite">
-            {outlooks[outlook]}
+            {queueStateMessages[queueState]}
           </Txt>
         )}
-        {paused ? <Txt variant="small">{banner.pausedAdvice[outlook]}</Txt> : null}
+        {paused ? <Txt variant="small">{banner.pausedAdvice[queueState]}</Txt> : null}
         {held > 0 ? <Txt variant="small">{banner.held(held)}</Txt> : null}
         {withdrawals > 0 ? <Txt variant="small">{banner.withdrawals(withdrawals)}</Txt> : null}
         <Txt variant="hint">

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
-import { outlooks, syncCenter } from '@/constants/strings/sync';
+import { queueStateMessages, syncCenter } from '@/constants/strings/sync';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAction } from '@/hooks/useAction';
 import type { PassResult } from '@/lib/sync/uploader';
@@ -14,7 +14,7 @@ function ResultNotice({ result: { end, uploaded, failed } }: { result: PassResul
   const tally = uploaded + failed > 0 ? syncCenter.passTally(uploaded, failed) : null;
   const message = ranThrough
     ? (tally ?? syncCenter.nothingToUpload)
-    : [tally, syncCenter.stopped(outlooks[end])].filter(Boolean).join(' ');
+    : [tally, syncCenter.stopped(queueStateMessages[end])].filter(Boolean).join(' ');
   return <Notice tone={ranThrough && failed === 0 ? 'success' : 'warning'} message={message} />;
 }
 

@@ -1,5 +1,5 @@
 import { OFFLINE_DAYS } from '@/lib/domain/session';
-import type { Role } from '@/lib/domain/wire';
+import type { Role } from '@/lib/domain/wire/accounts';
 
 import { counted } from './common';
 

@@ -21,7 +21,8 @@ export function formatMoment(moment: Timestamp, today: CalendarDate): string {
   return date === today ? `Today ${time}` : `${day} ${MONTHS[month - 1]?.slice(0, 3)} ${year} ${time}`;
 }
 
-export function formatAge({ years, months, days, estimated }: Age): string {
+export function formatAge({ years, months, days, estimated, inMonths }: Age): string {
+  if (inMonths && years < 2) return months === 0 ? 'under 1 mo' : `about ${months} mo`;
   if (estimated) return years === 0 ? 'under 1 y' : `about ${years} y`;
   if (months === 0) return `${days} d`;
   return years < 2 ? `${months} mo` : `${years} y`;

@@ -1,6 +1,8 @@
+import type { Step } from '@/data/fields';
 import type { MatchReason } from '@/lib/domain/duplicates';
+import { ALL_FIELDS } from '@/lib/domain/fields';
 import type { Flag } from '@/lib/domain/flags';
-import type { FormField, Step } from '@/lib/domain/formText';
+import type { FormField } from '@/lib/domain/formText';
 
 export const fieldLabels: Record<FormField, string> = {
   givenName: 'Given name',
@@ -10,6 +12,7 @@ export const fieldLabels: Record<FormField, string> = {
   birthMonth: 'Month',
   birthYear: 'Year',
   estimatedAgeYears: 'Estimated age',
+  estimatedAgeMonths: 'Months',
   phone: 'Phone',
   villageCode: 'Village',
   idDocTypeCode: 'ID type',
@@ -28,17 +31,9 @@ export const fieldLabels: Record<FormField, string> = {
   notes: 'Notes',
 };
 
-export const fieldUnits: Partial<Record<FormField, string>> = {
-  estimatedAgeYears: 'years',
-  weightKg: 'kg',
-  heightCm: 'cm',
-  temperatureC: '°C',
-  systolic: 'mmHg',
-  diastolic: 'mmHg',
-  pulseBpm: '/min',
-  spo2Pct: '%',
-  respRate: '/min',
-};
+export const fieldUnits: Partial<Record<FormField, string>> = Object.fromEntries(
+  ALL_FIELDS.flatMap((field) => (field.kind === 'number' ? [[field.name, field.unit]] : [])),
+);
 
 export const stepNames: Record<Step, string> = {
   identity: 'Identity',

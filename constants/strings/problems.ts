@@ -49,6 +49,8 @@ export function problemMessage(place: ProblemPlace, problem: Problem): string {
       return 'Enter a date of birth or an estimated age';
     case 'both_ages':
       return 'Keep the date of birth or the estimated age, not both';
+    case 'months_not_for_age':
+      return 'Months go only with an estimate of 0 or 1 year. Clear them';
     case 'retired':
       return `This ${place === 'idDocTypeCode' ? label : label.toLowerCase()} is no longer in use. Choose another`;
   }

@@ -34,7 +34,7 @@ export const eventNames = {
 } satisfies Record<NonNullable<StatusEvent['message']>, string> & Record<string, string>;
 
 /** Whether the work is safe, and what to do if it isn't moving. */
-export const outlooks = {
+export const queueStateMessages = {
   all_sent: 'Nothing is waiting to upload.',
   uploading: 'Uploading…',
   waiting: 'Safe on this phone. Uploads by itself.',

@@ -1,30 +1,34 @@
-import { daysBetween, wholeMonthsBetween, yearsBefore, type CalendarDate } from './calendar';
+import { daysBetween, monthsBefore, wholeMonthsBetween, yearsBefore, type CalendarDate } from './calendar';
+import type { PatientDetails } from './fields';
 
 /** What is known of a birth: its date, or the day that an estimated age points back to. */
 export interface Birth {
   bornOn: CalendarDate;
   estimated: boolean;
+  /** Set if the estimate gave months too. */
+  inMonths?: true;
 }
 
-export interface Age {
+export interface Age extends Omit<Birth, 'bornOn'> {
   years: number;
   months: number;
   days: number;
-  estimated: boolean;
 }
 
-export function birthFrom(
-  given: { dateOfBirth: CalendarDate | null; estimatedAgeYears: number | null },
-  estimatedOn: CalendarDate,
-): Birth | null {
-  if (given.dateOfBirth !== null) return { bornOn: given.dateOfBirth, estimated: false };
-  if (given.estimatedAgeYears === null) return null;
-  return { bornOn: yearsBefore(estimatedOn, given.estimatedAgeYears), estimated: true };
+export type GivenAge = Pick<PatientDetails, 'dateOfBirth' | 'estimatedAgeYears' | 'estimatedAgeMonths'>;
+
+export function birthFrom(given: GivenAge, estimatedOn: CalendarDate): Birth | null {
+  const { dateOfBirth, estimatedAgeYears: years, estimatedAgeMonths: months } = given;
+  if (dateOfBirth !== null) return { bornOn: dateOfBirth, estimated: false };
+  if (years === null) return null;
+  if (months === null) return { bornOn: yearsBefore(estimatedOn, years), estimated: true };
+  return { bornOn: monthsBefore(estimatedOn, 12 * years + months), estimated: true, inMonths: true };
 }
 
 /** Null when the birth is unknown, or lies after `day` because the phone's clock is wrong. */
 export function ageOn(birth: Birth | null, day: CalendarDate): Age | null {
   if (!birth || birth.bornOn > day) return null;
-  const months = wholeMonthsBetween(birth.bornOn, day);
-  return { years: Math.floor(months / 12), months, days: daysBetween(birth.bornOn, day), estimated: birth.estimated };
+  const { bornOn, ...precision } = birth;
+  const months = wholeMonthsBetween(bornOn, day);
+  return { years: Math.floor(months / 12), months, days: daysBetween(bornOn, day), ...precision };
 }

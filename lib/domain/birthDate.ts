@@ -1,12 +1,9 @@
 import { isRealDate, toCalendarDate, yearsBefore, type CalendarDate } from './calendar';
-import type { FormText } from './formText';
+import { BIRTH_FIELDS, type BirthField, type FormText } from './formText';
 import { LIMITS } from './limits';
 import { parseNumber, rangeProblem, type Parsed } from './numbers';
 import { presentProblems, type Problem, type Problems } from './problems';
 import { tidyLine } from './text';
-
-export const BIRTH_FIELDS = ['birthDay', 'birthMonth', 'birthYear'] as const;
-type BirthField = (typeof BIRTH_FIELDS)[number];
 
 export interface BirthDateReading {
   /** Whether any part of a date was typed. */

@@ -46,6 +46,13 @@ export function yearsBefore(date: CalendarDate, years: number): CalendarDate {
   return toCalendarDate({ ...parts, year: parts.year - years });
 }
 
+/** For comparing, like `yearsBefore`: the day of the month stays, even where that month is shorter. */
+export function monthsBefore(date: CalendarDate, months: number): CalendarDate {
+  const { year, month, day } = dateParts(date);
+  const count = 12 * year + month - 1 - months;
+  return toCalendarDate({ year: Math.floor(count / 12), month: (count % 12) + 1, day });
+}
+
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return (utcMidnight(to).getTime() - utcMidnight(from).getTime()) / MS_PER_DAY;
 }

@@ -2,7 +2,7 @@ import damerauLevenshtein from 'damerau-levenshtein';
 
 import { ageOn, type Birth } from './age';
 import { isRealDate, yearsBefore, type CalendarDate } from './calendar';
-import type { PatientDetails } from './details';
+import type { PatientDetails } from './fields';
 import { fold } from './fold';
 
 /** What the duplicate check compares, in the form in which it is stored. */

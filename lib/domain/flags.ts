@@ -1,6 +1,8 @@
-import { BANDS_AT_ANY_AGE, BANDS_BY_AGE, type NormalBand, type VitalName } from '@/data/vitals';
+import { BANDS_AT_ANY_AGE, BANDS_BY_AGE, type NormalBand } from '@/data/vitals';
 
-import type { Age } from './age';
+import { ageOn, birthFrom, type Age, type GivenAge } from './age';
+import type { CalendarDate } from './calendar';
+import { VITAL_NAMES, type Measurements, type VitalName } from './fields';
 
 export interface Flag {
   level: 'high' | 'low';
@@ -9,6 +11,13 @@ export interface Flag {
 
 // "Under a year, birth date unknown" is read as the middle of that year, never as a newborn.
 const ESTIMATED_INFANT: Age = { years: 0, months: 6, days: 183, estimated: true };
+
+function ageForBands(age: Age): Age {
+  if (!age.estimated) return age;
+  // A month can be shorter than the newborn's 29 days, and "1 month" is no newborn.
+  if (age.inMonths) return { ...age, days: 30 * age.months };
+  return age.years === 0 ? ESTIMATED_INFANT : age;
+}
 
 function levelIn(band: NormalBand | undefined, value: number, years: number): Flag['level'] | null {
   if (!band) return null;
@@ -29,8 +38,24 @@ export function flagFor(name: VitalName, value: number | null, age: Age | null):
   const atAnyAge = levelIn(BANDS_AT_ANY_AGE[name], value, 0);
   if (atAnyAge) return { level: atAnyAge, forAge: false };
   if (!age) return null;
-  const banded = age.estimated && age.years === 0 ? ESTIMATED_INFANT : age;
+  const banded = ageForBands(age);
   const group = BANDS_BY_AGE.find(({ under: [count, unit] }) => banded[unit] < count);
   const level = levelIn(group?.bands[name], value, age.years);
   return level && { level, forAge: true };
+}
+
+export type Flags = Partial<Record<VitalName, Flag>>;
+
+/**
+ * The flags that the form, the list, Detail and the export all show. An estimate is taken as the age at
+ * measurement, whichever day it was entered.
+ */
+export function flagsOf(given: GivenAge, measured: Measurements, measuredOn: CalendarDate): Flags {
+  const age = ageOn(birthFrom(given, measuredOn), measuredOn);
+  const flags: Flags = {};
+  for (const name of VITAL_NAMES) {
+    const flag = flagFor(name, measured[name], age);
+    if (flag) flags[name] = flag;
+  }
+  return flags;
 }

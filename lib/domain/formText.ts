@@ -1,34 +1,24 @@
 import * as z from 'zod';
 
-import { VITAL_NAMES } from '@/data/vitals';
+import { STEPS, type Step } from '@/data/fields';
 
 import { dateParts } from './calendar';
-import type { PatientDetails } from './details';
-import { mapVitals, type Measurements } from './vitals';
+import { ALL_FIELDS, type FieldName, type Measurements, type PatientDetails } from './fields';
 
-export const STEPS = ['identity', 'vitals', 'administrative'] as const;
-export type Step = (typeof STEPS)[number];
+export const BIRTH_FIELDS = ['birthDay', 'birthMonth', 'birthYear'] as const;
+export type BirthField = (typeof BIRTH_FIELDS)[number];
 
-/** Each step's fields, in the order in which they are shown. */
-export const FIELDS_OF_STEP = {
-  identity: [
-    'givenName',
-    'familyName',
-    'sexCode',
-    'birthDay',
-    'birthMonth',
-    'birthYear',
-    'estimatedAgeYears',
-    'phone',
-    'villageCode',
-    'idDocTypeCode',
-    'idDocNumber',
-  ],
-  vitals: VITAL_NAMES,
-  administrative: ['visitTypeCode', 'programCode', 'payerCode', 'notes'],
-} as const satisfies Record<Step, readonly string[]>;
+/** One input of the form. Each field is one, except the date of birth, which is three. */
+export type FormField = Exclude<FieldName, 'dateOfBirth'> | BirthField;
 
-export type FormField = (typeof FIELDS_OF_STEP)[Step][number];
+export function inputsOf(name: FieldName): readonly FormField[] {
+  return name === 'dateOfBirth' ? BIRTH_FIELDS : [name];
+}
+
+/** Each step's inputs, in the order in which they are shown. */
+export const FIELDS_OF_STEP = Object.fromEntries(
+  STEPS.map((step) => [step, ALL_FIELDS.filter((field) => field.step === step).flatMap(({ name }) => inputsOf(name))]),
+) as Record<Step, FormField[]>;
 
 export const FORM_FIELDS: FormField[] = STEPS.flatMap((step) => FIELDS_OF_STEP[step]);
 
@@ -37,12 +27,13 @@ export type FormText = Record<FormField, string>;
 
 export const BLANK_FORM = Object.fromEntries(FORM_FIELDS.map((field) => [field, ''])) as FormText;
 
-const formTextSchema = z.record(z.enum(FORM_FIELDS), z.string());
+// Text that was stored before a field existed lacks it.
+const formTextSchema = z.object(Object.fromEntries(FORM_FIELDS.map((field) => [field, z.string().default('')])));
 
-/** Null if what was stored is damaged. */
+/** Reads a draft or recovered typing. Null if what was stored is damaged. */
 export function parseStoredForm(json: string): FormText | null {
   try {
-    return formTextSchema.parse(JSON.parse(json));
+    return formTextSchema.parse(JSON.parse(json)) as FormText;
   } catch {
     return null;
   }
@@ -57,7 +48,7 @@ export function formTextOf(details: PatientDetails, measured: Measurements): For
   const born = dateOfBirth === null ? null : dateParts(dateOfBirth);
   const values = {
     ...rest,
-    ...mapVitals((name) => measured[name]),
+    ...measured,
     birthDay: born?.day,
     birthMonth: born?.month,
     birthYear: born?.year,

@@ -1,4 +1,3 @@
-import { LIMITS } from './limits';
 import type { Problem } from './problems';
 import { characterCount } from './text';
 
@@ -16,19 +15,14 @@ const LETTER = new RegExp(`(?![${APOSTROPHES}])\\p{L}`, 'u');
 const RIDES_ON_A_LETTER = /[\p{M}\u200C\u200D]/gu;
 const MARKS_PER_LETTER = 3;
 
-export function givenNameProblem(name: string): Problem | undefined {
-  if (name === '') return { code: 'required' };
+export function nameProblem(name: string, maxLetters: number): Problem | undefined {
   const character = NOT_IN_A_NAME.exec(name)?.[0];
   if (character) return { code: 'bad_character', character };
   if (!LETTER.test(name)) return { code: 'needs_letter' };
   const tooLong =
-    characterCount(name.replace(RIDES_ON_A_LETTER, '')) > LIMITS.nameLetters ||
-    characterCount(name) > LIMITS.nameLetters * (1 + MARKS_PER_LETTER);
-  return tooLong ? { code: 'too_long', max: LIMITS.nameLetters } : undefined;
-}
-
-export function familyNameProblem(name: string): Problem | undefined {
-  return name === NO_FAMILY_NAME ? undefined : givenNameProblem(name);
+    characterCount(name.replace(RIDES_ON_A_LETTER, '')) > maxLetters ||
+    characterCount(name) > maxLetters * (1 + MARKS_PER_LETTER);
+  return tooLong ? { code: 'too_long', max: maxLetters } : undefined;
 }
 
 export function fullName({ givenName, familyName }: { givenName: string; familyName: string }): string {

@@ -1,3 +1,5 @@
+import type { NumberRange } from '@/data/fields';
+
 import { LIMITS } from './limits';
 import type { Problem } from './problems';
 import { tidyLine, withAsciiDigits } from './text';
@@ -21,10 +23,7 @@ export function parseNumber(typed: string): Parsed<number> {
   return { value: Number(text) };
 }
 
-export function rangeProblem(
-  value: number,
-  { min, max, whole }: { min: number; max: number; whole: boolean },
-): Problem | undefined {
+export function rangeProblem(value: number, { min, max, whole }: NumberRange): Problem | undefined {
   if (value < min || value > max) return { code: 'out_of_range', min, max };
   return whole && !Number.isInteger(value) ? { code: 'not_whole' } : undefined;
 }

@@ -1,11 +1,10 @@
 import type { Birth } from './age';
 import type { CalendarDate } from './calendar';
-import type { PatientDetails } from './details';
+import type { Measurements, PatientDetails } from './fields';
 import type { FormText } from './formText';
 import type { Timestamp } from './time';
 import type { Failure, Status, UploadState } from './uploadState';
-import type { Measurements } from './vitals';
-import type { WirePatient } from './wire';
+import type { WirePatient } from './wire/patient';
 
 export interface VitalSigns extends Measurements {
   id: string;
@@ -16,6 +15,8 @@ export interface VitalSigns extends Measurements {
 export interface Patient {
   localId: string;
   siteId: string;
+  /** On a return visit, the `localId` of the person's first record. */
+  personId: string | null;
   /** On a draft these are the values that could be read so far; `draftText` is what was typed. */
   details: PatientDetails;
   vitals: VitalSigns;
@@ -50,6 +51,8 @@ export interface StatusEvent {
   fromStatus: Status | null;
   toStatus: Status;
   at: Timestamp;
+  /** Who saved the record, where a save is the event. */
+  userId: string | null;
   message: Failure['code'] | 'edited' | 'interrupted' | 'postponed' | null;
 }
 
@@ -69,6 +72,6 @@ export function summaryOf({ localId, details, birth, createdAt, upload }: Patien
 }
 
 export function toWire(patient: Patient): WirePatient {
-  const { localId, siteId, details, masterVersion, createdBy, createdAt, updatedAt, vitals } = patient;
-  return { localId, siteId, ...details, masterVersion, createdBy, createdAt, updatedAt, vitals };
+  const { localId, siteId, personId, details, masterVersion, createdBy, createdAt, updatedAt, vitals } = patient;
+  return { localId, siteId, personId, ...details, masterVersion, createdBy, createdAt, updatedAt, vitals };
 }

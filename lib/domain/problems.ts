@@ -18,6 +18,7 @@ export type Problem =
   | { code: 'born_too_long_ago' }
   | { code: 'no_age' }
   | { code: 'both_ages' }
+  | { code: 'months_not_for_age' }
   | { code: 'retired' };
 
 export type Problems<Field extends string> = Partial<Record<Field, Problem>>;

@@ -1,4 +1,4 @@
-import type { PatientDetails } from './details';
+import type { PatientDetails } from './fields';
 import { fold } from './fold';
 import { LIMITS } from './limits';
 import { HYPHENS } from './names';

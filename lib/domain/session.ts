@@ -1,5 +1,5 @@
 import { DAY, type Timestamp } from './time';
-import type { Role } from './wire';
+import type { Role } from './wire/accounts';
 
 export interface StaffSession {
   /** New at each sign-in, so that a late refusal of an old token can be told apart. */

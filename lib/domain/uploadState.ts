@@ -1,4 +1,4 @@
-import { MINUTE, timestamp, type Timestamp } from './time';
+import { MINUTE, SECOND, timestamp, type Timestamp } from './time';
 
 export const STATUSES = ['draft', 'pending', 'uploading', 'failed', 'uploaded'] as const;
 export type Status = (typeof STATUSES)[number];
@@ -65,6 +65,13 @@ export function queuedCount(counts: Record<Status, number>): number {
 
 export function asPending(state: UploadState): UploadState {
   return { ...state, status: 'pending', retryAt: null, claim: null };
+}
+
+/** Automatic upload waits this long after a Submit or an edit, so that a slip can still be mended. */
+export const TIME_TO_MEND = 30 * SECOND;
+
+export function asSubmitted(state: UploadState, now: number): UploadState {
+  return { ...asPending(state), retryAt: now + TIME_TO_MEND };
 }
 
 export function asUploading(state: UploadState, claim: string): UploadState {

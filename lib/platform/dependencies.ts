@@ -1,6 +1,7 @@
 import type { Api } from '@/lib/api/api';
 import type { Clock } from '@/lib/domain/time';
 import type { Store } from '@/lib/storage/store';
+import type { Source } from '@/utils/signal';
 
 export interface Connection {
   connected: boolean;
@@ -31,10 +32,17 @@ export interface Dependencies {
   store: Store;
   api: Api;
   network: Network;
-  token: Secret;
+  /** Fires when the app stops being the one in front. */
+  leftFront: Source;
+  /** `name` may hold letters, digits, ".", "-" and "_". */
+  secret(name: string): Secret;
   preferences: Preferences;
   now: Clock;
+  /** Milliseconds since some moment of this launch. Setting the phone's clock doesn't move it, and sleep may pause it. */
+  uptime(): number;
+  appVersion: string;
   newId(): string;
+  randomBytes(count: number): Uint8Array;
   /** For failures that no user is waiting on. */
   report(error: unknown): void;
 }

@@ -2,8 +2,8 @@ import type { CalendarDate } from '@/lib/domain/calendar';
 import { sameText, type FormText } from '@/lib/domain/formText';
 import { timestamp } from '@/lib/domain/time';
 import type { Dependencies } from '@/lib/platform/dependencies';
+import { createSerialQueue } from '@/utils/serialQueue';
 import { createSignal, type Signal } from '@/utils/signal';
-import { createTurns } from '@/utils/turns';
 
 import type { CarriedOver } from './habits';
 import { savePatient, type FormTarget, type SaveIntent, type SaveResult } from './savePatient';
@@ -43,7 +43,7 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
   const { store, now, report } = dependencies;
   const { viewer, localId, siteId, editedVersion } = start.target;
   // Saving and the recovery copy take turns, so a late copy can't bring back a saved form.
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
   const recoveryChanged = createSignal();
   let text = start.opening;
   let copied = start.opening;
@@ -62,7 +62,6 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
     ending ??= result;
     cancelTimer();
     release();
-    store.changes.emit();
   }
 
   async function writeCopy(): Promise<void> {
@@ -70,19 +69,17 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
     const copy = text;
     const row = { userId: viewer.userId, localId, siteId, editedVersion, holdsUpload: start.subject === 'submitted' };
     const worthKeeping = hasChanges();
-    await store.write(
-      ({ unsaved }) =>
-        worthKeeping
-          ? unsaved.put({ ...row, json: JSON.stringify(copy), typedAt: timestamp(now()) })
-          : unsaved.remove(localId, viewer.userId),
-      { quiet: true },
+    await store.write(({ unsaved }) =>
+      worthKeeping
+        ? unsaved.put({ ...row, json: JSON.stringify(copy), typedAt: timestamp(now()) })
+        : unsaved.remove(localId, viewer.userId),
     );
     copied = copy;
   }
 
   async function flush(): Promise<void> {
     cancelTimer();
-    const failed = await inTurn(writeCopy).then(
+    const failed = await enqueue(writeCopy).then(
       () => false,
       (error: unknown) => {
         if (!failing) report(error);
@@ -107,7 +104,7 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
     },
 
     save: (intent) =>
-      inTurn(async () => {
+      enqueue(async () => {
         if (ending) return ending;
         const result = await savePatient(dependencies, start.target, text, intent);
         if (result.kind === 'saved') end(result);
@@ -115,7 +112,7 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
       }),
 
     discard: () =>
-      inTurn(async () => {
+      enqueue(async () => {
         await store.write(({ unsaved }) => unsaved.remove(localId, viewer.userId));
         end({ kind: 'refused' });
       }),

@@ -16,7 +16,7 @@ const MATCHES_SHOWN = 3;
 
 /** Everyone's records at the patient's site that may be the same person, strongest first. */
 export async function findDuplicates(
-  { patients }: Repository,
+  { matching }: Repository,
   { localId, siteId, details, birth }: Pick<Patient, 'localId' | 'siteId' | 'details' | 'birth'>,
   today: CalendarDate,
 ): Promise<DuplicateMatch[]> {
@@ -24,7 +24,7 @@ export async function findDuplicates(
   const entered = matchKeysOf(details, birth);
   const query = candidateQueryFor(entered, birth);
   const matches = new Map<string, DuplicateMatch>();
-  for (const other of await patients.candidates(siteId, query)) {
+  for (const other of await matching.candidates(siteId, query)) {
     const reason = other.localId === localId ? null : matchReason(entered, query, other, today);
     if (reason) matches.set(other.localId, { localId: other.localId, reason });
   }

@@ -6,7 +6,8 @@ import type { Timestamp } from '@/lib/domain/time';
 import { isEditable } from '@/lib/domain/uploadState';
 import { hasAnyVital } from '@/lib/domain/vitals';
 import type { Dependencies } from '@/lib/platform/dependencies';
-import type { Repository, UnsavedFormRow } from '@/lib/storage/repository';
+import type { Repository } from '@/lib/storage/repository';
+import type { UnsavedFormRow } from '@/lib/storage/repository/unsavedForms';
 import type { Holds } from '@/lib/sync/holds';
 
 import { createEditor, type Editor, type EditorStart } from './editor';
@@ -84,12 +85,10 @@ export function createForms(dependencies: Dependencies, holds: Holds): Forms {
   return {
     async open(viewer, request) {
       // The check and the hold are one job, so no batch can claim the record between them.
-      const editor = await store.read(async (repository) => {
+      return store.read(async (repository) => {
         const start = await startOf(repository, viewer, request);
         return start && createEditor(dependencies, start, holds.hold(start.target.localId));
       });
-      if (editor?.subject === 'submitted') store.changes.emit();
-      return editor;
     },
 
     unsaved: (viewer) =>

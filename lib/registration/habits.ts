@@ -1,6 +1,5 @@
-import type { PatientDetails } from '@/lib/domain/details';
+import { LIST_OF_FIELD, type PatientDetails } from '@/lib/domain/fields';
 import type { FormText } from '@/lib/domain/formText';
-import { LIST_OF_FIELD } from '@/lib/domain/master';
 import type { Repository } from '@/lib/storage/repository';
 
 const RECENT_VILLAGES = 5;

@@ -1,8 +1,8 @@
 import { birthFrom } from '@/lib/domain/age';
 import { localDate } from '@/lib/domain/calendar';
 import { matchKeysOf } from '@/lib/domain/duplicates';
+import { CODED_FIELDS, LIST_OF_FIELD } from '@/lib/domain/fields';
 import type { FormText } from '@/lib/domain/formText';
-import { CODED_FIELDS, LIST_OF_FIELD } from '@/lib/domain/master';
 import { nextVersionTime, type Patient } from '@/lib/domain/patient';
 import { readForm, type FormProblems, type FormReading } from '@/lib/domain/readForm';
 import type { Viewer } from '@/lib/domain/session';
@@ -42,7 +42,7 @@ export function isStillOpenToEdit(existing: Patient | null, editedVersion: Times
 
 async function retiredCodes({ master }: Repository, text: FormText): Promise<FormProblems> {
   const problems: FormProblems = {};
-  for (const field of CODED_FIELDS) {
+  for (const { name: field } of CODED_FIELDS) {
     if (text[field] && !(await master.item(LIST_OF_FIELD[field], text[field]))?.active) {
       problems[field] = { code: 'retired' };
     }
@@ -57,13 +57,16 @@ function nextVersion(
   { details, measured }: FormReading,
 ): Omit<Patient, 'draftText' | 'upload' | 'masterVersion'> {
   const now = clock();
-  const sameEstimate = existing?.details.estimatedAgeYears === details.estimatedAgeYears;
+  const sameEstimate =
+    existing?.details.estimatedAgeYears === details.estimatedAgeYears &&
+    existing.details.estimatedAgeMonths === details.estimatedAgeMonths;
   const ageEnteredOn = existing && sameEstimate ? existing.ageEnteredOn : localDate(now);
   // Correcting a reading doesn't change when it was taken.
   const takenAt = existing && hasAnyVital(existing.vitals) ? existing.vitals.takenAt : timestamp(now);
   return {
     localId,
     siteId,
+    personId: existing?.personId ?? null,
     details,
     vitals: { id: existing?.vitals.id ?? newId(), ...measured, bmi: bmiOf(measured), takenAt },
     birth: birthFrom(details, ageEnteredOn),
@@ -120,7 +123,15 @@ export function savePatient(
     const toStatus = patient.upload.status;
     const message = wasSubmitted || fromStatus === toStatus ? 'edited' : null;
     await repository.patients.addEvents([
-      { id: newId(), patientLocalId: localId, fromStatus, toStatus, at: timestamp(now()), message },
+      {
+        id: newId(),
+        patientLocalId: localId,
+        fromStatus,
+        toStatus,
+        at: timestamp(now()),
+        userId: viewer.userId,
+        message,
+      },
     ]);
     if (intent !== 'draft' && !wasSubmitted) await rememberHabits(repository, viewer.userId, patient.details);
     await repository.unsaved.remove(localId, viewer.userId);

@@ -2,9 +2,9 @@ import { pauseOf, type Pause, type StaffSession } from '@/lib/domain/session';
 import { timestamp } from '@/lib/domain/time';
 import { queuedCount, type Failure } from '@/lib/domain/uploadState';
 import type { Dependencies } from '@/lib/platform/dependencies';
-import { noteServerTime } from '@/lib/sync/clockReading';
 import { createSignal, type Signal } from '@/utils/signal';
 
+import { noteServerTime } from './clockReading';
 import type { Settings } from './settings';
 
 export interface Credentials {
@@ -27,7 +27,8 @@ export interface Sessions {
 
 const PAUSE_AFTER: Partial<Record<Failure['code'], Pause>> = { unauthorized: 'sign_in', forbidden: 'account_disabled' };
 
-export function createSessions({ store, api, token, now, newId }: Dependencies, settings: Settings): Sessions {
+export function createSessions({ store, api, secret, now, newId }: Dependencies, settings: Settings): Sessions {
+  const token = secret('token');
   const signedIn = createSignal();
   const current = (): Promise<StaffSession | null> => store.read(({ values }) => values.get('session'));
 

@@ -1,6 +1,6 @@
-import type { Site } from '@/lib/domain/wire';
+import type { Site } from '@/lib/domain/wire/master';
 import type { Dependencies } from '@/lib/platform/dependencies';
-import { createSignal, type Signal } from '@/utils/signal';
+import { createSignal, type Source } from '@/utils/signal';
 
 export interface Settings {
   /** The site that the user chose, which the office may have closed since. */
@@ -9,7 +9,7 @@ export interface Settings {
   forgetSite(userId: string): Promise<void>;
   wifiOnly(): Promise<boolean>;
   setWifiOnly(wifiOnly: boolean): Promise<void>;
-  wifiOnlyChanged: Signal;
+  changed: Source;
 }
 
 const WIFI_ONLY = 'wifiOnly';
@@ -18,9 +18,9 @@ const WIFI_ONLY = 'wifiOnly';
 const siteKey = (userId: string): string => `site:${userId}`;
 
 export function createSettings({ store, preferences }: Dependencies): Settings {
-  const wifiOnlyChanged = createSignal();
+  const changed = createSignal();
   return {
-    wifiOnlyChanged,
+    changed,
     async site(userId) {
       const siteId = await preferences.getItem(siteKey(userId));
       const sites = await store.read(({ master }) => master.sites());
@@ -28,14 +28,13 @@ export function createSettings({ store, preferences }: Dependencies): Settings {
     },
     async chooseSite(userId, siteId) {
       await preferences.setItem(siteKey(userId), siteId);
-      store.changes.emit();
+      changed.emit();
     },
     forgetSite: (userId) => preferences.removeItem(siteKey(userId)),
     wifiOnly: async () => (await preferences.getItem(WIFI_ONLY)) === 'true',
     async setWifiOnly(wifiOnly) {
       await preferences.setItem(WIFI_ONLY, String(wifiOnly));
-      store.changes.emit();
-      wifiOnlyChanged.emit();
+      changed.emit();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@/lib/domain/time';
 import type { Dependencies } from '@/lib/platform/dependencies';
-import type { Signal } from '@/utils/signal';
+import type { Signal, Source } from '@/utils/signal';
 
 import type { MasterSync } from './masterSync';
 import type { Uploader } from './uploader';
@@ -12,7 +12,7 @@ export interface AutoSyncParts {
   uploader: Uploader;
   masterSync: MasterSync;
   signedIn: Signal;
-  uploadTriggers: Signal[];
+  uploadTriggers: Source[];
 }
 
 /** Starts uploads and master pulls whenever they may have become possible. Returns the function that stops it. */
@@ -33,7 +33,6 @@ export function startAutoSync(
   }
 
   function syncAll(): void {
-    store.changes.emit();
     pull().catch(report);
     upload();
   }

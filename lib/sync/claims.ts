@@ -10,9 +10,11 @@ import {
   type Failure,
   type UploadState,
 } from '@/lib/domain/uploadState';
-import type { WirePatient } from '@/lib/domain/wire';
+import type { WirePatient } from '@/lib/domain/wire/patient';
 import type { Dependencies } from '@/lib/platform/dependencies';
-import type { QueueEntry, QueueRepository, Repository, UploadLogEntry } from '@/lib/storage/repository';
+import type { Repository } from '@/lib/storage/repository';
+import type { QueueEntry, QueueRepository } from '@/lib/storage/repository/queue';
+import type { UploadLogEntry } from '@/lib/storage/repository/uploadLog';
 
 import type { Holds } from './holds';
 
@@ -75,6 +77,7 @@ export function createClaims({ store, now, newId }: Dependencies, holds: Holds):
         fromStatus: upload.status,
         toStatus: to.status,
         at,
+        userId: null,
         message,
       })),
     );

@@ -1,4 +1,4 @@
-import type { Refusal } from '@/lib/api/api';
+import type { FailedReply } from '@/lib/api/reply';
 import { pauseOf, type Pause } from '@/lib/domain/session';
 import { MINUTE } from '@/lib/domain/time';
 import type { Dependencies } from '@/lib/platform/dependencies';
@@ -14,7 +14,7 @@ export interface Gate {
   obstacle(mode: Mode): Promise<Obstacle | null>;
   enter(mode: Mode): Promise<Credentials | Obstacle>;
   /** Closes the gate if the server's refusal calls for it. */
-  noteRefusal(used: Credentials, refusal: Refusal): Promise<void>;
+  noteFailedReply(used: Credentials, failed: FailedReply): Promise<void>;
 }
 
 const USUAL_WAIT = 1 * MINUTE;
@@ -39,7 +39,7 @@ export function createGate({ network, now }: Dependencies, sessions: Sessions, s
   return {
     obstacle,
     enter: async (mode) => (await obstacle(mode)) ?? sessions.credentials(),
-    async noteRefusal(used, { failure, retryAfter = USUAL_WAIT }) {
+    async noteFailedReply(used, { failure, retryAfter = USUAL_WAIT }) {
       if (failure.code === 'rate_limited') {
         wait = { signInId: used.signInId, from: now(), until: now() + Math.min(retryAfter, LONGEST_WAIT) };
       }

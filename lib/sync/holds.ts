@@ -1,5 +1,5 @@
 import type { Repository } from '@/lib/storage/repository';
-import { createSignal, type Signal } from '@/utils/signal';
+import { createSignal, type Signal, type Source } from '@/utils/signal';
 
 /** Keeps a record from uploading while someone is changing it: once uploaded, it is locked for good. */
 export interface Holds {
@@ -10,17 +10,21 @@ export interface Holds {
   heldIds(repository: Repository): Promise<string[]>;
   /** Fires when there may be something new to send. */
   released: Signal;
+  taken: Source;
 }
 
 export function createHolds(): Holds {
   const editors = new Set<{ localId: string }>();
   const released = createSignal();
+  const taken = createSignal();
   const openIds = (): string[] => [...editors].map(({ localId }) => localId);
   return {
     released,
+    taken,
     hold(localId) {
       const editor = { localId };
       editors.add(editor);
+      taken.emit();
       return () => {
         if (editors.delete(editor)) released.emit();
       };

@@ -1,13 +1,14 @@
-import type { Answer } from '@/lib/api/api';
+import type { Answer } from '@/lib/api/reply';
 import { timestamp, type Timestamp } from '@/lib/domain/time';
 import type { Failure } from '@/lib/domain/uploadState';
-import type { MasterReply } from '@/lib/domain/wire';
+import type { MasterReply } from '@/lib/domain/wire/master';
 import type { Dependencies } from '@/lib/platform/dependencies';
+import { noteServerTime } from '@/lib/session/clockReading';
 import type { Sessions } from '@/lib/session/sessions';
-import type { Repository, StoredValues } from '@/lib/storage/repository';
-import { createTurns } from '@/utils/turns';
-
-import { noteServerTime } from './clockReading';
+import type { Repository } from '@/lib/storage/repository';
+import type { StoredValues } from '@/lib/storage/repository/values';
+import { createSerialQueue } from '@/utils/serialQueue';
+import { createSignal, type Source } from '@/utils/signal';
 
 type StoredState = StoredValues['masterState'];
 
@@ -17,6 +18,8 @@ export interface MasterSync {
   /** Resolves to whether the lists are now current. Never rejects, and never deletes an item. */
   pull(scope: 'changes' | 'everything'): Promise<boolean>;
   state(): Promise<MasterSyncState>;
+  /** Fires when a pull starts or ends. */
+  changed: Source;
 }
 
 const NEVER_PULLED: StoredState = { version: 0, lastPulledAt: null, lastSyncedAt: null, lastError: null };
@@ -33,7 +36,8 @@ function newestChange({ sites, items }: MasterReply, since: Timestamp | null): T
 }
 
 export function createMasterSync({ store, api, now, report }: Dependencies, sessions: Sessions): MasterSync {
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
+  const changed = createSignal();
   let pulls = 0;
 
   const keep = (answer: Answer<MasterReply>, since: Timestamp | null): Promise<void> =>
@@ -77,17 +81,18 @@ export function createMasterSync({ store, api, now, report }: Dependencies, sess
   }
 
   return {
+    changed,
     async pull(scope) {
       pulls += 1;
-      store.changes.emit();
+      changed.emit();
       try {
-        return await inTurn(() => pull(scope));
+        return await enqueue(() => pull(scope));
       } catch (error) {
         report(error);
         return false;
       } finally {
         pulls -= 1;
-        store.changes.emit();
+        changed.emit();
       }
     },
     async state() {

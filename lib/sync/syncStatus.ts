@@ -1,7 +1,7 @@
 import { clockLooksWrong } from '@/lib/domain/clockCheck';
 import { isQueued, queuedCount } from '@/lib/domain/uploadState';
 import type { Dependencies } from '@/lib/platform/dependencies';
-import type { QueueCounts } from '@/lib/storage/repository';
+import type { QueueCounts } from '@/lib/storage/repository/queue';
 
 import type { Gate, Obstacle } from './gate';
 import type { Holds } from './holds';
@@ -9,12 +9,12 @@ import type { MasterSync, MasterSyncState } from './masterSync';
 import type { Uploader, UploaderActivity } from './uploader';
 
 /** The one thing that a registrar most needs to know about the queue. */
-export type Outlook =
+export type QueueState =
   Obstacle | NonNullable<UploaderActivity['trouble']> | 'all_sent' | 'uploading' | 'stalled' | 'retrying' | 'waiting';
 
 export interface SyncStatus {
   online: boolean;
-  outlook: Outlook;
+  queueState: QueueState;
   counts: QueueCounts;
   /** Pending, Uploading and Failed, on the whole device. */
   queued: number;
@@ -33,7 +33,11 @@ interface StatusParts {
   masterSync: MasterSync;
 }
 
-function outlookFor(counts: QueueCounts, obstacle: Obstacle | null, { progress, trouble }: UploaderActivity): Outlook {
+function queueStateFor(
+  counts: QueueCounts,
+  obstacle: Obstacle | null,
+  { progress, trouble }: UploaderActivity,
+): QueueState {
   if (obstacle === 'sign_in' || obstacle === 'account_disabled') return obstacle;
   if (queuedCount(counts) === 0) return 'all_sent';
   if (progress) return 'uploading';
@@ -59,7 +63,7 @@ export async function readSyncStatus(
   return {
     ...stored,
     online: (await network.current()).connected,
-    outlook: outlookFor(stored.counts, obstacle, activity),
+    queueState: queueStateFor(stored.counts, obstacle, activity),
     queued: queuedCount(stored.counts),
     progress: activity.progress,
     master: await masterSync.state(),

@@ -1,10 +1,10 @@
-import { wasAnswered, type Refusal } from '@/lib/api/api';
-import type { WirePatient } from '@/lib/domain/wire';
+import { wasAnswered, type FailedReply } from '@/lib/api/reply';
+import type { WirePatient } from '@/lib/domain/wire/patient';
 import type { Dependencies } from '@/lib/platform/dependencies';
+import { noteServerTime } from '@/lib/session/clockReading';
 import type { Credentials } from '@/lib/session/sessions';
 
 import type { Claim, Claims, Mode, Verdict } from './claims';
-import { noteServerTime } from './clockReading';
 import type { Gate, Obstacle } from './gate';
 import { logTrouble } from './logTrouble';
 import { pausesQueue, postponed, verdictsOn } from './verdicts';
@@ -38,14 +38,14 @@ export async function runUploadPass({ dependencies, claims, gate, observer }: Pa
     return { healthy: reply.ok, goAhead: mode === 'manual' ? wasAnswered(reply) : reply.ok };
   }
 
-  async function pauseAfter(used: Credentials, refusal: Refusal): Promise<PassEnd> {
-    await gate.noteRefusal(used, refusal);
+  async function pauseAfter(used: Credentials, failed: FailedReply): Promise<PassEnd> {
+    await gate.noteFailedReply(used, failed);
     return (await gate.obstacle(mode)) ?? 'batch_failed';
   }
 
-  async function endAfter(used: Credentials, refusal: Refusal): Promise<PassEnd | null> {
-    if (pausesQueue(refusal.failure)) return pauseAfter(used, refusal);
-    if (refusal.failure.code === 'bad_request') return null;
+  async function endAfter(used: Credentials, failed: FailedReply): Promise<PassEnd | null> {
+    if (pausesQueue(failed.failure)) return pauseAfter(used, failed);
+    if (failed.failure.code === 'bad_request') return null;
     if (mode === 'automatic') return 'batch_failed';
     return (await checkHealth(used.token)).goAhead ? null : 'unreachable';
   }
@@ -80,8 +80,8 @@ export async function runUploadPass({ dependencies, claims, gate, observer }: Pa
   const { healthy, goAhead } = await checkHealth(first.token);
   if (!goAhead) return 'unreachable';
 
-  const refusal = await sendWithdrawals(dependencies, first.token, healthy);
-  if (refusal && pausesQueue(refusal.failure)) return pauseAfter(first, refusal);
+  const failed = await sendWithdrawals(dependencies, first.token, healthy);
+  if (failed && pausesQueue(failed.failure)) return pauseAfter(first, failed);
 
   if (anyDue) await observer.onStart();
   for (let afterSeq = 0; ;) {

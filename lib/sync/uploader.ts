@@ -1,7 +1,8 @@
 import { queuedCount, type Failure } from '@/lib/domain/uploadState';
 import type { Dependencies } from '@/lib/platform/dependencies';
 import { CodedError } from '@/utils/codedError';
-import { createTurns } from '@/utils/turns';
+import { createSerialQueue } from '@/utils/serialQueue';
+import { createSignal, type Source } from '@/utils/signal';
 
 import type { Claims, Mode } from './claims';
 import type { Gate } from './gate';
@@ -23,11 +24,14 @@ export interface Uploader {
   /** Runs a pass once the one under way has ended. Never rejects. */
   run(mode: Mode): Promise<PassResult>;
   activity(): UploaderActivity;
+  /** Fires when the activity changes, and when a pass ends. */
+  changed: Source;
 }
 
 export function createUploader(dependencies: Dependencies, claims: Claims, gate: Gate): Uploader {
   const { store, report } = dependencies;
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
+  const changed = createSignal();
   const waiting = new Map<Mode, Promise<PassResult>>();
   // A poor signal is nobody's fault, and any other failure is news only the first time.
   const unremarkable = new Set<Failure['code']>(['no_connection', 'timeout']);
@@ -37,7 +41,7 @@ export function createUploader(dependencies: Dependencies, claims: Claims, gate:
     const next = { ...activity, ...change };
     if (next.progress === activity.progress && next.trouble === activity.trouble) return;
     activity = next;
-    store.changes.emit();
+    changed.emit();
   }
 
   function reportOnce(code: Failure['code']): void {
@@ -78,14 +82,15 @@ export function createUploader(dependencies: Dependencies, claims: Claims, gate:
   }
 
   return {
+    changed,
     activity: () => activity,
     run(mode) {
       // Triggers that arrive during a pass share the one pass that follows it.
       const next =
         waiting.get(mode) ??
-        inTurn(() => {
+        enqueue(() => {
           waiting.delete(mode);
-          return pass(mode);
+          return pass(mode).finally(changed.emit);
         });
       waiting.set(mode, next);
       return next;

@@ -1,6 +1,7 @@
-import type { Reply } from '@/lib/api/api';
+import type { Reply } from '@/lib/api/reply';
 import type { Failure } from '@/lib/domain/uploadState';
-import type { BatchReply, WirePatient } from '@/lib/domain/wire';
+import type { WirePatient } from '@/lib/domain/wire/patient';
+import type { BatchReply } from '@/lib/domain/wire/uploads';
 
 import type { Verdict } from './claims';
 

@@ -1,4 +1,4 @@
-import type { Refusal } from '@/lib/api/api';
+import type { FailedReply } from '@/lib/api/reply';
 import { LIMITS } from '@/lib/domain/limits';
 import { shortId } from '@/lib/domain/patient';
 import { timestamp } from '@/lib/domain/time';
@@ -14,7 +14,7 @@ export async function sendWithdrawals(
   dependencies: Dependencies,
   token: string,
   healthy: boolean,
-): Promise<Refusal | null> {
+): Promise<FailedReply | null> {
   const { store, api, now } = dependencies;
   const queued = await store.read(({ withdrawals }) => withdrawals.all());
   for (let start = 0; start < queued.length; start += LIMITS.batchSize) {

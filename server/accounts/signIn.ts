@@ -1,7 +1,8 @@
 import { timestamp } from '@/lib/domain/time';
-import type { LoginReply } from '@/lib/domain/wire';
+import type { LoginReply } from '@/lib/domain/wire/accounts';
 
-import type { Database, UserRow } from '../database/tables';
+import type { Database } from '../database/tables';
+import type { UserRow } from '../database/tables/accounts';
 import { inWriteTurn } from '../database/transactions';
 import { SERVER_LIMITS, type SignInLimits } from '../limits';
 import { countAttempt, forgetAttempts } from './attempts';

@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 
 import { characterCount, firstControlCharacter } from '@/lib/domain/text';
-import type { Role } from '@/lib/domain/wire';
+import type { Role } from '@/lib/domain/wire/accounts';
 
-import type { Database, UserRow } from '../database/tables';
+import type { Database } from '../database/tables';
+import type { UserRow } from '../database/tables/accounts';
 import { inWriteTurn } from '../database/transactions';
+import { InputError } from '../inputError';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal } from '../refusal';
 import { forgetAttempts } from './attempts';
 import { hashPassword, PASSWORD_COST, type PasswordCost } from './secrets';
 
@@ -30,14 +31,14 @@ export async function findUser(db: Database, typedEmail: string): Promise<UserRo
 
 export async function requireUser(db: Database, typedEmail: string): Promise<UserRow> {
   const user = await findUser(db, typedEmail);
-  if (!user) throw new Refusal('No account has that e-mail address. "user list" shows them all.');
+  if (!user) throw new InputError('No account has that e-mail address. "user list" shows them all.');
   return user;
 }
 
 function hashNewPassword(password: string, cost: PasswordCost): Promise<string> {
   const { passwordLengthMin: min, passwordLengthMax: max } = SERVER_LIMITS;
   const length = characterCount(password);
-  if (length < min || length > max) throw new Refusal(`A password needs ${min} to ${max} characters.`);
+  if (length < min || length > max) throw new InputError(`A password needs ${min} to ${max} characters.`);
   return hashPassword(password, cost);
 }
 
@@ -47,10 +48,10 @@ export async function addUser(
   cost = PASSWORD_COST,
 ): Promise<void> {
   const email = tidyEmail(account.email);
-  if (!isEmail(email)) throw new Refusal('That is not an e-mail address. One looks like name@example.org.');
+  if (!isEmail(email)) throw new InputError('That is not an e-mail address. One looks like name@example.org.');
   const passwordHash = await hashNewPassword(account.password, cost);
   await inWriteTurn(db, 'accounts', async (trx, createdAt) => {
-    if (await findUser(trx, email)) throw new Refusal(`${email} already has an account.`);
+    if (await findUser(trx, email)) throw new InputError(`${email} already has an account.`);
     await trx
       .insertInto('users')
       .values({ id: randomUUID(), email, role: account.role, passwordHash, enabled: 1, createdAt })

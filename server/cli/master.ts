@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 
 import type { Command } from 'commander';
 
-import type { MasterRow } from '../database/tables';
+import type { MasterRow } from '../database/tables/master';
 import { SERVER_LIMITS } from '../limits';
 import { applyChanges, type Difference, type ImportResult } from '../master/applyChanges';
 import { MASTER_COLUMNS } from '../master/lists';

@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
-import { Refusal } from '../refusal';
+import { InputError } from '../inputError';
 
 async function promptTwice(): Promise<string> {
   // With no output stream, nothing that is typed is echoed.
@@ -11,12 +11,12 @@ async function promptTwice(): Promise<string> {
     process.stderr.write(prompt);
     const line = await lines.next();
     process.stderr.write('\n');
-    if (line.done) throw new Refusal('Cancelled. Nothing was changed.');
+    if (line.done) throw new InputError('Cancelled. Nothing was changed.');
     return line.value;
   };
   try {
     const password = await ask('Password: ');
-    if ((await ask('Again: ')) !== password) throw new Refusal('The two passwords differ. Nothing was changed.');
+    if ((await ask('Again: ')) !== password) throw new InputError('The two passwords differ. Nothing was changed.');
     return password;
   } finally {
     terminal.close();
@@ -27,6 +27,6 @@ async function promptTwice(): Promise<string> {
 export async function readNewPassword(): Promise<string> {
   if (process.stdin.isTTY) return promptTwice();
   const password = (await text(process.stdin)).replace(/\r?\n$/, '');
-  if (/[\r\n]/.test(password)) throw new Refusal('Standard input must hold only the password, on one line.');
+  if (/[\r\n]/.test(password)) throw new InputError('Standard input must hold only the password, on one line.');
   return password;
 }

@@ -3,9 +3,9 @@ import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { Timestamp } from '@/lib/domain/time';
 
 import { backUpSqlite } from '../database/sqlite';
+import { InputError } from '../inputError';
 import { momentSchema } from '../moment';
 import { EXPORT_FORMATS, exportPatients, type ExportRequest } from '../patients/export';
-import { Refusal } from '../refusal';
 import { databaseLocation, typedPath, withDatabase } from './settings';
 
 function parseSince(typed: string): Timestamp {
@@ -20,7 +20,7 @@ function parseSince(typed: string): Timestamp {
 
 async function backUp(typed: string): Promise<void> {
   if (databaseLocation().databaseUrl) {
-    throw new Refusal('"backup" is for the embedded database. With DATABASE_URL, use pg_dump.');
+    throw new InputError('"backup" is for the embedded database. With DATABASE_URL, use pg_dump.');
   }
   const file = typedPath(typed);
   await withDatabase({ create: false }, (db) => backUpSqlite(db, file));

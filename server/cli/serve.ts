@@ -9,7 +9,7 @@ import type { Database } from '../database/tables';
 import { builtPreviewDir } from '../demo/preview';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD, seedDemo } from '../demo/seed';
 import { buildApp, type AppOptions } from '../http/app';
-import { Refusal } from '../refusal';
+import { InputError } from '../inputError';
 import { networkSettings, withDatabase } from './settings';
 
 const STOP_GRACE_MS = 10 * SECOND;
@@ -38,7 +38,7 @@ function run({ prepare, options, announce }: Service): Promise<void> {
     const app = buildApp(db, { ...options, trustProxy });
     const stop = stopRequested();
     await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-      throw error.code === 'EADDRINUSE' ? new Refusal(`Port ${port} is in use. Set PORT to another.`) : error;
+      throw error.code === 'EADDRINUSE' ? new InputError(`Port ${port} is in use. Set PORT to another.`) : error;
     });
     const urlHost = host.includes(':') ? `[${host}]` : host;
     console.log(announce(`http://${urlHost}:${(app.server.address() as AddressInfo).port}`));

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { openDatabase, type DatabaseLocation } from '../database/open';
 import type { Database } from '../database/tables';
-import { Refusal } from '../refusal';
+import { InputError } from '../inputError';
 
 const DEFAULT_DATA_DIR = 'registry-data';
 const HIGHEST_PORT = 65_535;
@@ -17,7 +17,7 @@ export function databaseLocation(): DatabaseLocation {
   const dataDir = process.env.DATA_DIR;
   const databaseUrl = process.env.DATABASE_URL;
   if (databaseUrl && !/^postgres(ql)?:\/\//.test(databaseUrl)) {
-    throw new Refusal('DATABASE_URL must look like postgresql://USER:PASSWORD@HOST/DATABASE.');
+    throw new InputError('DATABASE_URL must look like postgresql://USER:PASSWORD@HOST/DATABASE.');
   }
   return { dataDir: dataDir ? typedPath(dataDir) : path.resolve(DEFAULT_DATA_DIR), databaseUrl };
 }
@@ -31,7 +31,7 @@ export interface NetworkSettings {
 export function networkSettings(): NetworkSettings {
   const port = process.env.PORT || '8080';
   if (!/^\d+$/.test(port) || Number(port) > HIGHEST_PORT) {
-    throw new Refusal(`PORT must be a number from 0 to ${HIGHEST_PORT}.`);
+    throw new InputError(`PORT must be a number from 0 to ${HIGHEST_PORT}.`);
   }
   return {
     host: process.env.HOST || '127.0.0.1',

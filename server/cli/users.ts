@@ -1,6 +1,6 @@
 import { Option, type Command } from 'commander';
 
-import { ROLES, type Role } from '@/lib/domain/wire';
+import { ROLES, type Role } from '@/lib/domain/wire/accounts';
 
 import { addUser, listUsers, requireUser, setPassword, setUserEnabled, tidyEmail } from '../accounts/users';
 import { readNewPassword } from './password';

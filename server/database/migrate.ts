@@ -1,16 +1,30 @@
 import { Migrator, type Migration } from 'kysely';
 
-import { Refusal } from '../refusal';
+import { InputError } from '../inputError';
 import * as firstTables from './migrations/0001_first_tables';
+import * as visits from './migrations/0002_visits';
+import * as master from './migrations/0003_master';
+import * as receipts from './migrations/0004_receipts';
+import * as accounts from './migrations/0005_accounts';
+import * as office from './migrations/0006_office';
 import type { Database } from './tables';
 
 /** Add to the end. A migration that has been released is never edited. */
-const MIGRATIONS: Record<string, Migration> = { '0001_first_tables': firstTables };
+const MIGRATIONS: Record<string, Migration> = {
+  '0001_first_tables': firstTables,
+  '0002_visits': visits,
+  '0003_master': master,
+  '0004_receipts': receipts,
+  '0005_accounts': accounts,
+  '0006_office': office,
+};
 
 export async function migrate(db: Database): Promise<void> {
   const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
   if (!error) return;
   const fromLaterRelease = error instanceof Error && /previously executed migration .* is missing/.test(error.message);
-  throw fromLaterRelease ? new Refusal('A later release wrote this database. Install that release to open it.') : error;
+  throw fromLaterRelease
+    ? new InputError('A later release wrote this database. Install that release to open it.')
+    : error;
 }

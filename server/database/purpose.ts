@@ -1,5 +1,6 @@
-import { Refusal } from '../refusal';
-import type { Database, Purpose } from './tables';
+import { InputError } from '../inputError';
+import type { Database } from './tables';
+import type { Purpose } from './tables/master';
 import { inWriteTurn } from './transactions';
 
 const REFUSALS: Record<Purpose, string> = {
@@ -14,7 +15,7 @@ export function claimDatabaseFor(db: Database, wanted: Purpose): Promise<void> {
     const anyUser = await trx.selectFrom('users').select('id').limit(1).executeTakeFirst();
     const setUpByAnOffice = anyUser !== undefined || masterVersion > 0;
     const actual = purpose ?? (setUpByAnOffice ? 'live' : wanted);
-    if (actual !== wanted) throw new Refusal(REFUSALS[wanted]);
+    if (actual !== wanted) throw new InputError(REFUSALS[wanted]);
     await trx.updateTable('registry').set({ purpose: wanted }).execute();
   });
 }

@@ -7,7 +7,7 @@ import { LruMap } from 'toad-cache';
 
 import { SECOND } from '@/lib/domain/time';
 
-import { Refusal } from '../refusal';
+import { InputError } from '../inputError';
 import type { Database } from './tables';
 
 const OWNER_ONLY_FOLDER = 0o700;
@@ -57,7 +57,7 @@ export function sqliteFileIn(dataDir: string): string {
 export function openSqliteFile(dataDir: string, { create }: { create: boolean }): Sqlite.Database {
   const file = sqliteFileIn(dataDir);
   if (!existsSync(file)) {
-    if (!create) throw new Refusal(`There is no registry in ${dataDir}. Set DATA_DIR to the server's data folder.`);
+    if (!create) throw new InputError(`There is no registry in ${dataDir}. Set DATA_DIR to the server's data folder.`);
     mkdirSync(dataDir, { recursive: true, mode: OWNER_ONLY_FOLDER });
     // SQLite gives its journal files the permissions of this one.
     closeSync(openSync(file, 'a', OWNER_ONLY_FILE));
@@ -67,7 +67,7 @@ export function openSqliteFile(dataDir: string, { create }: { create: boolean })
 
 /** Copies one snapshot without holding up writers. The file gets its name only once it is whole. */
 export async function backUpSqlite(db: Database, file: string): Promise<void> {
-  if (existsSync(file)) throw new Refusal(`${file} already exists. Choose a new name.`);
+  if (existsSync(file)) throw new InputError(`${file} already exists. Choose a new name.`);
   const partial = `${file}.${process.pid}.partial`;
   closeSync(openSync(partial, 'wx', OWNER_ONLY_FILE));
   try {

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 
 import { timestamp, type Timestamp } from '@/lib/domain/time';
 
-import type { Area, Database } from './tables';
+import type { Database } from './tables';
+import type { Area } from './tables/master';
 
 /**
  * Writers to an area take turns, across processes, by first updating its one row. So they can't deadlock, what they

@@ -4,8 +4,11 @@ import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, ty
 import { PASSWORD_COST, type PasswordCost } from '../accounts/secrets';
 import type { Database } from '../database/tables';
 import { SERVER_LIMITS, SIGN_IN_LIMITS, type SignInLimits } from '../limits';
-import { describeFailure, HttpRefusal, refusalFor } from './errors';
-import { addOpenRoutes, addStaffRoutes } from './routes';
+import { addAccountRoutes } from './accountRoutes';
+import { describeFailure, HttpError, httpErrorFor } from './errors';
+import { addMasterRoutes } from './masterRoutes';
+import { requireToken } from './requireToken';
+import { addHealthRoute, addUploadRoutes } from './uploadRoutes';
 
 export interface AppOptions {
   /** Gets one entry for each request, and one for each failure. */
@@ -23,8 +26,8 @@ const REPLY_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': '
 export function buildApp(db: Database, options: AppOptions = {}): FastifyInstance {
   const { log, trustProxy, previewDir, signInLimits = SIGN_IN_LIMITS, passwordCost = PASSWORD_COST } = options;
 
-  const answerError = (error: FastifyError | HttpRefusal, request: FastifyRequest, reply: FastifyReply): void => {
-    const { statusCode, message, headers } = refusalFor(error);
+  const answerError = (error: FastifyError | HttpError, request: FastifyRequest, reply: FastifyReply): void => {
+    const { statusCode, message, headers } = httpErrorFor(error);
     if (statusCode >= 500) log?.({ route: request.routeOptions.url, ...describeFailure(error) });
     reply
       .code(statusCode)
@@ -46,7 +49,7 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
   app.decorateRequest('userId', '');
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler((request, reply) => answerError(new HttpRefusal(404, 'No such route'), request, reply));
+  app.setNotFoundHandler((request, reply) => answerError(new HttpError(404, 'No such route'), request, reply));
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers(REPLY_HEADERS);
   });
@@ -62,8 +65,14 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
     });
   }
 
-  addOpenRoutes(app, db, { limits: signInLimits, passwordCost });
-  app.register(async (scope) => addStaffRoutes(scope, db));
+  addHealthRoute(app, db);
+  addAccountRoutes(app, db, { limits: signInLimits, passwordCost });
+  app.register(async (scope) => {
+    // Checked before the body is read.
+    scope.addHook('onRequest', (request) => requireToken(db, request));
+    addMasterRoutes(scope, db);
+    addUploadRoutes(scope, db);
+  });
   if (previewDir) app.register(fastifyStatic, { root: previewDir });
   return app;
 }

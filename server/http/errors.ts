@@ -3,7 +3,7 @@ import type * as z from 'zod';
 
 import { MIB, SERVER_LIMITS } from '../limits';
 
-export class HttpRefusal extends Error {
+export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     message: string,
@@ -16,20 +16,20 @@ export class HttpRefusal extends Error {
 /** `expected` is all that a refusal says, since a parser's own message can quote the request. */
 export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown, expected: string): Value {
   const parsed = schema.safeParse(input);
-  if (!parsed.success) throw new HttpRefusal(400, `Expected ${expected}`);
+  if (!parsed.success) throw new HttpError(400, `Expected ${expected}`);
   return parsed.data;
 }
 
-const FRAMEWORK_REFUSALS: Record<number, string> = {
+const FRAMEWORK_MESSAGES: Record<number, string> = {
   413: `The body is too large: the limit is ${SERVER_LIMITS.batchBytes / MIB} MiB for a batch, and ${SERVER_LIMITS.otherBodyBytes} bytes otherwise`,
   415: 'Send the body as application/json',
 };
 
-export function refusalFor(error: FastifyError | HttpRefusal): HttpRefusal {
-  if (error instanceof HttpRefusal) return error;
+export function httpErrorFor(error: FastifyError | HttpError): HttpError {
+  if (error instanceof HttpError) return error;
   const status = error.statusCode ?? 500;
-  if (status >= 500) return new HttpRefusal(500, 'The server could not finish the request. Try again later');
-  return new HttpRefusal(status, FRAMEWORK_REFUSALS[status] ?? 'The request is malformed, or its body is not JSON');
+  if (status >= 500) return new HttpError(500, 'The server could not finish the request. Try again later');
+  return new HttpError(status, FRAMEWORK_MESSAGES[status] ?? 'The request is malformed, or its body is not JSON');
 }
 
 /** Where a failure came from, without its message: a database's message can quote a patient's data. */

@@ -1,10 +1,11 @@
 import type { Timestamp } from '@/lib/domain/time';
 
-import type { Database, MasterList, MasterRow } from '../database/tables';
+import type { Database } from '../database/tables';
+import type { MasterList, MasterRow } from '../database/tables/master';
 import { inWriteTurn } from '../database/transactions';
 import { entryId, type MasterChange } from './lists';
 import { masterVersion } from './read';
-import { importRefusal, quoted } from './rowFaults';
+import { importError, quoted } from './rowFaults';
 
 const EDITABLE_FIELDS = ['label', 'sortOrder', 'active', 'region'] as const;
 const ROWS_PER_STATEMENT = 500;
@@ -34,7 +35,7 @@ function refuseMangledCodes(changes: MasterChange[], stored: Map<string, MasterR
     const cause = `${list} ${quoted(code)} differs from the existing ${quoted(existing)} only in case or leading zeros. Write the existing code, in a column formatted as text.`;
     return [{ row, cause }];
   });
-  if (faults.length > 0) throw importRefusal(faults);
+  if (faults.length > 0) throw importError(faults);
 }
 
 function differencesFrom(stored: Map<string, MasterRow>, changes: MasterChange[], updatedAt: Timestamp): Difference[] {

@@ -1,6 +1,6 @@
-import { LIST_TYPES } from '@/lib/domain/master';
+import { LIST_TYPES } from '@/data/fields';
 
-import type { MasterList } from '../database/tables';
+import type { MasterList } from '../database/tables/master';
 
 export const MASTER_LISTS: readonly MasterList[] = ['site', ...LIST_TYPES];
 

@@ -1,11 +1,12 @@
 import { stringify } from 'csv-stringify/sync';
 
 import type { Timestamp } from '@/lib/domain/time';
-import type { MasterReply } from '@/lib/domain/wire';
+import type { MasterReply } from '@/lib/domain/wire/master';
 
-import type { Database, MasterRow } from '../database/tables';
+import type { Database } from '../database/tables';
+import type { MasterRow } from '../database/tables/master';
 import { inSnapshot } from '../database/transactions';
-import { CSV_FOR_SPREADSHEETS, inertText } from '../spreadsheet';
+import { CSV_FOR_SPREADSHEETS, escapeFormula } from '../spreadsheet';
 import { MASTER_COLUMNS } from './lists';
 
 export async function masterVersion(db: Database): Promise<number> {
@@ -36,7 +37,7 @@ export async function masterCsv(db: Database): Promise<string> {
   const entries = await entriesChangedAfter(db, undefined);
   return stringify(
     entries.map((entry) => ({ ...entry, active: entry.active ? 'yes' : 'no' })),
-    { ...CSV_FOR_SPREADSHEETS, header: true, columns: MASTER_COLUMNS, cast: { string: inertText } },
+    { ...CSV_FOR_SPREADSHEETS, header: true, columns: MASTER_COLUMNS, cast: { string: escapeFormula } },
   );
 }
 

@@ -1,13 +1,13 @@
 import { LIMITS } from '@/lib/domain/limits';
 import { tidyLine, withAsciiDigits } from '@/lib/domain/text';
 
-import type { MasterList } from '../database/tables';
+import type { MasterList } from '../database/tables/master';
+import { InputError } from '../inputError';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal } from '../refusal';
-import { fromInertText } from '../spreadsheet';
+import { unescapeFormula } from '../spreadsheet';
 import { entryId, listNamed, MASTER_LISTS, type MasterChange, type MasterColumn } from './lists';
 import { readTable, type TableRow } from './readTable';
-import { importRefusal, quoted, type RowFault } from './rowFaults';
+import { importError, quoted, type RowFault } from './rowFaults';
 
 const YES = ['true', 'yes', 'y', '1'];
 const NO = ['false', 'no', 'n', '0'];
@@ -15,25 +15,25 @@ const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 const FORMULA_ERROR = /^#(N\/A|REF!|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!)$/;
 
 function readText(column: MasterColumn, cell: string | undefined, maxLength: number): string {
-  const text = fromInertText(tidyLine(cell ?? ''));
-  if (text === '') throw new Refusal(`${column} is empty.`);
-  if (text.length > maxLength) throw new Refusal(`${column} ${quoted(text)} is over ${maxLength} characters.`);
+  const text = unescapeFormula(tidyLine(cell ?? ''));
+  if (text === '') throw new InputError(`${column} is empty.`);
+  if (text.length > maxLength) throw new InputError(`${column} ${quoted(text)} is over ${maxLength} characters.`);
   if (text.includes('\uFFFD') || FORMULA_ERROR.test(text)) {
-    throw new Refusal(`${column} ${quoted(text)} was damaged before the file was saved. Type it again.`);
+    throw new InputError(`${column} ${quoted(text)} was damaged before the file was saved. Type it again.`);
   }
   return text;
 }
 
 function readList(cell = ''): MasterList {
   const list = listNamed(tidyLine(cell));
-  if (!list) throw new Refusal(`list ${quoted(cell)} is not one of ${MASTER_LISTS.join(', ')}.`);
+  if (!list) throw new InputError(`list ${quoted(cell)} is not one of ${MASTER_LISTS.join(', ')}.`);
   return list;
 }
 
 function readCode(cell: string | undefined): string {
   const code = readText('code', cell, LIMITS.codeLength);
   if (SHORTENED_NUMBER.test(code)) {
-    throw new Refusal(`code ${quoted(code)} is a number that a spreadsheet shortened. Format the column as text.`);
+    throw new InputError(`code ${quoted(code)} is a number that a spreadsheet shortened. Format the column as text.`);
   }
   return code;
 }
@@ -42,20 +42,22 @@ function readCode(cell: string | undefined): string {
 function readSortOrder(cell: string): number {
   const digits = /^([+-]?\d{1,9})([.,]0{1,2})?$/.exec(withAsciiDigits(tidyLine(cell)))?.[1];
   if (digits === undefined) {
-    throw new Refusal(`sortOrder ${quoted(cell)} must be a whole number of up to 9 digits, with no separators.`);
+    throw new InputError(`sortOrder ${quoted(cell)} must be a whole number of up to 9 digits, with no separators.`);
   }
   return Number(digits);
 }
 
 function readActive(cell: string): boolean {
   const word = tidyLine(cell).toLowerCase();
-  if (![...YES, ...NO].includes(word)) throw new Refusal(`active ${quoted(cell)} must be yes or no.`);
+  if (![...YES, ...NO].includes(word)) throw new InputError(`active ${quoted(cell)} must be yes or no.`);
   return YES.includes(word);
 }
 
 function readChange({ row, cells, stray }: TableRow): MasterChange {
   if (stray !== undefined) {
-    throw new Refusal(`${quoted(stray)} is under no heading. If a cell holds the separator, put that cell in quotes.`);
+    throw new InputError(
+      `${quoted(stray)} is under no heading. If a cell holds the separator, put that cell in quotes.`,
+    );
   }
   const { sortOrder, active, region } = cells;
   return {
@@ -79,13 +81,14 @@ export function readChanges(bytes: Uint8Array): { changes: MasterChange[]; other
       const change = readChange(tableRow);
       const key = entryId(change.list, change.code.toLowerCase());
       const earlier = changes.get(key);
-      if (earlier) throw new Refusal(`${change.list} ${quoted(change.code)} is also in row ${earlier.row}. Keep one.`);
+      if (earlier)
+        throw new InputError(`${change.list} ${quoted(change.code)} is also in row ${earlier.row}. Keep one.`);
       changes.set(key, change);
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof InputError)) throw error;
       faults.push({ row: tableRow.row, cause: error.message });
     }
   }
-  if (faults.length > 0) throw importRefusal(faults);
+  if (faults.length > 0) throw importError(faults);
   return { changes: [...changes.values()], otherColumns };
 }

@@ -1,9 +1,9 @@
 import { CsvError, parse } from 'csv-parse/sync';
 
+import { InputError } from '../inputError';
 import { MIB, SERVER_LIMITS } from '../limits';
-import { Refusal } from '../refusal';
 import { listNamed, looseName, MASTER_COLUMNS, REQUIRED_COLUMNS, type MasterColumn } from './lists';
-import { importRefusal, quoted } from './rowFaults';
+import { importError, quoted } from './rowFaults';
 
 /** A non-empty row under the header, numbered as a spreadsheet shows it. */
 export interface TableRow {
@@ -24,12 +24,12 @@ const LOOKALIKE_HEADINGS: Partial<Record<MasterColumn, RegExp>> = {
 
 function decode(bytes: Uint8Array): string {
   if (bytes.length > SERVER_LIMITS.importBytes) {
-    throw new Refusal(`The file is over ${SERVER_LIMITS.importBytes / MIB} MiB. Split it, and import each part.`);
+    throw new InputError(`The file is over ${SERVER_LIMITS.importBytes / MIB} MiB. Split it, and import each part.`);
   }
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new Refusal(`The file is not UTF-8 text. ${HOW_TO_SAVE}`);
+    throw new InputError(`The file is not UTF-8 text. ${HOW_TO_SAVE}`);
   }
 }
 
@@ -45,7 +45,7 @@ function refuseEntriesIn(titleLines: string[]): void {
     const isEntry = cells.length >= REQUIRED_COLUMNS.length && cells.some((cell) => listNamed(cell));
     return isEntry ? [{ row: index + 1, cause: 'this entry is above the header. Move the header to the top.' }] : [];
   });
-  if (faults.length > 0) throw importRefusal(faults);
+  if (faults.length > 0) throw importError(faults);
 }
 
 function columnNamed(heading: string): MasterColumn | undefined {
@@ -61,7 +61,7 @@ function refuseUnclearHeadings(header: string[], row: number): void {
     if (!lookalike) return [];
     return [{ row, cause: `the column ${quoted(lookalike)} may mean ${column}. Name it ${column}, or remove it.` }];
   });
-  if (faults.length > 0) throw importRefusal(faults);
+  if (faults.length > 0) throw importError(faults);
 }
 
 function parseRecords(lines: string[], firstRow: number): string[][] {
@@ -71,7 +71,7 @@ function parseRecords(lines: string[], firstRow: number): string[][] {
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const cause = 'a quotation mark is out of place. Put the whole cell in quotes, and double any quote inside it.';
-    throw importRefusal([{ row: firstRow + Number(error.records), cause }]);
+    throw importError([{ row: firstRow + Number(error.records), cause }]);
   }
 }
 
@@ -80,14 +80,14 @@ export function readTable(bytes: Uint8Array): { rows: TableRow[]; otherColumns: 
   const lines = decode(bytes).split(/\r\n?|\n/);
   const headerIndex = lines.slice(0, LINES_SEARCHED_FOR_HEADER).findIndex(isHeader);
   if (headerIndex === -1) {
-    throw new Refusal(
+    throw new InputError(
       `The file has no header row with the columns ${REQUIRED_COLUMNS.join(', ')}, separated by commas, semicolons or tabs. ${HOW_TO_SAVE}`,
     );
   }
   refuseEntriesIn(lines.slice(0, headerIndex));
   const headerRow = headerIndex + 1;
   if (lines.findLastIndex((line) => line !== '') - headerIndex > SERVER_LIMITS.importRows) {
-    throw new Refusal(`The file has over ${SERVER_LIMITS.importRows} rows. Split it, and import each part.`);
+    throw new InputError(`The file has over ${SERVER_LIMITS.importRows} rows. Split it, and import each part.`);
   }
 
   const [header = [], ...records] = parseRecords(lines.slice(headerIndex), headerRow);

@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal';
+import { InputError } from '../inputError';
 
 export interface RowFault {
   row: number;
@@ -7,10 +7,10 @@ export interface RowFault {
 
 const FAULTS_SHOWN = 20;
 
-export function importRefusal(faults: RowFault[]): Refusal {
+export function importError(faults: RowFault[]): InputError {
   const lines = faults.slice(0, FAULTS_SHOWN).map(({ row, cause }) => `Row ${row}: ${cause}`);
   if (faults.length > FAULTS_SHOWN) lines.push(`… and ${faults.length - FAULTS_SHOWN} more.`);
-  return new Refusal(['Nothing was imported.', ...lines].join('\n'));
+  return new InputError(['Nothing was imported.', ...lines].join('\n'));
 }
 
 /** Shows a cell in a message, shortened and with its control characters escaped. */

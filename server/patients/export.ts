@@ -3,15 +3,17 @@ import { pipeline } from 'node:stream/promises';
 
 import { stringify } from 'csv-stringify/sync';
 
-import { VITAL_NAMES } from '@/data/vitals';
+import { ALL_FIELDS, DETAIL_FIELDS, VITAL_FIELDS, type Field } from '@/lib/domain/fields';
 import type { Timestamp } from '@/lib/domain/time';
+import { ADDED_FIELDS } from '@/lib/domain/wire/patient';
 
-import type { Database, PatientRow } from '../database/tables';
+import type { Database } from '../database/tables';
+import type { PatientRow } from '../database/tables/patients';
 import { inSnapshot } from '../database/transactions';
+import { InputError } from '../inputError';
 import { entryId } from '../master/lists';
 import { existingEntryIds } from '../master/read';
-import { Refusal } from '../refusal';
-import { CSV_FOR_SPREADSHEETS, inertText, literalText } from '../spreadsheet';
+import { CSV_FOR_SPREADSHEETS, escapeFormula, literalText } from '../spreadsheet';
 import { fromRow } from './rows';
 
 export const EXPORT_FORMATS = ['csv', 'json'] as const;
@@ -29,20 +31,7 @@ const CSV_COLUMNS: (keyof PatientRow)[] = [
   'localId',
   'serverId',
   'siteId',
-  'givenName',
-  'familyName',
-  'sexCode',
-  'dateOfBirth',
-  'estimatedAgeYears',
-  'phone',
-  'villageCode',
-  'idDocTypeCode',
-  'idDocNumber',
-  'visitTypeCode',
-  'programCode',
-  'payerCode',
-  'notes',
-  ...VITAL_NAMES,
+  ...[...DETAIL_FIELDS, ...VITAL_FIELDS].filter((field: Field) => field.everyBackend).map(({ name }) => name),
   'bmi',
   'takenAt',
   'masterVersion',
@@ -51,9 +40,12 @@ const CSV_COLUMNS: (keyof PatientRow)[] = [
   'updatedAt',
   'uploadedBy',
   'storedAt',
+  ...ADDED_FIELDS,
 ];
 
-const TYPED_BY_STAFF = new Set<keyof PatientRow>(['givenName', 'familyName', 'phone', 'idDocNumber', 'notes']);
+const TYPED_BY_STAFF = new Set<keyof PatientRow>(
+  ALL_FIELDS.filter(({ kind }) => kind !== 'code' && kind !== 'birthDate').map(({ name }) => name),
+);
 
 async function* pagesOf(trx: Database, { since = '', site }: ExportRequest): AsyncGenerator<PatientRow[]> {
   const notWithdrawn = trx
@@ -92,7 +84,7 @@ function csvCells(row: PatientRow): (string | number | null)[] {
   return CSV_COLUMNS.map((column) => {
     const value = row[column];
     if (typeof value !== 'string') return value;
-    return TYPED_BY_STAFF.has(column) ? literalText(value) : inertText(value);
+    return TYPED_BY_STAFF.has(column) ? literalText(value) : escapeFormula(value);
   });
 }
 
@@ -106,7 +98,7 @@ export function exportPatients(db: Database, request: ExportRequest, output: Wri
   return inSnapshot(db, async (trx) => {
     const { format, site } = request;
     if (site !== undefined && (await existingEntryIds(trx, [entryId('site', site)])).size === 0) {
-      throw new Refusal(`No site has the code ${JSON.stringify(site)}. "master export" shows them all.`);
+      throw new InputError(`No site has the code ${JSON.stringify(site)}. "master export" shows them all.`);
     }
     const pages = pagesOf(trx, request);
     await pipeline(format === 'csv' ? asCsv(pages) : asJson(pages), output);

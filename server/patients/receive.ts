@@ -1,22 +1,22 @@
-import { randomUUID } from 'node:crypto';
-
+import { CODED_FIELDS } from '@/lib/domain/fields';
 import { LIMITS } from '@/lib/domain/limits';
-import { CODED_FIELDS, LIST_OF_FIELD } from '@/lib/domain/master';
-import { checkWirePatient, type BatchReply, type WirePatient } from '@/lib/domain/wire';
+import { checkWirePatient, type WirePatient } from '@/lib/domain/wire/patient';
+import type { BatchReply } from '@/lib/domain/wire/uploads';
 
-import type { Database, PatientRow } from '../database/tables';
+import type { Database } from '../database/tables';
 import { inWriteTurn } from '../database/transactions';
 import { entryId } from '../master/lists';
 import { existingEntryIds } from '../master/read';
-import { storedId, toRow } from './rows';
+import { storedId } from './rows';
+import { storePatients, storeWithdrawals } from './store';
 
 type Checked = ReturnType<typeof checkWirePatient>;
 
 function masterReferences(patient: WirePatient): { field: string; id: string }[] {
   const references = [{ field: 'siteId', id: entryId('site', patient.siteId) }];
-  for (const field of CODED_FIELDS) {
+  for (const { name: field, list } of CODED_FIELDS) {
     const code = patient[field];
-    if (code !== null) references.push({ field, id: entryId(LIST_OF_FIELD[field], code) });
+    if (code !== null) references.push({ field, id: entryId(list, code) });
   }
   return references;
 }
@@ -33,36 +33,6 @@ async function checkItems(db: Database, items: unknown[]): Promise<Checked[]> {
   });
 }
 
-/** Keeps the newest version of each record, and what it replaces. Resolves, once on disk, to the current rows. */
-function store(db: Database, patients: WirePatient[], uploadedBy: string): Promise<Map<string, PatientRow>> {
-  return inWriteTurn(db, 'patients', async (trx, storedAt) => {
-    const localIds = patients.map(({ localId }) => storedId(localId));
-    const stored = await trx.selectFrom('patients').selectAll().where('localId', 'in', localIds).execute();
-    const current = new Map(stored.map((row) => [row.localId, row]));
-    const superseded: PatientRow[] = [];
-
-    for (const patient of patients) {
-      const previous = current.get(storedId(patient.localId));
-      if (previous && previous.updatedAt >= patient.updatedAt) continue;
-      const row = toRow(patient, { serverId: previous?.serverId ?? randomUUID(), storedAt, uploadedBy });
-      if (previous) {
-        row.createdBy = previous.createdBy;
-        superseded.push(previous);
-      }
-      current.set(row.localId, row);
-    }
-
-    if (superseded.length > 0) {
-      const replacedIds = superseded.map(({ localId }) => localId);
-      await trx.insertInto('supersededPatients').values(superseded).execute();
-      await trx.deleteFrom('patients').where('localId', 'in', replacedIds).execute();
-    }
-    const written = [...current.values()].filter((row) => !stored.includes(row));
-    if (written.length > 0) await trx.insertInto('patients').values(written).execute();
-    return current;
-  });
-}
-
 /** The phone matches results by localId, so even a refused item gets its own back. */
 function localIdOf(item: unknown): string | null {
   const localId = typeof item === 'object' && item !== null && 'localId' in item ? item.localId : null;
@@ -72,7 +42,10 @@ function localIdOf(item: unknown): string | null {
 export async function receiveBatch(db: Database, items: unknown[], uploadedBy: string): Promise<BatchReply> {
   const checked = await checkItems(db, items);
   const accepted = checked.flatMap((item) => (item.ok ? [item.patient] : []));
-  const current = accepted.length > 0 ? await store(db, accepted, uploadedBy) : undefined;
+  const current =
+    accepted.length > 0
+      ? await inWriteTurn(db, 'patients', (trx, storedAt) => storePatients(trx, accepted, { storedAt, uploadedBy }))
+      : undefined;
   return {
     results: checked.map((item, index) => {
       if (!item.ok) return { localId: localIdOf(items[index]), serverId: null, ok: false, error: item.error };
@@ -82,14 +55,9 @@ export async function receiveBatch(db: Database, items: unknown[], uploadedBy: s
   };
 }
 
-/** Kept apart from the records, so that it holds whether its record arrives before it, after it or never. */
 export async function withdraw(db: Database, localIds: string[], withdrawnBy: string): Promise<void> {
   if (localIds.length === 0) return;
   await inWriteTurn(db, 'patients', (trx, withdrawnAt) =>
-    trx
-      .insertInto('withdrawals')
-      .values(localIds.map((localId) => ({ localId: storedId(localId), withdrawnAt, withdrawnBy })))
-      .onConflict((conflict) => conflict.column('localId').doNothing())
-      .execute(),
+    storeWithdrawals(trx, localIds, { withdrawnAt, withdrawnBy }),
   );
 }

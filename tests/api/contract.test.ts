@@ -1,11 +1,11 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { createHttpApi } from '@/lib/api/httpApi';
-import { createStandInApi } from '@/lib/api/standInApi';
+import { createHttpApi } from '@/lib/api/api';
 import { toWire } from '@/lib/domain/patient';
+import { createStandInApi } from '@/tests/support/standInApi';
 
-import { AT, storedPatient } from '../support/patients';
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR } from '../support/accounts';
+import { AT, storedPatient } from '../support/patients';
 import { startTestServer } from '../support/server';
 
 function standIn() {

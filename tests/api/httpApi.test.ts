@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { createHttpApi } from '@/lib/api/httpApi';
+import { createHttpApi } from '@/lib/api/api';
 
 async function clientOf(handler) {
   const server = createServer(handler).listen(0, '127.0.0.1');

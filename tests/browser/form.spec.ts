@@ -1,4 +1,4 @@
-import { SECOND_REGISTRAR, REGISTRAR } from '../support/accounts';
+import { REGISTRAR, SECOND_REGISTRAR } from '../support/accounts';
 import { patient } from './support/app';
 import { runningSql } from './support/deviceDatabase';
 import { expect, test } from './support/fixtures';

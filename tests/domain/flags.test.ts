@@ -5,7 +5,8 @@ import { flagFor } from '@/lib/domain/flags';
 
 const TODAY = '2027-01-06';
 const bornOn = (date) => ageOn({ bornOn: date, estimated: false }, TODAY);
-const estimated = (years) => ageOn(birthFrom({ dateOfBirth: null, estimatedAgeYears: years }, TODAY), TODAY);
+const estimated = (years) =>
+  ageOn(birthFrom({ dateOfBirth: null, estimatedAgeYears: years, estimatedAgeMonths: null }, TODAY), TODAY);
 const level = (name, value, age) => flagFor(name, value, age)?.level ?? 'normal';
 
 test('55 breaths a minute is normal at 3 weeks and amber at 4 months', () => {

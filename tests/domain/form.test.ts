@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 
 import { formatAge } from '@/constants/strings/dates';
 import { problemMessage } from '@/constants/strings/problems';
-import { VITAL_NAMES } from '@/data/vitals';
 import { ageOn, birthFrom } from '@/lib/domain/age';
+import { VITAL_NAMES } from '@/lib/domain/fields';
 import { fullName } from '@/lib/domain/names';
 import { readForm } from '@/lib/domain/readForm';
 import { bmiOf } from '@/lib/domain/vitals';
@@ -202,7 +202,7 @@ describe('birth', () => {
   });
 
   test('an estimate ages from the day of entry', () => {
-    const birth = birthFrom({ dateOfBirth: null, estimatedAgeYears: 55 }, '2024-02-29');
+    const birth = birthFrom({ dateOfBirth: null, estimatedAgeYears: 55, estimatedAgeMonths: null }, '2024-02-29');
     const shown = ['2024-02-29', '2025-02-28', '2025-03-01'].map((day) => formatAge(ageOn(birth, day)));
     expect(shown).toEqual(['about 55 y', 'about 55 y', 'about 56 y']);
   });

@@ -2,14 +2,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { problemMessage } from '@/constants/strings/problems';
-import { VITAL_NAMES } from '@/data/vitals';
 import { readBirthDate } from '@/lib/domain/birthDate';
-import { detailsProblems } from '@/lib/domain/details';
+import { VITAL_NAMES } from '@/lib/domain/fields';
 import { FORM_FIELDS, formTextOf } from '@/lib/domain/formText';
 import { parseNumber } from '@/lib/domain/numbers';
 import { readForm } from '@/lib/domain/readForm';
 import { parseSearch } from '@/lib/domain/search';
-import { bmiOf, vitalsProblems } from '@/lib/domain/vitals';
+import { bmiOf } from '@/lib/domain/vitals';
 
 import { anyForm, anyText, SEEDED } from '../support/arbitraries';
 import { formText } from '../support/phone';
@@ -70,7 +69,7 @@ test('what the form accepts, the server’s rules accept, and editing it changes
       const { details, measured, problems } = readForm(formText({ [field]: typed }), TODAY);
       if (Object.keys(problems).length > 0) return;
       accepted += 1;
-      expect({ ...detailsProblems(details), ...vitalsProblems(measured) }).toEqual({});
+      expect(valueProblems({ ...details, ...measured })).toEqual({});
       expect(readForm(formTextOf(details, measured), TODAY)).toEqual({ details, measured, problems });
     }),
     3000,

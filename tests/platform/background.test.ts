@@ -14,7 +14,7 @@ async function wokenPhone({ wifiOnly }) {
   vi.stubGlobal('__DEV__', true);
   vi.stubEnv('EXPO_PUBLIC_API_URL', server.url);
 
-  const app = await (await import('@/lib/services')).getServices();
+  const app = await (await import('@/lib/deviceServices')).getServices();
   await app.sessions.signIn(REGISTRAR, PASSWORD);
   await app.masterSync.pull('changes');
   await app.settings.setWifiOnly(wifiOnly);
@@ -54,7 +54,7 @@ test('a task that meets a locked keystore fails, and the next one works', async 
 
 test('the task and the screens share one uploader', async () => {
   const { runTask } = await wokenPhone({ wifiOnly: false });
-  const { getServices } = await import('@/lib/services');
+  const { getServices } = await import('@/lib/deviceServices');
   const [fromTask, fromScreen] = await Promise.all([
     runTask(),
     getServices().then(({ uploader }) => uploader.run('manual')),

@@ -81,6 +81,7 @@ export function fakePhone() {
     'expo-sqlite': { defaultDatabaseDirectory: folder, openDatabaseAsync },
     'expo-file-system': { File: Entry, Directory: Entry },
     'expo-crypto': {
+      getRandomValues: (bytes: Uint8Array) => crypto.getRandomValues(bytes),
       randomUUID: () => crypto.randomUUID(),
       getRandomBytes: (count: number) => crypto.getRandomValues(new Uint8Array(count)),
     },

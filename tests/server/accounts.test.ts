@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { DAY, MINUTE } from '@/lib/domain/time';
-import { loginReplySchema } from '@/lib/domain/wire';
+import { loginReplySchema } from '@/lib/domain/wire/accounts';
 import { hashPassword, PASSWORD_COST, passwordMatches } from '@/server/accounts/secrets';
 import { addUser, setPassword } from '@/server/accounts/users';
 import { SIGN_IN_LIMITS } from '@/server/limits';

@@ -7,8 +7,9 @@ import { buffer } from 'node:stream/consumers';
 
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
-import { bundle, environmentFor, startServerProcess } from '../support/processes';
 import type { DatabaseLocation } from '@/server/database/open';
+
+import { bundle, environmentFor, startServerProcess } from '../support/processes';
 
 function settingsFor({ dataDir, databaseUrl = '' }: DatabaseLocation) {
   return { DATA_DIR: dataDir, DATABASE_URL: databaseUrl };

@@ -6,7 +6,7 @@ import { describe, expect, test } from 'vitest';
 
 import { exportPatients } from '@/server/patients/export';
 import { receiveBatch } from '@/server/patients/receive';
-import { fromInertText, inertText, literalText } from '@/server/spreadsheet';
+import { escapeFormula, literalText, unescapeFormula } from '@/server/spreadsheet';
 
 import { exportText } from '../support/server';
 import { aPatient, connect, demoRegistry, edited, ENGINES, patients } from './harness';
@@ -24,7 +24,7 @@ describe('text in a spreadsheet', () => {
   test('dropping one leading apostrophe always gives the text back', () => {
     const property = fc.property(fc.stringOf(fc.constantFrom(..."'=-0a \t")), (text) => {
       expect(literalText(text).replace(/^'/, '')).toBe(text);
-      expect(fromInertText(inertText(text))).toBe(text);
+      expect(unescapeFormula(escapeFormula(text))).toBe(text);
     });
     fc.assert(property, { numRuns: 1000 });
   });

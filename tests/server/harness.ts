@@ -6,7 +6,7 @@ import path from 'node:path';
 import { Client } from 'pg';
 import { onTestFinished } from 'vitest';
 
-import type { WirePatient } from '@/lib/domain/wire';
+import type { WirePatient } from '@/lib/domain/wire/patient';
 import { openDatabase, type DatabaseLocation } from '@/server/database/open';
 import { DEMO_PASSWORD, seedDemo } from '@/server/demo/seed';
 import { buildApp, type AppOptions } from '@/server/http/app';

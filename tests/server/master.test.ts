@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { LIST_TYPES } from '@/lib/domain/master';
+import { LIST_TYPES } from '@/data/fields';
 import { DAY } from '@/lib/domain/time';
-import { masterReplySchema, type MasterReply } from '@/lib/domain/wire';
+import { masterReplySchema, type MasterReply } from '@/lib/domain/wire/master';
 import { seedDemo } from '@/server/demo/seed';
 import { masterCsv, pullMaster } from '@/server/master/read';
 

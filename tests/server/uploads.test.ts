@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
-import { batchReplySchema } from '@/lib/domain/wire';
+import { batchReplySchema } from '@/lib/domain/wire/uploads';
 
 import { aPatient, COLLEAGUE, edited, ENGINES, patients, signedIn, startApi } from './harness';
 

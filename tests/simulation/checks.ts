@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import type { WirePatient } from '@/lib/domain/wire';
+import type { WirePatient } from '@/lib/domain/wire/patient';
 
 import type { Saved, World } from './world';
 
@@ -47,6 +47,6 @@ export async function checkEnd(world: World) {
       .sort(),
     'The server holds each submitted, undeleted record once',
   );
-  const { queued, withdrawals, outlook } = await world.app.syncStatus();
-  assert.deepEqual({ queued, withdrawals, outlook }, { queued: 0, withdrawals: 0, outlook: 'all_sent' });
+  const { queued, withdrawals, queueState } = await world.app.syncStatus();
+  assert.deepEqual({ queued, withdrawals, queueState }, { queued: 0, withdrawals: 0, queueState: 'all_sent' });
 }

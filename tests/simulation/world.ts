@@ -9,8 +9,8 @@ import { DAY, MINUTE } from '@/lib/domain/time';
 import type { Editor } from '@/lib/registration/editor';
 import { StoreError } from '@/lib/storage/storeError';
 
-import { apiOver, type Link } from '../support/link';
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
+import { apiOver, type Link } from '../support/link';
 import { formText, Phone, type Launched } from '../support/phone';
 import { seededRandom, type Random } from '../support/random';
 import type { InProcessServer } from '../support/server';

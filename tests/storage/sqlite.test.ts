@@ -6,7 +6,8 @@ import { inspect } from 'node:util';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { migrate, MIGRATIONS } from '@/lib/storage/sqlite/migrations';
+import { migrate } from '@/lib/storage/sqlite/migrate';
+import { MIGRATIONS } from '@/lib/storage/sqlite/migrations';
 import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
 
 import { storedPatient } from '../support/patients';

@@ -2,11 +2,11 @@ import { onTestFinished } from 'vitest';
 
 import type { FormText } from '@/lib/domain/formText';
 import type { StaffSession } from '@/lib/domain/session';
-import type { WirePatient } from '@/lib/domain/wire';
+import type { WirePatient } from '@/lib/domain/wire/patient';
 import type { SaveIntent } from '@/lib/registration/savePatient';
 
-import { apiOver, type Link, type LinkRequest } from './link';
 import { PASSWORD, REGISTRAR } from './accounts';
+import { apiOver, type Link, type LinkRequest } from './link';
 import { formText, Phone, type Launched } from './phone';
 import { startInProcessServer, type InProcessServer } from './server';
 import type { BeforeStatement } from './sqlite';
@@ -77,7 +77,7 @@ export class Clinic {
     (await this.app.records.open({ userId: '', role: 'supervisor' }, localId))!.patient;
   upload = async (localId: string) => (await this.record(localId)).upload;
   counts = async () => (await this.app.syncStatus()).counts;
-  outlook = async () => (await this.app.syncStatus()).outlook;
+  queueState = async () => (await this.app.syncStatus()).queueState;
   sync = () => this.app.uploader.run('automatic');
   uploadNow = () => this.app.uploader.run('manual');
   sent = (path: string) => this.requests.filter((request) => request.path === path);

@@ -1,6 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
-import { createHttpApi } from '@/lib/api/httpApi';
+import { createHttpApi } from '@/lib/api/api';
 
 import type { InProcessServer } from './server';
 

@@ -18,6 +18,7 @@ export function storedPatient(text: Partial<FormText> = {}, changes: Partial<Pat
   return {
     localId: randomUUID(),
     siteId: 'site-1',
+    personId: null,
     details,
     vitals: { id: randomUUID(), ...measured, bmi: bmiOf(measured), takenAt: AT },
     birth: birthFrom(details, TODAY),

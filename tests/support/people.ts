@@ -2,7 +2,7 @@ import type { FormText } from '@/lib/domain/formText';
 import { toWire, type Patient } from '@/lib/domain/patient';
 import { MINUTE, timestamp } from '@/lib/domain/time';
 import { DRAFT_STATE } from '@/lib/domain/uploadState';
-import type { WirePatient } from '@/lib/domain/wire';
+import type { WirePatient } from '@/lib/domain/wire/patient';
 
 import { storedPatient } from './patients';
 import { formText } from './phone';

@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import Sqlite from 'better-sqlite3';
 
 import type { Api } from '@/lib/api/api';
 import { BLANK_FORM, type FormText } from '@/lib/domain/formText';
 import type { Connection, Dependencies } from '@/lib/platform/dependencies';
+import { launchServices } from '@/lib/services';
 import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
-import { launchUseCases } from '@/lib/useCases';
 import { createSignal } from '@/utils/signal';
 
 import { nodeConnection, type BeforeStatement } from './sqlite';
@@ -29,7 +29,10 @@ export function formText(changes: Partial<FormText> = {}): FormText {
 export class Phone {
   time = NOON;
   connection: Connection = { connected: true, wifi: true };
-  token: string | null = null;
+  uptime = 0;
+  keystoreLocked = false;
+  readonly secrets = new Map<string, string>();
+  readonly leftFront = createSignal();
   readonly preferences = new Map<string, string>();
   readonly networkChanged = createSignal();
   readonly reported: unknown[] = [];
@@ -49,21 +52,26 @@ export class Phone {
       api,
       store: await openSqliteStore(nodeConnection(this.database, beforeStatement)),
       network: { current: async () => this.connection, subscribe: this.networkChanged.subscribe },
-      token: {
-        read: async () => this.token,
-        write: async (token) => void (this.token = token),
-        clear: async () => void (this.token = null),
-      },
+      leftFront: this.leftFront,
+      secret: (name) => ({
+        read: () =>
+          this.keystoreLocked ? Promise.reject(new Error('Locked')) : Promise.resolve(this.secrets.get(name) ?? null),
+        write: async (value) => void this.secrets.set(name, value),
+        clear: async () => void this.secrets.delete(name),
+      }),
       preferences: {
         getItem: async (key) => this.preferences.get(key) ?? null,
         setItem: async (key, value) => void this.preferences.set(key, value),
         removeItem: async (key) => void this.preferences.delete(key),
       },
       now: () => this.time,
+      uptime: () => this.uptime,
+      appVersion: '0.0.0-test',
       newId: this.newId,
+      randomBytes,
       report: (error) => this.reported.push(error),
     };
-    return { ...(await launchUseCases(dependencies)), dependencies, store: dependencies.store };
+    return { ...(await launchServices(dependencies)), dependencies, store: dependencies.store };
   }
 }
 export type Launched = Awaited<ReturnType<Phone['launch']>>;

@@ -9,13 +9,13 @@ import { json } from '../support/link';
 const CHANGES =
   'list,code,label,active\nvillage,V12,Cedar Crossing,no\nvillage,V41,Willow Ford,yes\nsite,S9,New Site,yes';
 
-async function lists({ app, viewer }) {
+async function lists({ app }) {
   const { version, lastPulledAt } = await app.masterSync.state();
   return {
     version,
     lastPulledAt,
     sites: await app.lists.sites(),
-    villages: (await app.lists.options(viewer.userId, 'village', '')).items,
+    villages: (await app.lists.options('village', '')).items,
   };
 }
 

@@ -2,9 +2,9 @@ import { describe, expect, test } from 'vitest';
 
 import { DAY } from '@/lib/domain/time';
 
+import { REGISTRAR, SECOND_REGISTRAR } from '../support/accounts';
 import { BATCH, openClinic, patientsIn } from '../support/clinic';
 import { json, webPage } from '../support/link';
-import { REGISTRAR, SECOND_REGISTRAR } from '../support/accounts';
 
 const WITHDRAW = '/patients/withdraw';
 const pulses = async (clinic) => (await clinic.server.exportPatients()).map(({ vitals }) => vitals.pulseBpm);
@@ -104,7 +104,7 @@ describe('rule 5', () => {
     const localId = await clinic.register();
     clinic.faults.set(BATCH, ({ deliver }) => (clinic.phone.database.pragma('query_only = ON'), deliver()));
     expect((await clinic.sync()).end).toBe('device_error');
-    expect(await clinic.outlook()).toBe('device_error');
+    expect(await clinic.queueState()).toBe('device_error');
     clinic.phone.database.pragma('query_only = OFF');
     clinic.phone.setConnection({ connected: false });
     await clinic.sync();

@@ -2,9 +2,9 @@ import { describe, expect, test } from 'vitest';
 
 import { DAY, MINUTE } from '@/lib/domain/time';
 
+import { REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { BATCH, openClinic, patientsIn } from '../support/clinic';
 import { json } from '../support/link';
-import { REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 
 const rows = (clinic) => clinic.app.records.page(clinic.viewer, { search: '', status: null });
 
@@ -13,10 +13,10 @@ test('on day 31, offline, registration works and uploads wait for a sign-in', as
   clinic.phone.setConnection({ connected: false });
   clinic.phone.time += 30 * DAY;
   await clinic.register();
-  expect(await clinic.outlook()).toBe('offline');
+  expect(await clinic.queueState()).toBe('offline');
   clinic.phone.time += DAY;
   await clinic.register();
-  expect(await clinic.outlook()).toBe('sign_in');
+  expect(await clinic.queueState()).toBe('sign_in');
   clinic.phone.setConnection({ connected: true });
   expect((await clinic.uploadNow()).end).toBe('sign_in');
   await clinic.signIn(REGISTRAR);
@@ -45,7 +45,7 @@ test('a disabled account pauses uploads, and uses no attempt', async () => {
   const localId = await clinic.register();
   await clinic.server.setUserEnabled(REGISTRAR, false);
   await clinic.sync();
-  expect(await clinic.outlook()).toBe('account_disabled');
+  expect(await clinic.queueState()).toBe('account_disabled');
   expect(await clinic.upload(localId)).toMatchObject({ status: 'pending', attemptCount: 0 });
 });
 
@@ -64,16 +64,14 @@ test('a late 401 for an old token doesn’t pause the new sign-in', async () => 
 test('a keystore that throws means later, and one that lost the token means sign in', async () => {
   const clinic = await openClinic();
   await clinic.register();
-  const { token } = clinic.app.dependencies;
-  const { read } = token;
-  token.read = () => Promise.reject(new Error('Locked'));
+  clinic.phone.keystoreLocked = true;
   expect((await clinic.sync()).end).toBe('device_error');
-  token.read = read;
+  clinic.phone.keystoreLocked = false;
   expect((await clinic.sync()).uploaded).toBe(1);
   await clinic.register();
-  clinic.phone.token = null;
+  clinic.phone.secrets.clear();
   await clinic.sync();
-  expect(await clinic.outlook()).toBe('sign_in');
+  expect(await clinic.queueState()).toBe('sign_in');
 });
 
 test('a supervisor’s edit doesn’t change who created the record', async () => {
@@ -110,7 +108,7 @@ describe('signing out', () => {
     await clinic.sync();
     for (const givenName of ['One', 'Two']) await clinic.register({ givenName }, 'draft');
     expect(await clinic.app.sessions.signOut()).toBe(0);
-    expect([await clinic.app.sessions.current(), clinic.phone.token]).toEqual([null, null]);
+    expect([await clinic.app.sessions.current(), clinic.phone.secrets.size]).toEqual([null, 0]);
     await clinic.signIn(REGISTRAR);
     expect(await rows(clinic)).toHaveLength(7);
   });

@@ -23,7 +23,7 @@ test('sends batches of 20, oldest first, and shows its progress', async () => {
       .map(({ localId }) => localId),
   ).toEqual(ids);
   expect(progress).toEqual([0, 20, 40].map((done) => ({ done, total: 45 })));
-  expect(await clinic.app.syncStatus()).toMatchObject({ outlook: 'all_sent', progress: null });
+  expect(await clinic.app.syncStatus()).toMatchObject({ queueState: 'all_sent', progress: null });
 });
 
 test('a fourth patient submitted while three upload: the count is 4, then 1, then 0', async () => {
@@ -81,7 +81,7 @@ describe('a batch that fails', () => {
     await clinic.sync();
     expect(await clinic.counts()).toMatchObject({ failed: 20, pending: 1 });
     expect(await clinic.upload(first)).toMatchObject({ attemptCount: 1, lastError: { code } });
-    expect(await clinic.outlook()).toBe('retrying');
+    expect(await clinic.queueState()).toBe('retrying');
   });
 
   test('doesn’t end "Upload now" while health still answers', async () => {
@@ -119,7 +119,7 @@ describe('retries', () => {
     clinic.phone.time += 600 * MINUTE;
     expect((await clinic.sync()).end).toBe('nothing_due');
     expect((await clinic.upload(localId)).attemptCount).toBe(10);
-    expect(await clinic.outlook()).toBe('stalled');
+    expect(await clinic.queueState()).toBe('stalled');
     expect((await clinic.uploadNow()).uploaded).toBe(1);
   });
 
@@ -161,7 +161,7 @@ describe('the health check', () => {
     await clinic.sync();
     expect(clinic.batchSizes()).toEqual([]);
     expect(await clinic.upload(localId)).toMatchObject({ status: 'pending', attemptCount: 0 });
-    expect(await clinic.outlook()).toBe('unreachable');
+    expect(await clinic.queueState()).toBe('unreachable');
     expect(await clinic.app.uploadLog()).toHaveLength(1);
   });
 
@@ -192,7 +192,7 @@ test('Wi-Fi-only is off at first, stops a pass when Wi-Fi goes, and doesn’t bi
   await clinic.registerMany(21);
   clinic.faults.set(BATCH, ({ deliver }) => (clinic.phone.setConnection({ wifi: false }), deliver()));
   expect(await clinic.sync()).toEqual({ end: 'needs_wifi', uploaded: 20, failed: 0 });
-  expect(await clinic.outlook()).toBe('needs_wifi');
+  expect(await clinic.queueState()).toBe('needs_wifi');
   expect((await clinic.uploadNow()).uploaded).toBe(1);
 });
 

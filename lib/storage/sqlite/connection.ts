@@ -1,3 +1,8 @@
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+/** Drizzle, over a connection. */
+export type Database = SqliteRemoteDatabase;
+
 export type SqlValue = string | number | null;
 
 /** The little that the store needs of a SQLite driver. */

@@ -2,12 +2,14 @@ import { and, asc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { optionSearchText } from '@/lib/domain/search';
 
-import type { MasterRepository } from '../repository';
-import { masterItems, sites, type Database } from './schema';
+import type { Announce } from '../change';
+import type { MasterRepository } from '../repository/master';
+import type { Database } from './connection';
+import { masterItems, sites } from './schema/master';
 
 const { searchText: _searchText, ...itemColumns } = getTableColumns(masterItems);
 
-export function sqliteMaster(db: Database): MasterRepository {
+export function sqliteMaster(db: Database, announce: Announce): MasterRepository {
   return {
     // Each list goes in as one JSON value: a call for every village would keep the form waiting.
     async merge(newSites, items) {
@@ -21,6 +23,7 @@ export function sqliteMaster(db: Database): MasterRepository {
         SELECT value->>'id', value->>'listType', value->>'code', value->>'label', value->>'sortOrder',
           value->>'active', value->>'updatedAt', value->>'searchText'
         FROM json_each(${JSON.stringify(rows)})`);
+      if (newSites.length + items.length > 0) announce({ topic: 'master' });
     },
 
     sites: () => db.select().from(sites).orderBy(asc(sites.name)),

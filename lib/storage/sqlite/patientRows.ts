@@ -1,14 +1,24 @@
 import { asc, eq, type SQL } from 'drizzle-orm';
 
 import type { Birth } from '@/lib/domain/age';
+import { byField, DETAIL_FIELDS, type DetailName } from '@/lib/domain/fields';
+import { formTextOf, parseStoredForm } from '@/lib/domain/formText';
 import type { Patient, Sequenced } from '@/lib/domain/patient';
 
-import { patients, vitalSigns, type Database } from './schema';
+import type { Database } from './connection';
+import { patients, vitalSigns } from './schema/patients';
 
-export const birthColumns = { bornOn: patients.bornOn, estimated: patients.bornEstimated };
+export const birthColumns = {
+  bornOn: patients.bornOn,
+  estimated: patients.bornEstimated,
+  months: patients.estimatedAgeMonths,
+};
 
-export function toBirth(row: { bornOn: string | null; estimated: boolean | null } | null): Birth | null {
-  return row?.bornOn ? { bornOn: row.bornOn, estimated: row.estimated === true } : null;
+export function toBirth(
+  row: { bornOn: string | null; estimated: boolean | null; months: number | null } | null,
+): Birth | null {
+  if (!row?.bornOn) return null;
+  return { bornOn: row.bornOn, estimated: row.estimated === true, ...(row.months !== null && { inMonths: true }) };
 }
 
 export const uploadColumns = {
@@ -26,21 +36,8 @@ const patientColumns = {
   seq: patients.seq,
   localId: patients.localId,
   siteId: patients.siteId,
-  details: {
-    givenName: patients.givenName,
-    familyName: patients.familyName,
-    sexCode: patients.sexCode,
-    dateOfBirth: patients.dateOfBirth,
-    estimatedAgeYears: patients.estimatedAgeYears,
-    phone: patients.phone,
-    villageCode: patients.villageCode,
-    idDocTypeCode: patients.idDocTypeCode,
-    idDocNumber: patients.idDocNumber,
-    visitTypeCode: patients.visitTypeCode,
-    programCode: patients.programCode,
-    payerCode: patients.payerCode,
-    notes: patients.notes,
-  },
+  personId: patients.personId,
+  details: byField(DETAIL_FIELDS, ({ name }) => patients[name]) as Pick<typeof patients, DetailName>,
   vitals: vitalSigns,
   birth: birthColumns,
   ageEnteredOn: patients.ageEnteredOn,
@@ -60,9 +57,11 @@ export async function selectPatients(db: Database, where: SQL | undefined): Prom
     .innerJoin(vitalSigns, eq(vitalSigns.patientSeq, patients.seq))
     .where(where)
     .orderBy(asc(patients.seq));
-  return rows.map(({ vitals: { patientSeq: _seq, ...vitals }, birth, ...rest }) => ({
+  return rows.map(({ vitals: { patientSeq: _seq, ...vitals }, birth, draftText, ...rest }) => ({
     ...rest,
     vitals,
     birth: toBirth(birth),
+    // If a draft's text is damaged, the values that were read from it are all that is left.
+    draftText: draftText === null ? null : (parseStoredForm(draftText) ?? formTextOf(rest.details, vitals)),
   }));
 }

@@ -1,12 +1,14 @@
-import { and, between, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { matchKeysOf } from '@/lib/domain/duplicates';
 import { searchTextOf } from '@/lib/domain/search';
 import { ownerShownTo, type Viewer } from '@/lib/domain/session';
 
-import type { PatientRepository } from '../repository';
+import type { Announce } from '../change';
+import type { PatientRepository } from '../repository/patients';
+import type { Database } from './connection';
 import { birthColumns, selectPatients, toBirth } from './patientRows';
-import { patients, statusEvents, vitalSigns, type Database } from './schema';
+import { patients, statusEvents, vitalSigns } from './schema/patients';
 import { addToSearchIndex, matchingRecords, removeFromSearchIndex } from './searchIndex';
 
 const summaryColumns = {
@@ -20,21 +22,12 @@ const summaryColumns = {
   status: patients.status,
 };
 
-type CandidateRow = [
-  localId: string,
-  nameKey: string,
-  sexCode: string,
-  idKey: string | null,
-  bornOn: string | null,
-  estimated: number | null,
-];
-
 function visibleTo(viewer: Viewer): SQL | undefined {
   const owner = ownerShownTo(viewer);
   return owner === null ? undefined : eq(patients.createdBy, owner);
 }
 
-export function sqlitePatients(db: Database): PatientRepository {
+export function sqlitePatients(db: Database, announce: Announce): PatientRepository {
   /** Takes a record's old text out of the search index. */
   async function unindex(localId: string): Promise<void> {
     const [old] = await db
@@ -76,32 +69,20 @@ export function sqlitePatients(db: Database): PatientRepository {
         .where(and(eq(patients.localId, localId), visibleTo(viewer)))
         .orderBy(sql`status_events.seq`),
 
-    async candidates(siteId, { sexCode, bornOn, nameKeys, bornBetween, idKey }) {
-      // Left to choose, SQLite reads the whole site from the birth index, because that one covers the columns.
-      const through = (index: string, condition: SQL | undefined): SQL => sql`
-        SELECT local_id, name_key, sex_code, id_key, born_on, born_estimated
-        FROM patients INDEXED BY ${sql.raw(index)} WHERE site_id = ${siteId} AND ${condition}`;
-      const sameSex = eq(patients.sexCode, sexCode);
-      const sameName = and(sameSex, inArray(patients.nameKey, nameKeys), between(patients.bornOn, ...bornBetween));
-      const searches = [through('patients_by_name', sameName)];
-      if (bornOn.length > 0)
-        searches.push(through('patients_by_birth', and(sameSex, inArray(patients.bornOn, bornOn))));
-      if (idKey) searches.push(through('patients_by_id_key', eq(patients.idKey, idKey)));
-      const rows = await db.values<CandidateRow>(sql.join(searches, sql` UNION ALL `));
-      return rows.map(([localId, nameKey, sex, id, born, estimated]) => ({
-        localId,
-        nameKey,
-        sexCode: sex,
-        idKey: id,
-        birth: toBirth({ bornOn: born, estimated: estimated === 1 }),
-      }));
-    },
-
-    async save({ details, vitals, birth, upload, ...rest }) {
+    async save({ details, vitals, birth, upload, draftText, ...rest }) {
       const { nameKey, idKey } = matchKeysOf(details, birth);
       const searchText = searchTextOf(details);
       const born = { bornOn: birth?.bornOn ?? null, bornEstimated: birth?.estimated ?? null };
-      const row = { ...rest, ...details, ...upload, ...born, nameKey, idKey, searchText };
+      const row = {
+        ...rest,
+        draftText: draftText && JSON.stringify(draftText),
+        ...details,
+        ...upload,
+        ...born,
+        nameKey,
+        idKey,
+        searchText,
+      };
       await unindex(rest.localId);
       const saved = await db
         .insert(patients)
@@ -114,6 +95,7 @@ export function sqlitePatients(db: Database): PatientRepository {
         .values({ ...vitals, patientSeq: saved.seq })
         .onConflictDoUpdate({ target: vitalSigns.patientSeq, set: vitals });
       await addToSearchIndex(db, { ...row, seq: saved.seq });
+      announce({ topic: 'records', localIds: [rest.localId] });
     },
 
     async addEvents(events) {
@@ -123,6 +105,7 @@ export function sqlitePatients(db: Database): PatientRepository {
     async remove(localId) {
       await unindex(localId);
       await db.delete(patients).where(eq(patients.localId, localId));
+      announce({ topic: 'records', localIds: [localId] });
     },
   };
 }

@@ -1,10 +1,13 @@
 import { eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
 
-import { NO_COUNTS, type QueueEntry, type QueueRepository } from '../repository';
+import type { Announce } from '../change';
+import { NO_COUNTS, type QueueEntry, type QueueRepository } from '../repository/queue';
+import type { Database } from './connection';
 import { selectPatients, uploadColumns } from './patientRows';
-import { patients, statusCounts, type Database } from './schema';
+import { patients } from './schema/patients';
+import { statusCounts } from './schema/queue';
 
-export function sqliteQueue(db: Database): QueueRepository {
+export function sqliteQueue(db: Database, announce: Announce): QueueRepository {
   const entriesWhere = (where: SQL): Promise<QueueEntry[]> =>
     db.select({ localId: patients.localId, upload: uploadColumns }).from(patients).where(where);
 
@@ -32,6 +35,7 @@ export function sqliteQueue(db: Database): QueueRepository {
         .set(Object.fromEntries(changes))
         .from(sql`json_each(${JSON.stringify(entries)}) AS entry`)
         .where(eq(patients.localId, sql`entry.value->>'localId'`));
+      announce({ topic: 'records', localIds: entries.map(({ localId }) => localId) });
     },
 
     async counts() {

@@ -5,7 +5,7 @@ import { and, or, sql, type SQL } from 'drizzle-orm';
 import { shortId } from '@/lib/domain/patient';
 import type { SearchTerm } from '@/lib/domain/search';
 
-import type { Database } from './schema';
+import type { Database } from './connection';
 
 const LONGEST_GRAM = 3;
 const BLOCK_SIZE = 64;

@@ -1,14 +1,11 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
-import type { Repository } from '../repository';
 import { createStore, type Store } from '../store';
 import { toStoreError } from '../storeError';
 import { inTransaction, type SqlConnection } from './connection';
-import { sqliteMaster } from './master';
-import { migrate } from './migrations';
-import { sqlitePatients } from './patients';
-import { sqliteQueue } from './queue';
-import { sqliteUnsavedForms, sqliteUploadLog, sqliteValues, sqliteWithdrawals } from './smallTables';
+import { migrate } from './migrate';
+import { MIGRATIONS } from './migrations';
+import { sqliteRepository } from './repository';
 
 // FULL, because "Saved" must outlive a dead battery. secure_delete, because a deleted patient must be gone.
 const PRAGMAS = `
@@ -30,7 +27,7 @@ export async function openSqliteStore(driver: SqlConnection): Promise<Store> {
     query: (sql, params) => driver.query(sql, params).catch(rethrow),
   };
   await connection.exec(PRAGMAS);
-  await migrate(connection);
+  await migrate(connection, MIGRATIONS);
 
   const db = drizzle(
     async (sql, params, method) => {
@@ -41,16 +38,7 @@ export async function openSqliteStore(driver: SqlConnection): Promise<Store> {
     undefined,
     { casing: 'snake_case' },
   );
-  const repository: Repository = {
-    patients: sqlitePatients(db),
-    queue: sqliteQueue(db),
-    withdrawals: sqliteWithdrawals(db),
-    unsaved: sqliteUnsavedForms(db),
-    master: sqliteMaster(db),
-    log: sqliteUploadLog(db),
-    values: sqliteValues(db),
-  };
-  return createStore(repository, {
+  return createStore((announce) => sqliteRepository(db, announce), {
     read: (job) => job().catch(rethrow),
     write: (job) => inTransaction(connection, job).catch(rethrow),
   });

@@ -76,6 +76,16 @@ export class App {
   cutApi = () => this.context.route(API_ROUTES, (route) => route.abort());
   restoreApi = () => this.context.unrouteAll({ behavior: 'ignoreErrors' });
 
+  /** Sends the app behind another and brings it back, which uploads what was waiting its 30 seconds. */
+  async leaveAndReturn() {
+    for (const value of ['hidden', 'visible']) {
+      await this.page.evaluate((state) => {
+        Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, value);
+    }
+  }
+
   async signIn(email = REGISTRAR, password = PASSWORD) {
     await this.field('E-mail').fill(email);
     await this.page.getByLabel('Password', { exact: true }).fill(password);

@@ -1,0 +1,20 @@
+import { useServices } from '@/contexts/ServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import type { StaffSession } from '@/lib/domain/session';
+import type { Site } from '@/lib/domain/wire/master';
+
+import { useDeviceQuery } from './useDeviceQuery';
+
+export function useStoredSession(): StaffSession | null | undefined {
+  return useDeviceQuery(['session'], ['session'], useServices().sessions.current);
+}
+
+export function useWifiOnly(): boolean | undefined {
+  return useDeviceQuery(['wifiOnly'], ['settings'], useServices().settings.wifiOnly);
+}
+
+export function useCurrentSite(): Site | null | undefined {
+  const { settings } = useServices();
+  const { userId } = useSession();
+  return useDeviceQuery(['site', userId], ['settings', 'master'], () => settings.site(userId));
+}

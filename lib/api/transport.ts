@@ -1,0 +1,87 @@
+import { create, type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { ZodType } from 'zod';
+
+import { SECOND } from '@/lib/domain/time';
+import type { Failure } from '@/lib/domain/uploadState';
+import { errorReplySchema } from '@/lib/domain/wire/common';
+
+import type { FailedReply, Reply } from './reply';
+
+export const TRANSFER_DEADLINE = 60 * SECOND;
+
+export interface TransportOptions {
+  baseURL: string;
+  adapter?: AxiosAdapter;
+}
+
+export interface Request<Body> extends Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data' | 'headers'> {
+  token?: string;
+  deadline: number;
+  /** Ends the request early, as a timeout. */
+  signal?: AbortSignal;
+  replySchema: ZodType<Body>;
+}
+
+/** Never throws: whatever goes wrong is a `FailedReply`. */
+export type Transport = <Body>(request: Request<Body>) => Promise<Reply<Body>>;
+
+function failureCode({ status, data }: AxiosResponse): Failure['code'] {
+  // A proxy or a Wi-Fi login page can say 401 or 403 too, and must not sign anyone out.
+  const fromApi = errorReplySchema.safeParse(data).success;
+  if (status === 401 && fromApi) return 'unauthorized';
+  if (status === 403 && fromApi) return 'forbidden';
+  if (status === 429) return 'rate_limited';
+  if (status === 404) return 'not_found';
+  if ([400, 413, 422].includes(status)) return 'bad_request';
+  return status >= 500 ? 'server_error' : 'unexpected_status';
+}
+
+function headerTime(response: AxiosResponse, name: string): number | null {
+  return Date.parse(String(response.headers[name])) || null;
+}
+
+/** `Retry-After` is a number of seconds or a date, and a date is by the server's clock. */
+function retryAfterOf(response: AxiosResponse): number | undefined {
+  const header = String(response.headers['retry-after']);
+  if (/^\d+$/.test(header)) return Number(header) * SECOND;
+  const [until, now] = [headerTime(response, 'retry-after'), headerTime(response, 'date')];
+  return until && now ? until - now : undefined;
+}
+
+function toReply<Body>(response: AxiosResponse, schema: ZodType<Body>): Reply<Body> {
+  if (response.status !== 200) {
+    const failure = { code: failureCode(response), detail: `HTTP ${response.status}` };
+    return { ok: false, failure, retryAfter: retryAfterOf(response) };
+  }
+  // axios resolves HTML and cut-off JSON as a 200 like any other.
+  const body = schema.safeParse(response.data);
+  return body.success
+    ? { ok: true, body: body.data, serverTime: headerTime(response, 'date') }
+    : { ok: false, failure: { code: 'unreadable' } };
+}
+
+export function createTransport(options: TransportOptions): Transport {
+  const http = create({ ...options, maxRedirects: 0, validateStatus: null });
+
+  return ({ token, deadline, signal, replySchema, headers, ...request }) => {
+    // A body that drips in outlives axios's own `timeout`.
+    const abort = new AbortController();
+    const stop = (): void => abort.abort();
+    const timer = setTimeout(stop, deadline);
+    if (signal?.aborted) stop();
+    signal?.addEventListener('abort', stop);
+    // The error is dropped here, because it holds the request's body and the token.
+    const noAnswer = (): FailedReply => ({
+      ok: false,
+      failure: { code: abort.signal.aborted ? 'timeout' : 'no_connection' },
+    });
+    const authorization = token === undefined ? null : { Authorization: `Bearer ${token}` };
+    return http
+      .request({ ...request, headers: { ...headers, ...authorization }, signal: abort.signal })
+      .then((response) => toReply(response, replySchema), noAnswer)
+      .finally(() => {
+        clearTimeout(timer);
+        signal?.removeEventListener('abort', stop);
+      });
+  };
+}

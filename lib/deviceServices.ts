@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { getRandomValues, randomUUID } from 'expo-crypto';
+
+import { createHttpApi } from '@/lib/api/api';
+import { reportError } from '@/lib/platform/crashReports';
+import { openDeviceStore } from '@/lib/platform/database';
+import { leftFront } from '@/lib/platform/leftFront';
+import { network } from '@/lib/platform/network';
+import { secret } from '@/lib/platform/secrets';
+import { serverAddress } from '@/lib/platform/serverAddress';
+import { launchServices, type Services } from '@/lib/services';
+import type { PassResult } from '@/lib/sync/uploader';
+
+let launched: Promise<Services> | undefined;
+
+async function launch(): Promise<Services> {
+  const api = createHttpApi({ baseURL: serverAddress() });
+  return launchServices({
+    api,
+    store: await openDeviceStore(),
+    network,
+    leftFront,
+    secret,
+    preferences: AsyncStorage,
+    now: () => Date.now(),
+    uptime: () => performance.now(),
+    appVersion: Constants.expoConfig?.version ?? '',
+    newId: randomUUID,
+    randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+    report: reportError,
+  });
+}
+
+/** The screens and the background task share one database connection and one uploader. */
+export function getServices(): Promise<Services> {
+  launched ??= launch().catch((error: unknown) => {
+    launched = undefined;
+    throw error;
+  });
+  return launched;
+}
+
+export async function uploadInBackground(): Promise<PassResult> {
+  return (await getServices()).uploader.run('automatic');
+}

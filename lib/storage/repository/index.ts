@@ -1,0 +1,19 @@
+import type { MasterRepository } from './master';
+import type { MatchingRepository } from './matching';
+import type { PatientRepository } from './patients';
+import type { QueueRepository, WithdrawalRepository } from './queue';
+import type { UnsavedFormRepository } from './unsavedForms';
+import type { UploadLogRepository } from './uploadLog';
+import type { ValueRepository } from './values';
+
+/** Everything stored on the device. It holds no rules but one: who may see which records. */
+export interface Repository {
+  patients: PatientRepository;
+  matching: MatchingRepository;
+  queue: QueueRepository;
+  withdrawals: WithdrawalRepository;
+  unsaved: UnsavedFormRepository;
+  master: MasterRepository;
+  log: UploadLogRepository;
+  values: ValueRepository;
+}

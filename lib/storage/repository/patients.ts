@@ -1,0 +1,25 @@
+import type { Patient, PatientSummary, Sequenced, StatusEvent } from '@/lib/domain/patient';
+import type { SearchTerm } from '@/lib/domain/search';
+import type { Viewer } from '@/lib/domain/session';
+import type { Status } from '@/lib/domain/uploadState';
+
+export interface PageQuery {
+  terms: SearchTerm[];
+  status: Status | null;
+  /** The `seq` of the last row of the page before. */
+  before: number | null;
+  limit: number;
+}
+
+export interface PatientRepository {
+  get(viewer: Viewer, localId: string): Promise<Patient | null>;
+  /** Newest first. */
+  page(viewer: Viewer, query: PageQuery): Promise<Sequenced<PatientSummary>[]>;
+  /** Oldest first. */
+  history(viewer: Viewer, localId: string): Promise<StatusEvent[]>;
+  /** Inserts or replaces. A record keeps its place in the order. */
+  save(patient: Patient): Promise<void>;
+  addEvents(events: StatusEvent[]): Promise<void>;
+  /** Removes the vitals and the events too. */
+  remove(localId: string): Promise<void>;
+}

@@ -1,0 +1,23 @@
+import type { Timestamp } from '@/lib/domain/time';
+
+export interface UnsavedFormRow {
+  userId: string;
+  localId: string;
+  siteId: string;
+  /** The `updatedAt` of the record that was being edited; null for a new patient. */
+  editedVersion: Timestamp | null;
+  holdsUpload: boolean;
+  json: string;
+  typedAt: Timestamp;
+}
+
+export interface UnsavedFormRepository {
+  /** Keeps one row for each user and record. */
+  put(row: UnsavedFormRow): Promise<void>;
+  /** Newest first. */
+  ofUser(userId: string): Promise<UnsavedFormRow[]>;
+  heldIds(): Promise<string[]>;
+  endHoldsOfOthers(userId: string): Promise<void>;
+  /** With a null user, everyone's. */
+  remove(localId: string, userId: string | null): Promise<void>;
+}

@@ -1,0 +1,17 @@
+import type { Timestamp } from '@/lib/domain/time';
+import type { Failure } from '@/lib/domain/uploadState';
+
+export interface UploadLogEntry {
+  at: Timestamp;
+  code: Failure['code'] | 'uploaded' | 'interrupted' | 'withdrawn' | 'withdrawal_unsupported' | 'server_unreachable';
+  shortIds: string[];
+}
+
+export const UPLOAD_LOG_LENGTH = 100;
+
+export interface UploadLogRepository {
+  /** Drops the oldest entries past `UPLOAD_LOG_LENGTH`. */
+  add(entry: UploadLogEntry): Promise<void>;
+  /** Newest first. */
+  latest(limit: number): Promise<UploadLogEntry[]>;
+}

@@ -1,0 +1,24 @@
+import type { Announce } from '../change';
+import type { Repository } from '../repository';
+import type { Database } from './connection';
+import { sqliteMaster } from './master';
+import { sqliteMatching } from './matching';
+import { sqlitePatients } from './patients';
+import { sqliteQueue } from './queue';
+import { sqliteUnsavedForms } from './unsavedForms';
+import { sqliteUploadLog } from './uploadLog';
+import { sqliteValues } from './values';
+import { sqliteWithdrawals } from './withdrawals';
+
+export function sqliteRepository(db: Database, announce: Announce): Repository {
+  return {
+    patients: sqlitePatients(db, announce),
+    matching: sqliteMatching(db),
+    queue: sqliteQueue(db, announce),
+    withdrawals: sqliteWithdrawals(db, announce),
+    unsaved: sqliteUnsavedForms(db, announce),
+    master: sqliteMaster(db, announce),
+    log: sqliteUploadLog(db, announce),
+    values: sqliteValues(db, announce),
+  };
+}

@@ -1,0 +1,40 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+
+import type { Announce } from '../change';
+import type { UnsavedFormRepository } from '../repository/unsavedForms';
+import type { Database } from './connection';
+import { unsavedForms } from './schema/unsavedForms';
+
+export function sqliteUnsavedForms(db: Database, announce: Announce): UnsavedFormRepository {
+  return {
+    async put(row) {
+      await db
+        .insert(unsavedForms)
+        .values(row)
+        .onConflictDoUpdate({ target: [unsavedForms.userId, unsavedForms.localId], set: row });
+      announce({ topic: 'unsaved' });
+    },
+    ofUser: (userId) =>
+      db
+        .select()
+        .from(unsavedForms)
+        .where(eq(unsavedForms.userId, userId))
+        .orderBy(sql`rowid DESC`),
+    async heldIds() {
+      const rows = await db
+        .select({ localId: unsavedForms.localId })
+        .from(unsavedForms)
+        .where(eq(unsavedForms.holdsUpload, true));
+      return rows.map((row) => row.localId);
+    },
+    async endHoldsOfOthers(userId) {
+      await db.update(unsavedForms).set({ holdsUpload: false }).where(ne(unsavedForms.userId, userId));
+      announce({ topic: 'unsaved' });
+    },
+    async remove(localId, userId) {
+      const ofUser = userId === null ? undefined : eq(unsavedForms.userId, userId);
+      await db.delete(unsavedForms).where(and(eq(unsavedForms.localId, localId), ofUser));
+      announce({ topic: 'unsaved' });
+    },
+  };
+}

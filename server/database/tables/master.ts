@@ -1,0 +1,28 @@
+import type { ListType } from '@/data/fields';
+import type { Timestamp } from '@/lib/domain/time';
+
+import type { Bit } from './bit';
+
+export type MasterList = ListType | 'site';
+
+export interface MasterRow {
+  id: string;
+  list: MasterList;
+  code: string;
+  label: string;
+  sortOrder: number;
+  active: Bit;
+  region: string;
+  updatedAt: Timestamp;
+}
+
+export type Purpose = 'demo' | 'live';
+export type Area = 'accounts' | 'master' | 'patients';
+
+export interface MasterTables {
+  /** Always one row. */
+  registry: { purpose: Purpose | null; masterVersion: number };
+  /** The PostgreSQL driver returns a bigint as text. */
+  writeLocks: { area: Area; lastStampMs: number | string };
+  masterEntries: MasterRow;
+}

@@ -1,0 +1,19 @@
+import type { Measurements } from '@/lib/domain/fields';
+import type { Timestamp } from '@/lib/domain/time';
+import type { WirePatient } from '@/lib/domain/wire/patient';
+
+/** A patient and their vitals are one row, so they can only be replaced together. */
+export interface PatientRow extends Omit<WirePatient, 'vitals'>, Measurements {
+  vitalsId: string;
+  bmi: number | null;
+  takenAt: Timestamp;
+  serverId: string;
+  storedAt: Timestamp;
+  uploadedBy: string;
+}
+
+export interface PatientTables {
+  patients: PatientRow;
+  supersededPatients: PatientRow;
+  withdrawals: { localId: string; withdrawnAt: Timestamp; withdrawnBy: string };
+}

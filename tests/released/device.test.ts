@@ -1,0 +1,94 @@
+import { copyFileSync } from 'node:fs';
+import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { BLANK_FORM } from '@/lib/domain/formText';
+
+import { scratchFolder } from '../server/harness';
+import { apiOver } from '../support/link';
+import { Phone } from '../support/phone';
+import { frozenFile, frozenJson } from './frozen';
+import { frozenServer } from './frozenServer';
+
+const { time, keystore, preferences, shown } = frozenJson('device.json');
+const registrar = shown.users[1];
+
+async function upgradedPhone() {
+  const file = path.join(scratchFolder(), 'patients.db');
+  copyFileSync(frozenFile('device.db'), file);
+  const phone = new Phone(new Sqlite(file));
+  onTestFinished(() => void phone.database.close());
+  phone.time = time;
+  phone.secrets.set('token', keystore.token);
+  for (const [key, value] of Object.entries(preferences)) phone.preferences.set(key, value);
+  const server = await frozenServer('SQLite');
+  return { phone, server, app: await phone.launch(apiOver((request) => request.deliver(), server)) };
+}
+
+const named = (name) => registrar.records.find(({ patient }) => patient.details.givenName === name).patient;
+
+test('every record, history, recovered form and setting is as the release showed it', async () => {
+  const { app } = await upgradedPhone();
+  for (const { viewer, siteId, records, unsaved } of shown.users) {
+    const rows = await app.records.page(viewer, { search: '', status: null });
+    const opened = await Promise.all(rows.map(({ localId }) => app.records.open(viewer, localId)));
+    // The launch itself makes the event that ends the interrupted upload, so its id is new.
+    expect(opened).toMatchObject(
+      records.map(({ patient, history }) => ({ patient, history: history.map(({ id: _id, ...event }) => event) })),
+    );
+    expect(await app.forms.unsaved(viewer)).toMatchObject(unsaved);
+    expect((await app.settings.site(viewer.userId)).id).toBe(siteId);
+  }
+  const { userId, email, role, deviceId, lastOnlineAuthAt } = shown.session;
+  expect(await app.sessions.current()).toMatchObject({ userId, email, role, deviceId, lastOnlineAuthAt });
+  expect(await app.settings.wifiOnly()).toBe(true);
+});
+
+test('so are the counts, the log and the lists', async () => {
+  const { app } = await upgradedPhone();
+  const { counts, held, withdrawals, master } = shown;
+  expect(await app.syncStatus()).toMatchObject({ counts, held, withdrawals, master });
+  expect(await app.uploadLog()).toMatchObject(shown.log);
+  expect(await app.lists.sites()).toMatchObject(shown.sites);
+  for (const item of shown.items) expect(await app.lists.item(item.listType, item.code)).toMatchObject(item);
+});
+
+test('its records are found by search', async () => {
+  const { app } = await upgradedPhone();
+  const found = async (search) =>
+    (await app.records.page(registrar.viewer, { search, status: null })).map(({ localId }) => localId);
+  expect(await found("ng'example")).toEqual([named('Amina').localId]);
+  expect(await found('0700000002')).toEqual([named('Chipo').localId]);
+});
+
+test('a draft and recovered typing from before a field existed open with that field blank', async () => {
+  const { app } = await upgradedPhone();
+  const draft = named('Ruma2');
+  expect(draft.draftText).not.toHaveProperty('estimatedAgeMonths');
+  const editor = await app.forms.open(registrar.viewer, { kind: 'edit', localId: draft.localId });
+  expect(editor.opening).toEqual({ ...BLANK_FORM, ...draft.draftText });
+  for (const { localId, text } of registrar.unsaved) {
+    const resumed = await app.forms.open(registrar.viewer, { kind: 'resume', localId });
+    expect(resumed.opening).toEqual({ ...BLANK_FORM, ...text });
+  }
+});
+
+test('with its old token it sends its queue and its withdrawal to the upgraded server', async () => {
+  const { app, server } = await upgradedPhone();
+  const edit = await app.forms.open(registrar.viewer, { kind: 'resume', localId: named('Dalia').localId });
+  expect(await edit.save('submit')).toMatchObject({ kind: 'saved' });
+  expect(await app.uploader.run('manual')).toMatchObject({ uploaded: 4, failed: 0 });
+  const stored = await server.exportPatients();
+  expect(stored.map(({ givenName }) => givenName).sort()).toEqual([
+    'Amina',
+    'Baraka',
+    'Chipo',
+    'Dalia',
+    'Femi',
+    'محمد',
+    'सुनीता',
+  ]);
+  expect(stored.find(({ givenName }) => givenName === 'Dalia').vitals.weightKg).toBe(64);
+});

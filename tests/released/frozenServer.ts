@@ -1,0 +1,32 @@
+import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
+
+import { Client } from 'pg';
+import { onTestFinished, vi } from 'vitest';
+
+import { sqliteFileIn } from '@/server/database/sqlite';
+import { buildApp } from '@/server/http/app';
+
+import { connect, emptyLocation } from '../server/harness';
+import { CHEAP_PASSWORD_COST, officeOf } from '../support/server';
+import { frozenFile, frozenJson } from './frozen';
+
+/** Today's server on the released database, at the moment when that was frozen. */
+export async function frozenServer(engine) {
+  const location = await emptyLocation(engine);
+  if (location.databaseUrl) {
+    const client = new Client(location.databaseUrl);
+    await client.connect();
+    await client.query(readFileSync(frozenFile('server-postgres.sql'), 'utf8'));
+    await client.end();
+  } else {
+    mkdirSync(location.dataDir);
+    copyFileSync(frozenFile('server.db'), sqliteFileIn(location.dataDir));
+  }
+  const shown = frozenJson(location.databaseUrl ? 'server-postgres.json' : 'server-sqlite.json');
+  vi.useFakeTimers({ toFake: ['Date'], now: shown.time });
+  onTestFinished(() => void vi.useRealTimers());
+  const db = await connect(location);
+  const app = buildApp(db, { passwordCost: CHEAP_PASSWORD_COST });
+  onTestFinished(() => app.close());
+  return { app, db, shown, ...officeOf(db) };
+}

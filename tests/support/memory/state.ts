@@ -1,0 +1,24 @@
+import type { Patient, StatusEvent } from '@/lib/domain/patient';
+import type { MasterItem, Site } from '@/lib/domain/wire/master';
+import type { UnsavedFormRow } from '@/lib/storage/repository/unsavedForms';
+import type { UploadLogEntry } from '@/lib/storage/repository/uploadLog';
+import type { StoredValues } from '@/lib/storage/repository/values';
+
+/** Arrays and objects here are replaced, never changed, so a shallow copy is a snapshot. */
+export interface MemoryState {
+  lastSeq: number;
+  /** Oldest first. */
+  rows: { seq: number; patient: Patient }[];
+  events: StatusEvent[];
+  withdrawals: string[];
+  unsaved: UnsavedFormRow[];
+  sites: Site[];
+  items: MasterItem[];
+  log: UploadLogEntry[];
+  values: Partial<StoredValues>;
+}
+
+/** Replaces the element that `isSame` picks, in place, or else appends. */
+export function upserted<Element>(list: Element[], element: Element, isSame: (other: Element) => boolean): Element[] {
+  return list.some(isSame) ? list.map((other) => (isSame(other) ? element : other)) : [...list, element];
+}
