@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import { problemMessage } from '@/constants/strings/problems';
 import { readBirthDate } from '@/lib/domain/birthDate';
+import { valueProblems } from '@/lib/domain/fieldRules';
 import { VITAL_NAMES } from '@/lib/domain/fields';
 import { FORM_FIELDS, formTextOf } from '@/lib/domain/formText';
 import { parseNumber } from '@/lib/domain/numbers';
