@@ -2,6 +2,8 @@ import type { Measurements } from '@/lib/domain/fields';
 import type { Timestamp } from '@/lib/domain/time';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 
+import type { DeviceRow } from './devices';
+
 /** A patient and their vitals are one row, so they can only be replaced together. */
 export interface PatientRow extends Omit<WirePatient, 'vitals'>, Measurements {
   vitalsId: string;
@@ -16,4 +18,5 @@ export interface PatientTables {
   patients: PatientRow;
   supersededPatients: PatientRow;
   withdrawals: { localId: string; withdrawnAt: Timestamp; withdrawnBy: string };
+  devices: DeviceRow;
 }

@@ -1,0 +1,10 @@
+import type { Timestamp } from '@/lib/domain/time';
+
+export interface DeviceRow {
+  deviceId: string;
+  userId: string;
+  appVersion: string;
+  /** Records that the phone had still to upload. */
+  waiting: number;
+  contactedAt: Timestamp;
+}

@@ -1,0 +1,19 @@
+import { timestamp } from '@/lib/domain/time';
+
+import type { Database } from '../database/tables';
+import type { DeviceRow } from '../database/tables/devices';
+
+export type DeviceContact = Omit<DeviceRow, 'contactedAt'>;
+
+/** Keeps what a phone last said of itself. */
+export async function noteDeviceContact(
+  db: Database,
+  { deviceId, userId, appVersion, waiting }: DeviceContact,
+): Promise<void> {
+  const latest = { userId, appVersion, waiting, contactedAt: timestamp(Date.now()) };
+  await db
+    .insertInto('devices')
+    .values({ deviceId, ...latest })
+    .onConflict((conflict) => conflict.column('deviceId').doUpdateSet(latest))
+    .execute();
+}
