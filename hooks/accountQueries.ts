@@ -9,6 +9,12 @@ export function useStoredSession(): StaffSession | null | undefined {
   return useDeviceQuery(['session'], ['session'], useServices().sessions.current);
 }
 
+/** Null for someone whom this phone doesn't know. */
+export function useStaffEmail(userId: string): string | null | undefined {
+  const { sessions } = useServices();
+  return useDeviceQuery(['staffEmail', userId], ['staffEmails'], () => sessions.emailOf(userId));
+}
+
 export function useWifiOnly(): boolean | undefined {
   return useDeviceQuery(['wifiOnly'], ['settings'], useServices().settings.wifiOnly);
 }

@@ -14,6 +14,8 @@ export interface Credentials {
 
 export interface Sessions {
   current(): Promise<StaffSession | null>;
+  /** The e-mail of anyone who has ever signed in on this phone. */
+  emailOf(userId: string): Promise<string | null>;
   /** Replaces whoever is signed in. Resolves to the failure, or null on success. */
   signIn(email: string, password: string): Promise<Failure | null>;
   /** Resolves to the number of records that stand in the way; with 0, the user is signed out. */
@@ -41,6 +43,7 @@ export function createSessions({ store, api, secret, now, newId }: Dependencies,
   return {
     signedIn,
     current,
+    emailOf: (userId) => store.read(async ({ values }) => (await values.get('staffEmails'))?.[userId] ?? null),
 
     async signIn(email, password) {
       const reply = await api.login(email.trim(), password);
@@ -54,6 +57,7 @@ export function createSessions({ store, api, secret, now, newId }: Dependencies,
         await values.set('deviceId', deviceId);
         const lastOnlineAuthAt = timestamp(now());
         await values.set('session', { ...account, signInId: newId(), lastOnlineAuthAt, deviceId, refusal: null });
+        await values.set('staffEmails', { ...(await values.get('staffEmails')), [account.userId]: account.email });
         await unsaved.endHoldsOfOthers(account.userId);
         await noteServerTime(repository, reply, now());
       });
