@@ -47,6 +47,13 @@ export function matchKeysOf(details: PatientDetails, birth: Birth | null): Match
   };
 }
 
+type Identified = { details: PatientDetails; birth: Birth | null };
+
+/** Whether the duplicate check would read the two alike. */
+export function sameIdentity(a: Identified, b: Identified): boolean {
+  return JSON.stringify(matchKeysOf(a.details, a.birth)) === JSON.stringify(matchKeysOf(b.details, b.birth));
+}
+
 function swapNames(nameKey: string): string {
   return nameKey.split(' ').reverse().join(' ');
 }

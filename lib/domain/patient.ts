@@ -1,6 +1,7 @@
-import type { Birth } from './age';
-import type { CalendarDate } from './calendar';
+import type { Birth, GivenAge } from './age';
+import { localDate, type CalendarDate } from './calendar';
 import type { Measurements, PatientDetails } from './fields';
+import { flagsOf } from './flags';
 import type { FormText } from './formText';
 import type { Timestamp } from './time';
 import type { Failure, Status, UploadState } from './uploadState';
@@ -38,6 +39,10 @@ export interface PatientSummary {
   familyName: string;
   sexCode: string;
   birth: Birth | null;
+  villageCode: string | null;
+  /** How many of the vitals are flagged. */
+  flagCount: number;
+  draftText: FormText | null;
   createdAt: Timestamp;
   status: Status;
 }
@@ -66,9 +71,25 @@ export function nextVersionTime(previous: Timestamp, now: number): number {
   return Math.max(now, Date.parse(previous) + 1);
 }
 
-export function summaryOf({ localId, details, birth, createdAt, upload }: Patient): PatientSummary {
-  const { givenName, familyName, sexCode } = details;
-  return { localId, givenName, familyName, sexCode, birth, createdAt, status: upload.status };
+export function countFlags(age: GivenAge, vitals: Measurements & Pick<VitalSigns, 'takenAt'>): number {
+  return Object.keys(flagsOf(age, vitals, localDate(vitals.takenAt))).length;
+}
+
+export function summaryOf({ localId, details, vitals, birth, draftText, createdAt, upload }: Patient): PatientSummary {
+  const { givenName, familyName, sexCode, villageCode } = details;
+  const flagCount = countFlags(details, vitals);
+  return {
+    localId,
+    givenName,
+    familyName,
+    sexCode,
+    birth,
+    villageCode,
+    flagCount,
+    draftText,
+    createdAt,
+    status: upload.status,
+  };
 }
 
 export function toWire(patient: Patient): WirePatient {

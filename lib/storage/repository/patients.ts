@@ -9,12 +9,22 @@ export interface PageQuery {
   /** The `seq` of the last row of the page before. */
   before: number | null;
   limit: number;
+  /** If given, only those of these records that match the rest of the query. */
+  localIds?: readonly string[];
+}
+
+export interface NearQuery {
+  search: string;
+  status: Status | null;
+  limit: number;
 }
 
 export interface PatientRepository {
   get(viewer: Viewer, localId: string): Promise<Patient | null>;
   /** Newest first. */
   page(viewer: Viewer, query: PageQuery): Promise<Sequenced<PatientSummary>[]>;
+  /** Names spelt nearly like the search, which `page` doesn't find. Best first. */
+  near(viewer: Viewer, query: NearQuery): Promise<Sequenced<PatientSummary>[]>;
   /** Oldest first. */
   history(viewer: Viewer, localId: string): Promise<StatusEvent[]>;
   /** Inserts or replaces. A record keeps its place in the order. */

@@ -2,6 +2,7 @@ import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { MatchingRepository } from '../repository/matching';
 import type { Database } from './connection';
+import { rebuildPatientKeys } from './patientKeys';
 import { patients } from './schema/patients';
 
 type CandidateRow = [
@@ -15,6 +16,8 @@ type CandidateRow = [
 
 export function sqliteMatching(db: Database): MatchingRepository {
   return {
+    rebuild: () => rebuildPatientKeys(db),
+
     async candidates(siteId, { sexCode, bornOn, nameKeys, bornBetween, idKey }) {
       // Left to choose, SQLite reads the whole site from the birth index, because that one covers the columns.
       const through = (index: string, condition: SQL | undefined): SQL => sql`

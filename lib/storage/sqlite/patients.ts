@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { matchKeysOf } from '@/lib/domain/duplicates';
 import { searchTextOf } from '@/lib/domain/search';
@@ -7,20 +7,10 @@ import { ownerShownTo, type Viewer } from '@/lib/domain/session';
 import type { Announce } from '../change';
 import type { PatientRepository } from '../repository/patients';
 import type { Database } from './connection';
-import { birthColumns, selectPatients, toBirth } from './patientRows';
+import { selectPatients } from './patientRows';
 import { patients, statusEvents, vitalSigns } from './schema/patients';
 import { addToSearchIndex, matchingRecords, removeFromSearchIndex } from './searchIndex';
-
-const summaryColumns = {
-  seq: patients.seq,
-  localId: patients.localId,
-  givenName: patients.givenName,
-  familyName: patients.familyName,
-  sexCode: patients.sexCode,
-  birth: birthColumns,
-  createdAt: patients.createdAt,
-  status: patients.status,
-};
+import { selectSummaries } from './summaries';
 
 function visibleTo(viewer: Viewer): SQL | undefined {
   const owner = ownerShownTo(viewer);
@@ -45,21 +35,23 @@ export function sqlitePatients(db: Database, announce: Announce): PatientReposit
       return patient;
     },
 
-    async page(viewer, { terms, status, before, limit }) {
+    async page(viewer, { terms, status, before, limit, localIds }) {
       const found = matchingRecords({
         terms,
         owner: ownerShownTo(viewer),
         before: before ?? Number.MAX_SAFE_INTEGER,
         source: sql.raw(`patients INDEXED BY ${status ? 'patients_listed_by_status' : 'patients_listed'}`),
-        filter: and(visibleTo(viewer), status ? eq(patients.status, status) : undefined),
+        filter: and(
+          visibleTo(viewer),
+          status ? eq(patients.status, status) : undefined,
+          localIds &&
+            sql`seq IN (SELECT seq FROM patients WHERE local_id IN (SELECT value FROM json_each(${JSON.stringify(localIds)})))`,
+        ),
       });
-      const rows = await db
-        .select(summaryColumns)
-        .from(patients)
-        .where(inArray(patients.seq, sql`(${found} LIMIT ${limit})`))
-        .orderBy(desc(patients.seq));
-      return rows.map((row) => ({ ...row, birth: toBirth(row.birth) }));
+      return selectSummaries(db, sql`${found} LIMIT ${limit}`);
     },
+
+    near: async () => [],
 
     history: (viewer, localId) =>
       db

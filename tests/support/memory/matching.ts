@@ -12,6 +12,9 @@ export function matchesTerm({ details, localId }: Patient, { needles, idPrefix }
 
 export function memoryMatching(state: MemoryState): MatchingRepository {
   return {
+    // This store derives its keys as it reads.
+    rebuild: async () => undefined,
+
     candidates: async (siteId, { sexCode, bornOn, nameKeys, bornBetween: [from, to], idKey }) =>
       state.rows
         .filter(({ patient }) => patient.siteId === siteId)

@@ -14,13 +14,16 @@ export function memoryPatients(state: MemoryState): PatientRepository {
   return {
     get: async (viewer, localId) => find(viewer, localId),
 
-    page: async (viewer, { terms, status, before, limit }) =>
+    page: async (viewer, { terms, status, before, limit, localIds }) =>
       visibleTo(viewer)
         .filter(({ seq, patient }) => seq < (before ?? Infinity) && [null, patient.upload.status].includes(status))
         .filter(({ patient }) => terms.every((term) => matchesTerm(patient, term)))
+        .filter(({ patient }) => localIds?.includes(patient.localId) ?? true)
         .reverse()
         .slice(0, limit)
         .map(({ seq, patient }) => ({ ...summaryOf(patient), seq })),
+
+    near: async () => [],
 
     history: async (viewer, localId) =>
       find(viewer, localId) ? state.events.filter((event) => event.patientLocalId === localId) : [],
