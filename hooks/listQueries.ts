@@ -8,15 +8,29 @@ import type { Options } from '@/lib/registration/lists';
 
 import { useDeviceQuery } from './useDeviceQuery';
 
+// So that a name doesn't blink each time its row or step comes back.
+const KEPT_A_WHILE = { gcTime: 10 * MINUTE };
+
 export function useSites(): Site[] | undefined {
   return useDeviceQuery(['sites'], ['master'], useServices().lists.sites);
+}
+
+export function useSite(id: string): Site | null | undefined {
+  const { lists } = useServices();
+  return useDeviceQuery(['site', id], ['master'], () => lists.site(id), KEPT_A_WHILE);
+}
+
+export function useSiteOptions(search = ''): Options<Site> | undefined {
+  const { lists } = useServices();
+  return useDeviceQuery(['siteOptions', search], ['master'], () => lists.siteOptions(search), {
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useMasterItem(listType: ListType, code: string): MasterItem | null | undefined {
   const { lists } = useServices();
   const read = async (): Promise<MasterItem | null> => (code ? lists.item(listType, code) : null);
-  // Kept a while, so that a label doesn't blink each time its row or step comes back.
-  return useDeviceQuery(['item', listType, code], ['master'], read, { gcTime: 10 * MINUTE });
+  return useDeviceQuery(['item', listType, code], ['master'], read, KEPT_A_WHILE);
 }
 
 export function useOptions(listType: ListType, search = ''): Options | undefined {

@@ -13,6 +13,8 @@ import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import type { MasterSyncState } from '@/lib/sync/masterSync';
 
+import { PullProgress } from './PullProgress';
+
 export function MasterDataCard({ master, online }: { master: MasterSyncState; online: boolean }): ReactNode {
   const { masterSync } = useServices();
   const supervisor = useSession().role === 'supervisor';
@@ -30,6 +32,7 @@ export function MasterDataCard({ master, online }: { master: MasterSyncState; on
     <Card title={syncCenter.master}>
       <Txt variant="strong">{`${syncCenter.version} ${version}`}</Txt>
       <Txt>{`${syncCenter.lastSynced}: ${lastSyncedAt ? formatMoment(lastSyncedAt, today) : banner.never}`}</Txt>
+      <PullProgress />
       <Button
         variant="outline"
         label={syncCenter.refresh}

@@ -17,6 +17,8 @@ export interface TransportOptions {
 export interface Request<Body> extends Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data' | 'headers'> {
   token?: string;
   deadline: number;
+  /** Only for a server that has said that it takes gzip. */
+  compress?: boolean;
   /** Ends the request early, as a timeout. */
   signal?: AbortSignal;
   replySchema: ZodType<Body>;
@@ -63,7 +65,7 @@ function toReply<Body>(response: AxiosResponse, schema: ZodType<Body>): Reply<Bo
 export function createTransport(options: TransportOptions): Transport {
   const http = create({ ...options, maxRedirects: 0, validateStatus: null });
 
-  return ({ token, deadline, signal, replySchema, headers, ...request }) => {
+  return ({ token, deadline, compress, signal, replySchema, headers, ...request }) => {
     // A body that drips in outlives axios's own `timeout`.
     const abort = new AbortController();
     const stop = (): void => abort.abort();

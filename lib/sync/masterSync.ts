@@ -12,7 +12,11 @@ import { createSignal, type Source } from '@/utils/signal';
 
 type StoredState = StoredValues['masterState'];
 
-export type MasterSyncState = StoredState & { status: 'idle' | 'pulling' | 'failed' };
+export type MasterSyncState = StoredState & {
+  status: 'idle' | 'pulling' | 'failed';
+  /** The share, from 0 to 1, that has arrived of a pull that is under way. */
+  progress: number | null;
+};
 
 export interface MasterSync {
   /** Resolves to whether the lists are now current. Never rejects, and never deletes an item. */
@@ -97,7 +101,11 @@ export function createMasterSync({ store, api, now, report }: Dependencies, sess
     },
     async state() {
       const stored = await store.read(storedMasterState);
-      return { ...stored, status: pulls > 0 ? 'pulling' : stored.lastError ? 'failed' : 'idle' };
+      return {
+        ...stored,
+        progress: pulls > 0 ? 0 : null,
+        status: pulls > 0 ? 'pulling' : stored.lastError ? 'failed' : 'idle',
+      };
     },
   };
 }

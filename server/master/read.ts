@@ -1,7 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 
 import type { Timestamp } from '@/lib/domain/time';
-import type { MasterReply } from '@/lib/domain/wire/master';
+import type { WireMasterReply } from '@/lib/domain/wire/master';
 
 import type { Database } from '../database/tables';
 import type { MasterRow } from '../database/tables/master';
@@ -18,9 +18,9 @@ function entriesChangedAfter(db: Database, since: Timestamp | undefined): Promis
   return (since === undefined ? all : all.where('updatedAt', '>', since)).execute();
 }
 
-export function pullMaster(db: Database, since?: Timestamp): Promise<MasterReply> {
+export function pullMaster(db: Database, since?: Timestamp): Promise<WireMasterReply> {
   return inSnapshot(db, async (trx) => {
-    const reply: MasterReply = { version: await masterVersion(trx), sites: [], items: [] };
+    const reply: WireMasterReply = { version: await masterVersion(trx), sites: [], items: [] };
     for (const entry of await entriesChangedAfter(trx, since)) {
       const { id, list, code, label, sortOrder, region, updatedAt } = entry;
       const active = entry.active === 1;

@@ -16,6 +16,7 @@ describe.each(STORES)('the %s store', (_, open) => {
       listType: 'village',
       code,
       label,
+      region: '',
       sortOrder,
       active,
       updatedAt: AT,
@@ -29,7 +30,7 @@ describe.each(STORES)('the %s store', (_, open) => {
     );
     await store.write(({ master }) => master.merge([], [item('04', 'Elm', 0, false)]));
     const codes = async (words, limit) =>
-      (await store.read(({ master }) => master.options('village', words, limit))).map(({ code }) => code);
+      (await store.read(({ master }) => master.options('village', { words }, limit))).map(({ code }) => code);
     expect(await codes([], 9)).toEqual(['01', '03', '02']);
     expect(await codes([], 1)).toEqual(['01']);
     expect(await codes(['zebre'], 9)).toEqual(['01']);

@@ -19,6 +19,7 @@ const masterItemSchema = z.object({
   listType: z.enum(LIST_TYPES),
   code: reference,
   label: z.string(),
+  region: z.string().default(''),
   sortOrder: z.int(),
   active: z.boolean(),
   updatedAt: timestampSchema,
@@ -31,3 +32,4 @@ export const masterReplySchema = z.object({
   items: z.array(masterItemSchema),
 });
 export type MasterReply = z.infer<typeof masterReplySchema>;
+export type WireMasterReply = z.input<typeof masterReplySchema>;

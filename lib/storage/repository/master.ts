@@ -1,4 +1,5 @@
 import type { ListType } from '@/data/fields';
+import type { KeyMatch } from '@/lib/domain/listSearch';
 import type { Timestamp } from '@/lib/domain/time';
 import type { Failure } from '@/lib/domain/uploadState';
 import type { MasterItem, Site } from '@/lib/domain/wire/master';
@@ -8,9 +9,12 @@ export interface MasterRepository {
   merge(sites: Site[], items: MasterItem[]): Promise<void>;
   /** By name, inactive ones included. */
   sites(): Promise<Site[]>;
+  site(id: string): Promise<Site | null>;
   item(listType: ListType, code: string): Promise<MasterItem | null>;
-  /** Active items whose label or code holds every word, in the office's order. */
-  options(listType: ListType, words: string[], limit: number): Promise<MasterItem[]>;
+  /** Active sites. Their own order is by name. */
+  siteOptions(match: KeyMatch, limit: number): Promise<Site[]>;
+  /** Active items. Their own order is the office's. */
+  options(listType: ListType, match: KeyMatch, limit: number): Promise<MasterItem[]>;
 }
 
 export interface MasterValues {

@@ -1,32 +1,48 @@
-import { and, asc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, asc, between, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 
-import { optionSearchText } from '@/lib/domain/search';
+import { listKey, type KeyMatch } from '@/lib/domain/listSearch';
 
 import type { Announce } from '../change';
 import type { MasterRepository } from '../repository/master';
 import type { Database } from './connection';
 import { masterItems, sites } from './schema/master';
 
-const { searchText: _searchText, ...itemColumns } = getTableColumns(masterItems);
+const { searchText: siteKey, ...siteColumns } = getTableColumns(sites);
+const { searchText: itemKey, ...itemColumns } = getTableColumns(masterItems);
+
+const LAST_CHARACTER = '\u{10FFFF}';
+
+function matching(key: Column, match: KeyMatch): SQL | undefined {
+  return 'start' in match
+    ? between(key, match.start, match.start + LAST_CHARACTER)
+    : and(...match.words.map((word) => sql`instr(${key}, ${word})`));
+}
 
 export function sqliteMaster(db: Database, announce: Announce): MasterRepository {
   return {
     // Each list goes in as one JSON value: a call for every village would keep the form waiting.
     async merge(newSites, items) {
+      const siteRows = newSites.map((site) => ({ ...site, key: listKey(site.name, site.region, site.code) }));
       await db.run(sql`
-        INSERT OR REPLACE INTO sites (id, code, name, region, active, updated_at)
-        SELECT value->>'id', value->>'code', value->>'name', value->>'region', value->>'active', value->>'updatedAt'
-        FROM json_each(${JSON.stringify(newSites)})`);
-      const rows = items.map((item) => ({ ...item, searchText: optionSearchText(item) }));
+        INSERT OR REPLACE INTO sites (id, code, name, region, active, updated_at, search_text)
+        SELECT value->>'id', value->>'code', value->>'name', value->>'region', value->>'active', value->>'updatedAt',
+          value->>'key'
+        FROM json_each(${JSON.stringify(siteRows)})`);
+      const rows = items.map((item) => ({ ...item, key: listKey(item.label, item.region, item.code) }));
       await db.run(sql`
-        INSERT OR REPLACE INTO master_items (id, list_type, code, label, sort_order, active, updated_at, search_text)
-        SELECT value->>'id', value->>'listType', value->>'code', value->>'label', value->>'sortOrder',
-          value->>'active', value->>'updatedAt', value->>'searchText'
+        INSERT OR REPLACE INTO master_items (id, list_type, code, label, region, sort_order, active, updated_at, search_text)
+        SELECT value->>'id', value->>'listType', value->>'code', value->>'label', value->>'region', value->>'sortOrder',
+          value->>'active', value->>'updatedAt', value->>'key'
         FROM json_each(${JSON.stringify(rows)})`);
       if (newSites.length + items.length > 0) announce({ topic: 'master' });
     },
 
-    sites: () => db.select().from(sites).orderBy(asc(sites.name)),
+    sites: () => db.select(siteColumns).from(sites).orderBy(asc(siteKey)),
+
+    async site(id) {
+      const [site] = await db.select(siteColumns).from(sites).where(eq(sites.id, id));
+      return site ?? null;
+    },
 
     async item(listType, code) {
       const [item] = await db
@@ -36,18 +52,20 @@ export function sqliteMaster(db: Database, announce: Announce): MasterRepository
       return item ?? null;
     },
 
-    options: (listType, words, limit) =>
+    siteOptions: (match, limit) =>
+      db
+        .select(siteColumns)
+        .from(sites)
+        .where(and(eq(sites.active, true), matching(siteKey, match)))
+        .orderBy(asc(siteKey))
+        .limit(limit),
+
+    options: (listType, match, limit) =>
       db
         .select(itemColumns)
         .from(masterItems)
-        .where(
-          and(
-            eq(masterItems.listType, listType),
-            eq(masterItems.active, true),
-            ...words.map((word) => sql`instr(${masterItems.searchText}, ${word})`),
-          ),
-        )
-        .orderBy(asc(masterItems.sortOrder), asc(masterItems.searchText))
+        .where(and(eq(masterItems.listType, listType), eq(masterItems.active, true), matching(itemKey, match)))
+        .orderBy(...('start' in match ? [itemKey] : [masterItems.sortOrder, itemKey]))
         .limit(limit),
   };
 }

@@ -1,10 +1,17 @@
-import { optionSearchText } from '@/lib/domain/search';
+import { listKey, type KeyMatch } from '@/lib/domain/listSearch';
+import type { MasterItem, Site } from '@/lib/domain/wire/master';
 import type { MasterRepository } from '@/lib/storage/repository/master';
 
 import { upserted, type MemoryState } from './state';
 
-function compareText(a: string, b: string): number {
-  return Number(a > b) - Number(a < b);
+const keyOf = (entry: Site | MasterItem) =>
+  listKey('name' in entry ? entry.name : entry.label, entry.region, entry.code);
+const byKey = (a: Site | MasterItem, b: Site | MasterItem) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b));
+
+function offered<Entry extends Site | MasterItem>(entries: Entry[], match: KeyMatch): Entry[] {
+  const matches = (key: string) =>
+    'start' in match ? key.startsWith(match.start) : match.words.every((word) => key.includes(word));
+  return entries.filter((entry) => entry.active && matches(keyOf(entry))).sort(byKey);
 }
 
 export function memoryMaster(state: MemoryState): MasterRepository {
@@ -15,14 +22,15 @@ export function memoryMaster(state: MemoryState): MasterRepository {
         state.items = upserted(state.items, item, (old) => old.listType === item.listType && old.code === item.code);
       }
     },
-    sites: async () => [...state.sites].sort((a, b) => compareText(a.name, b.name)),
+    sites: async () => [...state.sites].sort(byKey),
+    site: async (id) => state.sites.find((site) => site.id === id) ?? null,
     item: async (listType, code) =>
       state.items.find((item) => item.listType === listType && item.code === code) ?? null,
-    options: async (listType, words, limit) =>
-      state.items
-        .filter((item) => item.listType === listType && item.active)
-        .filter((item) => words.every((word) => optionSearchText(item).includes(word)))
-        .sort((a, b) => a.sortOrder - b.sortOrder || compareText(optionSearchText(a), optionSearchText(b)))
+    siteOptions: async (match, limit) => offered(state.sites, match).slice(0, limit),
+    options: async (listType, match, limit) =>
+      offered(state.items, match)
+        .filter((item) => item.listType === listType)
+        .sort((a, b) => ('start' in match ? 0 : a.sortOrder - b.sortOrder))
         .slice(0, limit),
   };
 }

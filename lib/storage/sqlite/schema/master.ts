@@ -9,6 +9,7 @@ export const sites = sqliteTable('sites', {
   region: text().notNull(),
   active: integer({ mode: 'boolean' }).notNull(),
   updatedAt: text().notNull(),
+  searchText: text().notNull(),
 });
 
 export const masterItems = sqliteTable('master_items', {
@@ -16,6 +17,7 @@ export const masterItems = sqliteTable('master_items', {
   listType: text().$type<ListType>().notNull(),
   code: text().notNull(),
   label: text().notNull(),
+  region: text().notNull(),
   sortOrder: integer().notNull(),
   active: integer({ mode: 'boolean' }).notNull(),
   updatedAt: text().notNull(),

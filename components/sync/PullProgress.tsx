@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import { Txt } from '@/components/ui/Txt';
+import { pullProgress } from '@/constants/strings/lists';
+import { space } from '@/constants/tokens';
+import { useSyncStatus } from '@/hooks/syncQueries';
+
+/** Shows nothing unless the lists are on their way. */
+export function PullProgress(): ReactNode {
+  const progress = useSyncStatus()?.master.progress ?? null;
+  if (progress === null) return null;
+  return (
+    <View style={styles.progress}>
+      <Txt variant="small">{pullProgress.downloading(Math.floor(progress * 100))}</Txt>
+      {/* On the web the bar fills its parent's height. */}
+      <View>
+        <ProgressBar aria-label={pullProgress.bar} animatedValue={progress} style={styles.bar} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: space.xs },
+  bar: { height: space.sm },
+});
