@@ -1,6 +1,8 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+const hermesRules = require('./eslint.hermes');
+
 // Imports run down this list, never up.
 const LAYERS = [
   ['index.ts'],
@@ -15,10 +17,13 @@ const LAYERS = [
   ['data'],
 ];
 const APP = LAYERS.flat();
+const APP_FILES = APP.map((path) => (path.endsWith('.ts') ? path : `${path}/**`));
 const SHARED_WITH_SERVER = ['lib/domain', 'data'];
 
 const zones = [
   ...LAYERS.slice(1).map((layer, above) => ({ target: layer, from: LAYERS.slice(0, above + 1).flat() })),
+  // Uploads and pulls need the session, so it can't need them.
+  { target: 'lib/session', from: 'lib/sync' },
   { target: APP, from: ['server', 'tests', 'bench', 'scripts'] },
   { target: 'server', from: [...APP.filter((path) => !SHARED_WITH_SERVER.includes(path)), 'tests', 'bench'] },
 ];
@@ -39,9 +44,10 @@ module.exports = defineConfig([
   },
   {
     // An error's text can hold patient data.
-    files: APP.map((path) => (path.endsWith('.ts') ? path : `${path}/**`)),
+    files: APP_FILES,
     rules: { 'no-console': 'error' },
   },
+  { files: APP_FILES, ignores: ['**/*.web.ts', '**/*.web.tsx'], rules: hermesRules },
   {
     files: ['data/**', 'lib/{domain,storage,api,registration,sync,session}/**', 'lib/services.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [...FRAMEWORKS, 'node:*'] }] },
