@@ -2,7 +2,12 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
 
+// With SQLCipher, only the tests that open a phone's database run, and they do so on encrypted files.
+const files = process.env.TEST_SQLCIPHER
+  ? { include: ['tests/{sqlcipher,storage}/**/*.test.ts', 'tests/released/device.test.ts'] }
+  : { include: ['tests/**/*.test.ts'], exclude: ['tests/sqlcipher'] };
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)).replace(/[\\/]$/, '') } },
-  test: { include: ['tests/**/*.test.ts'], testTimeout: 120_000, hookTimeout: 120_000 },
+  test: { ...files, testTimeout: 120_000, hookTimeout: 120_000 },
 });
