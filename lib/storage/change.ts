@@ -3,7 +3,11 @@ import type { StoredValues } from './repository/values';
 /** What a write touched, so that only what shows it is read again. A stored value's topic is its key. */
 export type StoreChange =
   | { topic: 'records'; localIds: string[] }
-  | { topic: 'withdrawals' | 'unsaved' | 'master' | 'log' | keyof StoredValues };
+  | { topic: 'withdrawals' | 'unsaved' | 'master' | 'log' | 'damage' | keyof StoredValues }
+  /** Something was deleted that must leave no trace in the files. */
+  | { topic: 'erased' }
+  /** Damage was repaired, so anything may have changed. */
+  | { topic: 'repaired' };
 
 /** A repository calls this as it writes. The store passes it on once the write has committed. */
 export type Announce = (change: StoreChange) => void;

@@ -31,3 +31,7 @@ export function toStoreError(error: unknown): StoreError {
 export function isDiskFull(error: unknown): boolean {
   return error instanceof StoreError && error.code === 'disk_full';
 }
+
+export function isDamage(error: unknown): boolean {
+  return error instanceof StoreError && error.code === 'damaged';
+}

@@ -1,4 +1,4 @@
-import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 /** Drizzle, over a connection. */
 export type Database = SqliteRemoteDatabase;
@@ -11,6 +11,18 @@ export interface SqlConnection {
   exec(sql: string): Promise<void>;
   /** Runs one statement, and gives each row as an array. */
   query(sql: string, params: SqlValue[]): Promise<SqlValue[][]>;
+}
+
+export function databaseOver(connection: SqlConnection): Database {
+  return drizzle(
+    async (sql, params, method) => {
+      const rows = await connection.query(sql, params);
+      return { rows: method === 'get' ? (rows[0] ?? []) : rows };
+    },
+    // Drizzle reads `casing` only from its third argument.
+    undefined,
+    { casing: 'snake_case' },
+  );
 }
 
 /**

@@ -1,8 +1,6 @@
-import { drizzle } from 'drizzle-orm/sqlite-proxy';
-
 import { createStore, type Store } from '../store';
 import { toStoreError } from '../storeError';
-import { inTransaction, type SqlConnection } from './connection';
+import { databaseOver, inTransaction, type SqlConnection } from './connection';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 import { sqliteRepository } from './repository';
@@ -29,15 +27,7 @@ export async function openSqliteStore(driver: SqlConnection): Promise<Store> {
   await connection.exec(PRAGMAS);
   await migrate(connection, MIGRATIONS);
 
-  const db = drizzle(
-    async (sql, params, method) => {
-      const rows = await connection.query(sql, params);
-      return { rows: method === 'get' ? (rows[0] ?? []) : rows };
-    },
-    // Drizzle reads `casing` only from its third argument.
-    undefined,
-    { casing: 'snake_case' },
-  );
+  const db = databaseOver(connection);
   return createStore((announce) => sqliteRepository(db, announce), {
     read: (job) => job().catch(rethrow),
     write: (job) => inTransaction(connection, job).catch(rethrow),
