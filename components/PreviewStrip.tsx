@@ -3,17 +3,19 @@ import { StyleSheet } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
-import { colors, fontSize, space } from '@/constants/tokens';
+import { colors, fontSize } from '@/constants/tokens';
+import { useCompact } from '@/hooks/useCompact';
 import { IS_PREVIEW } from '@/lib/platform/serverAddress';
 
 export function PreviewStrip(): ReactNode {
-  return IS_PREVIEW ? <Txt style={styles.strip}>{common.preview}</Txt> : null;
+  const compact = useCompact();
+  return IS_PREVIEW && !compact ? <Txt style={styles.strip}>{common.preview}</Txt> : null;
 }
 
 const styles = StyleSheet.create({
   strip: {
     flexShrink: 0,
-    padding: space.xs / 2,
+    padding: 1,
     backgroundColor: colors.secondary,
     color: colors.textOnFill,
     fontSize: fontSize.xs,

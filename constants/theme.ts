@@ -19,6 +19,7 @@ export const paperTheme: typeof MD3LightTheme = {
     onSurfaceVariant: colors.textSecondary,
     outline: colors.outline,
     error: colors.error,
+    backdrop: colors.backdrop,
   },
 };
 

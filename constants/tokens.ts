@@ -12,6 +12,10 @@ export const colors = {
   error: '#C4001A',
   grey: '#D5D8DC',
   amber: '#FF9500',
+  /** Of a vital sign's flag, which must never be taken for Pending. */
+  flag: '#FFD54F',
+  backdrop: 'rgba(0, 0, 0, 0.5)',
+  divider: '#DDE0E3',
   cyan: '#00C7FF',
   red: '#FF3B30',
   green: '#34C759',
@@ -32,7 +36,7 @@ export const statusColors: Record<Status, string> = {
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 export const fontSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 24 } as const;
 export const stroke = { thin: 2, thick: 4 } as const;
-export const radius = { badge: 2, control: 4, card: 8 } as const;
+export const radius = { badge: 2, control: 4, card: 8, pill: 12 } as const;
 
 export const TOUCH_TARGET = 48;
 export const SHADOW_OFFSET = 4;

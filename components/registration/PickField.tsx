@@ -2,9 +2,8 @@ import { useId, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { accessibleName, Field } from '@/components/ui/Field';
+import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
-import { inputBox } from '@/components/ui/Input';
 import { Txt } from '@/components/ui/Txt';
 import { fieldLabels, form } from '@/constants/strings/form';
 import { problemMessage } from '@/constants/strings/problems';
@@ -19,7 +18,7 @@ import { OptionSheet } from './OptionSheet';
 const SHORT_LIST = 8;
 
 export function PickField({ name, optional }: { name: CodedField; optional?: boolean }): ReactNode {
-  const { control, anchor } = useFormWiring();
+  const { control } = useFormWiring();
   const {
     field: { value, onChange },
     fieldState,
@@ -34,14 +33,14 @@ export function PickField({ name, optional }: { name: CodedField; optional?: boo
   const error = item?.active === false ? problemMessage(name, { code: 'retired' }) : fieldState.error?.message;
 
   return (
-    <Field ref={(view) => anchor(name, view)} label={label} optional={optional} error={error}>
+    <Field label={label} error={error}>
       <Pressable
         role="button"
-        aria-label={accessibleName(label, optional ? form.optional : undefined)}
+        aria-label={label}
         aria-describedby={valueId}
         accessibilityValue={{ text: shown }}
         onPress={() => setOpen(true)}
-        style={({ pressed }) => [inputBox.box, styles.box, pressed && styles.pressed, error ? inputBox.invalid : null]}
+        style={({ pressed }) => [styles.box, pressed && styles.pressed]}
       >
         <Txt id={valueId} style={[styles.value, !value && styles.placeholder]}>
           {shown}

@@ -12,7 +12,7 @@ import { useFormWiring } from './FormContext';
 
 /** Radios in place of a sheet: it is asked of every patient, and this saves a tap. */
 export function SexField(): ReactNode {
-  const { control, anchor } = useFormWiring();
+  const { control } = useFormWiring();
   const {
     field: { value, onChange },
     fieldState: { error },
@@ -20,7 +20,7 @@ export function SexField(): ReactNode {
   const options = useOptions('sex');
 
   return (
-    <Field ref={(view) => anchor('sexCode', view)} label={fieldLabels.sexCode} error={error?.message}>
+    <Field label={fieldLabels.sexCode} error={error?.message}>
       <View role="radiogroup" aria-label={fieldLabels.sexCode} style={styles.group}>
         {options?.items.map(({ code, label }) => (
           <Choice

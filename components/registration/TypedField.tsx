@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, type TextInputProps } from 'react-native';
 
-import { accessibleName, Field } from '@/components/ui/Field';
+import { Field } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
 import { Txt } from '@/components/ui/Txt';
 import { fieldLabels, fieldUnits, form } from '@/constants/strings/form';
@@ -24,8 +24,8 @@ interface TypedFieldProps extends Pick<
 }
 
 /** Keeps exactly what is typed. It has no length limit, since that would cut pasted text without a word. */
-export function TypedField({ name, optional, hint, errorElsewhere, children, ...input }: TypedFieldProps): ReactNode {
-  const { control, reveal, focusAfter, anchor } = useFormWiring();
+export function TypedField({ name, optional, errorElsewhere, children, ...input }: TypedFieldProps): ReactNode {
+  const { control, reveal, focusAfter } = useFormWiring();
   const {
     field: { value, onChange, ref: inputRef },
     fieldState: { error },
@@ -39,16 +39,11 @@ export function TypedField({ name, optional, hint, errorElsewhere, children, ...
   };
 
   return (
-    <Field
-      ref={(view) => anchor(name, view)}
-      label={fieldLabels[name]}
-      optional={optional}
-      hint={hint}
-      error={errorElsewhere ? undefined : error?.message}
-    >
+    <Field error={errorElsewhere ? undefined : error?.message}>
       <Input
         ref={inputRef}
-        aria-label={accessibleName(fieldLabels[name], suffix)}
+        label={fieldLabels[name]}
+        aria-label={`${fieldLabels[name]} ${suffix ?? ''}`}
         value={value}
         onChangeText={onChange}
         // Passing through an empty field is no mistake yet.

@@ -6,6 +6,7 @@ import { Prompt } from '@/components/ui/Prompt';
 import { Txt } from '@/components/ui/Txt';
 import { formatDate } from '@/constants/strings/dates';
 import { form } from '@/constants/strings/form';
+import { describeMatch } from '@/constants/strings/matching';
 import { colors, radius, space } from '@/constants/tokens';
 import { summaryOf } from '@/lib/domain/patient';
 import type { ShownMatch } from '@/lib/registration/findDuplicates';
@@ -18,7 +19,7 @@ function Match({ match }: { match: ShownMatch }): ReactNode {
     <>
       <PatientLines patient={summaryOf(match.patient)} />
       {more ? <Txt variant="small">{more}</Txt> : null}
-      <Txt variant="strong">{form.matchReasons[match.reason]}</Txt>
+      <Txt variant="strong">{describeMatch(match.reasons)}</Txt>
     </>
   );
 }

@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     flexDirection: 'row',
     gap: space.xs,

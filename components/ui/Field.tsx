@@ -1,48 +1,56 @@
-import type { ReactNode, Ref } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { form } from '@/constants/strings/form';
 import { space } from '@/constants/tokens';
 
+import { Announced } from './Announced';
+import { KeepInViewContext } from './ScrollArea';
 import { Txt } from './Txt';
 
-interface FieldProps {
-  label: string;
-  optional?: boolean;
-  hint?: string;
-  error?: string;
-  ref?: Ref<View>;
-  children: ReactNode;
-}
-
-export function accessibleName(label: string, suffix?: string): string {
-  return suffix ? `${label} ${suffix}` : label;
-}
+/** An input tells the field around it when it gains and loses the focus. */
+export const FieldFocusContext = createContext<((focused: boolean) => void) | null>(null);
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   return message ? (
-    <Txt variant="error" role="alert" aria-live="polite">
-      {message}
-    </Txt>
+    <Announced urgent message={message}>
+      <Txt variant="error">{message}</Txt>
+    </Announced>
   ) : null;
 }
 
-/** A control with its label above, and its error and hint below. */
-export function Field({ label, optional, hint, error, ref, children }: FieldProps): ReactNode {
+interface FieldProps {
+  /** For controls other than `Input`, which draws its own. */
+  label?: string;
+  error?: string;
+  /** Each new value brings the field into view, as the focus does. */
+  showNow?: object;
+  children: ReactNode;
+}
+
+/** A line of controls with its error below. While it is active, all of it is kept in view. */
+export function Field({ label, error, showNow, children }: FieldProps): ReactNode {
+  const view = useRef<View>(null);
+  const keepInView = use(KeepInViewContext);
+  const [onFocusChange] = useState(
+    () => (focused: boolean) => keepInView?.[focused ? 'follow' : 'release'](view.current),
+  );
+
+  useEffect(() => {
+    if (!showNow) return;
+    const shown = view.current;
+    keepInView?.follow(shown);
+    return () => keepInView?.release(shown);
+  }, [showNow, keepInView]);
+
   return (
-    <View ref={ref} collapsable={false} style={styles.field}>
-      <Txt variant="strong">
-        {label}
-        {optional ? <Txt variant="hint" style={styles.optional}>{` ${form.optional}`}</Txt> : null}
-      </Txt>
-      {children}
+    <View ref={view} collapsable={false} style={styles.field}>
+      {label ? <Txt variant="label">{label}</Txt> : null}
+      <FieldFocusContext value={onFocusChange}>{children}</FieldFocusContext>
       <FieldError message={error} />
-      {hint ? <Txt variant="hint">{hint}</Txt> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
-  optional: { fontWeight: '400' },
+  field: { gap: space.xs / 2 },
 });

@@ -1,69 +1,95 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, fontSize, radius, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 
+import { FieldFocusContext } from './Field';
+import { Txt } from './Txt';
+
 export interface InputProps extends TextInputProps {
-  'aria-label': string;
+  /** Drawn in the outline, where it stays as one types. It is the accessible name, unless `aria-label` is given. */
+  label?: string;
   invalid?: boolean;
-  /** Shown inside the box, after the text: a unit or a button. */
+  /** Shown inside the box, before and after the text: an icon, a unit or a button. */
+  leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function Input({ invalid, trailing, onFocus, onBlur, ...props }: InputProps): ReactNode {
+export function Input({ label, invalid, leading, trailing, onFocus, onBlur, ...props }: InputProps): ReactNode {
   const [focused, setFocused] = useState(false);
+  const tellField = use(FieldFocusContext);
+  const color = invalid ? colors.error : focused ? colors.primary : colors.text;
+
+  function noteFocus(now: boolean): void {
+    setFocused(now);
+    tellField?.(now);
+  }
+
   return (
-    <View style={[inputBox.box, focused && styles.focused, invalid && inputBox.invalid]}>
-      <TextInput
-        // On a shared phone the keyboard must neither rewrite a name nor offer it to the next user.
-        autoCorrect={false}
-        autoComplete="off"
-        spellCheck={false}
-        importantForAutofill="no"
-        placeholderTextColor={colors.textSecondary}
-        aria-invalid={invalid}
-        {...props}
-        onFocus={(event) => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.text, props.multiline && styles.multiline]}
-      />
-      {trailing}
+    <View>
+      {label ? (
+        <Txt variant="label" aria-hidden style={[styles.label, { color }]}>
+          {label}
+        </Txt>
+      ) : null}
+      <View style={[styles.box, { borderColor: color }, focused && { boxShadow: `0 0 0 1px ${color}` }]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          // On a shared phone, ask the keyboard not to rewrite a name, and autofill not to keep it.
+          autoCorrect={false}
+          autoComplete="off"
+          spellCheck={false}
+          importantForAutofill="no"
+          placeholderTextColor={colors.textSecondary}
+          aria-invalid={invalid}
+          {...props}
+          onFocus={(event) => {
+            noteFocus(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            noteFocus(false);
+            onBlur?.(event);
+          }}
+          style={[styles.text, props.multiline && styles.multiline]}
+        />
+        {trailing}
+      </View>
     </View>
   );
 }
 
-export const inputBox = StyleSheet.create({
+const styles = StyleSheet.create({
+  label: {
+    zIndex: 1,
+    alignSelf: 'flex-start',
+    marginLeft: space.xs,
+    marginBottom: -space.sm,
+    paddingHorizontal: space.xs / 2,
+    backgroundColor: colors.ground,
+    pointerEvents: 'none',
+  },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: TOUCH_TARGET + 2 * stroke.thin,
     backgroundColor: colors.ground,
     borderWidth: stroke.thin,
-    borderColor: colors.outline,
     borderRadius: radius.control,
   },
-  invalid: { borderColor: colors.error },
-});
-
-const styles = StyleSheet.create({
-  focused: { borderColor: colors.text, backgroundColor: colors.blueTint },
   text: {
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.sm,
+    // The outline is part of the target.
+    margin: -stroke.thin,
+    paddingHorizontal: space.sm + stroke.thin,
     fontSize: fontSize.lg,
     color: colors.text,
     // The box shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 2 * TOUCH_TARGET, paddingVertical: space.sm, textAlignVertical: 'top' },
+  multiline: { minHeight: 1.5 * TOUCH_TARGET, paddingVertical: space.sm + space.xs, textAlignVertical: 'top' },
 });

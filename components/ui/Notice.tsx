@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space, stroke } from '@/constants/tokens';
 
+import { Announced } from './Announced';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Row';
 import { Txt } from './Txt';
 
 const TONES = {
@@ -26,12 +26,12 @@ export function Notice({ tone, message, children }: NoticeProps): ReactNode {
   const { icon, ...colours } = TONES[tone];
   return (
     <View style={[styles.notice, colours]}>
-      <Row role={tone === 'error' ? 'alert' : 'status'} aria-live="polite">
+      <Announced message={message} urgent={tone === 'error'} style={styles.line}>
         <Icon name={icon} size={20} />
         <Txt variant="small" style={styles.message}>
           {message}
         </Txt>
-      </Row>
+      </Announced>
       {children}
     </View>
   );
@@ -39,5 +39,6 @@ export function Notice({ tone, message, children }: NoticeProps): ReactNode {
 
 const styles = StyleSheet.create({
   notice: { gap: space.sm, padding: space.sm, borderWidth: stroke.thin, borderRadius: radius.control },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
   message: { fontWeight: '700' },
 });

@@ -1,16 +1,21 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, hardShadow, radius, space, stroke } from '@/constants/tokens';
+import { useAvailableHeight } from '@/hooks/useCompact';
 
+import { Announced } from './Announced';
 import { Button, type ButtonProps } from './Button';
+import { useOverlay } from './overlays';
+import { Row } from './Row';
 import { Txt } from './Txt';
 
 interface PromptProps {
   title: string;
   body?: string;
-  /** Top to bottom; an action is an outline button unless it says otherwise. */
+  /** In order; an action is an outline button unless it says otherwise. */
   actions: ButtonProps[];
   onDismiss(): void;
   children?: ReactNode;
@@ -18,21 +23,26 @@ interface PromptProps {
 
 /** A question over the screen, shown while it is mounted. */
 export function Prompt({ title, body, actions, onDismiss, children }: PromptProps): ReactNode {
-  useEffect(() => Keyboard.dismiss(), []);
+  useOverlay();
+  const { top, bottom } = useSafeAreaInsets();
+  // In dp, and inside the dialog: on iOS Paper measures a percentage against the dialog itself, and cuts off its end.
+  const maxHeight = useAvailableHeight() - top - bottom - 2 * space.lg;
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
+        <View role="dialog" aria-modal aria-label={title} style={[styles.frame, { maxHeight }]}>
           <ScrollView focusable contentContainerStyle={styles.content}>
-            <Txt variant="heading">{title}</Txt>
+            <Announced message={title} role={undefined}>
+              <Txt variant="heading">{title}</Txt>
+            </Announced>
             {body ? <Txt>{body}</Txt> : null}
             {children}
           </ScrollView>
-          <View style={styles.actions}>
+          <Row wrap style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="outline" {...action} />
+              <Button key={action.label} variant="outline" style={styles.action} {...action} />
             ))}
-          </View>
+          </Row>
         </View>
       </Dialog>
     </Portal>
@@ -41,7 +51,6 @@ export function Prompt({ title, body, actions, onDismiss, children }: PromptProp
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
     marginHorizontal: space.md,
     backgroundColor: colors.ground,
     borderWidth: stroke.thick,
@@ -50,7 +59,8 @@ const styles = StyleSheet.create({
     boxShadow: hardShadow,
   },
   // Paper gives a dialog's first child a top margin.
-  frame: { flexShrink: 1, marginTop: 0 },
+  frame: { marginTop: 0 },
   content: { gap: space.sm, padding: space.md, paddingBottom: space.sm },
-  actions: { gap: space.sm + space.xs, padding: space.md, paddingTop: space.sm },
+  actions: { rowGap: space.sm + space.xs, padding: space.md, paddingTop: space.sm },
+  action: { flexGrow: 1 },
 });

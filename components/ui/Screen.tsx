@@ -1,18 +1,21 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
 import { common } from '@/constants/strings/common';
-import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { colors, space, TOUCH_TARGET } from '@/constants/tokens';
 
 import { Button } from './Button';
+import { useCoveredProps } from './overlays';
 import { Row } from './Row';
+import { ScrollArea } from './ScrollArea';
 import { Txt } from './Txt';
 
 interface ScreenProps {
-  title: string;
+  /** A title, or anything else to fill the header. With neither this nor `onBack` there is no header. */
+  title?: ReactNode;
   onBack?(): void;
-  /** Shown at the far end of the title's row. */
+  /** Shown at the far end of the header. */
   aside?: ReactNode;
   /** In a tab, the tab bar keeps clear of the home bar. */
   inTab?: boolean;
@@ -23,26 +26,21 @@ const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
 
 export function Screen({ title, onBack, aside, inTab, children }: ScreenProps): ReactNode {
   return (
-    <SafeAreaView edges={inTab ? TAB_EDGES : undefined} style={styles.screen}>
-      <Row style={[styles.header, onBack && styles.headerWithBack]}>
-        {onBack ? <Button variant="plain" icon="arrow-back" iconOnly label={common.back} onPress={onBack} /> : null}
-        <Txt variant="title" style={styles.title}>
-          {title}
-        </Txt>
-        {aside}
-      </Row>
+    <SafeAreaView {...useCoveredProps()} edges={inTab ? TAB_EDGES : undefined} style={styles.screen}>
+      {title || onBack ? (
+        <Row style={[styles.header, onBack && styles.headerWithBack]}>
+          {onBack ? <Button variant="plain" icon="arrow-back" iconOnly label={common.back} onPress={onBack} /> : null}
+          <View style={styles.title}>{typeof title === 'string' ? <Txt variant="title">{title}</Txt> : title}</View>
+          {aside}
+        </Row>
+      ) : null}
       {children}
     </SafeAreaView>
   );
 }
 
 export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
-  return (
-    // Focusable, so that a keyboard can scroll a screen that holds only text.
-    <ScrollView focusable contentContainerStyle={screenStyles.body}>
-      {children}
-    </ScrollView>
-  );
+  return <ScrollArea style={screenStyles.body}>{children}</ScrollArea>;
 }
 
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
@@ -57,15 +55,15 @@ export const screenStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
   header: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md },
-  headerWithBack: { paddingLeft: space.xs },
-  title: { flexGrow: 1 },
+  headerWithBack: { paddingLeft: space.xs, columnGap: space.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
   footer: {
-    gap: space.sm,
+    gap: space.xs,
     paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    paddingBottom: space.sm + space.xs,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
     backgroundColor: colors.ground,
-    borderTopWidth: stroke.thick,
-    borderColor: colors.outline,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
   },
 });

@@ -1,28 +1,51 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 
-import { list } from '@/constants/strings/patients';
+import { common } from '@/constants/strings/common';
+import { space, stroke } from '@/constants/tokens';
 
 import { Button } from './Button';
+import { Icon } from './Icon';
 import { Input } from './Input';
 
-interface SearchBoxProps {
+interface SearchBoxProps extends Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'onFocus' | 'onBlur'> {
   label: string;
-  placeholder?: string;
   value: string;
   onChange(value: string): void;
 }
 
-export function SearchBox({ label, placeholder = label, value, onChange }: SearchBoxProps): ReactNode {
-  const clear = <Button variant="plain" icon="close" iconOnly label={list.clearSearch} onPress={() => onChange('')} />;
+export function SearchBox({ label, value, onChange, ...input }: SearchBoxProps): ReactNode {
   return (
     <Input
       aria-label={label}
-      placeholder={placeholder}
+      placeholder={label}
       value={value}
       onChangeText={onChange}
       autoCapitalize="none"
       enterKeyHint="search"
-      trailing={value ? clear : null}
+      leading={
+        <View style={styles.icon}>
+          <Icon name="search" />
+        </View>
+      }
+      trailing={
+        value ? (
+          <Button
+            variant="plain"
+            icon="close"
+            iconOnly
+            label={common.clearSearch}
+            onPress={() => onChange('')}
+            style={styles.clear}
+          />
+        ) : null
+      }
+      {...input}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { marginLeft: space.xs, marginRight: -space.xs },
+  clear: { margin: -stroke.thin },
+});

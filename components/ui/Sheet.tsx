@@ -1,12 +1,15 @@
-import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { common } from '@/constants/strings/common';
 import { colors, radius, space, stroke } from '@/constants/tokens';
+import { useCompact } from '@/hooks/useCompact';
 
 import { Button } from './Button';
+import { useOverlay } from './overlays';
 import { Row } from './Row';
 import { Txt } from './Txt';
 
@@ -17,12 +20,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const SNAP_POINTS = { tall: ['88%'], short: ['62%'] };
+const SNAP_POINTS = { whole: ['100%'], tall: ['92%'], short: ['62%'] };
 const QUICK = { duration: 150 };
-
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
-}
 
 function Background({ style }: { style?: View['props']['style'] }): ReactNode {
   return <View style={[style, styles.background]} />;
@@ -30,7 +29,9 @@ function Background({ style }: { style?: View['props']['style'] }): ReactNode {
 
 /** A bottom sheet, open while it is mounted. */
 export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode {
-  useEffect(() => Keyboard.dismiss(), []);
+  useOverlay();
+  const compact = useCompact();
+  const { top } = useSafeAreaInsets();
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -42,13 +43,15 @@ export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode
 
   return (
     <Portal>
+      {/* The library's backdrop takes its taps natively, out of the double-tap guard's sight. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       <BottomSheet
-        snapPoints={tall ? SNAP_POINTS.tall : SNAP_POINTS.short}
+        snapPoints={SNAP_POINTS[compact ? 'whole' : tall ? 'tall' : 'short']}
+        topInset={top}
         enableDynamicSizing={false}
         enablePanDownToClose
         animationConfigs={QUICK}
         onClose={onClose}
-        backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={null}
         // Left as it comes, the sheet is one "slider" to a screen reader, and hides its options.
@@ -56,7 +59,7 @@ export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode
         accessibilityRole={null}
         accessibilityLabel={null}
       >
-        <View role="dialog" aria-modal aria-label={title} style={styles.content}>
+        <View role="dialog" aria-modal accessibilityViewIsModal aria-label={title} style={styles.content}>
           <Row spread style={styles.header}>
             <Txt variant="heading">{title}</Txt>
             <Button variant="plain" label={common.close} onPress={onClose} />
@@ -69,6 +72,7 @@ export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode
 }
 
 const styles = StyleSheet.create({
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.ground,
     borderTopWidth: stroke.thick,
@@ -77,5 +81,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
   },
   content: { flex: 1 },
-  header: { paddingTop: space.sm, paddingLeft: space.md, paddingRight: space.sm },
+  header: { paddingTop: space.xs, paddingLeft: space.md, paddingRight: space.sm },
 });

@@ -19,6 +19,7 @@ const variants = StyleSheet.create({
   title: { ...capitals, fontSize: fontSize.xl, fontWeight: '900' },
   heading: { ...capitals, fontSize: fontSize.lg },
   caps: { ...capitals, fontSize: fontSize.xs },
+  label: { fontSize: fontSize.xs, fontWeight: '700' },
   name: { fontSize: fontSize.lg, fontWeight: '800' },
   strong: { fontSize: fontSize.md, fontWeight: '700' },
   body: { fontSize: fontSize.md },

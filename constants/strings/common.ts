@@ -10,6 +10,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  clearSearch: 'Clear search',
   tryAgain: 'Try again',
   loading: 'Loading',
   noName: 'No name yet',

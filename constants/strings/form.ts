@@ -1,5 +1,4 @@
 import type { Step } from '@/data/fields';
-import type { MatchReason } from '@/lib/domain/duplicates';
 import { ALL_FIELDS } from '@/lib/domain/fields';
 import type { Flag } from '@/lib/domain/flags';
 import type { FormField } from '@/lib/domain/formText';
@@ -84,12 +83,6 @@ export const form = {
   duplicateTitle: 'Possible duplicate',
   duplicateBody: 'This person may already be registered at this site.',
   colleagueMatch: 'A colleague’s record on this phone matches.',
-  matchReasons: {
-    same_id: 'Same ID document',
-    same_names_and_birth: 'Same names, sex and date of birth',
-    near_names_and_birth: 'Similar names and date of birth',
-    same_names_near_age: 'Same names and a similar age',
-  } satisfies Record<MatchReason, string>,
   continue: 'Continue and save',
 };
 

@@ -67,7 +67,15 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
   async function writeCopy(): Promise<void> {
     if (ending || sameText(text, copied)) return;
     const copy = text;
-    const row = { userId: viewer.userId, localId, siteId, editedVersion, holdsUpload: start.subject === 'submitted' };
+    const row = {
+      userId: viewer.userId,
+      localId,
+      siteId,
+      personId: null,
+      takenAt: null,
+      editedVersion,
+      holdsUpload: start.subject === 'submitted',
+    };
     const worthKeeping = hasChanges();
     await store.write(({ unsaved }) =>
       worthKeeping

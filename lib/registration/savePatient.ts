@@ -1,6 +1,6 @@
 import { birthFrom } from '@/lib/domain/age';
 import { localDate } from '@/lib/domain/calendar';
-import { matchKeysOf } from '@/lib/domain/duplicates';
+import { sameIdentity } from '@/lib/domain/duplicates';
 import { CODED_FIELDS, LIST_OF_FIELD } from '@/lib/domain/fields';
 import type { FormText } from '@/lib/domain/formText';
 import { nextVersionTime, type Patient } from '@/lib/domain/patient';
@@ -80,8 +80,7 @@ function nextVersion(
 /** An edit that leaves the identity alone has had its warning already. */
 function needsDuplicateCheck(existing: Patient | null, next: Pick<Patient, 'details' | 'birth'>): boolean {
   if (!existing || existing.upload.status === 'draft') return true;
-  const [before, after] = [existing, next].map(({ details, birth }) => JSON.stringify(matchKeysOf(details, birth)));
-  return before !== after;
+  return !sameIdentity(existing, next);
 }
 
 /** Checks and saves in one transaction, which also clears the form's recovery copy. */

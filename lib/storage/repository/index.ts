@@ -1,5 +1,6 @@
 import type { MasterRepository } from './master';
 import type { MatchingRepository } from './matching';
+import type { OverviewRepository } from './overview';
 import type { PatientRepository } from './patients';
 import type { QueueRepository, WithdrawalRepository } from './queue';
 import type { UnsavedFormRepository } from './unsavedForms';
@@ -10,6 +11,7 @@ import type { ValueRepository } from './values';
 export interface Repository {
   patients: PatientRepository;
   matching: MatchingRepository;
+  overview: OverviewRepository;
   queue: QueueRepository;
   withdrawals: WithdrawalRepository;
   unsaved: UnsavedFormRepository;

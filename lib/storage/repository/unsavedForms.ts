@@ -4,6 +4,9 @@ export interface UnsavedFormRow {
   userId: string;
   localId: string;
   siteId: string;
+  personId: string | null;
+  /** When the first vital sign was typed. */
+  takenAt: Timestamp | null;
   /** The `updatedAt` of the record that was being edited; null for a new patient. */
   editedVersion: Timestamp | null;
   holdsUpload: boolean;

@@ -3,6 +3,7 @@ import type { Repository } from '../repository';
 import type { Database } from './connection';
 import { sqliteMaster } from './master';
 import { sqliteMatching } from './matching';
+import { sqliteOverview } from './overview';
 import { sqlitePatients } from './patients';
 import { sqliteQueue } from './queue';
 import { sqliteUnsavedForms } from './unsavedForms';
@@ -14,6 +15,7 @@ export function sqliteRepository(db: Database, announce: Announce): Repository {
   return {
     patients: sqlitePatients(db, announce),
     matching: sqliteMatching(db),
+    overview: sqliteOverview(db),
     queue: sqliteQueue(db, announce),
     withdrawals: sqliteWithdrawals(db, announce),
     unsaved: sqliteUnsavedForms(db, announce),

@@ -5,6 +5,7 @@ import { createStore, type Store } from '@/lib/storage/store';
 
 import { memoryMaster } from './master';
 import { memoryMatching } from './matching';
+import { memoryOverview } from './overview';
 import { memoryPatients } from './patients';
 import { memoryQueue, memoryUploadLog, memoryWithdrawals } from './queue';
 import { upserted, type MemoryState } from './state';
@@ -40,6 +41,7 @@ export function createMemoryStore(): Store {
   };
   const repository: Repository = {
     patients: memoryPatients(state),
+    overview: memoryOverview(state),
     queue: memoryQueue(state),
     master: memoryMaster(state),
     unsaved: memoryUnsavedForms(state),

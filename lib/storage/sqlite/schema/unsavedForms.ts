@@ -4,6 +4,8 @@ export const unsavedForms = sqliteTable('unsaved_forms', {
   userId: text().notNull(),
   localId: text().notNull(),
   siteId: text().notNull(),
+  personId: text(),
+  takenAt: text(),
   editedVersion: text(),
   holdsUpload: integer({ mode: 'boolean' }).notNull(),
   json: text().notNull(),

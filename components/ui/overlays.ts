@@ -1,0 +1,26 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { Keyboard, type ViewProps } from 'react-native';
+
+import { createSignal } from '@/utils/signal';
+
+const changed = createSignal();
+let openCount = 0;
+
+/** A sheet or a dialog calls this while it is mounted. */
+export function useOverlay(): void {
+  useEffect(() => {
+    Keyboard.dismiss();
+    openCount += 1;
+    changed.emit();
+    return () => {
+      openCount -= 1;
+      changed.emit();
+    };
+  }, []);
+}
+
+/** Props that keep screen readers and the Tab key out of what a sheet or a dialog covers. */
+export function useCoveredProps(): ViewProps & { inert?: boolean } {
+  const covered = useSyncExternalStore(changed.subscribe, () => openCount > 0);
+  return covered ? { 'aria-hidden': true, inert: true } : {};
+}

@@ -1,0 +1,21 @@
+import type { Patient } from '@/lib/domain/patient';
+import type { Viewer } from '@/lib/domain/session';
+import type { Timestamp } from '@/lib/domain/time';
+import type { Status } from '@/lib/domain/uploadState';
+
+/** From `from`, and before `to`. */
+export interface TimeSpan {
+  from: Timestamp;
+  to: Timestamp;
+}
+
+/** Questions about many records at once. Each covers only the records that the viewer may see. */
+export interface OverviewRepository {
+  counts(viewer: Viewer): Promise<Record<Status, number>>;
+  /** Oldest first. */
+  registeredIn(viewer: Viewer, span: TimeSpan): Promise<Patient[]>;
+  /** Leaves out drafts. */
+  countSubmittedIn(viewer: Viewer, span: TimeSpan): Promise<number>;
+  /** The first record and those that name it, oldest first. */
+  visitsOf(viewer: Viewer, personId: string): Promise<Patient[]>;
+}

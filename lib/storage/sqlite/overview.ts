@@ -1,0 +1,40 @@
+import { and, count, eq, gte, lt, ne, or, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import { ownerShownTo, type Viewer } from '@/lib/domain/session';
+
+import type { OverviewRepository, TimeSpan } from '../repository/overview';
+import type { Database } from './connection';
+import { selectPatients } from './patientRows';
+import { ownerCounts } from './schema/overview';
+import { patients } from './schema/patients';
+
+function shownTo(viewer: Viewer, createdBy: SQLiteColumn = patients.createdBy): SQL | undefined {
+  const owner = ownerShownTo(viewer);
+  return owner === null ? undefined : eq(createdBy, owner);
+}
+
+function createdIn({ from, to }: TimeSpan): SQL | undefined {
+  return and(gte(patients.createdAt, from), lt(patients.createdAt, to));
+}
+
+export function sqliteOverview(db: Database): OverviewRepository {
+  return {
+    async counts(viewer) {
+      const counts = { draft: 0, pending: 0, uploading: 0, failed: 0, uploaded: 0 };
+      const rows = await db.select().from(ownerCounts).where(shownTo(viewer, ownerCounts.createdBy));
+      for (const { status, total } of rows) counts[status] += total;
+      return counts;
+    },
+
+    registeredIn: (viewer, span) => selectPatients(db, and(createdIn(span), shownTo(viewer))),
+
+    async countSubmittedIn(viewer, span) {
+      const submitted = and(createdIn(span), shownTo(viewer), ne(patients.status, 'draft'));
+      return (await db.select({ total: count() }).from(patients).where(submitted))[0]?.total ?? 0;
+    },
+
+    visitsOf: (viewer, personId) =>
+      selectPatients(db, and(or(eq(patients.localId, personId), eq(patients.personId, personId)), shownTo(viewer))),
+  };
+}

@@ -1,0 +1,24 @@
+import { ownerShownTo, type Viewer } from '@/lib/domain/session';
+import type { OverviewRepository, TimeSpan } from '@/lib/storage/repository/overview';
+
+import type { MemoryState } from './state';
+
+export function memoryOverview(state: MemoryState): OverviewRepository {
+  const shownTo = (viewer: Viewer) =>
+    state.rows
+      .map(({ patient }) => patient)
+      .filter(({ createdBy }) => [null, createdBy].includes(ownerShownTo(viewer)));
+  const createdIn = (viewer: Viewer, { from, to }: TimeSpan) =>
+    shownTo(viewer).filter(({ createdAt }) => createdAt >= from && createdAt < to);
+  return {
+    async counts(viewer) {
+      const counts = { draft: 0, pending: 0, uploading: 0, failed: 0, uploaded: 0 };
+      for (const { upload } of shownTo(viewer)) counts[upload.status] += 1;
+      return counts;
+    },
+    registeredIn: async (viewer, span) => createdIn(viewer, span),
+    countSubmittedIn: async (viewer, span) =>
+      createdIn(viewer, span).filter(({ upload }) => upload.status !== 'draft').length,
+    visitsOf: async (viewer, id) => shownTo(viewer).filter(({ localId, personId }) => [localId, personId].includes(id)),
+  };
+}
