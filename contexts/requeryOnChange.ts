@@ -22,7 +22,8 @@ export function requeryOnChange(changes: Source<Change>, client: QueryClient): (
     while (unanswered.length > 0) {
       const round = unanswered;
       unanswered = [];
-      const predicate = ({ meta }: Query): boolean => round.some((each) => meta?.isAffectedBy(each));
+      const predicate = ({ meta }: Query): boolean =>
+        round.some((each) => each.topic === 'repaired' || meta?.isAffectedBy(each));
       // A query under way may have read before the change, and invalidating doesn't restart a first load.
       await client.refetchQueries({ predicate, fetchStatus: 'fetching' }, { cancelRefetch: false });
       await client.invalidateQueries({ predicate });

@@ -6,11 +6,11 @@ import { pathToFileURL } from 'node:url';
 
 import { ROOT, run } from './run.mjs';
 
-const COMMON_SOURCES = ['package-lock.json', 'scripts/build.mjs', 'data', 'lib'];
+const COMMON_SOURCES = ['package-lock.json', 'scripts/build.mjs', 'constants', 'data', 'lib'];
 // prettier-ignore
 const APP_SOURCES = [
   ...COMMON_SOURCES, 'index.ts', 'app.json', 'app.config.js', 'babel.config.js', 'metro.config.js',
-  'app', 'assets', 'components', 'constants', 'contexts', 'hooks', 'patches', 'utils',
+  'app', 'assets', 'components', 'contexts', 'hooks', 'patches', 'utils',
 ];
 
 function filesUnder(source) {

@@ -37,7 +37,7 @@ export function Input({ label, invalid, leading, trailing, onFocus, onBlur, ...p
         {leading}
         <TextInput
           aria-label={label}
-          // On a shared phone, ask the keyboard not to rewrite a name, and autofill not to keep it.
+          // The keyboard must not rewrite a name. plugins/withPrivateKeyboard.js asks Android's not to learn one.
           autoCorrect={false}
           autoComplete="off"
           spellCheck={false}

@@ -1,7 +1,5 @@
-import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 
-import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { BLANK_FORM } from '@/lib/domain/formText';
@@ -9,6 +7,7 @@ import { BLANK_FORM } from '@/lib/domain/formText';
 import { scratchFolder } from '../server/harness';
 import { apiOver } from '../support/link';
 import { Phone } from '../support/phone';
+import { openPhoneCopy } from '../support/phoneDatabase';
 import { frozenFile, frozenJson } from './frozen';
 import { frozenServer } from './frozenServer';
 
@@ -17,8 +16,7 @@ const registrar = shown.users[1];
 
 async function upgradedPhone() {
   const file = path.join(scratchFolder(), 'patients.db');
-  copyFileSync(frozenFile('device.db'), file);
-  const phone = new Phone(new Sqlite(file));
+  const phone = new Phone(openPhoneCopy(frozenFile('device.db'), file));
   onTestFinished(() => void phone.database.close());
   phone.time = time;
   phone.secrets.set('token', keystore.token);
