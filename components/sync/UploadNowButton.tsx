@@ -10,7 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import type { PassResult } from '@/lib/sync/uploader';
 
 function ResultNotice({ result: { end, uploaded, failed } }: { result: PassResult }): ReactNode {
-  const ranThrough = end === 'finished' || end === 'nothing_due' || end === 'batch_failed';
+  const ranThrough = end === 'finished' || end === 'nothing_due' || end === 'batch_failed' || end === 'interrupted';
   const tally = uploaded + failed > 0 ? syncCenter.passTally(uploaded, failed) : null;
   const message = ranThrough
     ? (tally ?? syncCenter.nothingToUpload)

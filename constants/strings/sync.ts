@@ -1,7 +1,12 @@
+import { isCodedField } from '@/lib/domain/fields';
 import type { StatusEvent } from '@/lib/domain/patient';
+import { rejectedFields, type RejectedField } from '@/lib/domain/rejection';
 import type { Failure } from '@/lib/domain/uploadState';
 
 import { counted } from './common';
+import { fieldLabels } from './form';
+
+const rejectedNames: Record<RejectedField, string> = { ...fieldLabels, dateOfBirth: 'Date of birth', siteId: 'Site' };
 
 const failures: Record<Failure['code'], string> = {
   no_connection: 'The connection dropped',
@@ -18,13 +23,24 @@ const failures: Record<Failure['code'], string> = {
   unanswered: 'The server did not confirm this record',
 };
 
-export function failureMessage({ code, detail }: Failure): string {
+function whatToChange(fields: RejectedField[]): string {
+  const names = fields.map((field) => rejectedNames[field]).join(', ');
+  return fields.every((field) => field === 'siteId' || isCodedField(field))
+    ? `The office doesn’t have what was chosen for ${names}. Tap Edit and choose another.`
+    : `The office can’t accept what was entered for ${names}. Tap Edit and correct it.`;
+}
+
+export function failureMessage(failure: Failure): string {
+  const { code, detail } = failure;
+  const fields = rejectedFields(failure);
+  if (fields.length > 0) return whatToChange(fields);
   return detail ? `${failures[code]} (${detail}).` : `${failures[code]}.`;
 }
 
 export const eventNames = {
   ...failures,
   edited: 'Edited',
+  damaged: 'Needs repair',
   interrupted: 'The upload was interrupted',
   postponed: 'Put off until the next upload',
   uploaded: 'Uploaded',

@@ -18,7 +18,8 @@ import type { UploadLogEntry } from '@/lib/storage/repository/uploadLog';
 
 import type { Holds } from './holds';
 
-export type Mode = 'automatic' | 'manual';
+/** A background pass is an automatic one that can't wait for a slip to be mended: the app may not run again soon. */
+export type Mode = 'automatic' | 'background' | 'manual';
 
 export interface Claim {
   id: string;

@@ -30,7 +30,7 @@ export function createGate({ network, now }: Dependencies, sessions: Sessions, s
     if (pause) return pause;
     const { connected, wifi } = await network.current();
     if (!connected) return 'offline';
-    if (mode === 'automatic' && !wifi && (await settings.wifiOnly())) return 'needs_wifi';
+    if (mode !== 'manual' && !wifi && (await settings.wifiOnly())) return 'needs_wifi';
     return wait && wait.signInId === session?.signInId && now() >= wait.from && now() < wait.until
       ? 'server_busy'
       : null;

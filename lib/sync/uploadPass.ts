@@ -11,7 +11,7 @@ import { pausesQueue, postponed, verdictsOn } from './verdicts';
 import { sendWithdrawals } from './withdrawals';
 
 /** Why a pass ended. */
-export type PassEnd = Obstacle | 'nothing_due' | 'finished' | 'unreachable' | 'batch_failed';
+export type PassEnd = Obstacle | 'nothing_due' | 'finished' | 'unreachable' | 'batch_failed' | 'interrupted';
 
 export interface PassObserver {
   onHealth(healthy: boolean): void;
@@ -24,14 +24,19 @@ export interface PassParts {
   claims: Claims;
   gate: Gate;
   observer: PassObserver;
+  signal: AbortSignal;
 }
 
 /** Walks the queue once, oldest first, so no record uses more than one attempt. */
-export async function runUploadPass({ dependencies, claims, gate, observer }: PassParts, mode: Mode): Promise<PassEnd> {
+export async function runUploadPass(
+  { dependencies, claims, gate, observer, signal }: PassParts,
+  mode: Mode,
+): Promise<PassEnd> {
   const { store, api, now } = dependencies;
 
   async function checkHealth(token: string): Promise<{ healthy: boolean; goAhead: boolean }> {
-    const reply = await api.health(token);
+    const reply = await api.health(token, { signal });
+    if (signal.aborted) return { healthy: false, goAhead: false };
     observer.onHealth(reply.ok);
     if (reply.ok) await store.write((repository) => noteServerTime(repository, reply, now()));
     else await logTrouble(dependencies, 'server_unreachable');
@@ -46,14 +51,18 @@ export async function runUploadPass({ dependencies, claims, gate, observer }: Pa
   async function endAfter(used: Credentials, failed: FailedReply): Promise<PassEnd | null> {
     if (pausesQueue(failed.failure)) return pauseAfter(used, failed);
     if (failed.failure.code === 'bad_request') return null;
-    if (mode === 'automatic') return 'batch_failed';
+    if (mode !== 'manual') return 'batch_failed';
     return (await checkHealth(used.token)).goAhead ? null : 'unreachable';
   }
 
   async function send(claim: Claim, credentials: Credentials): Promise<PassEnd | null> {
     const parts: WirePatient[][] = [claim.patients];
     for (let part = parts.shift(); part; part = parts.shift()) {
-      const reply = await api.uploadBatch(credentials.token, part);
+      const reply = await api.uploadBatch(credentials.token, part, { signal });
+      if (!reply.ok && signal.aborted) {
+        await claims.settle(claim, postponed([...part, ...parts.flat()]));
+        return 'interrupted';
+      }
       if (!reply.ok && reply.failure.code === 'bad_request' && part.length > 1) {
         const half = Math.ceil(part.length / 2);
         parts.unshift(part.slice(0, half), part.slice(half));
@@ -71,6 +80,7 @@ export async function runUploadPass({ dependencies, claims, gate, observer }: Pa
     return null;
   }
 
+  if (signal.aborted) return 'interrupted';
   await claims.requeueInterrupted();
   const anyDue = await claims.anyDue(mode);
   if (!anyDue && (await store.read(({ withdrawals }) => withdrawals.all())).length === 0) return 'nothing_due';
@@ -78,13 +88,14 @@ export async function runUploadPass({ dependencies, claims, gate, observer }: Pa
   const first = await gate.enter(mode);
   if (typeof first === 'string') return first;
   const { healthy, goAhead } = await checkHealth(first.token);
-  if (!goAhead) return 'unreachable';
+  if (!goAhead) return signal.aborted ? 'interrupted' : 'unreachable';
 
-  const failed = await sendWithdrawals(dependencies, first.token, healthy);
+  const failed = await sendWithdrawals(dependencies, first.token, healthy, signal);
   if (failed && pausesQueue(failed.failure)) return pauseAfter(first, failed);
 
   if (anyDue) await observer.onStart();
   for (let afterSeq = 0; ;) {
+    if (signal.aborted) return 'interrupted';
     // The network, the setting and the user can all change during a long pass.
     const credentials = await gate.enter(mode);
     if (typeof credentials === 'string') return credentials;

@@ -21,8 +21,11 @@ export interface UploaderActivity {
 }
 
 export interface Uploader {
-  /** Runs a pass once the one under way has ended. Never rejects. */
-  run(mode: Mode): Promise<PassResult>;
+  /**
+   * Runs a pass once the one under way has ended. Never rejects. `signal` ends this pass and those ahead of it, with
+   * no attempt used; the result still waits for their database work.
+   */
+  run(mode: Mode, options?: { signal?: AbortSignal }): Promise<PassResult>;
   activity(): UploaderActivity;
   /** Fires when the activity changes, and when a pass ends. */
   changed: Source;
@@ -33,6 +36,7 @@ export function createUploader(dependencies: Dependencies, claims: Claims, gate:
   const enqueue = createSerialQueue();
   const changed = createSignal();
   const waiting = new Map<Mode, Promise<PassResult>>();
+  const unfinished = new Set<AbortController>();
   // A poor signal is nobody's fault, and any other failure is news only the first time.
   const unremarkable = new Set<Failure['code']>(['no_connection', 'timeout']);
   let activity: UploaderActivity = { progress: null, trouble: null };
@@ -49,7 +53,7 @@ export function createUploader(dependencies: Dependencies, claims: Claims, gate:
     unremarkable.add(code);
   }
 
-  async function pass(mode: Mode): Promise<PassResult> {
+  async function pass(mode: Mode, signal: AbortSignal): Promise<PassResult> {
     const tally = { uploaded: 0, failed: 0 };
     const observer: PassObserver = {
       onHealth: (healthy) => show({ trouble: healthy ? null : 'unreachable' }),
@@ -67,7 +71,7 @@ export function createUploader(dependencies: Dependencies, claims: Claims, gate:
       },
     };
     try {
-      const end = await runUploadPass({ dependencies, claims, gate, observer }, mode);
+      const end = await runUploadPass({ dependencies, claims, gate, observer, signal }, mode);
       show({
         progress: null,
         trouble: activity.trouble === 'unreachable' && end !== 'nothing_due' ? 'unreachable' : null,
@@ -81,18 +85,30 @@ export function createUploader(dependencies: Dependencies, claims: Claims, gate:
     }
   }
 
+  function schedule(mode: Mode): Promise<PassResult> {
+    const abort = new AbortController();
+    const result = enqueue(() => {
+      waiting.delete(mode);
+      return pass(mode, abort.signal).finally(() => {
+        unfinished.delete(abort);
+        changed.emit();
+      });
+    });
+    unfinished.add(abort);
+    waiting.set(mode, result);
+    return result;
+  }
+
   return {
     changed,
     activity: () => activity,
-    run(mode) {
+    run(mode, { signal } = {}) {
       // Triggers that arrive during a pass share the one pass that follows it.
-      const next =
-        waiting.get(mode) ??
-        enqueue(() => {
-          waiting.delete(mode);
-          return pass(mode).finally(changed.emit);
-        });
-      waiting.set(mode, next);
+      const next = waiting.get(mode) ?? schedule(mode);
+      const passes = [...unfinished];
+      const stop = (): void => passes.forEach((each) => each.abort());
+      if (signal?.aborted) stop();
+      signal?.addEventListener('abort', stop);
       return next;
     },
   };

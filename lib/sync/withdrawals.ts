@@ -14,12 +14,13 @@ export async function sendWithdrawals(
   dependencies: Dependencies,
   token: string,
   healthy: boolean,
+  signal: AbortSignal,
 ): Promise<FailedReply | null> {
   const { store, api, now } = dependencies;
   const queued = await store.read(({ withdrawals }) => withdrawals.all());
   for (let start = 0; start < queued.length; start += LIMITS.batchSize) {
     const sent = queued.slice(start, start + LIMITS.batchSize);
-    const reply = await api.withdraw(token, sent);
+    const reply = await api.withdraw(token, sent, { signal });
     if (!reply.ok && !(healthy && reply.failure.code === 'not_found')) {
       await logTrouble(dependencies, reply.failure.code);
       return reply;

@@ -65,7 +65,7 @@ export class World {
     await this.launch();
     await this.signIn();
     await this.app.masterSync.pull('changes');
-    this.siteId = (await this.app.lists.sites())[0]!.id;
+    this.siteId = (await this.app.lists.siteOptions('')).items[0]!.id;
     this.healthy = false;
   }
 

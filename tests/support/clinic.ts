@@ -78,7 +78,8 @@ export class Clinic {
   upload = async (localId: string) => (await this.record(localId)).upload;
   counts = async () => (await this.app.syncStatus()).counts;
   queueState = async () => (await this.app.syncStatus()).queueState;
-  sync = () => this.app.uploader.run('automatic');
+  /** An automatic pass that doesn't wait 30 s after a Submit. */
+  sync = () => this.app.uploader.run('background');
   uploadNow = () => this.app.uploader.run('manual');
   sent = (path: string) => this.requests.filter((request) => request.path === path);
   batchSizes = () => this.sent(BATCH).map((request) => patientsIn(request).length);
@@ -105,6 +106,6 @@ export async function openClinic(email = REGISTRAR) {
   await clinic.relaunch();
   await clinic.signIn(email);
   await clinic.app.masterSync.pull('changes');
-  clinic.siteId = (await clinic.app.lists.sites())[0]!.id;
+  clinic.siteId = (await clinic.app.lists.siteOptions('')).items[0]!.id;
   return clinic;
 }

@@ -1,0 +1,13 @@
+import { ALL_FIELDS, type FieldName } from './fields';
+import type { Failure } from './uploadState';
+
+export type RejectedField = FieldName | 'siteId';
+
+const EDITABLE: RejectedField[] = ['siteId', ...ALL_FIELDS.map(({ name }) => name)];
+
+/** The fields that the server named when it refused a record, as in "villageCode: unknown_code; vitals.spo2Pct: …". */
+export function rejectedFields(failure: Failure | null): RejectedField[] {
+  if (failure?.code !== 'rejected') return [];
+  const named = (failure.detail ?? '').split('; ').map((fault) => /^(?:vitals\.)?(\w+): /.exec(fault)?.[1]);
+  return EDITABLE.filter((field) => named.includes(field));
+}
