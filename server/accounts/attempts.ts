@@ -1,50 +1,55 @@
 import { SECOND, timestamp } from '@/lib/domain/time';
 
 import type { Database } from '../database/tables';
-import { inWriteTurn } from '../database/transactions';
 import type { SignInLimits } from '../limits';
 import { fingerprint } from './secrets';
 
-/**
- * Counts an attempt as failed before its password is checked, so that parallel guesses can't pass the limit.
- * Resolves to the seconds to wait, or 0 to go ahead. A refused attempt isn't counted: one person who keeps trying
- * must not use up the allowance of a whole clinic's address.
- */
-export function countAttempt(db: Database, email: string, address: string, limits: SignInLimits): Promise<number> {
+/** The failures that count. One far ahead was made while the clock was wrong. */
+function countedSpan({ windowMs }: SignInLimits): { after: string; until: string } {
+  const now = Date.now();
+  return { after: timestamp(now - windowMs), until: timestamp(now + windowMs) };
+}
+
+/** 0 means go ahead. */
+export async function secondsToWait(
+  db: Database,
+  email: string,
+  address: string,
+  limits: SignInLimits,
+): Promise<number> {
+  const { after, until } = countedSpan(limits);
+  const waitMs = async (column: 'emailHash' | 'address', value: string, limit: number): Promise<number> => {
+    const nextToLapse = await db
+      .selectFrom('signInAttempts')
+      .select('at')
+      .where(column, '=', value)
+      .where('at', '>', after)
+      .where('at', '<=', until)
+      .orderBy('at', 'desc')
+      .limit(1)
+      .offset(limit - 1)
+      .executeTakeFirst();
+    return nextToLapse ? Date.parse(nextToLapse.at) - Date.parse(after) : 0;
+  };
+  const longestWait = Math.max(
+    await waitMs('emailHash', fingerprint(email), limits.perAccount),
+    await waitMs('address', address, limits.perAddress),
+  );
+  return Math.ceil(longestWait / SECOND);
+}
+
+/** Only a wrong password counts: one person who keeps trying while refused must not use up a clinic's allowance. */
+export async function countFailure(trx: Database, email: string, address: string, limits: SignInLimits): Promise<void> {
+  const { after, until } = countedSpan(limits);
+  await trx
+    .deleteFrom('signInAttempts')
+    .where((eb) => eb.or([eb('at', '<=', after), eb('at', '>', until)]))
+    .execute();
   // Hashed, because people sometimes type a password into the e-mail field.
-  const emailHash = fingerprint(email);
-  return inWriteTurn(db, 'accounts', async (trx) => {
-    const now = Date.now();
-    const windowStart = now - limits.windowMs;
-    await trx
-      .deleteFrom('signInAttempts')
-      .where((eb) => eb.or([eb('at', '<=', timestamp(windowStart)), eb('at', '>', timestamp(now + limits.windowMs))]))
-      .execute();
-
-    const waitMs = async (column: 'emailHash' | 'address', value: string, limit: number): Promise<number> => {
-      const nextToLapse = await trx
-        .selectFrom('signInAttempts')
-        .select('at')
-        .where(column, '=', value)
-        .orderBy('at', 'desc')
-        .limit(1)
-        .offset(limit - 1)
-        .executeTakeFirst();
-      return nextToLapse ? Date.parse(nextToLapse.at) - windowStart : 0;
-    };
-    const longestWait = Math.max(
-      await waitMs('emailHash', emailHash, limits.perAccount),
-      await waitMs('address', address, limits.perAddress),
-    );
-
-    if (longestWait === 0) {
-      await trx
-        .insertInto('signInAttempts')
-        .values({ emailHash, address, at: timestamp(now) })
-        .execute();
-    }
-    return Math.ceil(longestWait / SECOND);
-  });
+  await trx
+    .insertInto('signInAttempts')
+    .values({ emailHash: fingerprint(email), address, at: timestamp(Date.now()) })
+    .execute();
 }
 
 export async function forgetAttempts(trx: Database, email: string): Promise<void> {

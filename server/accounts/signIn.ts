@@ -1,13 +1,13 @@
-import { timestamp } from '@/lib/domain/time';
-import type { LoginReply } from '@/lib/domain/wire/accounts';
+import { tidyEmail, type LoginReply } from '@/lib/domain/wire/accounts';
 
 import type { Database } from '../database/tables';
 import type { UserRow } from '../database/tables/accounts';
 import { inWriteTurn } from '../database/transactions';
-import { SERVER_LIMITS, type SignInLimits } from '../limits';
-import { countAttempt, forgetAttempts } from './attempts';
-import { fingerprint, hashPassword, passwordMatches, randomSecret, type PasswordCost } from './secrets';
-import { findUser, requireUser, tidyEmail } from './users';
+import type { SignInLimits } from '../limits';
+import { countFailure, forgetAttempts, secondsToWait } from './attempts';
+import { hashPassword, passwordMatches, type PasswordCost } from './secrets';
+import { issueToken } from './tokens';
+import { findUser } from './users';
 
 export interface SignInPolicy {
   limits: SignInLimits;
@@ -20,51 +20,58 @@ export type SignInResult =
   | { outcome: 'disabled' }
   | { outcome: 'too_many_attempts'; waitSeconds: number };
 
-async function issueToken(trx: Database, user: UserRow): Promise<LoginReply> {
-  const token = randomSecret();
-  const now = Date.now();
-  const expiresAt = timestamp(now + SERVER_LIMITS.tokenMs);
-  await trx.deleteFrom('tokens').where('expiresAt', '<=', timestamp(now)).execute();
-  await trx
-    .insertInto('tokens')
-    .values({ tokenHash: fingerprint(token), userId: user.id, expiresAt })
-    .execute();
-  return { userId: user.id, email: user.email, role: user.role, token, tokenExpiresAt: expiresAt };
+interface Attempt {
+  email: string;
+  password: string;
+  address: string;
 }
 
-export async function signIn(
-  db: Database,
-  attempt: { email: string; password: string; address: string },
-  policy: SignInPolicy,
-): Promise<SignInResult> {
-  const email = tidyEmail(attempt.email);
-  const waitSeconds = await countAttempt(db, email, attempt.address, policy.limits);
-  if (waitSeconds > 0) return { outcome: 'too_many_attempts', waitSeconds };
+// Few passwords are checked at once, so that a flood of guesses meets the limit before it has cost many hashes.
+const lanes: Promise<unknown>[] = Array(3).fill(Promise.resolve());
 
-  const checked = await findUser(db, email);
-  if (!checked) {
-    // Takes as long as a wrong password, so that timing doesn't tell who has an account.
-    await hashPassword(attempt.password, policy.passwordCost);
-    return { outcome: 'wrong_credentials' };
-  }
-  if (!(await passwordMatches(attempt.password, checked.passwordHash))) return { outcome: 'wrong_credentials' };
+function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+  const result = Promise.resolve(lanes.shift()).then(job);
+  lanes.push(result.catch(() => undefined));
+  return result;
+}
+
+async function userWithPassword(
+  db: Database,
+  { email, password }: Attempt,
+  cost: PasswordCost,
+): Promise<UserRow | null> {
+  const user = await findUser(db, email);
+  if (user) return (await passwordMatches(password, user.passwordHash)) ? user : null;
+  // Takes as long as a wrong password, so that timing doesn't tell who has an account.
+  await hashPassword(password, cost);
+  return null;
+}
+
+async function judge(db: Database, attempt: Attempt, { limits, passwordCost }: SignInPolicy): Promise<SignInResult> {
+  const { email, address } = attempt;
+  const overLimit = async (reader: Database): Promise<SignInResult | null> => {
+    const waitSeconds = await secondsToWait(reader, email, address, limits);
+    return waitSeconds > 0 ? { outcome: 'too_many_attempts', waitSeconds } : null;
+  };
+
+  const refusedEarly = await overLimit(db);
+  if (refusedEarly) return refusedEarly;
+  const checked = await userWithPassword(db, attempt, passwordCost);
 
   return inWriteTurn(db, 'accounts', async (trx): Promise<SignInResult> => {
-    // The office may have changed the password while it was being checked.
-    const user = await requireUser(trx, email);
-    if (user.passwordHash !== checked.passwordHash) return { outcome: 'wrong_credentials' };
+    // While the password was being checked, other guesses may have reached the limit, or the office changed it.
+    const refused = await overLimit(trx);
+    if (refused) return refused;
+    const user = await findUser(trx, email);
+    if (!user || user.passwordHash !== checked?.passwordHash) {
+      await countFailure(trx, email, address, limits);
+      return { outcome: 'wrong_credentials' };
+    }
     await forgetAttempts(trx, email);
     return user.enabled ? { outcome: 'signed_in', reply: await issueToken(trx, user) } : { outcome: 'disabled' };
   });
 }
 
-/** Read on every request and never cached, so that disabling an account takes effect at once. */
-export function holderOfToken(db: Database, token: string): Promise<Pick<UserRow, 'id' | 'enabled'> | undefined> {
-  return db
-    .selectFrom('tokens')
-    .innerJoin('users', 'users.id', 'tokens.userId')
-    .select(['users.id', 'users.enabled'])
-    .where('tokenHash', '=', fingerprint(token))
-    .where('expiresAt', '>', timestamp(Date.now()))
-    .executeTakeFirst();
+export function signIn(db: Database, attempt: Attempt, policy: SignInPolicy): Promise<SignInResult> {
+  return inTurn(() => judge(db, { ...attempt, email: tidyEmail(attempt.email) }, policy));
 }

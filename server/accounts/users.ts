@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 
 import * as z from 'zod';
 
 import { characterCount, firstControlCharacter } from '@/lib/domain/text';
-import type { Role } from '@/lib/domain/wire/accounts';
+import { tidyEmail, type Role } from '@/lib/domain/wire/accounts';
 
 import type { Database } from '../database/tables';
 import type { UserRow } from '../database/tables/accounts';
@@ -12,11 +12,17 @@ import { InputError } from '../inputError';
 import { SERVER_LIMITS } from '../limits';
 import { forgetAttempts } from './attempts';
 import { hashPassword, PASSWORD_COST, type PasswordCost } from './secrets';
+import { endTokensOf } from './tokens';
 
 const emailSchema = z.email({ pattern: z.regexes.unicodeEmail }).max(SERVER_LIMITS.emailLength);
 
-export function tidyEmail(typed: string): string {
-  return typed.trim().toLowerCase().normalize('NFC');
+/**
+ * A version 8 UUID made from the address. An account that a restore lost gets the same ID when it is added again, so
+ * the records that carry that ID still lead to it.
+ */
+function userIdFor(email: string): string {
+  const hex = createHash('sha256').update(email).digest('hex');
+  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
 function isEmail(email: string): boolean {
@@ -54,7 +60,7 @@ export async function addUser(
     if (await findUser(trx, email)) throw new InputError(`${email} already has an account.`);
     await trx
       .insertInto('users')
-      .values({ id: randomUUID(), email, role: account.role, passwordHash, enabled: 1, createdAt })
+      .values({ id: userIdFor(email), email, role: account.role, passwordHash, enabled: 1, createdAt })
       .execute();
   });
 }
@@ -63,14 +69,26 @@ export function listUsers(db: Database): Promise<Pick<UserRow, 'id' | 'email' | 
   return db.selectFrom('users').select(['id', 'email', 'role', 'enabled']).orderBy('email').execute();
 }
 
+/**
+ * A disabled account's tokens stay, useless, so that their phones are told "disabled" and not only "sign in". They go
+ * when the account is enabled, before they could work again.
+ */
 export function setUserEnabled(db: Database, email: string, enabled: boolean): Promise<void> {
   return inWriteTurn(db, 'accounts', async (trx) => {
-    const { id } = await requireUser(trx, email);
+    const user = await requireUser(trx, email);
+    if (enabled && !user.enabled) await endTokensOf(trx, user.id);
     await trx
       .updateTable('users')
       .set({ enabled: enabled ? 1 : 0 })
-      .where('id', '=', id)
+      .where('id', '=', user.id)
       .execute();
+  });
+}
+
+export function setRole(db: Database, email: string, role: Role): Promise<void> {
+  return inWriteTurn(db, 'accounts', async (trx) => {
+    const { id } = await requireUser(trx, email);
+    await trx.updateTable('users').set({ role }).where('id', '=', id).execute();
   });
 }
 
@@ -80,7 +98,7 @@ export async function setPassword(db: Database, email: string, password: string,
   await inWriteTurn(db, 'accounts', async (trx) => {
     const user = await requireUser(trx, email);
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
-    await trx.deleteFrom('tokens').where('userId', '=', user.id).execute();
+    if (user.enabled) await endTokensOf(trx, user.id);
     await forgetAttempts(trx, user.email);
   });
 }

@@ -1,8 +1,8 @@
-import { Option, type Command } from 'commander';
+import { Argument, Option, type Command } from 'commander';
 
-import { ROLES, type Role } from '@/lib/domain/wire/accounts';
+import { ROLES, tidyEmail, type Role } from '@/lib/domain/wire/accounts';
 
-import { addUser, listUsers, requireUser, setPassword, setUserEnabled, tidyEmail } from '../accounts/users';
+import { addUser, listUsers, requireUser, setPassword, setRole, setUserEnabled } from '../accounts/users';
 import { readNewPassword } from './password';
 import { withDatabase } from './settings';
 
@@ -27,6 +27,11 @@ async function switchAccount(email: string, enabled: boolean): Promise<void> {
   console.log(`${enabled ? 'Enabled' : 'Disabled'} ${tidyEmail(email)}.`);
 }
 
+async function changeRole(email: string, role: Role): Promise<void> {
+  await withDatabase({ create: false }, (db) => setRole(db, email, role));
+  console.log(`${tidyEmail(email)} is now a ${role}. Phones learn it at their next connection.`);
+}
+
 function changePassword(typedEmail: string): Promise<void> {
   return withDatabase({ create: false }, async (db) => {
     const { email } = await requireUser(db, typedEmail);
@@ -44,12 +49,17 @@ export function addUserCommands(program: Command): void {
     .action(add);
   user.command('list').description('show each account with its id, role and state').action(list);
   user
+    .command('role <email>')
+    .description("change the account's role")
+    .addArgument(new Argument('<role>', 'what the account may do').choices(ROLES))
+    .action(changeRole);
+  user
     .command('disable <email>')
-    .description("refuse the account's requests from now on")
+    .description("end the account's sign-ins for good, and refuse new ones")
     .action((email: string) => switchAccount(email, false));
   user
     .command('enable <email>')
-    .description('let a disabled account work again')
+    .description('let a disabled account sign in again')
     .action((email: string) => switchAccount(email, true));
   user.command('password <email>').description('set a new password, and end old sign-ins').action(changePassword);
 }

@@ -1,12 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
-import type { LoginReply } from '@/lib/domain/wire/accounts';
+import type { Account, LoginReply } from '@/lib/domain/wire/accounts';
 
 import { signIn, type SignInPolicy, type SignInResult } from '../accounts/signIn';
+import { endToken } from '../accounts/tokens';
 import type { Database } from '../database/tables';
 import { HttpError, parseOrRefuse } from './errors';
-import { ACCOUNT_DISABLED } from './requireToken';
+import { ACCOUNT_DISABLED, bearerToken, requireToken } from './requireToken';
 
 const credentialsSchema = z.object({ email: z.string(), password: z.string() });
 
@@ -29,5 +30,13 @@ export function addAccountRoutes(app: FastifyInstance, db: Database, policy: Sig
   app.post('/auth/login', async (request) => {
     const credentials = parseOrRefuse(credentialsSchema, request.body, '{email, password}, both text');
     return replyToSignIn(await signIn(db, { ...credentials, address: request.ip }, policy));
+  });
+
+  app.get('/auth/me', (request): Promise<Account> => requireToken(db, request));
+
+  app.post('/auth/logout', async (request) => {
+    await requireToken(db, request);
+    await endToken(db, bearerToken(request));
+    return { ok: true };
   });
 }

@@ -1,9 +1,10 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import * as z from 'zod';
 
 import { DAY, MINUTE } from '@/lib/domain/time';
 import { loginReplySchema } from '@/lib/domain/wire/accounts';
 import { hashPassword, PASSWORD_COST, passwordMatches } from '@/server/accounts/secrets';
-import { addUser, setPassword } from '@/server/accounts/users';
+import { addUser, setPassword, setRole } from '@/server/accounts/users';
 import { SIGN_IN_LIMITS } from '@/server/limits';
 
 import { CHEAP_PASSWORD_COST } from '../support/server';
@@ -13,6 +14,11 @@ afterEach(() => void vi.useRealTimers());
 
 function moveClock(ms: number) {
   vi.setSystemTime(Date.now() + ms);
+}
+
+async function statusesOf(client) {
+  const calls = [client.send('/auth/me'), client.pull(), client.upload(aPatient()), client.withdraw()];
+  return (await Promise.all(calls)).map(({ status }) => status);
 }
 
 test('a password hash is salted, slow by default, and blind to how accents are composed', async () => {
@@ -56,12 +62,61 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect(await exportPatients()).toEqual([]);
   });
 
-  test('disabling takes effect on the next request, and enabling undoes it', async () => {
-    const { phone, setUserEnabled } = await startApi(engine);
-    await setUserEnabled(REGISTRAR, false);
-    expect(await phone.upload(aPatient())).toMatchObject({ status: 403, body: { error: 'Account disabled' } });
+  test('disabling ends tokens for good, and says "disabled" to them until the account is enabled', async () => {
+    const { db, phone, stranger, setUserEnabled } = await startApi(engine);
     await setUserEnabled(REGISTRAR, true);
     expect((await phone.pull()).status).toBe(200);
+
+    await setUserEnabled(REGISTRAR, false);
+    await setPassword(db, REGISTRAR, 'another password', CHEAP_PASSWORD_COST);
+    expect(await phone.upload(aPatient())).toMatchObject({ status: 403, body: { error: 'Account disabled' } });
+    moveClock(90 * DAY);
+    expect((await phone.send('/auth/me')).status).toBe(403);
+    moveClock(-90 * DAY);
+
+    await setUserEnabled(REGISTRAR, true);
+    expect(await statusesOf(phone)).toEqual([401, 401, 401, 401]);
+    expect((await stranger.login(REGISTRAR, 'another password')).status).toBe(200);
+  });
+
+  test('signing out ends that token, and not the same user’s on another phone', async () => {
+    const { url, phone } = await startApi(engine);
+    const otherPhone = await signedIn(url);
+    expect(await phone.post('/auth/logout', {})).toMatchObject({ status: 200, body: { ok: true } });
+    expect(await statusesOf(phone)).toEqual([401, 401, 401, 401]);
+    expect((await phone.post('/auth/logout', {})).status).toBe(401);
+    expect(await statusesOf(otherPhone)).toEqual([200, 200, 200, 200]);
+  });
+
+  test('a token’s holder is told of a new role', async () => {
+    const { db, phone } = await startApi(engine);
+    await setRole(db, REGISTRAR, 'supervisor');
+    expect((await phone.send('/auth/me')).body).toEqual({ userId: phone.userId, email: REGISTRAR, role: 'supervisor' });
+  });
+
+  test('a clock 10 years ahead for one sign-in ends no other token, and leaves no lasting one', async () => {
+    const { url, phone, stranger } = await startApi(engine);
+    moveClock(3650 * DAY);
+    const duringJump = await signedIn(url);
+    for (let count = 0; count < 10; count += 1) await stranger.login(COLLEAGUE, 'guess');
+    moveClock(-3650 * DAY);
+    expect((await phone.pull()).status).toBe(200);
+    expect((await duringJump.pull()).status).toBe(401);
+    expect((await stranger.login(COLLEAGUE)).status).toBe(200);
+  });
+
+  test('an account that is added again after a restore has the same ID', async () => {
+    const [before, after] = [await startApi(engine), await startApi(engine)];
+    expect(after.phone.userId).toBe(before.phone.userId);
+    expect(z.uuid().safeParse(after.phone.userId).success).toBe(true);
+    expect((await signedIn(after.url, COLLEAGUE)).userId).not.toBe(after.phone.userId);
+  });
+
+  test('15 right sign-ins at once all succeed, even one try short of the limit', async () => {
+    const { stranger } = await startApi(engine);
+    for (let count = 0; count < 9; count += 1) await stranger.login(REGISTRAR, 'guess');
+    const replies = await Promise.all(Array.from({ length: 15 }, () => stranger.login(REGISTRAR)));
+    expect(replies.map(({ status }) => status)).toEqual(Array(15).fill(200));
   });
 
   test("a new password ends that account's tokens, and no one else's", async () => {
