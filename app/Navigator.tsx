@@ -6,7 +6,7 @@ import { Portal } from 'react-native-paper';
 import { navigationTheme } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { SessionContext } from '@/contexts/SessionContext';
-import { useCurrentSite, useStoredSession } from '@/hooks/accountQueries';
+import { useCurrentSite, useNoOpenSite, useStoredSession } from '@/hooks/accountQueries';
 import { hasExpired, type StaffSession } from '@/lib/domain/session';
 
 import { DetailScreen } from './DetailScreen';
@@ -21,8 +21,13 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** The site is asked for here, under any open form, so that a site closing mid-entry loses nothing. */
 function Home({ navigation }: StackProps<'Home'>): ReactNode {
   const site = useCurrentSite();
-  if (site === undefined) return null;
-  return site?.active ? <Tabs /> : <SitePickerScreen onSignIn={() => navigation.navigate('SignInAgain')} />;
+  const noOpenSite = useNoOpenSite();
+  if (site === undefined || noOpenSite === undefined) return null;
+  return site?.active || noOpenSite ? (
+    <Tabs />
+  ) : (
+    <SitePickerScreen onSignIn={() => navigation.navigate('SignInAgain')} />
+  );
 }
 
 function ChangeSite({ navigation }: StackProps<'ChangeSite'>): ReactNode {

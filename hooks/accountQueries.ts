@@ -24,3 +24,12 @@ export function useCurrentSite(): Site | null | undefined {
   const { userId } = useSession();
   return useDeviceQuery(['site', userId], ['settings', 'master'], () => settings.site(userId));
 }
+
+/** True once the lists have come and hold no site to choose. */
+export function useNoOpenSite(): boolean | undefined {
+  const { lists, masterSync } = useServices();
+  return useDeviceQuery(['noOpenSite'], ['master', 'masterState'], async () => {
+    const { lastSyncedAt } = await masterSync.state();
+    return lastSyncedAt !== null && (await lists.siteOptions('')).items.length === 0;
+  });
+}

@@ -41,6 +41,7 @@ export const settings = {
   roles: { registrar: 'Registrar', supervisor: 'Supervisor' } satisfies Record<Role, string>,
   device: 'Device ID',
   signInAgain: 'Sign in again',
+  switchUser: 'Switch user',
   signOut: 'Sign out',
   notUploaded: (count: number): string => `${counted(count, 'record')} not uploaded`,
   blockedBody: 'You can sign out once they are uploaded. A colleague can sign in without your signing out.',

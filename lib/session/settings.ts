@@ -23,8 +23,7 @@ export function createSettings({ store, preferences }: Dependencies): Settings {
     changed,
     async site(userId) {
       const siteId = await preferences.getItem(siteKey(userId));
-      const sites = await store.read(({ master }) => master.sites());
-      return sites.find(({ id }) => id === siteId) ?? null;
+      return siteId === null ? null : store.read(({ master }) => master.site(siteId));
     },
     async chooseSite(userId, siteId) {
       await preferences.setItem(siteKey(userId), siteId);
