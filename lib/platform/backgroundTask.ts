@@ -1,29 +1,25 @@
-import * as BackgroundFetch from 'expo-background-fetch';
-import * as TaskManager from 'expo-task-manager';
+import { defineTask } from 'expo-task-manager';
 
-// expo-background-fetch is deprecated for expo-background-task, so only this file knows of it.
+import { RESULTS, schedule, TIME_ALLOWED } from './backgroundScheduler';
 
 const TASK = 'upload-patients';
-const INTERVAL_SECONDS = 15 * 60;
-/** iOS ends an app that takes 30 s. A batch cut short is sent again. */
-const TIME_ALLOWED = 25_000;
-
-const { NewData, NoData, Failed } = BackgroundFetch.BackgroundFetchResult;
+const INTERVAL_MINUTES = 15;
 
 /** Call from the entry file: the system may start the app for this alone, with no screen. */
 export function defineBackgroundTask(
-  upload: () => Promise<{ uploaded: number }>,
+  upload: (deadline: AbortSignal) => Promise<{ uploaded: number }>,
   report: (error: unknown) => void,
 ): void {
-  TaskManager.defineTask(TASK, async () => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const outOfTime = new Promise<null>((resolve) => (timer = setTimeout(() => resolve(null), TIME_ALLOWED)));
+  defineTask(TASK, async () => {
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), TIME_ALLOWED);
     try {
-      const result = await Promise.race([upload(), outOfTime]);
-      return result?.uploaded === 0 ? NoData : NewData;
+      // Awaited to its end: the system may stop the app once this returns, and an open transaction would lock the database.
+      const { uploaded } = await upload(deadline.signal);
+      return uploaded > 0 ? RESULTS.uploaded : RESULTS.idle;
     } catch (error) {
       report(error);
-      return Failed;
+      return RESULTS.failed;
     } finally {
       clearTimeout(timer);
     }
@@ -31,9 +27,5 @@ export function defineBackgroundTask(
 }
 
 export function scheduleBackgroundTask(): Promise<void> {
-  return BackgroundFetch.registerTaskAsync(TASK, {
-    minimumInterval: INTERVAL_SECONDS,
-    stopOnTerminate: false,
-    startOnBoot: true,
-  });
+  return schedule(TASK, INTERVAL_MINUTES);
 }
