@@ -33,9 +33,10 @@ export function stripText(thrown: unknown): Error {
 function safeFrames(frames: StackFrame[] = []): StackFrame[] {
   return frames.flatMap(({ filename = '', function: name = '', lineno, colno }) => {
     const bundle = BUNDLE.exec(filename)?.[1];
-    return bundle
-      ? [{ filename: `app:///${bundle}`, function: FUNCTION_NAME.test(name) ? name : '?', lineno, colno }]
-      : [];
+    if (!bundle) return [];
+    // In a phone's bytecode Hermes counts columns from 0, and Sentry counts them from 1.
+    const column = colno !== undefined && lineno === 1 && !bundle.endsWith('.js') ? colno + 1 : colno;
+    return [{ filename: `app:///${bundle}`, function: FUNCTION_NAME.test(name) ? name : '?', lineno, colno: column }];
   });
 }
 
@@ -49,6 +50,7 @@ export function allowListedEvent(event: ErrorEvent, thrown: unknown, versions: R
     platform: 'javascript',
     level: event.level,
     release: event.release,
+    dist: event.dist,
     tags: versions,
     exception: {
       values: [

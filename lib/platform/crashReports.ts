@@ -10,6 +10,14 @@ const KEPT_INTEGRATION = 'ReactNativeErrorHandlers';
 /** In a build with no DSN, metro.config.js leaves the SDK out of the bundle. */
 const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
 
+/** As the native build names the source maps that it uploads. */
+function buildNames(): { release: string; dist: string } {
+  const { android, ios, version } = Constants.expoConfig ?? {};
+  const [id, build] =
+    Platform.OS === 'ios' ? [ios?.bundleIdentifier, ios?.buildNumber] : [android?.package, android?.versionCode];
+  return { release: `${id}@${version}+${build}`, dist: String(build) };
+}
+
 export function startCrashReports(): void {
   if (!dsn) return;
   const versions = {
@@ -19,7 +27,7 @@ export function startCrashReports(): void {
   };
   init({
     dsn,
-    release: `patient-registry@${Constants.expoConfig?.version}`,
+    ...buildNames(),
     // The native SDK sends its own events, which never pass through `beforeSend`.
     enableNative: false,
     enableAutoSessionTracking: false,
