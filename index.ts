@@ -4,7 +4,9 @@ import { App } from '@/app/App';
 import { uploadInBackground } from '@/lib/deviceServices';
 import { defineBackgroundTask } from '@/lib/platform/backgroundTask';
 import { reportError, startCrashReports } from '@/lib/platform/crashReports';
+import { preventScreenCapture } from '@/lib/platform/screenCapture';
 
 startCrashReports();
+preventScreenCapture(reportError);
 defineBackgroundTask(uploadInBackground, reportError);
 registerRootComponent(App);

@@ -1,0 +1,3 @@
+// A page can't stop a screenshot.
+
+export function preventScreenCapture(): void {}
