@@ -5,7 +5,7 @@ import { getRandomValues, randomUUID } from 'expo-crypto';
 import { createHttpApi } from '@/lib/api/api';
 import { reportError } from '@/lib/platform/crashReports';
 import { openDeviceStore } from '@/lib/platform/database';
-import { leftFront } from '@/lib/platform/leftFront';
+import { inFront, leftFront } from '@/lib/platform/leftFront';
 import { network } from '@/lib/platform/network';
 import { secret } from '@/lib/platform/secrets';
 import { serverAddress } from '@/lib/platform/serverAddress';
@@ -21,6 +21,7 @@ async function launch(): Promise<Services> {
     store: await openDeviceStore(),
     network,
     leftFront,
+    inFront,
     secret,
     preferences: AsyncStorage,
     now: () => Date.now(),

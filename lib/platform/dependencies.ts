@@ -34,6 +34,8 @@ export interface Dependencies {
   network: Network;
   /** Fires when the app stops being the one in front. */
   leftFront: Source;
+  /** Whether the app is the one in front, in which case the phone isn't asleep. */
+  inFront(): boolean;
   /** `name` may hold letters, digits, ".", "-" and "_". */
   secret(name: string): Secret;
   preferences: Preferences;

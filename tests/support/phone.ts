@@ -53,6 +53,7 @@ export class Phone {
       store: await openSqliteStore(nodeConnection(this.database, beforeStatement)),
       network: { current: async () => this.connection, subscribe: this.networkChanged.subscribe },
       leftFront: this.leftFront,
+      inFront: () => true,
       secret: (name) => ({
         read: () =>
           this.keystoreLocked ? Promise.reject(new Error('Locked')) : Promise.resolve(this.secrets.get(name) ?? null),
