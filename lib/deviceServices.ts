@@ -42,6 +42,6 @@ export function getServices(): Promise<Services> {
   return launched;
 }
 
-export async function uploadInBackground(): Promise<PassResult> {
-  return (await getServices()).uploader.run('automatic');
+export async function uploadInBackground(signal: AbortSignal): Promise<PassResult> {
+  return (await getServices()).uploader.run('background', { signal });
 }
