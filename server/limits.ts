@@ -7,13 +7,16 @@ export const SERVER_LIMITS = {
   /** A full batch at every field's limit, with each character escaped, is about 700 KiB. */
   batchBytes: MIB,
   otherBodyBytes: 8 * KIB,
-  /** Twice as long as the app waits for a batch. */
-  requestMs: 2 * MINUTE,
+  /** A connection that carries nothing for this long is closed. */
+  silenceMs: 2 * MINUTE,
+  /** The largest batch, uncompressed, at 4 kbit/s. It only bounds a sender who drips on purpose. */
+  requestMs: 35 * MINUTE,
   emailLength: 254,
   passwordLengthMin: 10,
   passwordLengthMax: 200,
   /** Outlasts the 30 days that the app works offline. */
   tokenMs: 35 * DAY,
+  pageEntries: 5000,
   importBytes: 10 * MIB,
   importRows: 100_000,
   labelLength: 200,

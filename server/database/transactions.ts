@@ -2,13 +2,26 @@ import { sql } from 'kysely';
 
 import { timestamp, type Timestamp } from '@/lib/domain/time';
 
+import { undoClockJump } from './clockReturns';
 import type { Database } from './tables';
 import type { Area } from './tables/master';
+
+export async function lastStampMs(db: Database, area: Area): Promise<number> {
+  const lock = await db
+    .selectFrom('writeLocks')
+    .select('lastStampMs')
+    .where('area', '=', area)
+    .executeTakeFirstOrThrow();
+  return Number(lock.lastStampMs);
+}
 
 /**
  * Writers to an area take turns, across processes, by first updating its one row. So they can't deadlock, what they
  * read stays true until they commit, and stamps rise in commit order even if a clock steps back: a reader who asks
  * for everything after the last stamp that it saw misses nothing.
+ *
+ * The patients' stamps are also read as times, so they come back with a clock that ran ahead. The lists' stamps never
+ * do: a phone keeps the greatest that it has seen.
  */
 export function inWriteTurn<Result>(
   db: Database,
@@ -17,13 +30,14 @@ export function inWriteTurn<Result>(
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
     const now = Date.now();
-    const { lastStampMs } = await trx
-      .updateTable('writeLocks')
+    const lock = trx.updateTable('writeLocks').where('area', '=', area);
+    const { lastStampMs: next } = await lock
       .set({ lastStampMs: sql`case when last_stamp_ms < ${now} then ${now} else last_stamp_ms + 1 end` })
-      .where('area', '=', area)
       .returning('lastStampMs')
       .executeTakeFirstOrThrow();
-    return write(trx, timestamp(Number(lastStampMs)));
+    const returned = area === 'patients' ? await undoClockJump(trx, Number(next)) : null;
+    if (returned) await lock.set({ lastStampMs: returned }).execute();
+    return write(trx, timestamp(returned ?? Number(next)));
   });
 }
 

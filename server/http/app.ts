@@ -1,3 +1,4 @@
+import fastifyCompress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 
@@ -5,6 +6,7 @@ import { PASSWORD_COST, type PasswordCost } from '../accounts/secrets';
 import type { Database } from '../database/tables';
 import { SERVER_LIMITS, SIGN_IN_LIMITS, type SignInLimits } from '../limits';
 import { addAccountRoutes } from './accountRoutes';
+import { watchClock } from './clockWatch';
 import { describeFailure, HttpError, httpErrorFor } from './errors';
 import { addMasterRoutes } from './masterRoutes';
 import { requireToken } from './requireToken';
@@ -39,6 +41,7 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
   const app = Fastify({
     trustProxy,
     bodyLimit: SERVER_LIMITS.otherBodyBytes,
+    connectionTimeout: SERVER_LIMITS.silenceMs,
     requestTimeout: SERVER_LIMITS.requestMs,
     frameworkErrors: answerError,
     // By default such a key in one record would fail its whole batch.
@@ -54,6 +57,7 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
     reply.headers(REPLY_HEADERS);
   });
   if (log) {
+    watchClock(app, db, log);
     app.addHook('onResponse', async ({ method, routeOptions, userId }, { statusCode, elapsedTime }) => {
       log({
         method,
@@ -70,6 +74,8 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
   app.register(async (scope) => {
     // Checked before the body is read.
     scope.addHook('onRequest', (request) => requireToken(db, request));
+    // A route's limit on the body also counts it after decompression.
+    await scope.register(fastifyCompress, { encodings: ['gzip'], requestEncodings: ['gzip', 'identity'] });
     addMasterRoutes(scope, db);
     addUploadRoutes(scope, db);
   });

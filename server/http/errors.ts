@@ -22,7 +22,7 @@ export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown, e
 
 const FRAMEWORK_MESSAGES: Record<number, string> = {
   413: `The body is too large: the limit is ${SERVER_LIMITS.batchBytes / MIB} MiB for a batch, and ${SERVER_LIMITS.otherBodyBytes} bytes otherwise`,
-  415: 'Send the body as application/json',
+  415: 'Send the body as application/json, plain or with Content-Encoding: gzip',
 };
 
 export function httpErrorFor(error: FastifyError | HttpError): HttpError {

@@ -1,16 +1,30 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
+import { firstControlCharacter } from '@/lib/domain/text';
+
 import type { Database } from '../database/tables';
+import { SERVER_LIMITS } from '../limits';
+import { pullMasterPage } from '../master/pages';
 import { pullMaster } from '../master/read';
 import { momentSchema } from '../moment';
 import { parseOrRefuse } from './errors';
 
-const masterQuerySchema = z.object({ since: z.union([momentSchema, z.literal('')]).optional() });
+const sinceSchema = z.object({ since: z.union([momentSchema, z.literal('')]).optional() });
+
+const pageSchema = z.object({
+  limit: z.coerce.number().int().min(1).max(SERVER_LIMITS.pageEntries).optional(),
+  cursor: z
+    .string()
+    .refine((text) => firstControlCharacter(text) === undefined)
+    .default(''),
+});
 
 export function addMasterRoutes(scope: FastifyInstance, db: Database): void {
-  scope.get('/master', async (request) => {
-    const { since } = parseOrRefuse(masterQuerySchema, request.query, 'since as a time like 2027-01-31T08:00:00.000Z');
-    return pullMaster(db, since || undefined);
+  scope.get('/master', async ({ query }) => {
+    const { since } = parseOrRefuse(sinceSchema, query, 'since as a time like 2027-01-31T08:00:00.000Z');
+    const expected = `limit from 1 to ${SERVER_LIMITS.pageEntries}, and cursor as the last page gave it`;
+    const { limit, cursor } = parseOrRefuse(pageSchema, query, expected);
+    return limit ? pullMasterPage(db, cursor, limit) : pullMaster(db, since || undefined);
   });
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Timestamp } from '@/lib/domain/time';
 
 import type { Database } from '../database/tables';
@@ -82,6 +84,12 @@ async function upsert(trx: Database, rows: MasterRow[]): Promise<void> {
   }
 }
 
+async function raiseVersion(trx: Database): Promise<void> {
+  const version = (await masterVersion(trx)) + 1;
+  await trx.updateTable('registry').set({ masterVersion: version }).execute();
+  await trx.insertInto('masterMarks').values({ version, mark: randomUUID() }).execute();
+}
+
 /** All or nothing. Only the rows that differ get a new stamp, so phones pull only those. */
 export function applyChanges(db: Database, changes: MasterChange[]): Promise<ImportResult> {
   return inWriteTurn(db, 'master', async (trx, stamp) => {
@@ -94,10 +102,7 @@ export function applyChanges(db: Database, changes: MasterChange[]): Promise<Imp
         trx,
         differences.map(({ after }) => after),
       );
-      await trx
-        .updateTable('registry')
-        .set((eb) => ({ masterVersion: eb('masterVersion', '+', 1) }))
-        .execute();
+      await raiseVersion(trx);
     }
     return { version: await masterVersion(trx), differences, unchanged: changes.length - differences.length };
   });

@@ -3,9 +3,10 @@ import { stringify } from 'csv-stringify/sync';
 import type { Timestamp } from '@/lib/domain/time';
 import type { WireMasterReply } from '@/lib/domain/wire/master';
 
+import { CLOCK_SLACK } from '../database/clockReturns';
 import type { Database } from '../database/tables';
 import type { MasterRow } from '../database/tables/master';
-import { inSnapshot } from '../database/transactions';
+import { inSnapshot, lastStampMs } from '../database/transactions';
 import { CSV_FOR_SPREADSHEETS, escapeFormula } from '../spreadsheet';
 import { MASTER_COLUMNS } from './lists';
 
@@ -18,17 +19,29 @@ function entriesChangedAfter(db: Database, since: Timestamp | undefined): Promis
   return (since === undefined ? all : all.where('updatedAt', '>', since)).execute();
 }
 
+export function onTheWire(entries: MasterRow[]): Pick<WireMasterReply, 'sites' | 'items'> {
+  const lists: ReturnType<typeof onTheWire> = { sites: [], items: [] };
+  for (const entry of entries) {
+    const { id, list, code, label, sortOrder, region, updatedAt } = entry;
+    const active = entry.active === 1;
+    // A site's id is its code, so that an export's siteId can be read without a lookup.
+    if (list === 'site') lists.sites.push({ id: code, code, name: label, region, active, updatedAt });
+    else lists.items.push({ id, listType: list, code, label, ...(region && { region }), sortOrder, active, updatedAt });
+  }
+  return lists;
+}
+
+/** Such a time came from a clock that ran ahead before this registry was restored. Nothing would come after it. */
+async function isBeyondEveryStamp(db: Database, since: Timestamp): Promise<boolean> {
+  return Date.parse(since) > Math.max(await lastStampMs(db, 'master'), Date.now() + CLOCK_SLACK);
+}
+
+/** The reply in one piece, whose items have no region. */
 export function pullMaster(db: Database, since?: Timestamp): Promise<WireMasterReply> {
   return inSnapshot(db, async (trx) => {
-    const reply: WireMasterReply = { version: await masterVersion(trx), sites: [], items: [] };
-    for (const entry of await entriesChangedAfter(trx, since)) {
-      const { id, list, code, label, sortOrder, region, updatedAt } = entry;
-      const active = entry.active === 1;
-      // A site's id is its code, so that an export's siteId can be read without a lookup.
-      if (list === 'site') reply.sites.push({ id: code, code, name: label, region, active, updatedAt });
-      else reply.items.push({ id, listType: list, code, label, sortOrder, active, updatedAt });
-    }
-    return reply;
+    const after = since && (await isBeyondEveryStamp(trx, since)) ? undefined : since;
+    const { sites, items } = onTheWire(await entriesChangedAfter(trx, after));
+    return { version: await masterVersion(trx), sites, items: items.map(({ region: _region, ...item }) => item) };
   });
 }
 

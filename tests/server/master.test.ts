@@ -35,6 +35,27 @@ describe.each(ENGINES)('master data on %s', (engine) => {
     });
   });
 
+  test('pages hold each entry once, with its region if it has one, and the plain reply holds none', async () => {
+    const { phone, importMaster } = await startApi(engine);
+    await importMaster('list,code,label,region\nvillage,a_b +&,One,North\nvillage,A-b,Two,\nvillage,গ্রাম,Three,');
+    const entries = [];
+    let page = { cursor: 'from another registry', remaining: 1 };
+    while (page.remaining > 0) {
+      const { body } = await phone.send(`/master?limit=1&cursor=${encodeURIComponent(page.cursor)}`);
+      expect(body.page.fromStart).toBe(entries.length === 0);
+      entries.push(...body.sites, ...body.items);
+      page = body.page;
+    }
+    const { sites, items } = (await phone.send('/master')).body;
+    expect(entries.map(({ id }) => id).sort()).toEqual([...sites, ...items].map(({ id }) => id).sort());
+    expect(entries.filter((entry) => entry.listType && 'region' in entry)).toMatchObject([{ region: 'North' }]);
+    expect(items.filter((item) => 'region' in item)).toEqual([]);
+    const after = await phone.send(`/master?limit=1&cursor=${encodeURIComponent(page.cursor)}`);
+    expect(after.body).toEqual({ version: 2, sites: [], items: [], page });
+    for (const query of ['limit=0', 'limit=5001', 'limit=many', 'limit=1&cursor=%00', 'limit=1&cursor=a&cursor=b'])
+      expect((await phone.send(`/master?${query}`)).status, query).toBe(400);
+  });
+
   test('what a file leaves out stays, and a new entry goes last in its list', async () => {
     const { db, importMaster } = await demoRegistry(engine);
     await importMaster('list,code,label,active\nsite,S1,Old name,no');

@@ -30,6 +30,17 @@ export const masterReplySchema = z.object({
   version: z.int(),
   sites: z.array(siteSchema),
   items: z.array(masterItemSchema),
+  /** A backend without pages leaves this out, and answers by `since` in one piece. */
+  page: z
+    .object({
+      /** Where the next page, or the next pull, goes on from. */
+      cursor: z.string(),
+      /** How many entries the later pages hold. */
+      remaining: z.int().nonnegative(),
+      /** The request's cursor was absent or not this server's, so everything follows. */
+      fromStart: z.boolean(),
+    })
+    .optional(),
 });
 export type MasterReply = z.infer<typeof masterReplySchema>;
 export type WireMasterReply = z.input<typeof masterReplySchema>;

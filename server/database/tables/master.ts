@@ -25,4 +25,8 @@ export interface MasterTables {
   /** The PostgreSQL driver returns a bigint as text. */
   writeLocks: { area: Area; lastStampMs: number | string };
   masterEntries: MasterRow;
+  /** A random mark for each version of the lists. Another registry, or a restored one, can reach the same number. */
+  masterMarks: { version: number; mark: string };
+  /** The stamps that a clock gave while it ran ahead, and the time that they were replaced with. */
+  clockReturns: { returnedAt: Timestamp; firstStamp: Timestamp; lastStamp: Timestamp };
 }

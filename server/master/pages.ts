@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+
+import type { Timestamp } from '@/lib/domain/time';
+import type { WireMasterReply } from '@/lib/domain/wire/master';
+
+import type { Database } from '../database/tables';
+import { inSnapshot } from '../database/transactions';
+import { onTheWire } from './read';
+
+/** The last entry that a phone was given, and the mark of the lists at that moment. */
+interface Cursor {
+  mark: string;
+  updatedAt: Timestamp;
+  id: string;
+}
+
+/** Null unless the cursor comes from this registry's own past: not from another's, nor from after a backup. */
+async function ownCursor(db: Database, text: string): Promise<Cursor | null> {
+  const [mark = '', updatedAt = '', ...id] = text.split('_');
+  const known = await db.selectFrom('masterMarks').select('mark').where('mark', '=', mark).executeTakeFirst();
+  return known ? { mark, updatedAt, id: id.join('_') } : null;
+}
+
+/**
+ * Entries go in the order of their last change. One that changes between two pages moves to the end, so the pages
+ * add up to the lists as they stood at the last.
+ */
+export function pullMasterPage(db: Database, cursorText: string, limit: number): Promise<WireMasterReply> {
+  return inSnapshot(db, async (trx) => {
+    const from = await ownCursor(trx, cursorText);
+    const all = trx.selectFrom('masterEntries');
+    const unsent = from ? all.where(sql<boolean>`(updated_at, id) > (${from.updatedAt}, ${from.id})`) : all;
+    const entries = await unsent.selectAll().orderBy('updatedAt').orderBy('id').limit(limit).execute();
+    const { count } = await unsent.select((eb) => eb.fn.countAll().as('count')).executeTakeFirstOrThrow();
+    const { version, mark } = await trx
+      .selectFrom('masterMarks')
+      .selectAll()
+      .orderBy('version', 'desc')
+      .limit(1)
+      .executeTakeFirstOrThrow();
+    const last = entries.at(-1) ?? from;
+    const cursor = [mark, last?.updatedAt, last?.id].join('_');
+    return {
+      version,
+      ...onTheWire(entries),
+      page: { cursor, remaining: Number(count) - entries.length, fromStart: from === null },
+    };
+  });
+}
