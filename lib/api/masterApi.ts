@@ -1,16 +1,30 @@
-import type { Timestamp } from '@/lib/domain/time';
+import { SECOND, type Timestamp } from '@/lib/domain/time';
 import { masterReplySchema, type MasterReply } from '@/lib/domain/wire/master';
 
 import type { Reply } from './reply';
-import { TRANSFER_DEADLINE, type Transport } from './transport';
+import type { Transport } from './transport';
+
+/** Shorter than an upload's, since asking again costs little. */
+const PULL_SILENCE = 20 * SECOND;
 
 export interface MasterApi {
-  pullMaster(token: string, since: Timestamp | null): Promise<Reply<MasterReply>>;
+  /** A server with pages goes by `page` if it is given. Any other goes by `since`. */
+  pullMaster(
+    token: string,
+    since: Timestamp | null,
+    page?: { limit: number; cursor?: string },
+  ): Promise<Reply<MasterReply>>;
 }
 
 export function masterApi(send: Transport): MasterApi {
   return {
-    pullMaster: (token, since) =>
-      send({ token, url: '/master', params: { since }, deadline: TRANSFER_DEADLINE, replySchema: masterReplySchema }),
+    pullMaster: (token, since, page) =>
+      send({
+        token,
+        url: '/master',
+        params: { since, ...page },
+        silence: PULL_SILENCE,
+        replySchema: masterReplySchema,
+      }),
   };
 }

@@ -1,13 +1,26 @@
-import { create, type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import {
+  create,
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  type RawAxiosRequestHeaders,
+} from 'axios';
+import { gzipSync } from 'fflate';
 import type { ZodType } from 'zod';
 
 import { SECOND } from '@/lib/domain/time';
 import type { Failure } from '@/lib/domain/uploadState';
 import { errorReplySchema } from '@/lib/domain/wire/common';
 
+import { fetchAdapter } from './fetchAdapter';
 import type { FailedReply, Reply } from './reply';
 
-export const TRANSFER_DEADLINE = 60 * SECOND;
+const LONGEST_SILENCE = 60 * SECOND;
+/** 4 kbit/s. An upload that is slower than this has stalled. */
+const SLOWEST_MS_PER_BYTE = 2;
+
+/** No limit on the whole. */
+export const TRANSFER_DEADLINE = undefined;
 
 export interface TransportOptions {
   baseURL: string;
@@ -16,7 +29,10 @@ export interface TransportOptions {
 
 export interface Request<Body> extends Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data' | 'headers'> {
   token?: string;
-  deadline: number;
+  /** A limit on the whole request. Without one, it fails only when it stalls. */
+  deadline?: number;
+  /** How long nothing may arrive before that counts as a stall. */
+  silence?: number;
   /** Only for a server that has said that it takes gzip. */
   compress?: boolean;
   /** Ends the request early, as a timeout. */
@@ -62,14 +78,31 @@ function toReply<Body>(response: AxiosResponse, schema: ZodType<Body>): Reply<Bo
     : { ok: false, failure: { code: 'unreadable' } };
 }
 
-export function createTransport(options: TransportOptions): Transport {
-  const http = create({ ...options, maxRedirects: 0, validateStatus: null });
+function encode(data: unknown, compress = false): { body?: Uint8Array; headers: RawAxiosRequestHeaders } {
+  // axios would call an empty POST a form.
+  if (data === undefined) return { headers: { 'Content-Type': false } };
+  const json = new TextEncoder().encode(JSON.stringify(data));
+  const headers = { 'Content-Type': 'application/json' };
+  return compress
+    ? { body: gzipSync(json, { mtime: 0 }), headers: { ...headers, 'Content-Encoding': 'gzip' } }
+    : { body: json, headers };
+}
 
-  return ({ token, deadline, compress, signal, replySchema, headers, ...request }) => {
-    // A body that drips in outlives axios's own `timeout`.
+export function createTransport(options: TransportOptions): Transport {
+  // By default axios would send the whole buffer that a byte array lies in.
+  const http = create({ adapter: fetchAdapter, transformRequest: [], validateStatus: null, ...options });
+
+  return ({ token, deadline, silence = LONGEST_SILENCE, compress, signal, replySchema, data, ...request }) => {
+    const { body, headers } = encode(data, compress);
     const abort = new AbortController();
     const stop = (): void => abort.abort();
-    const timer = setTimeout(stop, deadline);
+    // A body that is going up gives no sign of progress, since the system takes it all into its buffers at once.
+    let timer = setTimeout(stop, deadline ?? Math.max(silence, (body?.length ?? 0) * SLOWEST_MS_PER_BYTE));
+    function onDownloadProgress(): void {
+      if (deadline) return;
+      clearTimeout(timer);
+      timer = setTimeout(stop, silence);
+    }
     if (signal?.aborted) stop();
     signal?.addEventListener('abort', stop);
     // The error is dropped here, because it holds the request's body and the token.
@@ -79,7 +112,13 @@ export function createTransport(options: TransportOptions): Transport {
     });
     const authorization = token === undefined ? null : { Authorization: `Bearer ${token}` };
     return http
-      .request({ ...request, headers: { ...headers, ...authorization }, signal: abort.signal })
+      .request({
+        ...request,
+        data: body,
+        headers: { ...request.headers, ...headers, ...authorization },
+        signal: abort.signal,
+        onDownloadProgress,
+      })
       .then((response) => toReply(response, replySchema), noAnswer)
       .finally(() => {
         clearTimeout(timer);

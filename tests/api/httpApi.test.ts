@@ -27,6 +27,19 @@ test.each([
   expect((await api.uploadBatch('token', [])).failure.code).toBe(code);
 });
 
+test.each([301, 302, 303, 307, 308])('a %i is refused by fetch, since nothing else on a phone can', async (status) => {
+  const paths = [];
+  const api = await clientOf(({ url }, response) => {
+    paths.push(url);
+    response.writeHead(url === '/elsewhere' ? 200 : status, { location: '/elsewhere' }).end();
+  });
+  const fetched = vi.spyOn(globalThis, 'fetch');
+  onTestFinished(() => fetched.mockRestore());
+  expect((await api.login('a@example.org', 'secret')).failure.code).toBe('unexpected_status');
+  expect(paths).toEqual(['/auth/login']);
+  expect(fetched).toHaveBeenCalledOnce();
+});
+
 test('a dropped connection is a plain code, with no token or body in it', async () => {
   const api = await clientOf((request) => request.socket.destroy());
   expect(await api.uploadBatch('token', [])).toEqual({ ok: false, failure: { code: 'no_connection' } });
