@@ -1,81 +1,104 @@
-import type { Answer } from '@/lib/api/reply';
-import { timestamp, type Timestamp } from '@/lib/domain/time';
+import { SECOND } from '@/lib/domain/time';
 import type { Failure } from '@/lib/domain/uploadState';
-import type { MasterReply } from '@/lib/domain/wire/master';
 import type { Dependencies } from '@/lib/platform/dependencies';
 import { noteServerTime } from '@/lib/session/clockReading';
 import type { Sessions } from '@/lib/session/sessions';
 import type { Repository } from '@/lib/storage/repository';
-import type { StoredValues } from '@/lib/storage/repository/values';
 import { createSerialQueue } from '@/utils/serialQueue';
 import { createSignal, type Source } from '@/utils/signal';
 
-type StoredState = StoredValues['masterState'];
+import { forgetPosition, keepPage, nextPosition, storedMasterState, type StoredState } from './masterPages';
+
+export { storedMasterState };
+
+type Scope = 'changes' | 'everything';
 
 export type MasterSyncState = StoredState & {
   status: 'idle' | 'pulling' | 'failed';
-  /** The share, from 0 to 1, that has arrived of a pull that is under way. */
+  /** The share, from 0 to 1, that has arrived of a long pull that is under way. */
   progress: number | null;
 };
 
 export interface MasterSync {
-  /** Resolves to whether the lists are now current. Never rejects, and never deletes an item. */
-  pull(scope: 'changes' | 'everything'): Promise<boolean>;
+  /**
+   * Resolves to whether the lists are now current. Never rejects, and never deletes an item. If a pull of everything
+   * fails, later pulls finish it.
+   */
+  pull(scope: Scope): Promise<boolean>;
   state(): Promise<MasterSyncState>;
-  /** Fires when a pull starts or ends. */
+  /** Fires when a pull starts, gets on or ends. */
   changed: Source;
 }
 
-const NEVER_PULLED: StoredState = { version: 0, lastPulledAt: null, lastSyncedAt: null, lastError: null };
+/** About 20 kB compressed: a dropped link loses a few seconds, and the round trips stay few. */
+const PAGE_ENTRIES = 1000;
+/** Between tries at one page of a long pull. After the last, the pull waits for its next trigger. */
+const PAUSES = [0.5, 1, 2, 4, 8, 15].map((seconds) => seconds * SECOND);
+const LINK_FAILURES: Failure['code'][] = ['no_connection', 'timeout', 'unreadable'];
+/** Pages that bring the end no nearer, as when the lists grow meanwhile. A faulty server must not use up the airtime. */
+const MOST_SETBACKS = 5;
 
-export async function storedMasterState({ values }: Repository): Promise<StoredState> {
-  return (await values.get('masterState')) ?? NEVER_PULLED;
+async function shareReceived(repository: Repository, { lastPulledAt }: StoredState): Promise<number | null> {
+  const download = await repository.values.get('masterDownload');
+  if (download) return download.received / (download.received + download.remaining);
+  return lastPulledAt === null ? 0 : null;
 }
 
-function newestChange({ sites, items }: MasterReply, since: Timestamp | null): Timestamp | null {
-  return [...sites, ...items].reduce(
-    (newest, { updatedAt }) => (updatedAt > (newest ?? '') ? updatedAt : newest),
-    since,
-  );
-}
-
-export function createMasterSync({ store, api, now, report }: Dependencies, sessions: Sessions): MasterSync {
+export function createMasterSync({ store, api, network, now, report }: Dependencies, sessions: Sessions): MasterSync {
   const enqueue = createSerialQueue();
   const changed = createSignal();
   let pulls = 0;
 
-  const keep = (answer: Answer<MasterReply>, since: Timestamp | null): Promise<void> =>
-    store.write(async (repository) => {
-      const { version, sites, items } = answer.body;
-      await repository.master.merge(sites, items);
-      const lastPulledAt = newestChange(answer.body, since);
-      await repository.values.set('masterState', {
-        version,
-        lastPulledAt,
-        lastSyncedAt: timestamp(now()),
-        lastError: null,
-      });
-      await noteServerTime(repository, answer, now());
-    });
-
-  async function attempt(scope: 'changes' | 'everything'): Promise<Failure | null> {
+  /** Resolves to how many entries have yet to come. */
+  async function pullPage(): Promise<number | Failure> {
     const credentials = await sessions.credentials();
     if (typeof credentials === 'string') return { code: credentials === 'sign_in' ? 'unauthorized' : 'forbidden' };
-    const known = await store.read(storedMasterState);
-    const since = scope === 'changes' ? known.lastPulledAt : null;
-    const reply = await api.pullMaster(credentials.token, since);
+    const position = await store.read(nextPosition);
+    const reply = await api.pullMaster(credentials.token, position.since, {
+      limit: PAGE_ENTRIES,
+      cursor: position.cursor,
+    });
     if (!reply.ok) {
       await sessions.noteFailure(credentials, reply.failure);
       return reply.failure;
     }
-    // A lower version means that the server was restored, and our `since` may lie in its future.
-    if (since !== null && reply.body.version < known.version) return attempt('everything');
-    await keep(reply, since);
-    return null;
+    return store.write(async (repository) => {
+      await noteServerTime(repository, reply, now());
+      return keepPage(repository, position, reply.body, now());
+    });
   }
 
-  async function pull(scope: 'changes' | 'everything'): Promise<boolean> {
-    const lastError = await attempt(scope);
+  async function worthRetrying({ code }: Failure): Promise<boolean> {
+    if (!LINK_FAILURES.includes(code) || !(await network.current()).connected) return false;
+    return (await store.read(({ values }) => values.get('masterDownload'))) !== null;
+  }
+
+  async function pullPageWithRetries(): Promise<number | Failure> {
+    for (const pause of PAUSES) {
+      const outcome = await pullPage();
+      if (typeof outcome === 'number' || !(await worthRetrying(outcome))) return outcome;
+      await new Promise((resolve) => setTimeout(resolve, pause));
+    }
+    return pullPage();
+  }
+
+  async function pullPages(): Promise<Failure | null> {
+    let before = Infinity;
+    for (let setbacks = 0; setbacks <= MOST_SETBACKS;) {
+      const remaining = await pullPageWithRetries();
+      if (typeof remaining !== 'number') return remaining;
+      if (remaining === 0) return null;
+      if (remaining >= before) setbacks += 1;
+      before = remaining;
+      changed.emit();
+    }
+    return { code: 'unreadable' };
+  }
+
+  async function pull(scope: Scope): Promise<boolean> {
+    if (scope === 'everything') await store.write(forgetPosition);
+    changed.emit();
+    const lastError = await pullPages();
     if (lastError) {
       await store.write(async (repository) =>
         repository.values.set('masterState', { ...(await storedMasterState(repository)), lastError }),
@@ -88,7 +111,6 @@ export function createMasterSync({ store, api, now, report }: Dependencies, sess
     changed,
     async pull(scope) {
       pulls += 1;
-      changed.emit();
       try {
         return await enqueue(() => pull(scope));
       } catch (error) {
@@ -99,13 +121,11 @@ export function createMasterSync({ store, api, now, report }: Dependencies, sess
         changed.emit();
       }
     },
-    async state() {
-      const stored = await store.read(storedMasterState);
-      return {
-        ...stored,
-        progress: pulls > 0 ? 0 : null,
-        status: pulls > 0 ? 'pulling' : stored.lastError ? 'failed' : 'idle',
-      };
-    },
+    state: () =>
+      store.read(async (repository) => {
+        const stored = await storedMasterState(repository);
+        if (pulls > 0) return { ...stored, status: 'pulling', progress: await shareReceived(repository, stored) };
+        return { ...stored, status: stored.lastError ? 'failed' : 'idle', progress: null };
+      }),
   };
 }

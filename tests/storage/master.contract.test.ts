@@ -22,13 +22,11 @@ describe.each(STORES)('the %s store', (_, open) => {
       updatedAt: AT,
     });
     const site = { id: 's', code: '01', name: 'Site', region: '', active: false, updatedAt: AT };
-    await store.write(({ master }) =>
-      master.merge(
-        [site],
-        [item('01', 'Zèbre', 1), item('02', 'Birch', 2), item('03', 'Ash', 2), item('04', 'Elm', 0)],
-      ),
-    );
-    await store.write(({ master }) => master.merge([], [item('04', 'Elm', 0, false)]));
+    await store.write(async ({ master }) => {
+      await master.stage([site], [item('01', 'Zèbre', 1), item('02', 'Birch', 2), item('04', 'Elm', 0)]);
+      await master.stage([], [item('03', 'Ash', 2), item('04', 'Elm', 0, false)]);
+      await master.applyStaged();
+    });
     const codes = async (words, limit) =>
       (await store.read(({ master }) => master.options('village', { words }, limit))).map(({ code }) => code);
     expect(await codes([], 9)).toEqual(['01', '03', '02']);

@@ -5,8 +5,12 @@ import type { Failure } from '@/lib/domain/uploadState';
 import type { MasterItem, Site } from '@/lib/domain/wire/master';
 
 export interface MasterRepository {
-  /** Adds and updates, and deletes nothing. */
-  merge(sites: Site[], items: MasterItem[]): Promise<void>;
+  /** Keeps a page of a pull aside, where no list shows it. */
+  stage(sites: Site[], items: MasterItem[]): Promise<void>;
+  /** Adds and updates from the staged pages, in their order. It deletes no entry. */
+  applyStaged(): Promise<void>;
+  dropStaged(): Promise<void>;
+  deactivateAll(): Promise<void>;
   /** By name, inactive ones included. */
   sites(): Promise<Site[]>;
   site(id: string): Promise<Site | null>;
@@ -22,8 +26,19 @@ export interface MasterValues {
     version: number;
     /** The greatest `updatedAt` received, by the server's clock. */
     lastPulledAt: Timestamp | null;
+    /** Where the next pull goes on from, on a server that gives pages. */
+    cursor?: string;
     /** By the phone's clock, for display. */
     lastSyncedAt: Timestamp | null;
     lastError: Failure | null;
+  };
+  /** A pull whose pages are staged, and whose last page has yet to come. */
+  masterDownload: {
+    cursor?: string;
+    /** Whether it began from nothing, so that an entry which it lacks is gone from the server. */
+    whole: boolean;
+    newest: Timestamp | null;
+    received: number;
+    remaining: number;
   };
 }

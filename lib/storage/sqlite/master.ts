@@ -5,7 +5,7 @@ import { listKey, type KeyMatch } from '@/lib/domain/listSearch';
 import type { Announce } from '../change';
 import type { MasterRepository } from '../repository/master';
 import type { Database } from './connection';
-import { masterItems, sites } from './schema/master';
+import { masterItems, masterPages, sites } from './schema/master';
 
 const { searchText: siteKey, ...siteColumns } = getTableColumns(sites);
 const { searchText: itemKey, ...itemColumns } = getTableColumns(masterItems);
@@ -20,21 +20,36 @@ function matching(key: Column, match: KeyMatch): SQL | undefined {
 
 export function sqliteMaster(db: Database, announce: Announce): MasterRepository {
   return {
-    // Each list goes in as one JSON value: a call for every village would keep the form waiting.
-    async merge(newSites, items) {
-      const siteRows = newSites.map((site) => ({ ...site, key: listKey(site.name, site.region, site.code) }));
+    // The keys are made here, a page at a time, so that applying the pages keeps the form waiting only for SQLite.
+    async stage(newSites, items) {
+      await db.insert(masterPages).values({
+        sites: newSites.map((site) => ({ ...site, key: listKey(site.name, site.region, site.code) })),
+        items: items.map((item) => ({ ...item, key: listKey(item.label, item.region, item.code) })),
+      });
+    },
+
+    async applyStaged() {
       await db.run(sql`
         INSERT OR REPLACE INTO sites (id, code, name, region, active, updated_at, search_text)
         SELECT value->>'id', value->>'code', value->>'name', value->>'region', value->>'active', value->>'updatedAt',
           value->>'key'
-        FROM json_each(${JSON.stringify(siteRows)})`);
-      const rows = items.map((item) => ({ ...item, key: listKey(item.label, item.region, item.code) }));
+        FROM master_pages, json_each(master_pages.sites) ORDER BY seq`);
       await db.run(sql`
         INSERT OR REPLACE INTO master_items (id, list_type, code, label, region, sort_order, active, updated_at, search_text)
         SELECT value->>'id', value->>'listType', value->>'code', value->>'label', value->>'region', value->>'sortOrder',
           value->>'active', value->>'updatedAt', value->>'key'
-        FROM json_each(${JSON.stringify(rows)})`);
-      if (newSites.length + items.length > 0) announce({ topic: 'master' });
+        FROM master_pages, json_each(master_pages.items) ORDER BY seq`);
+      announce({ topic: 'master' });
+    },
+
+    async dropStaged() {
+      await db.delete(masterPages);
+    },
+
+    async deactivateAll() {
+      await db.update(sites).set({ active: false });
+      await db.update(masterItems).set({ active: false });
+      announce({ topic: 'master' });
     },
 
     sites: () => db.select(siteColumns).from(sites).orderBy(asc(siteKey)),

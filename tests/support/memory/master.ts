@@ -14,13 +14,22 @@ function offered<Entry extends Site | MasterItem>(entries: Entry[], match: KeyMa
   return entries.filter((entry) => entry.active && matches(keyOf(entry))).sort(byKey);
 }
 
-export function memoryMaster(state: MemoryState): MasterRepository {
+export function memoryMaster(shared: MemoryState): MasterRepository {
+  const state = Object.assign(shared, { pages: [] as { sites: Site[]; items: MasterItem[] }[] });
   return {
-    async merge(sites, items) {
-      for (const site of sites) state.sites = upserted(state.sites, site, ({ id }) => id === site.id);
-      for (const item of items) {
-        state.items = upserted(state.items, item, (old) => old.listType === item.listType && old.code === item.code);
+    stage: async (sites, items) => void (state.pages = [...state.pages, { sites, items }]),
+    async applyStaged() {
+      for (const { sites, items } of state.pages) {
+        for (const site of sites) state.sites = upserted(state.sites, site, ({ id }) => id === site.id);
+        for (const item of items) {
+          state.items = upserted(state.items, item, (old) => old.listType === item.listType && old.code === item.code);
+        }
       }
+    },
+    dropStaged: async () => void (state.pages = []),
+    async deactivateAll() {
+      state.sites = state.sites.map((site) => ({ ...site, active: false }));
+      state.items = state.items.map((item) => ({ ...item, active: false }));
     },
     sites: async () => [...state.sites].sort(byKey),
     site: async (id) => state.sites.find((site) => site.id === id) ?? null,

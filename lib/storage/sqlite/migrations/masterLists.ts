@@ -19,6 +19,7 @@ export const masterLists: Migration = async (connection) => {
   await rebuildKeys(connection, 'master_items', 'label');
   await rebuildKeys(connection, 'sites', 'name');
   await connection.exec(`
+    CREATE TABLE master_pages (seq INTEGER PRIMARY KEY, sites TEXT NOT NULL, items TEXT NOT NULL);
     -- A pick list's names that begin with what was typed.
     CREATE INDEX master_names ON master_items (list_type, active, search_text);
     -- Site Picker in order, and its search.

@@ -23,3 +23,9 @@ export const masterItems = sqliteTable('master_items', {
   updatedAt: text().notNull(),
   searchText: text().notNull(),
 });
+
+/** The staged pages of a pull. */
+export const masterPages = sqliteTable('master_pages', {
+  sites: text({ mode: 'json' }).notNull(),
+  items: text({ mode: 'json' }).notNull(),
+});

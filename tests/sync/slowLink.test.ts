@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+
+import { MINUTE, SECOND } from '@/lib/domain/time';
+
+import { openClinic } from '../support/clinic';
+import { inventPlaces, placesCsv } from '../support/places';
+import { seededRandom } from '../support/random';
+import { overSlowLink } from '../support/slowLink';
+
+async function waitingVillages(count) {
+  const clinic = await openClinic();
+  await clinic.server.importMaster(placesCsv('village', inventPlaces(count)));
+  const villagesHeld = () =>
+    clinic.phone.database.prepare(`SELECT count(*) FROM master_items WHERE code GLOB 'P[0-9]*'`).pluck().get();
+  return { clinic, villagesHeld };
+}
+
+test.each([
+  [2500, 40],
+  [20_000, 200],
+  [2500, 2],
+])('%i villages arrive at %i kbit/s', async (count, speed) => {
+  const { clinic, villagesHeld } = await waitingVillages(count);
+  const link = await overSlowLink(clinic, speed);
+  expect(await link.finish(clinic.app.masterSync.pull('everything'))).toBe(true);
+  expect(villagesHeld()).toBe(count);
+  expect(link.bytesDown / count).toBeLessThan(25);
+});
+
+test.each(['reset', 'silence'])('a pull goes on by itself after a %s, from the page that it lost', async (fate) => {
+  const { clinic, villagesHeld } = await waitingVillages(5000);
+  const link = await overSlowLink(clinic, 40);
+  let packets = 0;
+  link.fate = () => (++packets % 25 === 0 ? fate : 'arrives');
+  expect(await link.finish(clinic.app.masterSync.pull('everything'))).toBe(true);
+  expect(packets).toBeGreaterThan(50);
+  expect(villagesHeld()).toBe(5000);
+  expect(await clinic.app.masterSync.state()).toMatchObject({ status: 'idle', lastError: null });
+});
+
+test('a pull gives up on a link that stays down', async () => {
+  const { clinic, villagesHeld } = await waitingVillages(2500);
+  const link = await overSlowLink(clinic, 40);
+  link.fate = () => (link.bytesDown > 25_000 ? 'silence' : 'arrives');
+  expect(await link.finish(clinic.app.masterSync.pull('everything'))).toBe(false);
+  expect(await clinic.app.masterSync.state()).toMatchObject({ status: 'failed', lastError: { code: 'timeout' } });
+  expect(villagesHeld()).toBe(0);
+});
+
+test.each([10, 5])('20 records with 2,000 Devanagari letters of notes upload at %i kbit/s', async (speed) => {
+  const clinic = await openClinic();
+  const random = seededRandom(1);
+  const letter = () => String.fromCharCode(random.between(0x0905, 0x0939));
+  for (let count = 0; count < 20; count += 1)
+    await clinic.register({ notes: Array.from({ length: 2000 }, letter).join('') });
+  const link = await overSlowLink(clinic, speed);
+  expect(await link.finish(clinic.uploadNow())).toMatchObject({ uploaded: 20, failed: 0 });
+  expect(await clinic.server.exportPatients()).toHaveLength(20);
+});
+
+test('an upload that stalls fails after a minute', async () => {
+  const clinic = await openClinic();
+  const link = await overSlowLink(clinic, 10);
+  link.fate = () => 'silence';
+  const reply = await link.finish(clinic.app.dependencies.api.uploadBatch('token', []));
+  expect(reply.failure.code).toBe('timeout');
+  expect(Math.abs(link.elapsed - MINUTE)).toBeLessThan(SECOND);
+});
