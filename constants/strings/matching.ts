@@ -1,6 +1,6 @@
-import type { Likeness } from '@/lib/domain/likeness';
+import type { MatchReason } from '@/lib/domain/duplicates';
 
-const WORDS: Record<Likeness, [degree: string, what: string]> = {
+const WORDS: Record<MatchReason, [degree: string, what: string]> = {
   same_name: ['same', 'name'],
   like_name: ['like', 'name'],
   same_birth_date: ['same', 'date of birth'],
@@ -17,7 +17,7 @@ function listed(items: string[]): string {
 }
 
 /** "Like name, same age and village" */
-export function describeMatch(reasons: Likeness[]): string {
+export function describeMatch(reasons: MatchReason[]): string {
   const byDegree = new Map<string, string[]>();
   for (const [degree, what] of reasons.map((reason) => WORDS[reason])) {
     byDegree.set(degree, [...(byDegree.get(degree) ?? []), what]);

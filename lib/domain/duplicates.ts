@@ -1,122 +1,154 @@
-import damerauLevenshtein from 'damerau-levenshtein';
+import {
+  AGE_TOLERANCE,
+  MARGIN,
+  MOST_HOLDERS_OF_AN_ID,
+  UNSEEN_PEOPLE,
+  WEIGHTS,
+  YOUNGEST_TO_CHANGE_NAME,
+} from '@/data/matchWeights';
 
-import { ageOn, type Birth } from './age';
-import { isRealDate, yearsBefore, type CalendarDate } from './calendar';
-import type { PatientDetails } from './fields';
-import { fold } from './fold';
+import type { Birth } from './age';
+import { daysBetween, type CalendarDate } from './calendar';
+import { exactKeyOf, identityOf, TRAITS, wordsIn, type Identified, type Identity } from './identity';
+import { compareNames } from './nameAgreement';
+import { editsBetween } from './spelling';
 
-/** What the duplicate check compares, in the form in which it is stored. */
-export interface MatchKeys {
-  /** Folded given and family name, with one space between them and none inside. */
-  nameKey: string;
-  sexCode: string;
-  birth: Birth | null;
-  idKey: string | null;
+/** A way in which two records agree. */
+export type MatchReason =
+  | 'same_name'
+  | 'like_name'
+  | 'same_birth_date'
+  | 'near_birth_date'
+  | 'same_age'
+  | 'near_age'
+  | 'same_village'
+  | 'same_phone'
+  | 'same_id';
+
+export type Registration = Identity & { siteId: string };
+
+/** How many people on the phone have each trait. One that is left out has none. */
+export type Census = ReadonlyMap<string, number>;
+
+export interface Evidence {
+  /** In bits. */
+  weight: number;
+  reasons: MatchReason[];
 }
 
-/** A record can match only if it meets one of these, which lets the store use its indexes. */
-export interface CandidateQuery {
-  sexCode: string;
-  /** The same sex, and born on one of these days. */
-  bornOn: CalendarDate[];
-  /** The same sex, one of these name keys, and born in this span. */
-  nameKeys: string[];
-  bornBetween: [CalendarDate, CalendarDate];
-  idKey: string | null;
-}
+type Finding = [weight: number, reason?: MatchReason];
 
-/** In order of strength. */
-export const MATCH_REASONS = [
-  'same_id',
-  'same_names_and_birth',
-  'near_names_and_birth',
-  'same_names_near_age',
-] as const;
-export type MatchReason = (typeof MATCH_REASONS)[number];
-
-const AGE_TOLERANCE_YEARS = 2;
-
-export function matchKeysOf(details: PatientDetails, birth: Birth | null): MatchKeys {
-  const squeeze = (text: string): string => fold(text).replace(/[ ./]/g, '');
-  const idNumber = squeeze(details.idDocNumber ?? '');
-  return {
-    nameKey: `${squeeze(details.givenName)} ${squeeze(details.familyName)}`,
-    sexCode: details.sexCode,
-    birth,
-    idKey: idNumber ? `${details.idDocTypeCode ?? ''} ${idNumber}` : null,
-  };
-}
-
-type Identified = { details: PatientDetails; birth: Birth | null };
+const NOTHING: Finding = [0];
+/** What relatives differ in. They share so much else that no sum of it may count against this. */
+const RULED_OUT: Finding = [-Infinity];
+const DAYS_PER_YEAR = 365.25;
 
 /** Whether the duplicate check would read the two alike. */
 export function sameIdentity(a: Identified, b: Identified): boolean {
-  return JSON.stringify(matchKeysOf(a.details, a.birth)) === JSON.stringify(matchKeysOf(b.details, b.birth));
+  return JSON.stringify(identityOf(a)) === JSON.stringify(identityOf(b));
 }
 
-function swapNames(nameKey: string): string {
-  return nameKey.split(' ').reverse().join(' ');
+const peopleIn = (census: Census): number => (census.get(TRAITS.anyone) ?? 0) + UNSEEN_PEOPLE;
+const rarity = (trait: string, census: Census): number => Math.log2(peopleIn(census) / (census.get(trait) ?? 1));
+
+/** An estimate of 30 means 30 and some months. */
+function yearsOld({ bornOn, estimated }: Birth, today: CalendarDate): number {
+  return daysBetween(bornOn, today) / DAYS_PER_YEAR + (estimated ? 0.5 : 0);
 }
 
-/** The date itself, and the dates one slip away: a wrong digit, two digits swapped, or day and month swapped. */
-function nearDates(date: CalendarDate): CalendarDate[] {
-  const digits = date.replace(/-/g, '');
-  const slips = new Set([digits.slice(0, 4) + digits.slice(6) + digits.slice(4, 6)]);
-  for (let at = 0; at < digits.length; at += 1) {
-    const before = digits.slice(0, at);
-    for (const digit of '0123456789') slips.add(before + digit + digits.slice(at + 1));
-    slips.add(before + digits.charAt(at + 1) + digits.charAt(at) + digits.slice(at + 2));
+/** Where births go unrecorded, papers say 1 January. */
+const isGuessed = ({ bornOn, estimated }: Birth): boolean => estimated || bornOn.endsWith('-01-01');
+
+function isDateSlip(a: CalendarDate, b: CalendarDate): boolean {
+  const [year, month, day] = a.split('-');
+  return b === `${year}-${day}-${month}` || editsBetween(a.replace(/-/g, ''), b.replace(/-/g, ''), 1) === 1;
+}
+
+function weighBirths(a: Birth | null, b: Birth | null, today: CalendarDate): Finding {
+  if (!a || !b) return NOTHING;
+  const ages = [yearsOld(a, today), yearsOld(b, today)];
+  const tolerance = AGE_TOLERANCE.years + AGE_TOLERANCE.share * Math.max(0, ...ages);
+  const gap = (Math.max(...ages) - Math.min(...ages)) / tolerance;
+  if (!isGuessed(a) && !isGuessed(b)) {
+    if (a.bornOn === b.bornOn) return [WEIGHTS.sameBirthDate, 'same_birth_date'];
+    if (isDateSlip(a.bornOn, b.bornOn)) return [WEIGHTS.birthDateSlip, 'near_birth_date'];
+    return gap <= 1 ? [WEIGHTS.otherBirthDate, 'near_age'] : RULED_OUT;
   }
-  return [...slips].map((slip) => `${slip.slice(0, 4)}-${slip.slice(4, 6)}-${slip.slice(6)}`).filter(isRealDate);
+  if (gap > 2) return RULED_OUT;
+  if (gap > 1) return [WEIGHTS.doubtfulAge];
+  if (gap > 0.5) return [WEIGHTS.nearAge, 'near_age'];
+  if (!a.estimated && !b.estimated && a.bornOn === b.bornOn) return [WEIGHTS.sameAge, 'same_birth_date'];
+  return [WEIGHTS.sameAge, gap * tolerance < 1 ? 'same_age' : 'near_age'];
 }
 
-function isNearName(a: string, b: string): boolean {
-  if (a === b) return true;
-  const length = Math.max(a.length, b.length);
-  // In a name of one or two characters, as in Chinese, one edit makes another name.
-  const allowed = length <= 2 ? 0 : length <= 5 ? 1 : 2;
-  return Math.abs(a.length - b.length) <= allowed && damerauLevenshtein(a, b).steps <= allowed;
+function weighNames(a: Identity, b: Identity, census: Census, today: CalendarDate): Finding {
+  const { pairs, rest } = compareNames(wordsIn(a.nameKey), wordsIn(b.nameKey));
+  const isChild = [a, b].some(({ birth }) => birth && yearsOld(birth, today) < YOUNGEST_TO_CHANGE_NAME);
+  if (rest === 'other_person' || (rest === 'other_family_name' && isChild)) return RULED_OUT;
+  let weight = { none: 0, extra_words: WEIGHTS.extraNameWords, other_family_name: WEIGHTS.otherFamilyName }[rest];
+  for (const { words, slips } of pairs) {
+    // A misspelling of a common name is rare, and says no more than the name.
+    const commoner = Math.min(...words.map((word) => rarity(TRAITS.name(word), census)));
+    weight += Math.max(0, commoner + (WEIGHTS.nameSlips[slips] ?? 0));
+  }
+  const same = rest === 'none' && pairs.every(({ words }) => words[0].spelling === words[1].spelling);
+  return [weight, same ? 'same_name' : 'like_name'];
 }
 
-function areNearNames(aKey: string, bKey: string): boolean {
-  const [aGiven = '', aFamily = ''] = aKey.split(' ');
-  const [bGiven = '', bFamily = ''] = bKey.split(' ');
-  return (
-    (isNearName(aGiven, bGiven) && isNearName(aFamily, bFamily)) ||
-    (isNearName(aGiven, bFamily) && isNearName(aFamily, bGiven))
-  );
+function weighVillages({ villageCode: a }: Identity, { villageCode: b }: Identity, census: Census): Finding {
+  if (!a || !b) return NOTHING;
+  if (a !== b) return [WEIGHTS.otherVillage];
+  return [Math.min(WEIGHTS.sameVillage, rarity(TRAITS.village(a), census)), 'same_village'];
 }
 
-function areNearAges(a: Birth, b: Birth, today: CalendarDate): boolean {
-  const years = (birth: Birth): number => ageOn(birth, today)?.years ?? 0;
-  return Math.abs(years(a) - years(b)) <= AGE_TOLERANCE_YEARS;
+function weighPhones({ phoneKey: a }: Identity, { phoneKey: b }: Identity, census: Census): Finding {
+  if (!a || !b) return NOTHING;
+  if (a !== b) return [WEIGHTS.otherPhone];
+  return [Math.min(WEIGHTS.samePhone, rarity(TRAITS.phone(a), census)), 'same_phone'];
 }
 
-export function candidateQueryFor({ nameKey, sexCode, idKey }: MatchKeys, birth: Birth): CandidateQuery {
-  // Ages in whole years that differ by two can be born nearly three years apart.
-  const span = AGE_TOLERANCE_YEARS + 1;
-  return {
-    sexCode,
-    bornOn: birth.estimated ? [] : nearDates(birth.bornOn),
-    nameKeys: [nameKey, swapNames(nameKey)],
-    bornBetween: [yearsBefore(birth.bornOn, span), yearsBefore(birth.bornOn, -span)],
-    idKey,
-  };
+function weighIds(a: Identity, b: Identity, census: Census): Finding {
+  const otherDocuments = a.idDocTypeCode && b.idDocTypeCode && a.idDocTypeCode !== b.idDocTypeCode;
+  if (!a.idKey || !b.idKey || otherDocuments) return NOTHING;
+  if (a.idKey === b.idKey) return [Math.min(WEIGHTS.sameId, rarity(TRAITS.id(a.idKey), census)), 'same_id'];
+  return [editsBetween(a.idKey, b.idKey, 1) === 1 ? WEIGHTS.idSlip : WEIGHTS.otherId];
 }
 
-export function matchReason(
-  entered: MatchKeys,
-  query: CandidateQuery,
-  other: MatchKeys,
+function weighSexes({ sexCode: a }: Identity, { sexCode: b }: Identity): Finding {
+  if (!a || !b) return NOTHING;
+  return a === b ? [WEIGHTS.sameSex] : RULED_OUT;
+}
+
+/** False only where `weighMatch` would give null. It is far quicker, since it compares no names. */
+export function isPlausible(a: Identity, b: Identity, today: CalendarDate): boolean {
+  if (a.idKey !== null && a.idKey === b.idKey) return true;
+  return weighSexes(a, b) !== RULED_OUT && weighBirths(a.birth, b.birth, today) !== RULED_OUT;
+}
+
+/** The evidence that two registrations are one person, or null if it is too little to warn of. */
+export function weighMatch(
+  entered: Registration,
+  other: Registration,
+  census: Census,
   today: CalendarDate,
-): MatchReason | null {
-  if (entered.idKey !== null && entered.idKey === other.idKey) return 'same_id';
-  if (entered.sexCode !== other.sexCode || !entered.birth || !other.birth) return null;
-  if (entered.birth.estimated || other.birth.estimated) {
-    const near = query.nameKeys.includes(other.nameKey) && areNearAges(entered.birth, other.birth, today);
-    return near ? 'same_names_near_age' : null;
-  }
-  if (entered.nameKey === other.nameKey && entered.birth.bornOn === other.birth.bornOn) return 'same_names_and_birth';
-  const near = query.bornOn.includes(other.birth.bornOn) && areNearNames(entered.nameKey, other.nameKey);
-  return near ? 'near_names_and_birth' : null;
+): Evidence | null {
+  const findings: Finding[] = [
+    weighNames(entered, other, census, today),
+    weighSexes(entered, other),
+    weighBirths(entered.birth, other.birth, today),
+    weighVillages(entered, other, census),
+    weighPhones(entered, other, census),
+    weighIds(entered, other, census),
+    [entered.siteId === other.siteId ? 0 : WEIGHTS.otherSite],
+  ];
+  const weight = findings.reduce((sum, [bits]) => sum + bits, 0);
+  const reasons = findings.flatMap(([, reason]) => reason ?? []);
+  const needed = Math.log2(peopleIn(census)) + MARGIN;
+  const holders = census.get(TRAITS.id(entered.idKey ?? '')) ?? 0;
+  const exactKey = exactKeyOf(entered);
+  const alwaysWarns =
+    (exactKey !== null && exactKey === exactKeyOf(other)) ||
+    (reasons.includes('same_id') && holders <= MOST_HOLDERS_OF_AN_ID);
+  if (weight < needed && !alwaysWarns) return null;
+  return { weight: Math.max(weight, needed), reasons };
 }

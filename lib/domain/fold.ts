@@ -1,31 +1,62 @@
+import { LETTER_GROUPS, LETTER_RUNS, OPTIONAL_MARKS, SEQUENCES } from '@/data/letters';
+
 import { APOSTROPHES, HYPHENS, JOINERS } from './names';
 import { tidyLine, withAsciiDigits } from './text';
 
-// Marks that people leave out when they type: Latin, Greek and Cyrillic accents, Hebrew and Arabic
-// points, the tatweel and the nukta. The vowel signs of Indic and South-East Asian scripts stay.
-const OPTIONAL_MARKS = /[\u0300-\u036F\u0591-\u05C7\u0640\u064B-\u065F\u0670\u093C]/g;
-const PUNCTUATION = new RegExp(`[${APOSTROPHES}${HYPHENS}${JOINERS}]`, 'g');
+export const DASHES = `${HYPHENS}\u2012-\u2015\u2212\uFF0D`;
+const LEFT_OUT = new RegExp(`[${OPTIONAL_MARKS}]|[.${APOSTROPHES}${JOINERS}${DASHES}]`, 'gu');
+const WORD_BREAK = new RegExp(`[,./()\u060C\u3001${DASHES}]+`);
+const NOT_ASCII = /[^ -~]/gu;
 
-// Letters that NFD leaves whole, and those that Arabic and Persian keyboards write differently.
-// prettier-ignore
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i', ə: 'e', ς: 'σ',
-  ɓ: 'b', ɗ: 'd', ɖ: 'd', ƙ: 'k', ƴ: 'y', ɛ: 'e', ɔ: 'o', ŋ: 'n',
-  '\u06CC': '\u064A', '\u0649': '\u064A', '\u06A9': '\u0643', '\u0629': '\u0647',
-};
-const VARIANT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+const letterAfter = (first: string, steps: number): string => String.fromCharCode(first.charCodeAt(0) + steps);
+
+const PLAIN_LETTERS = new Map<string, string>();
+for (const [first, plain, length] of LETTER_RUNS) {
+  for (let at = 0; at < length; at += 1) PLAIN_LETTERS.set(letterAfter(first, at), letterAfter(plain, at));
+}
+for (const [plain = '', letters = ''] of LETTER_GROUPS.split(' ').map((group) => group.split(':'))) {
+  for (const letter of letters) PLAIN_LETTERS.set(letter, plain);
+}
+
+// The scripts from Devanagari to Malayalam lay their letters out alike, so a place in the block names one in each.
+const INDIC_BLOCKS = [0x900, 0x980, 0xa00, 0xa80, 0xb00, 0xc00, 0xc80, 0xd00];
+const inEachBlock = (...places: number[]): string =>
+  INDIC_BLOCKS.map((block) => String.fromCharCode(...places.map((place) => block + place))).join('');
+const [NA, VIRAMA] = [0x28, 0x4d];
+const NASAL_SIGN = `[${inEachBlock(0x01, 0x02)}\u0A70]`;
+const HALF_NASAL = `[${inEachBlock(0x19, 0x1e, 0x23, 0x2e)}][${inEachBlock(VIRAMA)}]`;
+const STOP = `[${inEachBlock(0x15, 0x16, 0x17, 0x18, 0x1a, 0x1b, 0x1c, 0x1d, 0x1f, 0x20, 0x21, 0x22, 0x2a, 0x2b, 0x2c, 0x2d)}]`;
+const NASAL = new RegExp(`${NASAL_SIGN}|${HALF_NASAL}(?=${STOP})`, 'g');
+
+/** A nasal before a consonant is written as a dot or as a half letter: चंद्र or चन्द्र. */
+function halfNa(nasal: string): string {
+  const block = nasal.charCodeAt(0) & ~0x7f;
+  return String.fromCharCode(block + NA, block + VIRAMA);
+}
 
 /**
- * The form in which text is compared. Search and duplicate keys are stored folded, so a change here
- * needs a migration that rebuilds them.
+ * The form in which text is compared. Search, pick-list and duplicate keys are stored folded, so a change here or in
+ * data/letters.ts needs a migration that rebuilds them.
  */
 export function fold(text: string): string {
-  return withAsciiDigits(tidyLine(text))
+  const letters = withAsciiDigits(tidyLine(text.replace(/\u1361/g, ' ')))
+    // NFKD would make a space of an acute that stands for an apostrophe.
+    .replace(/´/g, '')
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
-    .replace(OPTIONAL_MARKS, '')
-    .replace(PUNCTUATION, '')
-    .replace(VARIANT_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(LEFT_OUT, '')
+    .replace(/ŋg/g, 'ng')
+    .replace(NOT_ASCII, (letter) => PLAIN_LETTERS.get(letter) ?? letter)
+    .replace(NASAL, halfNa);
+  return SEQUENCES.reduce((plainer, [typed, plain]) => plainer.replace(typed, plain), letters)
     .normalize('NFC')
     .trim();
+}
+
+/** A hyphen or a dot parts words, as a space does. */
+export function foldedWords(text: string): string[] {
+  return text
+    .split(WORD_BREAK)
+    .flatMap((word) => fold(word).split(' '))
+    .filter(Boolean);
 }

@@ -58,7 +58,7 @@ export interface StatusEvent {
   at: Timestamp;
   /** Who saved the record, where a save is the event. */
   userId: string | null;
-  message: Failure['code'] | 'edited' | 'interrupted' | 'postponed' | null;
+  message: Failure['code'] | 'edited' | 'damaged' | 'interrupted' | 'postponed' | null;
 }
 
 /** As much of a local ID as staff see, and as the upload log keeps. */

@@ -1,52 +1,79 @@
 import type { CalendarDate } from '@/lib/domain/calendar';
-import { candidateQueryFor, MATCH_REASONS, matchKeysOf, matchReason, type MatchReason } from '@/lib/domain/duplicates';
-import type { Likeness } from '@/lib/domain/likeness';
+import { isPlausible, weighMatch, type MatchReason } from '@/lib/domain/duplicates';
+import { identityOf, traitsOf } from '@/lib/domain/identity';
 import type { Patient } from '@/lib/domain/patient';
 import type { Viewer } from '@/lib/domain/session';
 import type { Repository } from '@/lib/storage/repository';
 
 export interface DuplicateMatch {
+  /** The person's record to open: a draft if there is one, or else the newest visit. */
   localId: string;
-  reason: MatchReason;
-  reasons: Likeness[];
+  reasons: MatchReason[];
 }
 
 /** A match as the viewer may see it: of a colleague's record, only that there is one. */
-export type ShownMatch = { patient: Patient; reason: MatchReason; reasons: Likeness[] } | { patient: null };
+export type ShownMatch = { patient: Patient; reasons: MatchReason[] } | { patient: null };
 
-const MATCHES_SHOWN = 3;
+export const MATCHES_SHOWN = 3;
 
-/** Everyone's records at the patient's site that may be the same person, strongest first. */
+/** The other people on the phone who may be this patient, strongest first. The identity may be incomplete. */
 export async function findDuplicates(
   { matching }: Repository,
-  { localId, siteId, details, birth }: Pick<Patient, 'localId' | 'personId' | 'siteId' | 'details' | 'birth'>,
+  patient: Pick<Patient, 'localId' | 'personId' | 'siteId' | 'details' | 'birth'>,
   today: CalendarDate,
 ): Promise<DuplicateMatch[]> {
-  if (!birth) return [];
-  const entered = matchKeysOf(details, birth);
-  const query = candidateQueryFor(entered, birth);
-  const matches = new Map<string, DuplicateMatch>();
-  for (const other of await matching.candidates(siteId, query)) {
-    const reason = other.localId === localId ? null : matchReason(entered, query, other, today);
-    if (reason)
-      matches.set(other.localId, {
-        localId: other.localId,
-        reason,
-        reasons: reason === 'same_id' ? ['same_id'] : ['like_name', 'near_age'],
-      });
+  const entered = { ...identityOf(patient), siteId: patient.siteId };
+  const others = (await matching.candidates(entered)).filter(
+    (other) =>
+      other.localId !== patient.localId &&
+      other.person !== (patient.personId ?? patient.localId) &&
+      isPlausible(entered, other, today),
+  );
+  if (others.length === 0) return [];
+
+  const census = await matching.census([...new Set([entered, ...others].flatMap(traitsOf))]);
+  const strongestFirst = others
+    .flatMap((other) => {
+      const evidence = weighMatch(entered, other, census, today);
+      return evidence ? { ...other, ...evidence } : [];
+    })
+    .sort((a, b) => b.weight - a.weight);
+  const people = strongestFirst.filter(
+    (match) => match === strongestFirst.find(({ person }) => person === match.person),
+  );
+  if (people.length === 0) return [];
+
+  const visits = await matching.visitsOf(people.map(({ localId }) => localId));
+  return people.map(({ localId, person, reasons }) => ({
+    localId: visits.find((visit) => visit.person === person && visit.localId !== patient.localId)?.localId ?? localId,
+    reasons,
+  }));
+}
+
+/** If the record to open is a colleague's, the viewer may still have a visit of their own by that person. */
+async function visibleVisit(
+  { patients, matching }: Repository,
+  viewer: Viewer,
+  localId: string,
+): Promise<Patient | null> {
+  const patient = await patients.get(viewer, localId);
+  if (patient) return patient;
+  for (const visit of await matching.visitsOf([localId])) {
+    const own = await patients.get(viewer, visit.localId);
+    if (own) return own;
   }
-  return [...matches.values()].sort((a, b) => MATCH_REASONS.indexOf(a.reason) - MATCH_REASONS.indexOf(b.reason));
+  return null;
 }
 
 export async function showMatches(
-  { patients }: Repository,
+  repository: Repository,
   viewer: Viewer,
   matches: DuplicateMatch[],
 ): Promise<ShownMatch[]> {
   const shown: ShownMatch[] = [];
-  for (const { localId, reason, reasons } of matches.slice(0, MATCHES_SHOWN)) {
-    const patient = await patients.get(viewer, localId);
-    if (patient) shown.push({ patient, reason, reasons });
+  for (const { localId, reasons } of matches.slice(0, MATCHES_SHOWN)) {
+    const patient = await visibleVisit(repository, viewer, localId);
+    if (patient) shown.push({ patient, reasons });
     else if (shown.every((match) => match.patient)) shown.push({ patient: null });
   }
   return shown;

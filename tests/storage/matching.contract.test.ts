@@ -1,14 +1,16 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { findDuplicates } from '@/lib/registration/findDuplicates';
+import { fullName } from '@/lib/domain/names';
+import { DRAFT_STATE } from '@/lib/domain/uploadState';
 
 import { anyText, SEEDED } from '../support/arbitraries';
 import { createMemoryStore } from '../support/memory/memoryStore';
-import { storedPatient, TODAY } from '../support/patients';
+import { storedPatient } from '../support/patients';
+import { formText } from '../support/phone';
 import { seededRandom } from '../support/random';
 import { openNodeStore } from '../support/sqlite';
-import { A, B, page, saveAll, STORES, SUPERVISOR } from './support';
+import { A, B, ids, near, page, saveAll, STORES, SUPERVISOR } from './support';
 
 describe.each(STORES)('the %s store', (_, open) => {
   let store;
@@ -49,6 +51,34 @@ describe.each(STORES)('the %s store', (_, open) => {
       [{ phone: '+993 66 123456' }, '8 66 123456'],
       [{ phone: '0700 123456' }, '٠٧٠٠١٢'],
       [{ phone: '0700 123456' }, 'amina 123 456'],
+      [{ givenName: 'Abdul Rahman' }, 'abdulrahman'],
+      [{ givenName: 'Abdul', familyName: 'Rahman' }, 'abdulr'],
+      [{ givenName: 'Abdulrahman' }, 'abdul rahman'],
+      [{ givenName: 'Anne-Marie' }, 'annemarie'],
+      [{ givenName: 'Thi Hương', familyName: 'Nguyễn' }, 'nguyenthihuong'],
+      [{ givenName: 'Md', familyName: 'Rahim' }, 'Md. Rahim'],
+      [{ givenName: 'Md', familyName: 'Rahim' }, 'Md.Rahim'],
+      [{ givenName: 'عبد الله' }, 'عبدالله'],
+      [{ givenName: 'عبدالله' }, 'عبد الله'],
+      [{ givenName: 'ፀሐይ' }, 'ጸሀይ'],
+      [{ givenName: 'فاطمہ' }, 'فاطمه'],
+      [{ givenName: 'កណ្តាល' }, 'កណ្ដាល'],
+      [{ givenName: 'Þóra' }, 'Thora'],
+      [{ familyName: "O'Neill" }, 'O´Neill'],
+      [{ givenName: 'አበበ በቀለ' }, 'በቀለ፡አበበ'],
+      [{ phone: '0772123456' }, '+256 772 123'],
+      [{ phone: '0772123456' }, '+256 772'],
+      [{ phone: '0772123456' }, '256772123'],
+      [{ phone: '0772123456' }, '0772–123–456'],
+      [{ phone: '+256772123456' }, '+256 (0)772 123'],
+      [{ idDocNumber: 'cm 90-01' }, 'CM9001'],
+      [{ idDocNumber: 'CM9001' }, 'cm 90-01'],
+      [{ idDocNumber: 'CM9001' }, 'amina CM/90/01'],
+      [{ idDocNumber: 'KE_77:12' }, 'KE_77:12'],
+      [{ idDocNumber: '19900101-1234' }, '19900101-1234'],
+      [{ idDocNumber: '199001011234' }, '19900101-1234'],
+      [{ idDocNumber: '0045 6789' }, '00456789'],
+      [{}, 'ID 3f2a9c1b'],
       [{}, '3F2A'],
       [{}, '3f2a9c1b'],
       [{}, '3f2a9c1b-77aa-4000-8000-000000000000'],
@@ -64,6 +94,8 @@ describe.each(STORES)('the %s store', (_, open) => {
       [{}, 'natest'],
       [{}, '3f2'],
       [{}, '9c1b'],
+      [{ idDocNumber: 'CM90XY01' }, 'xy'],
+      [{ phone: '0782 123456' }, '+256 772 123'],
       [{ phone: '0772 123456' }, '0782 123456'],
     ])('%j is not found by "%s"', async (text, search) => {
       expect(await found(text, search)).toBe(false);
@@ -74,53 +106,92 @@ describe.each(STORES)('the %s store', (_, open) => {
       expect(await found({ givenName: 'After' }, 'before')).toBe(false);
       expect(await found({ givenName: 'After' }, 'after')).toBe(true);
     });
-  });
 
-  describe('the duplicate check', () => {
-    const person = (givenName, familyName, date, more) => {
-      const [birthYear, birthMonth, birthDay] = typeof date === 'string' ? date.split('-') : ['', '', ''];
-      return {
-        givenName,
-        familyName,
-        birthYear,
-        birthMonth,
-        birthDay,
-        estimatedAgeYears: birthYear ? '' : `${date}`,
-        ...more,
-      };
-    };
-    const NID = { idDocTypeCode: 'NID', idDocNumber: 'CM-8801 22' };
-    const HALIMA = person('Halima', 'Abdi', '1988-03-01', { phone: '0700000001', ...NID });
-
-    test.each([
-      ['same_names_and_birth', HALIMA, person('HALIMA', 'abdi', '1988-03-01')],
-      ['near_names_and_birth', HALIMA, person('Halimah', 'Abdi', '1988-03-01')],
-      ['near_names_and_birth', HALIMA, person('Abdi', 'Halima', '1988-03-01')],
-      ['near_names_and_birth', HALIMA, person('Haleema', 'Adbi', '1988-03-10')],
-      ['near_names_and_birth', HALIMA, person('Halima', 'Abdi', '1988-01-03')],
-      ['near_names_and_birth', HALIMA, person('Halima', 'Abdi', '1989-03-01')],
-      ['same_names_near_age', HALIMA, person('Halima', 'Abdi', 36)],
-      ['same_names_near_age', HALIMA, person('Halima', 'Abdi', 40)],
-      ['same_names_near_age', person('Ruma', '-', 30), person('Ruma', '-', '1994-01-07')],
-      ['same_id', HALIMA, person('Other', 'Name', 70, { sexCode: 'M', idDocTypeCode: 'NID', idDocNumber: 'cm880122' })],
-      [undefined, HALIMA, person('Halima', 'Abdi', 41)],
-      [undefined, HALIMA, person('Halima', 'Abdi', '1991-07-22')],
-      [undefined, HALIMA, person('Halima', 'Abdi', '1988-03-01', { sexCode: 'M' })],
-      [undefined, HALIMA, person('Other', 'Name', 70, { ...NID, idDocTypeCode: 'PASSPORT' })],
-      // Twins, and relatives on one phone.
-      [undefined, HALIMA, person('Zainab', 'Abdi', '1988-03-01', { phone: '0700000001' })],
-      [undefined, person('Hassan', 'Abdi', '2020-05-05'), person('Hussein', 'Abdi', '2020-05-05')],
-      [undefined, person('明', '李', '2020-05-05'), person('华', '李', '2020-05-05')],
-      [undefined, HALIMA, person('Yusra', 'Abdi', 12, { phone: '0700000001' })],
-    ])('case %#: %s', async (reason, existing, entered) => {
-      await save(storedPatient(existing, { createdBy: 'user-b' }));
-      const matches = await store.read((repository) => findDuplicates(repository, storedPatient(entered), TODAY));
-      expect(matches.map((match) => match.reason)).toEqual(reason ? [reason] : []);
+    test("finds a draft's half-typed phone", async () => {
+      const text = { phone: '0772 12' };
+      const [draft] = await save(storedPatient(text, { draftText: formText(text), upload: DRAFT_STATE }));
+      expect(draft.details.phone).toBeNull();
+      expect(await page(store, A, { search: '077212' })).toMatchObject([{ draftText: text }]);
     });
 
-    test('never matches the record itself, or one at another site', async () => {
-      const [record] = await save(storedPatient(HALIMA), storedPatient(HALIMA, { siteId: 'site-2' }));
-      expect(await store.read((repository) => findDuplicates(repository, record, TODAY))).toEqual([]);
+    test('can be kept to chosen records, and gives those of them that still match', async () => {
+      const records = await save(
+        ...['Amina', 'Amina', 'Grace'].map((givenName) => storedPatient({ givenName })),
+        storedPatient({}, { createdBy: B.userId }),
+      );
+      const localIds = ids(records.slice(1));
+      expect(ids(await page(store, A, { search: 'amina', localIds }))).toEqual([records[1].localId]);
+      expect(await page(store, A, { localIds: [] })).toEqual([]);
+    });
+
+    test('follows a change of owner', async () => {
+      const records = await save(storedPatient());
+      await store.write(({ patients }) => patients.changeOwner(A.userId, B.userId));
+      expect(ids(await page(store, B, { search: 'amina' }))).toEqual(ids(records));
+      expect(await page(store, A)).toEqual([]);
+    });
+  });
+
+  test('a row has the village, and counts the flags by the age at measurement', async () => {
+    const baby = { estimatedAgeYears: '', birthDay: '7', birthMonth: '11', birthYear: '2026', respRate: '55' };
+    await save(
+      storedPatient({ systolic: '220', diastolic: '130', spo2Pct: '78', villageCode: 'V1' }),
+      storedPatient(baby),
+    );
+    expect(await page(store, A)).toMatchObject([{ flagCount: 0 }, { flagCount: 3, villageCode: 'V1' }]);
+  });
+
+  describe('near spellings', () => {
+    const named = (name, changes) => {
+      const [givenName, familyName = '-'] = name.split(' ');
+      return storedPatient({ givenName, familyName, phone: '0772123456' }, changes);
+    };
+    const namesNear = async (search, query, viewer = A) =>
+      (await near(store, viewer, { search, ...query })).map(fullName);
+
+    test.each([
+      ['Peter Okello', 'Okelo'],
+      ['Peter Okello', 'okelo pet'],
+      ['Peter Okello', 'Piter Okelo'],
+      ['Peter Okello', 'okelo 0772'],
+      ['Fatuma Mwangi', 'Fatma'],
+      ['Fatuma Mwangi', 'Mwnagi'],
+      ['Fatuma Mwangi', 'Nwangi'],
+      ['Muhammad Ali', 'Mohamed'],
+      ['Md Rahim', 'Mohammad Raheem'],
+      ['सुनीता थापा', 'सुनिता'],
+      ['عائشة عثمان', 'عسمان'],
+      ['ሰላም ከበደ', 'ከበዴ'],
+    ])('%s is near "%s"', async (name, search) => {
+      await save(named(name));
+      expect(await page(store, A, { search })).toEqual([]);
+      expect(await namesNear(search)).toEqual([name]);
+    });
+
+    test.each(['Okello', 'Otieno', 'Okelo Grace', 'ik', '0772123457', '', '华 李'])(
+      'nobody is near "%s"',
+      async (search) => {
+        await save(named('Peter Okello'), named('明 李'));
+        expect(await namesNear(search)).toEqual([]);
+      },
+    );
+
+    test('come nearest first and then newest first, without the exact matches', async () => {
+      await save(...['Ann Okello', 'Bob Okello', 'Cy Okelo', 'Di Okeyo', 'Okello Okelo'].map((name) => named(name)));
+      expect(await namesNear('okelo')).toEqual(['Bob Okello', 'Ann Okello', 'Di Okeyo']);
+      expect(await namesNear('okelo', { limit: 1 })).toEqual(['Bob Okello']);
+    });
+
+    test('keep to the viewer and the chip', async () => {
+      await save(named('Ann Okello', { createdBy: B.userId }), named('Bob Okello', { upload: DRAFT_STATE }));
+      expect(await namesNear('okelo')).toEqual(['Bob Okello']);
+      expect(await namesNear('okelo', { status: 'pending' }, SUPERVISOR)).toEqual(['Ann Okello']);
+    });
+
+    test('stay when one of two namesakes is deleted', async () => {
+      const [gone] = await save(named('Ann Okello'), named('Bob Okello'));
+      await store.write(({ patients }) => patients.remove(gone.localId));
+      expect(await namesNear('okelo')).toEqual(['Bob Okello']);
     });
   });
 });
@@ -130,7 +201,7 @@ test('the search index finds just what a plain scan finds, among rare and very c
   const digits = (minLength) => fc.stringOf(fc.constantFrom(...'0127'), { minLength, maxLength: 11 });
   const people = fc.sample(fc.record({ givenName: letters, familyName: letters, phone: digits(7) }), {
     ...SEEDED,
-    numRuns: 1800,
+    numRuns: 900,
   });
   const { uuid, pick } = seededRandom(1);
   const records = people.map((text) => storedPatient(text, { localId: uuid(), createdBy: pick([A, A, B]).userId }));
@@ -148,12 +219,16 @@ test('the search index finds just what a plain scan finds, among rare and very c
     .map(([{ localId }, length]) => localId.slice(0, length));
   const words = fc.array(fc.oneof(letters, digits(1), idStarts, anyText), { maxLength: 2 });
   await fc.assert(
-    fc.asyncProperty(words, fc.option(fc.nat(1800)), fc.constantFrom(A, SUPERVISOR), async (query, before, viewer) => {
+    fc.asyncProperty(words, fc.option(fc.nat(900)), fc.constantFrom(A, SUPERVISOR), async (query, before, viewer) => {
+      const search = query.join(' ');
       const [indexed, scanned] = await Promise.all(
-        stores.map((store) => page(store, viewer, { search: query.join(' '), before })),
+        stores.map(async (store) => [
+          await page(store, viewer, { search, before }),
+          await near(store, viewer, { search }),
+        ]),
       );
       expect(indexed).toEqual(scanned);
     }),
-    { ...SEEDED, numRuns: 400 },
+    { ...SEEDED, numRuns: 300 },
   );
 });

@@ -15,6 +15,8 @@ export const page = (store, viewer, { search = '', ...query } = {}) =>
   store.read(({ patients }) =>
     patients.page(viewer, { terms: parseSearch(search), status: null, before: null, limit: 50, ...query }),
   );
+export const near = (store, viewer, query) =>
+  store.read(({ patients }) => patients.near(viewer, { status: null, limit: 20, ...query }));
 export const saveAll = (store, records) =>
   store.write(async ({ patients }) => {
     for (const record of records) await patients.save(record);

@@ -32,4 +32,6 @@ export interface PatientRepository {
   addEvents(events: StatusEvent[]): Promise<void>;
   /** Removes the vitals and the events too. */
   remove(localId: string): Promise<void>;
+  /** Gives one account's records to another, and leaves their `updatedAt` alone. */
+  changeOwner(from: string, to: string): Promise<void>;
 }

@@ -1,42 +1,45 @@
-import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 
-import type { MatchingRepository } from '../repository/matching';
+import { matchKeysOf } from '@/lib/domain/identity';
+
+import { NEAREST_PER_KEY, type MatchingRepository } from '../repository/matching';
 import type { Database } from './connection';
-import { rebuildPatientKeys } from './patientKeys';
+import { each } from './each';
+import { identityColumns, rebuildPatientKeys, toIdentity } from './patientKeys';
 import { patients } from './schema/patients';
 
-type CandidateRow = [
-  localId: string,
-  nameKey: string,
-  sexCode: string,
-  idKey: string | null,
-  bornOn: string | null,
-  estimated: number | null,
-];
+const person = sql<string>`coalesce(${patients.personId}, ${patients.localId})`;
 
 export function sqliteMatching(db: Database): MatchingRepository {
   return {
-    rebuild: () => rebuildPatientKeys(db),
-
-    async candidates(siteId, { sexCode, bornOn, nameKeys, bornBetween, idKey }) {
-      // Left to choose, SQLite reads the whole site from the birth index, because that one covers the columns.
-      const through = (index: string, condition: SQL | undefined): SQL => sql`
-        SELECT local_id, name_key, sex_code, id_key, born_on, born_estimated
-        FROM patients INDEXED BY ${sql.raw(index)} WHERE site_id = ${siteId} AND ${condition}`;
-      const sameSex = eq(patients.sexCode, sexCode);
-      const sameName = and(sameSex, inArray(patients.nameKey, nameKeys), between(patients.bornOn, ...bornBetween));
-      const searches = [through('patients_by_name', sameName)];
-      if (bornOn.length > 0)
-        searches.push(through('patients_by_birth', and(sameSex, inArray(patients.bornOn, bornOn))));
-      if (idKey) searches.push(through('patients_by_id_key', eq(patients.idKey, idKey)));
-      const rows = await db.values<CandidateRow>(sql.join(searches, sql` UNION ALL `));
-      return rows.map(([localId, nameKey, sex, id, born, estimated]) => ({
-        localId,
-        nameKey,
-        sexCode: sex,
-        idKey: id,
-        birth: born === null ? null : { bornOn: born, estimated: estimated === 1 },
-      }));
+    async candidates(identity) {
+      const bornOn = identity.birth?.bornOn ?? '';
+      const nearest = (side: SQL, order: SQL): SQL => sql`
+        SELECT found.seq FROM ${each(matchKeysOf(identity))} sought CROSS JOIN patients found WHERE found.seq IN (
+          SELECT seq FROM match_keys WHERE match_key = sought.value AND born_on ${side} ${bornOn}
+          ORDER BY born_on ${order}, seq ${order} LIMIT ${NEAREST_PER_KEY})`;
+      const rows = await db
+        .select({ ...identityColumns, localId: patients.localId, siteId: patients.siteId, person })
+        .from(patients)
+        .where(sql`seq IN (${nearest(sql`<=`, sql`DESC`)} UNION ALL ${nearest(sql`>`, sql`ASC`)})`)
+        .orderBy(desc(patients.seq));
+      return rows.map(toIdentity);
     },
+
+    async census(traits) {
+      const counts = sql`SELECT trait, people FROM ${each(traits)} CROSS JOIN trait_counts ON trait = value`;
+      return new Map(await db.values<[string, number]>(counts));
+    },
+
+    visitsOf(localIds) {
+      const persons = db.select({ person }).from(patients).where(inArray(patients.localId, localIds));
+      return db
+        .select({ localId: patients.localId, person })
+        .from(patients)
+        .where(or(inArray(patients.localId, persons), inArray(patients.personId, persons)))
+        .orderBy(desc(eq(patients.status, 'draft')), desc(patients.seq));
+    },
+
+    rebuild: () => rebuildPatientKeys(db),
   };
 }

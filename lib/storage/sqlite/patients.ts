@@ -1,15 +1,15 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
-import { matchKeysOf } from '@/lib/domain/duplicates';
-import { searchTextOf } from '@/lib/domain/search';
 import { ownerShownTo, type Viewer } from '@/lib/domain/session';
 
 import type { Announce } from '../change';
 import type { PatientRepository } from '../repository/patients';
 import type { Database } from './connection';
+import { each } from './each';
+import { addKeys, hasSameKeys, keyColumnsOf, keyedRow, rebuildPatientKeys, removeKeys } from './patientKeys';
 import { selectPatients } from './patientRows';
 import { patients, statusEvents, vitalSigns } from './schema/patients';
-import { addToSearchIndex, matchingRecords, removeFromSearchIndex } from './searchIndex';
+import { exactPage, nearRecords } from './search';
 import { selectSummaries } from './summaries';
 
 function visibleTo(viewer: Viewer): SQL | undefined {
@@ -18,15 +18,6 @@ function visibleTo(viewer: Viewer): SQL | undefined {
 }
 
 export function sqlitePatients(db: Database, announce: Announce): PatientRepository {
-  /** Takes a record's old text out of the search index. */
-  async function unindex(localId: string): Promise<void> {
-    const [old] = await db
-      .select({ seq: patients.seq, createdBy: patients.createdBy, searchText: patients.searchText })
-      .from(patients)
-      .where(eq(patients.localId, localId));
-    if (old) await removeFromSearchIndex(db, { ...old, localId });
-  }
-
   return {
     async get(viewer, localId) {
       const [row] = await selectPatients(db, and(eq(patients.localId, localId), visibleTo(viewer)));
@@ -35,23 +26,14 @@ export function sqlitePatients(db: Database, announce: Announce): PatientReposit
       return patient;
     },
 
-    async page(viewer, { terms, status, before, limit, localIds }) {
-      const found = matchingRecords({
-        terms,
-        owner: ownerShownTo(viewer),
-        before: before ?? Number.MAX_SAFE_INTEGER,
-        source: sql.raw(`patients INDEXED BY ${status ? 'patients_listed_by_status' : 'patients_listed'}`),
-        filter: and(
-          visibleTo(viewer),
-          status ? eq(patients.status, status) : undefined,
-          localIds &&
-            sql`seq IN (SELECT seq FROM patients WHERE local_id IN (SELECT value FROM json_each(${JSON.stringify(localIds)})))`,
-        ),
-      });
-      return selectSummaries(db, sql`${found} LIMIT ${limit}`);
-    },
+    page: (viewer, query) => selectSummaries(db, exactPage(ownerShownTo(viewer), query)),
 
-    near: async () => [],
+    async near(viewer, query) {
+      const bestFirst = await nearRecords(db, ownerShownTo(viewer), query);
+      if (bestFirst.length === 0) return [];
+      const rows = await selectSummaries(db, sql`SELECT value FROM ${each(bestFirst)}`);
+      return rows.sort((a, b) => bestFirst.indexOf(a.seq) - bestFirst.indexOf(b.seq));
+    },
 
     history: (viewer, localId) =>
       db
@@ -62,8 +44,6 @@ export function sqlitePatients(db: Database, announce: Announce): PatientReposit
         .orderBy(sql`status_events.seq`),
 
     async save({ details, vitals, birth, upload, draftText, ...rest }) {
-      const { nameKey, idKey } = matchKeysOf(details, birth);
-      const searchText = searchTextOf(details);
       const born = { bornOn: birth?.bornOn ?? null, bornEstimated: birth?.estimated ?? null };
       const row = {
         ...rest,
@@ -71,11 +51,9 @@ export function sqlitePatients(db: Database, announce: Announce): PatientReposit
         ...details,
         ...upload,
         ...born,
-        nameKey,
-        idKey,
-        searchText,
+        ...keyColumnsOf({ details, draftText }),
       };
-      await unindex(rest.localId);
+      const old = await keyedRow(db, rest.localId);
       const saved = await db
         .insert(patients)
         .values(row)
@@ -86,7 +64,11 @@ export function sqlitePatients(db: Database, announce: Announce): PatientReposit
         .insert(vitalSigns)
         .values({ ...vitals, patientSeq: saved.seq })
         .onConflictDoUpdate({ target: vitalSigns.patientSeq, set: vitals });
-      await addToSearchIndex(db, { ...row, seq: saved.seq });
+      const keyed = { ...row, seq: saved.seq };
+      if (!old || !hasSameKeys(old, keyed)) {
+        if (old) await removeKeys(db, old);
+        await addKeys(db, [keyed]);
+      }
       announce({ topic: 'records', localIds: [rest.localId] });
     },
 
@@ -95,9 +77,22 @@ export function sqlitePatients(db: Database, announce: Announce): PatientReposit
     },
 
     async remove(localId) {
-      await unindex(localId);
+      const old = await keyedRow(db, localId);
+      if (old) await removeKeys(db, old);
       await db.delete(patients).where(eq(patients.localId, localId));
       announce({ topic: 'records', localIds: [localId] });
+      announce({ topic: 'erased' });
+    },
+
+    async changeOwner(from, to) {
+      const changed = await db
+        .update(patients)
+        .set({ createdBy: to })
+        .where(eq(patients.createdBy, from))
+        .returning({ localId: patients.localId });
+      if (changed.length === 0) return;
+      await rebuildPatientKeys(db);
+      announce({ topic: 'records', localIds: changed.map(({ localId }) => localId) });
     },
   };
 }

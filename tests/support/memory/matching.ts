@@ -1,28 +1,60 @@
-import { matchKeysOf } from '@/lib/domain/duplicates';
+import { identityOf, matchKeysOf, traitsOf } from '@/lib/domain/identity';
 import type { Patient } from '@/lib/domain/patient';
-import { searchTextOf, type SearchTerm } from '@/lib/domain/search';
-import type { MatchingRepository } from '@/lib/storage/repository/matching';
+import { searchKeysOf, type SearchKeys, type SearchTerm } from '@/lib/domain/search';
+import { NEAREST_PER_KEY, type MatchingRepository, type Visit } from '@/lib/storage/repository/matching';
 
 import type { MemoryState } from './state';
 
-export function matchesTerm({ details, localId }: Patient, { needles, idPrefix }: SearchTerm): boolean {
-  const text = searchTextOf(details);
-  return needles.some((needle) => text.includes(needle)) || (idPrefix !== null && localId.startsWith(idPrefix));
+const searchKeys = new WeakMap<Patient, SearchKeys>();
+
+export function matchesTerm(patient: Patient, { needles, word, idPrefix }: SearchTerm): boolean {
+  const keys = searchKeys.get(patient) ?? searchKeysOf(identityOf(patient).nameKey, patient);
+  searchKeys.set(patient, keys);
+  return (
+    needles.some((needle) => keys.searchText.includes(needle)) ||
+    (word !== null && keys.joinedNames.includes(` ${word}`)) ||
+    (idPrefix !== null && patient.localId.startsWith(idPrefix))
+  );
 }
 
+const visitOf = ({ localId, personId }: Patient): Visit => ({ localId, person: personId ?? localId });
+
 export function memoryMatching(state: MemoryState): MatchingRepository {
+  const records = (): Patient[] => state.rows.map(({ patient }) => patient);
+  const bornOn = ({ birth }: Pick<Patient, 'birth'>): string => birth?.bornOn ?? '';
+
   return {
+    async candidates(identity) {
+      const all = records().map((patient) => ({ ...identityOf(patient), ...visitOf(patient), siteId: patient.siteId }));
+      const byBirth = all.toSorted((a, b) => bornOn(a).localeCompare(bornOn(b)));
+      const keys = byBirth.map(matchKeysOf);
+      const nearest = matchKeysOf(identity).flatMap((key) => {
+        const sharing = byBirth.filter((_, at) => keys[at]?.includes(key));
+        const later = sharing.filter((other) => bornOn(other) <= bornOn(identity)).length;
+        return sharing.slice(Math.max(0, later - NEAREST_PER_KEY), later + NEAREST_PER_KEY);
+      });
+      return all.filter((other) => nearest.includes(other)).reverse();
+    },
+
+    async census(traits) {
+      const held = records().flatMap((patient) => (patient.personId === null ? traitsOf(identityOf(patient)) : []));
+      const counts = traits.map((trait) => [trait, held.filter((other) => other === trait).length] as const);
+      return new Map(counts.filter(([, people]) => people > 0));
+    },
+
+    async visitsOf(localIds) {
+      const persons = records().flatMap((patient) =>
+        localIds.includes(patient.localId) ? visitOf(patient).person : [],
+      );
+      const isDraft = ({ upload }: Patient): number => Number(upload.status === 'draft');
+      return records()
+        .reverse()
+        .sort((a, b) => isDraft(b) - isDraft(a))
+        .map(visitOf)
+        .filter(({ person }) => persons.includes(person));
+    },
+
     // This store derives its keys as it reads.
     rebuild: async () => undefined,
-
-    candidates: async (siteId, { sexCode, bornOn, nameKeys, bornBetween: [from, to], idKey }) =>
-      state.rows
-        .filter(({ patient }) => patient.siteId === siteId)
-        .map(({ patient }) => ({ localId: patient.localId, ...matchKeysOf(patient.details, patient.birth) }))
-        .filter((keys) => {
-          const born = keys.birth?.bornOn ?? '';
-          const sameName = nameKeys.includes(keys.nameKey) && born >= from && born <= to;
-          return (keys.sexCode === sexCode && (bornOn.includes(born) || sameName)) || (idKey && keys.idKey === idKey);
-        }),
   };
 }

@@ -1,5 +1,9 @@
+import { identityOf, spellingsIn } from '@/lib/domain/identity';
+import { respell, variantsOf, variantsSought, type Respelling } from '@/lib/domain/nearSearch';
 import { summaryOf, type Patient } from '@/lib/domain/patient';
+import { parseSearch, type SearchTerm } from '@/lib/domain/search';
 import { ownerShownTo, type Viewer } from '@/lib/domain/session';
+import type { Status } from '@/lib/domain/uploadState';
 import type { PatientRepository } from '@/lib/storage/repository/patients';
 
 import { matchesTerm } from './matching';
@@ -10,20 +14,40 @@ export function memoryPatients(state: MemoryState): PatientRepository {
     state.rows.filter(({ patient }) => [null, patient.createdBy].includes(ownerShownTo(viewer)));
   const find = (viewer: Viewer, localId: string): Patient | null =>
     visibleTo(viewer).find(({ patient }) => patient.localId === localId)?.patient ?? null;
+  const found = (viewer: Viewer, terms: SearchTerm[], status: Status | null, words: Respelling = []) =>
+    visibleTo(viewer)
+      .filter(({ patient }) => [null, patient.upload.status].includes(status))
+      .filter(({ patient }) => terms.every((term) => matchesTerm(patient, term)))
+      .filter(({ patient }) => words.every((word) => !word || spellingsIn(identityOf(patient).nameKey).includes(word)))
+      .reverse()
+      .map(({ seq, patient }) => ({ ...summaryOf(patient), seq }));
 
   return {
     get: async (viewer, localId) => find(viewer, localId),
 
     page: async (viewer, { terms, status, before, limit, localIds }) =>
-      visibleTo(viewer)
-        .filter(({ seq, patient }) => seq < (before ?? Infinity) && [null, patient.upload.status].includes(status))
-        .filter(({ patient }) => terms.every((term) => matchesTerm(patient, term)))
-        .filter(({ patient }) => localIds?.includes(patient.localId) ?? true)
-        .reverse()
-        .slice(0, limit)
-        .map(({ seq, patient }) => ({ ...summaryOf(patient), seq })),
+      found(viewer, terms, status)
+        .filter(({ seq, localId }) => seq < (before ?? Infinity) && (localIds?.includes(localId) ?? true))
+        .slice(0, limit),
 
-    near: async () => [],
+    async near(viewer, { search, status, limit }) {
+      const terms = parseSearch(search);
+      const known = new Set(state.rows.flatMap(({ patient }) => spellingsIn(identityOf(patient).nameKey)));
+      const variants = new Set(variantsSought(terms));
+      const spellings = [...known].filter((word) => variantsOf(word).some((variant) => variants.has(variant)));
+      const seen = new Set(found(viewer, terms, status).map(({ seq }) => seq));
+      return respell(terms, spellings)
+        .flatMap((words) =>
+          found(
+            viewer,
+            terms.filter((_, at) => words[at] === null),
+            status,
+            words,
+          ),
+        )
+        .filter(({ seq }) => !seen.has(seq) && seen.add(seq))
+        .slice(0, limit);
+    },
 
     history: async (viewer, localId) =>
       find(viewer, localId) ? state.events.filter((event) => event.patientLocalId === localId) : [],
@@ -31,6 +55,12 @@ export function memoryPatients(state: MemoryState): PatientRepository {
     async save(patient) {
       const seq = state.rows.find((row) => row.patient.localId === patient.localId)?.seq ?? (state.lastSeq += 1);
       state.rows = upserted(state.rows, { seq, patient }, (row) => row.seq === seq);
+    },
+
+    async changeOwner(from, to) {
+      state.rows = state.rows.map((row) =>
+        row.patient.createdBy === from ? { ...row, patient: { ...row.patient, createdBy: to } } : row,
+      );
     },
 
     async addEvents(events) {

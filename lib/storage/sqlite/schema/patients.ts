@@ -50,7 +50,9 @@ export const patients = sqliteTable('patients', {
   bornEstimated: integer({ mode: 'boolean' }),
   nameKey: text().notNull(),
   idKey: text(),
+  phoneKey: text(),
   searchText: text().notNull(),
+  joinedNames: text().notNull(),
 });
 
 export const vitalSigns = sqliteTable('vital_signs', {

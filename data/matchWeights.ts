@@ -1,0 +1,47 @@
+/**
+ * What each finding adds to the case that two records are one person, in bits: log2 of how much likelier it is for one
+ * person than for two (Fellegi and Sunter's weights). They are judgements, not rates measured in a clinic.
+ */
+export const WEIGHTS = {
+  /** Added to a word's rarity, for none, one and two slips in it. */
+  nameSlips: [0, -2.5, -4],
+  extraNameWords: -1,
+  otherFamilyName: -7,
+
+  sameSex: 1,
+
+  sameBirthDate: 13,
+  /** One wrong digit, two digits swapped, or the day and month swapped. */
+  birthDateSlip: 5,
+  /** Two full dates that differ, though the ages are close. */
+  otherBirthDate: -9,
+  /** Where a birth is guessed: the ages lie within half the tolerance, within it, or within twice it. */
+  sameAge: 4,
+  nearAge: 2.5,
+  doubtfulAge: -3,
+
+  /** The same village, phone or ID number adds its rarity, up to these. */
+  sameVillage: 5,
+  samePhone: 9,
+  sameId: 12,
+  otherVillage: -3,
+  otherPhone: -1.5,
+  otherId: -8,
+  idSlip: 5,
+  otherSite: -0.5,
+};
+
+/** Two guesses at one person's age may differ by this many years, and by this share of the age on top. */
+export const AGE_TOLERANCE = { years: 1.25, share: 0.1 };
+
+/** From this age a family name may have changed, by marriage. */
+export const YOUNGEST_TO_CHANGE_NAME = 15;
+
+/** An ID number that more people than this have given is a stand-in, and proves nothing alone. */
+export const MOST_HOLDERS_OF_AN_ID = 3;
+
+/** Added to the people on the phone, so that on a nearly empty one no name seems common. */
+export const UNSEEN_PEOPLE = 300;
+
+/** To warn, the evidence must outweigh the number of people who could match by chance, by this many bits. */
+export const MARGIN = 2.5;
