@@ -1,6 +1,7 @@
 import { mergeChanges, type Change } from '@/lib/changes';
 import type { Clock } from '@/lib/domain/time';
 import type { Dependencies } from '@/lib/platform/dependencies';
+import { createDamage, type Damage } from '@/lib/registration/damage';
 import { createForms, type Forms } from '@/lib/registration/forms';
 import { createLists, type Lists } from '@/lib/registration/lists';
 import { createRecords, type Records } from '@/lib/registration/records';
@@ -20,6 +21,7 @@ export interface Services {
   forms: Forms;
   records: Records;
   lists: Lists;
+  damage: Damage;
   sessions: Sessions;
   settings: Settings;
   uploader: Uploader;
@@ -50,6 +52,7 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
     forms: createForms(dependencies, holds),
     records: createRecords(dependencies, holds),
     lists: createLists(dependencies),
+    damage: createDamage(dependencies),
     sessions,
     settings,
     uploader,

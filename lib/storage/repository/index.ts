@@ -1,3 +1,4 @@
+import type { DamageRepository } from './damage';
 import type { MasterRepository } from './master';
 import type { MatchingRepository } from './matching';
 import type { OverviewRepository } from './overview';
@@ -18,4 +19,5 @@ export interface Repository {
   master: MasterRepository;
   log: UploadLogRepository;
   values: ValueRepository;
+  damage: DamageRepository;
 }

@@ -1,6 +1,7 @@
 import type { Announce } from '../change';
 import type { Repository } from '../repository';
 import type { Database } from './connection';
+import { sqliteDamage } from './damage';
 import { sqliteMaster } from './master';
 import { sqliteMatching } from './matching';
 import { sqliteOverview } from './overview';
@@ -22,5 +23,6 @@ export function sqliteRepository(db: Database, announce: Announce): Repository {
     master: sqliteMaster(db, announce),
     log: sqliteUploadLog(db, announce),
     values: sqliteValues(db, announce),
+    damage: sqliteDamage(db, announce),
   };
 }
