@@ -26,7 +26,7 @@ export function LaunchTroubleScreen({ code, onRetry }: { code: string; onRetry()
         <Txt>{launchTroubles[code] ?? launchTroubles.failed}</Txt>
         <Notice tone="error" message={error} />
         <Button label={common.tryAgain} onPress={onRetry} />
-        {code === 'key_lost' ? (
+        {code === 'key_lost' || code === 'damaged' ? (
           <Button variant="danger" label={trouble.setAside} onPress={() => setAsking(true)} />
         ) : null}
       </ScreenBody>

@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
 
 import { common } from '@/constants/strings/common';
+import { trouble } from '@/constants/strings/trouble';
 import { reportError } from '@/lib/platform/crashReports';
-import { isDiskFull } from '@/lib/storage/storeError';
+import { isDamage, isDiskFull } from '@/lib/storage/storeError';
 
 export interface Action {
   /** Ignored while another job runs, so a double tap acts once. */
@@ -10,6 +11,11 @@ export interface Action {
   busy: boolean;
   /** Why the last job failed, in words for staff. */
   error: string | null;
+}
+
+function messageFor(error: unknown): string {
+  if (isDamage(error)) return trouble.notRepaired;
+  return isDiskFull(error) ? common.diskFull : common.deviceError;
 }
 
 /** Runs what a tap asks for, and shows a failure instead of dropping it. */
@@ -25,7 +31,7 @@ export function useAction(): Action {
     setError(null);
     job()
       .catch((thrown: unknown) => {
-        setError(isDiskFull(thrown) ? common.diskFull : common.deviceError);
+        setError(messageFor(thrown));
         reportError(thrown);
       })
       .finally(() => {

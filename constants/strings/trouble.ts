@@ -1,3 +1,5 @@
+import { counted } from './common';
+
 const KEEP_THE_APP = 'Don’t uninstall the app or clear its data: that would delete the records.';
 
 /** Why the app could not start, by the error's code. */
@@ -23,7 +25,36 @@ export const trouble = {
   setAsideBody:
     'The old file is kept on the phone, but the app starts empty. Patients who were not uploaded must be registered again.',
   setAsideConfirm: 'Set aside',
+  notRepaired: `The file of records is damaged, and could not be repaired. Restart the app, and tell your supervisor. ${KEEP_THE_APP}`,
   crashTitle: 'Something went wrong',
   crashBody: 'Saved records are safe. If you were filling in a form, it will be offered back.',
   reopen: 'Reopen the app',
+};
+
+const lostParts = {
+  records: 'Some records can’t be read, and the phone can’t tell which. Tell your supervisor.',
+  history: 'Some of the upload history was lost.',
+  typing: 'An unfinished form may have been lost.',
+  deletions: 'The office may still have a record that was deleted here. Tell your supervisor.',
+  lists: 'Some choices may be missing from the lists until the phone has been online. Save drafts meanwhile.',
+  settings: 'Some settings were lost.',
+};
+
+export const damage = {
+  title: 'Damaged file',
+  headline(lost: number): string {
+    const cost = lost > 0 ? `${counted(lost, 'record')} can’t be read.` : 'See what was lost.';
+    return `The file of records was damaged, and has been repaired. ${cost}`;
+  },
+  view: 'See details',
+  dismiss: 'I have noted this',
+  lost: (count: number) => `${counted(count, 'record')} can’t be read. Register again:`,
+  lostButUploaded: (count: number) => `${counted(count, 'uploaded record')} can’t be read here. The office has:`,
+  unnamed: (count: number) => `${counted(count, 'record')} with no readable name. Ask the office what it has.`,
+  lostParts,
+  toRepair: (count: number) =>
+    count === 1
+      ? '1 record needs repair: some of its values were lost. Edit it and submit it again, or delete it.'
+      : `${count} records need repair: some of their values were lost. Edit each and submit it again, or delete it.`,
+  open: (name: string) => `Open ${name}`,
 };

@@ -1,60 +1,64 @@
-import { getRandomBytes, randomUUID } from 'expo-crypto';
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 
-import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
+import { fileName, numberInUse, type DatabaseFolder } from '@/lib/storage/sqlite/files';
+import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import type { Store } from '@/lib/storage/store';
-import { StoreError, toStoreError } from '@/lib/storage/storeError';
+import { StoreError } from '@/lib/storage/storeError';
 
+import { databaseKey } from './databaseKey';
 import { expoConnection } from './expoConnection';
 import { secret } from './secrets';
 
-const NAME = 'patients.db';
-const KEY_BYTES = 32;
-
 // expo-sqlite gives a bare path, and expo-file-system takes a URI.
-const folder = (): Directory => new Directory(`file://${defaultDatabaseDirectory}`);
+function fileOf(number: number, suffix = ''): File {
+  return new File(`file://${defaultDatabaseDirectory}/${fileName(number)}${suffix}`);
+}
 
-async function keyFor(databaseExists: boolean): Promise<string | null> {
-  const key = secret('databaseKey');
-  const stored = await key.read();
-  if (databaseExists) return stored;
-  // The keystore outlives an iOS reinstall, and the last owner's token must not.
-  await secret('token').clear();
-  if (stored !== null) return stored;
-  const fresh = Array.from(getRandomBytes(KEY_BYTES), (byte) => byte.toString(16).padStart(2, '0')).join('');
-  await key.write(fresh);
-  return fresh;
+function encryptedFolder(): DatabaseFolder {
+  // A repair opens a file many times.
+  const keys = new Map<number, string>();
+  return {
+    async open(number) {
+      const key = keys.get(number) ?? (await databaseKey(number, fileOf(number).exists, fileOf(number, '.key-missed')));
+      keys.set(number, key);
+      const file = expoConnection(await openDatabaseAsync(fileName(number)));
+      try {
+        await file.exec(`PRAGMA key = "x'${key}'"`);
+        // Without SQLCipher the line above does nothing, and says nothing.
+        const [[cipherVersion] = []] = await file.query('PRAGMA cipher_version', []);
+        if (!cipherVersion) throw new StoreError('no_encryption');
+        return file;
+      } catch (error) {
+        await file.close();
+        throw error;
+      }
+    },
+    async remove(number) {
+      // The main file goes last: a new database must never meet an old one's journal.
+      for (const file of ['-wal', '-shm', '-journal', ''].map((suffix) => fileOf(number, suffix))) {
+        if (file.exists) file.delete();
+      }
+    },
+    isSetAside: async (number) => fileOf(number, '.set-aside').exists,
+    setAside: async (number) => fileOf(number, '.set-aside').create(),
+  };
 }
 
 /** Opens the encrypted database, or fails with a `StoreError` and leaves the file as it is. */
 export async function openDeviceStore(): Promise<Store> {
-  const key = await keyFor(new File(folder(), NAME).exists).catch(() => {
-    throw new StoreError('key_unavailable');
-  });
-  if (key === null) throw new StoreError('key_lost');
-
-  const database = await openDatabaseAsync(NAME);
-  const connection = expoConnection(database);
-  try {
-    await connection.exec(`PRAGMA key = "x'${key}'"`);
-    // Without SQLCipher the line above does nothing, and says nothing.
-    const [[cipherVersion] = []] = await connection.query('PRAGMA cipher_version', []);
-    if (!cipherVersion) throw new StoreError('no_encryption');
-    return await openSqliteStore(connection);
-  } catch (error) {
-    await database.closeAsync();
-    throw toStoreError(error);
+  const folder = encryptedFolder();
+  if (!fileOf(await numberInUse(folder)).exists) {
+    // The keystore outlives an iOS reinstall, and the last owner's tokens must not.
+    await secret('token')
+      .clear()
+      .catch(() => Promise.reject(new StoreError('key_unavailable')));
   }
+  return openStoreIn(folder);
 }
 
-/** Moves a database whose key is gone into a folder of its own, where nothing overwrites it. */
+/** Leaves a file that won't open where it is, with its key, and has the next launch start another. */
 export async function setDeviceStoreAside(): Promise<void> {
-  const aside = new Directory(folder(), `set-aside-${randomUUID()}`);
-  aside.create();
-  // The main file goes last: a new database must never meet the old one's journal.
-  for (const suffix of ['-wal', '-shm', '']) {
-    const file = new File(folder(), NAME + suffix);
-    if (file.exists) await file.move(aside);
-  }
+  const folder = encryptedFolder();
+  await folder.setAside(await numberInUse(folder));
 }

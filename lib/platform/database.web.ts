@@ -1,14 +1,17 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
+import { fileName, numberInUse, type DatabaseFolder } from '@/lib/storage/sqlite/files';
+import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import type { Store } from '@/lib/storage/store';
 import { StoreError } from '@/lib/storage/storeError';
 
 import { expoConnection } from './expoConnection';
 
-const NAME = 'patients.db';
+const LOCK = 'patients.db';
 /** Long enough for the page before a reload to let go. */
 const WAIT_FOR_OTHER_TAB = 2000;
+/** The database, its copy during a repair and the secrets, each with its journals. */
+const FILES_IN_USE = 8;
 
 let ownership: Promise<void> | undefined;
 
@@ -16,7 +19,7 @@ let ownership: Promise<void> | undefined;
 function becomeOnlyTab(): Promise<void> {
   ownership ??= new Promise((resolve, reject) => {
     const holdUntilClosed = (): Promise<never> => new Promise(() => resolve());
-    navigator.locks.request(NAME, { signal: AbortSignal.timeout(WAIT_FOR_OTHER_TAB) }, holdUntilClosed).catch(() => {
+    navigator.locks.request(LOCK, { signal: AbortSignal.timeout(WAIT_FOR_OTHER_TAB) }, holdUntilClosed).catch(() => {
       ownership = undefined;
       reject(new StoreError('open_elsewhere'));
     });
@@ -24,16 +27,47 @@ function becomeOnlyTab(): Promise<void> {
   return ownership;
 }
 
+async function directory(name: string): Promise<FileSystemDirectoryHandle> {
+  return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
+}
+
+async function namesIn(name: string): Promise<string[]> {
+  return Array.fromAsync((await directory(name)).keys());
+}
+
+const folder: DatabaseFolder = {
+  async open(number) {
+    const file = expoConnection(await openDatabaseAsync(fileName(number)));
+    // The browser's file system has no shared memory, and without it SQLite allows WAL only in this mode.
+    await file.exec('PRAGMA locking_mode = EXCLUSIVE');
+    return file;
+  },
+  async remove(number) {
+    for (const suffix of ['-wal', '-journal', '']) await deleteDatabaseAsync(fileName(number) + suffix);
+  },
+  isSetAside: async (number) => (await namesIn('set-aside')).includes(fileName(number)),
+  async setAside(number) {
+    await (await directory('set-aside')).getFileHandle(fileName(number), { create: true });
+  },
+};
+
+/** expo-sqlite has as many files as it finds in its folder at its start, or six, and each one set aside takes two. */
+async function makeRoom(): Promise<void> {
+  const pool = await directory('expo-sqlite');
+  const wanted = FILES_IN_USE + 2 * (await numberInUse(folder));
+  for (let count = (await namesIn('expo-sqlite')).length; count < wanted; count += 1) {
+    await pool.getFileHandle(crypto.randomUUID(), { create: true });
+  }
+}
+
 /** The preview's database, which is not encrypted. */
 export async function openDeviceStore(): Promise<Store> {
   if (!window.isSecureContext) throw new StoreError('insecure_page');
   await becomeOnlyTab();
-  const connection = expoConnection(await openDatabaseAsync(NAME));
-  // The browser's file system has no shared memory, and without it SQLite allows WAL only in this mode.
-  await connection.exec('PRAGMA locking_mode = EXCLUSIVE');
-  return openSqliteStore(connection);
+  await makeRoom();
+  return openStoreIn(folder);
 }
 
 export async function setDeviceStoreAside(): Promise<void> {
-  throw new Error('The preview has no key to lose');
+  await folder.setAside(await numberInUse(folder));
 }

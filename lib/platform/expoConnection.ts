@@ -1,9 +1,11 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import type { SqlConnection, SqlValue } from '@/lib/storage/sqlite/connection';
+import type { SqlValue } from '@/lib/storage/sqlite/connection';
+import type { DatabaseFile } from '@/lib/storage/sqlite/files';
 
-export function expoConnection(database: SQLiteDatabase): SqlConnection {
+export function expoConnection(database: SQLiteDatabase): DatabaseFile {
   return {
+    close: () => database.closeAsync(),
     exec: (sql) => database.execAsync(sql),
     async query(sql, params) {
       const statement = await database.prepareAsync(sql);

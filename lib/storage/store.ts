@@ -14,13 +14,21 @@ export interface Store {
   changes: Source<StoreChange>;
 }
 
-/** `around` is how an implementation wraps a reading job, and how it makes a writing job atomic. */
+/** How an implementation runs jobs. It may run one again, so a job should change nothing but the store. */
+interface Around {
+  read: SerialQueue;
+  /** Makes the job atomic. */
+  write: SerialQueue;
+  /** Follows a write that announced 'erased'. */
+  erase?(): Promise<void>;
+}
+
 export function createStore(
   createRepository: (announce: Announce) => Repository,
-  around: { read: SerialQueue; write: SerialQueue },
+  around: Around,
+  changes = createSignal<StoreChange>(),
 ): Store {
   const enqueue = createSerialQueue();
-  const changes = createSignal<StoreChange>();
   let touched: StoreChange[] = [];
   const repository = createRepository((change) => touched.push(change));
   return {
@@ -28,8 +36,11 @@ export function createStore(
     read: (work) => enqueue(() => around.read(() => work(repository))),
     write: (work) =>
       enqueue(async () => {
-        touched = [];
-        const result = await around.write(() => work(repository));
+        const result = await around.write(() => {
+          touched = [];
+          return work(repository);
+        });
+        if (touched.some(({ topic }) => topic === 'erased')) await around.erase?.();
         touched.forEach(changes.emit);
         return result;
       }),

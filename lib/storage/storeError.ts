@@ -18,14 +18,22 @@ export class StoreError extends CodedError<StoreErrorCode> {
   }
 }
 
+// After a page fails its HMAC, SQLCipher gives the last two. A repair checks the file before it believes any of them.
+const SIGNS_OF_DAMAGE = /not a database|malformed|unsupported file format|SQL logic error|out of memory/i;
+
 /** expo-sqlite passes on SQLite's result only as text. */
-export function toStoreError(error: unknown): StoreError {
+function toStoreError(error: unknown): StoreError {
   if (error instanceof StoreError) return error;
   // Drizzle wraps the driver's error in one that quotes the bound values.
   if (error instanceof Error && error.cause instanceof StoreError) return error.cause;
   const text = error instanceof Error ? error.message : '';
   if (/disk is full|quota/i.test(text)) return new StoreError('disk_full');
-  return new StoreError(/not a database|malformed/i.test(text) ? 'damaged' : 'failed');
+  // A SyntaxError is Drizzle parsing JSON that was cut short.
+  return new StoreError(error instanceof SyntaxError || SIGNS_OF_DAMAGE.test(text) ? 'damaged' : 'failed');
+}
+
+export function rethrowAsStoreError(error: unknown): never {
+  throw toStoreError(error);
 }
 
 export function isDiskFull(error: unknown): boolean {

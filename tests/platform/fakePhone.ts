@@ -1,19 +1,20 @@
-import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import Sqlite from 'better-sqlite3';
+import type Sqlite from 'better-sqlite3';
 import { onTestFinished, vi } from 'vitest';
 
+import { openUnkeyed } from '../support/phoneDatabase';
 import { nodeConnection } from '../support/sqlite';
 
-/** The two classes of expo-file-system that the app uses, on the real file system. */
-class Entry {
+/** The little of expo-file-system's class that the app uses, on the real file system. */
+class File {
   path: string;
 
-  constructor(parent: Entry | string, name = '') {
-    this.path = path.join(typeof parent === 'string' ? fileURLToPath(parent) : parent.path, name);
+  constructor(uri: string) {
+    this.path = fileURLToPath(uri);
   }
 
   get exists() {
@@ -21,50 +22,56 @@ class Entry {
   }
 
   create() {
-    mkdirSync(this.path);
+    writeFileSync(this.path, '', { flag: 'wx' });
   }
 
-  async move(folder: Entry) {
-    renameSync(this.path, path.join(folder.path, path.basename(this.path)));
+  delete() {
+    rmSync(this.path);
   }
 }
 
+type Options = { keychainService?: string; keychainAccessible?: string };
+
 /**
- * Stand-ins for the native modules, under the app's real phone code. They follow the modules' types,
- * so they show how our side behaves, not that a phone agrees. SQLite is real, but has no cipher.
+ * Stand-ins for the native modules that open the database. They follow the modules' types and source, so they show
+ * how our side behaves, not that a phone agrees. SQLite is real, and has a cipher only under TEST_SQLCIPHER.
  */
 export function fakePhone() {
   const folder = mkdtempSync(path.join(tmpdir(), 'phone-'));
+  const databases: Sqlite.Database[] = [];
   const phone = {
     folder,
     file: path.join(folder, 'patients.db'),
+    /** By name, after the service and a slash if there is one. */
     keystore: new Map<string, string>(),
-    keystoreLocked: false,
-    keystoreOptions: new Set<unknown>(),
+    /** In a glitch, as on Android, a read deletes the value and gives null. */
+    keystoreState: 'working' as 'working' | 'locked' | 'glitch',
+    keystoreReads: [] as string[],
+    accessibleWhen: new Set<unknown>(),
     cipherVersion: [['4.7.0 community']],
     statements: [] as string[],
-    network: { isConnected: true, type: 'WIFI' },
-    preferences: new Map<string, string>(),
-    tasks: new Map<string, () => Promise<string>>(),
-    registerTask: vi.fn(),
     /** Forgets the app's modules, as a new process does. */
     restart() {
       databases.splice(0).forEach((database) => database.close());
       vi.resetModules();
     },
   };
-  const databases: Sqlite.Database[] = [];
 
-  const inKeystore =
-    (use: (...args: string[]) => unknown) =>
-    async (...args: string[]) => {
-      if (phone.keystoreLocked) throw new Error('User interaction is not allowed');
-      phone.keystoreOptions.add(args.at(-1));
-      return use(...args);
-    };
+  function entry(name: string, { keychainService, keychainAccessible }: Options) {
+    if (phone.keystoreState === 'locked') throw new Error('User interaction is not allowed');
+    phone.accessibleWhen.add(keychainAccessible);
+    return keychainService ? `${keychainService}/${name}` : name;
+  }
+
+  async function getItemAsync(name: string, options: Options) {
+    const key = entry(name, options);
+    phone.keystoreReads.push(key);
+    if (phone.keystoreState === 'glitch') phone.keystore.delete(key);
+    return phone.keystore.get(key) ?? null;
+  }
 
   async function openDatabaseAsync(name: string) {
-    const database = new Sqlite(path.join(folder, name));
+    const database = openUnkeyed(path.join(folder, name));
     databases.push(database);
     const connection = nodeConnection(database, (sql) => void phone.statements.push(sql));
     const prepareAsync = async (sql: string) => ({
@@ -79,42 +86,24 @@ export function fakePhone() {
 
   const modules = {
     'expo-sqlite': { defaultDatabaseDirectory: folder, openDatabaseAsync },
-    'expo-file-system': { File: Entry, Directory: Entry },
+    'expo-file-system': { File },
     'expo-crypto': {
       getRandomValues: (bytes: Uint8Array) => crypto.getRandomValues(bytes),
-      randomUUID: () => crypto.randomUUID(),
-      getRandomBytes: (count: number) => crypto.getRandomValues(new Uint8Array(count)),
+      // A development build takes these from Math.random.
+      getRandomBytes: (count: number) => new Uint8Array(count),
     },
     'expo-secure-store': {
       AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock, this device only',
-      getItemAsync: inKeystore((key) => phone.keystore.get(key) ?? null),
-      setItemAsync: inKeystore((key, value) => phone.keystore.set(key, value)),
-      deleteItemAsync: inKeystore((key) => phone.keystore.delete(key)),
+      getItemAsync,
+      setItemAsync: async (name: string, value: string, options: Options) =>
+        void phone.keystore.set(entry(name, options), value),
+      deleteItemAsync: async (name: string, options: Options) => void phone.keystore.delete(entry(name, options)),
     },
-    'expo-network': { NetworkStateType: { WIFI: 'WIFI' }, getNetworkStateAsync: async () => phone.network },
-    'expo-task-manager': { defineTask: (name: string, task: () => Promise<string>) => phone.tasks.set(name, task) },
-    'expo-background-fetch': {
-      BackgroundFetchResult: { NewData: 'new data', NoData: 'no data', Failed: 'failed' },
-      registerTaskAsync: phone.registerTask,
-    },
-    '@react-native-async-storage/async-storage': {
-      default: {
-        getItem: async (key: string) => phone.preferences.get(key) ?? null,
-        setItem: async (key: string, value: string) => phone.preferences.set(key, value),
-      },
-    },
-    '@sentry/react-native': { init: vi.fn(), captureException: vi.fn() },
-    'expo-constants': { default: {} },
-    'react-native': { Platform: { OS: 'android' } },
-    expo: { registerRootComponent: () => undefined },
-    '@/app/App': { App: () => null },
   };
   for (const [name, module] of Object.entries(modules)) vi.doMock(name, () => module);
-  vi.stubGlobal('__DEV__', false);
   phone.restart();
   onTestFinished(() => {
     phone.restart();
-    vi.unstubAllEnvs();
     rmSync(folder, { recursive: true });
   });
   return phone;

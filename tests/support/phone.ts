@@ -1,14 +1,15 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-
-import Sqlite from 'better-sqlite3';
+import { existsSync } from 'node:fs';
 
 import type { Api } from '@/lib/api/api';
 import { BLANK_FORM, type FormText } from '@/lib/domain/formText';
 import type { Connection, Dependencies } from '@/lib/platform/dependencies';
 import { launchServices } from '@/lib/services';
-import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
+import { openSqliteStore, openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import { createSignal } from '@/utils/signal';
 
+import { DatabaseFiles } from './databaseFolder';
+import { openPhoneDatabase } from './phoneDatabase';
 import { nodeConnection, type BeforeStatement } from './sqlite';
 
 export const NOON = new Date(2027, 0, 6, 12).getTime();
@@ -36,11 +37,18 @@ export class Phone {
   readonly preferences = new Map<string, string>();
   readonly networkChanged = createSignal();
   readonly reported: unknown[] = [];
+  readonly files: DatabaseFiles;
 
   constructor(
-    readonly database = new Sqlite(':memory:'),
+    database = openPhoneDatabase(),
     readonly newId: () => string = randomUUID,
-  ) {}
+  ) {
+    this.files = new DatabaseFiles(database);
+  }
+
+  get database() {
+    return this.files.inUse();
+  }
 
   setConnection(change: Partial<Connection>) {
     this.connection = { ...this.connection, ...change };
@@ -50,7 +58,9 @@ export class Phone {
   async launch(api: Api, beforeStatement?: BeforeStatement) {
     const dependencies: Dependencies = {
       api,
-      store: await openSqliteStore(nodeConnection(this.database, beforeStatement)),
+      store: await (existsSync(this.files.path(1))
+        ? openStoreIn(this.files.folder(beforeStatement))
+        : openSqliteStore(nodeConnection(this.database, beforeStatement))),
       network: { current: async () => this.connection, subscribe: this.networkChanged.subscribe },
       leftFront: this.leftFront,
       inFront: () => true,

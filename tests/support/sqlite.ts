@@ -1,7 +1,9 @@
-import Sqlite from 'better-sqlite3';
+import type Sqlite from 'better-sqlite3';
 
 import type { SqlConnection, SqlValue } from '@/lib/storage/sqlite/connection';
 import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
+
+import { openPhoneDatabase } from './phoneDatabase';
 
 export type BeforeStatement = (sql: string) => void | Promise<void>;
 
@@ -23,5 +25,5 @@ export function nodeConnection(database: Sqlite.Database, before?: BeforeStateme
 }
 
 export function openNodeStore(file = ':memory:') {
-  return openSqliteStore(nodeConnection(new Sqlite(file)));
+  return openSqliteStore(nodeConnection(openPhoneDatabase(file)));
 }

@@ -20,7 +20,7 @@ export function sqliteDamage(db: Database, announce: Announce): DamageRepository
   return {
     async counts() {
       const [row] = await db.values<[number, number]>(sql`SELECT
-        (SELECT count(*) FROM losses WHERE part IS NULL AND status IS NOT 'uploaded'),
+        (SELECT count(*) FROM losses WHERE coalesce(part, 'records') = 'records' AND status IS NOT 'uploaded'),
         (SELECT count(*) FROM patients WHERE ${NEEDS_REPAIR})`);
       return { lost: row?.[0] ?? 0, toRepair: row?.[1] ?? 0 };
     },

@@ -1,10 +1,11 @@
-import { asc, eq, type SQL } from 'drizzle-orm';
+import { asc, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Birth } from '@/lib/domain/age';
 import { byField, DETAIL_FIELDS, type DetailName } from '@/lib/domain/fields';
 import { formTextOf, parseStoredForm } from '@/lib/domain/formText';
 import type { Patient, Sequenced } from '@/lib/domain/patient';
 
+import { StoreError } from '../storeError';
 import type { Database } from './connection';
 import { patients, vitalSigns } from './schema/patients';
 
@@ -32,7 +33,12 @@ export const uploadColumns = {
   uploadedAt: patients.uploadedAt,
 };
 
+/** Of `patients` left-joined to `vital_signs`. Zero bytes are what a dead page leaves in long notes. */
+export const IS_BROKEN = `(
+  patient_seq IS NULL OR instr(CAST(notes AS BLOB), X'00') OR (draft_text != '' AND NOT json_valid(draft_text)))`;
+
 const patientColumns = {
+  broken: sql.raw(IS_BROKEN),
   seq: patients.seq,
   localId: patients.localId,
   siteId: patients.siteId,
@@ -49,19 +55,23 @@ const patientColumns = {
   upload: uploadColumns,
 };
 
-/** Whole records, oldest first. */
+/** Whole records, oldest first. A broken one fails the job, so that the store repairs it. */
 export async function selectPatients(db: Database, where: SQL | undefined): Promise<Sequenced<Patient>[]> {
   const rows = await db
     .select(patientColumns)
     .from(patients)
-    .innerJoin(vitalSigns, eq(vitalSigns.patientSeq, patients.seq))
+    .leftJoin(vitalSigns, eq(vitalSigns.patientSeq, patients.seq))
     .where(where)
     .orderBy(asc(patients.seq));
-  return rows.map(({ vitals: { patientSeq: _seq, ...vitals }, birth, draftText, ...rest }) => ({
-    ...rest,
-    vitals,
-    birth: toBirth(birth),
-    // If a draft's text is damaged, the values that were read from it are all that is left.
-    draftText: draftText === null ? null : (parseStoredForm(draftText) ?? formTextOf(rest.details, vitals)),
-  }));
+  return rows.map(({ broken, vitals: vitalsRow, birth, draftText, ...rest }) => {
+    if (broken || !vitalsRow) throw new StoreError('damaged');
+    const { patientSeq: _seq, ...vitals } = vitalsRow;
+    return {
+      ...rest,
+      vitals,
+      birth: toBirth(birth),
+      // A draft that needs repair has no text, only the values that are left.
+      draftText: draftText === null ? null : (parseStoredForm(draftText) ?? formTextOf(rest.details, vitals)),
+    };
+  });
 }

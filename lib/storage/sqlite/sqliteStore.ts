@@ -1,35 +1,87 @@
+import { createSignal } from '@/utils/signal';
+
+import type { StoreChange } from '../change';
 import { createStore, type Store } from '../store';
-import { toStoreError } from '../storeError';
+import { isDamage, rethrowAsStoreError } from '../storeError';
 import { databaseOver, inTransaction, type SqlConnection } from './connection';
+import { numberInUse, openedOnDemand, type DatabaseFolder } from './files';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
+import { copyFile } from './repair/copyFile';
+import { mendRows } from './repair/mendRows';
+import { tryRead } from './repair/tryRead';
 import { sqliteRepository } from './repository';
 
-// FULL, because "Saved" must outlive a dead battery. secure_delete, because a deleted patient must be gone.
-const PRAGMAS = `
-  PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = FULL;
-  PRAGMA foreign_keys = ON;
-  PRAGMA busy_timeout = 5000;
-  PRAGMA secure_delete = ON;
-  PRAGMA cache_size = -8000;`;
+/** Nothing is checked at launch. A job that meets damage has it repaired, and runs once more. */
+async function openStore(connection: SqlConnection, repair: () => Promise<void>): Promise<Store> {
+  const changes = createSignal<StoreChange>();
 
-function rethrow(error: unknown): never {
-  throw toStoreError(error);
+  async function despiteDamage<Result>(job: () => Promise<Result>): Promise<Result> {
+    const attempt = (): Promise<Result> => job().catch(rethrowAsStoreError);
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!isDamage(error)) throw error;
+      await repair().catch(rethrowAsStoreError);
+      changes.emit({ topic: 'repaired' });
+      return attempt();
+    }
+  }
+
+  // secure_delete clears the file, but the -wal file keeps pages as they were. What was asked for is done either
+  // way, so a failure here waits for the next launch.
+  const emptyWal = (): Promise<void> => connection.exec('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
+
+  await despiteDamage(() => migrate(connection, MIGRATIONS));
+  await emptyWal();
+  const db = databaseOver(connection);
+  return createStore(
+    (announce) => sqliteRepository(db, announce),
+    { read: despiteDamage, write: (job) => despiteDamage(() => inTransaction(connection, job)), erase: emptyWal },
+    changes,
+  );
 }
 
-/** Takes an open connection, already keyed if it is encrypted. Every failure is a `StoreError`. */
-export async function openSqliteStore(driver: SqlConnection): Promise<Store> {
-  const connection: SqlConnection = {
-    exec: (sql) => driver.exec(sql).catch(rethrow),
-    query: (sql, params) => driver.query(sql, params).catch(rethrow),
-  };
-  await connection.exec(PRAGMAS);
-  await migrate(connection, MIGRATIONS);
+/**
+ * Takes an open connection, already keyed if it is encrypted. Every failure is a `StoreError`. Damaged rows are
+ * mended; damaged pages need `openStoreIn`.
+ */
+export function openSqliteStore(driver: SqlConnection): Promise<Store> {
+  const connection = openedOnDemand(async () => ({ ...driver, close: async () => undefined }));
+  return openStore(connection, () => mendRows(connection));
+}
 
-  const db = databaseOver(connection);
-  return createStore((announce) => sqliteRepository(db, announce), {
-    read: (job) => job().catch(rethrow),
-    write: (job) => inTransaction(connection, job).catch(rethrow),
-  });
+/** Opens the file in use. If its pages prove damaged, it is set aside for a copy of all that can be read. */
+export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
+  let number = await numberInUse(folder);
+  const file = openedOnDemand(() => folder.open(number));
+
+  async function replaceFile(): Promise<void> {
+    const copy = openedOnDemand(() => folder.open(number + 1));
+    // A kill may have left one half made.
+    await folder.remove(number + 1);
+    try {
+      await copyFile(file, copy).finally(copy.close);
+    } catch (error) {
+      await folder.remove(number + 1);
+      throw error;
+    }
+    await file.close();
+    await folder.setAside(number);
+    number += 1;
+  }
+
+  async function repair(): Promise<void> {
+    // What failed may have been one bad read, which SQLCipher never forgets.
+    await file.close();
+    const sound = (await tryRead(file, 'PRAGMA integrity_check(1)'))?.[0]?.[0] === 'ok';
+    await (sound ? mendRows(file) : replaceFile());
+  }
+
+  try {
+    return await openStore(file, repair);
+  } catch (error) {
+    await file.close();
+    throw error;
+  }
 }

@@ -1,0 +1,86 @@
+import type { SqlConnection } from '../connection';
+import type { DatabaseFile } from '../files';
+import { tryRead } from './tryRead';
+
+const ROWS_AT_ONCE = 256;
+/** A search for the end of a dead stretch tries each of this many rows, then lengthens its steps as it goes. */
+const ROWS_TRIED_SINGLY = 64;
+const LONGEST_DEAD_STRETCH = 2 ** 24;
+
+export interface CopiedTable {
+  intact: boolean;
+  /** The rowids of rows that were copied with NULL for a value that can't be read. */
+  partlyRead: number[];
+}
+
+/** SQL that spells out the columns' values as SQL. Drivers round large integers, and cut text at a zero byte. */
+function spelt(columns: string[]): string {
+  return columns
+    .map((name) => `iif(typeof(${name}) = 'text', 'CAST(X''' || hex(${name}) || ''' AS TEXT)', quote(${name}))`)
+    .join(` || ',' || `);
+}
+
+/** Copies each row that can be read, into a table of the same shape. */
+export async function copyTable(from: DatabaseFile, to: SqlConnection, table: string): Promise<CopiedTable> {
+  const namesWhere = async (condition: string): Promise<string[]> =>
+    (await to.query(`SELECT name FROM pragma_table_info(?) WHERE ${condition}`, [table])).map(([name]) => `"${name}"`);
+  const columns = await namesWhere('1 ORDER BY cid');
+  const withoutRowid = (await to.query('SELECT 1 FROM pragma_table_list(?) WHERE wr', [table])).length > 0;
+  const key = withoutRowid ? await namesWhere('pk ORDER BY pk') : ['rowid'];
+  const source = `"${table}" NOT INDEXED`;
+
+  const insert = (rows: string[]): Promise<void> =>
+    to.exec(`INSERT OR IGNORE INTO "${table}" (${columns}) VALUES (${rows.join('), (')})`);
+
+  /** Copies from the key `last` on, to the end of the table or to the first row that can't be read. */
+  async function copyRun(order: 'ASC' | 'DESC', last: string | null): Promise<{ ended: boolean; last: string | null }> {
+    for (let limit = ROWS_AT_ONCE; limit >= 1;) {
+      const beyond = last === null ? '1' : `(${key}) ${order === 'ASC' ? '>' : '<'} (${last})`;
+      const rows = await tryRead<[key: string, values: string]>(
+        from,
+        `SELECT ${spelt(key)}, ${spelt(columns)} FROM ${source} WHERE ${beyond}
+         ORDER BY ${key.map((name) => `${name} ${order}`)} LIMIT ${limit}`,
+      );
+      if (!rows) limit /= 2;
+      else if (rows.length === 0) return { ended: true, last };
+      else {
+        await insert(rows.map(([, values]) => values));
+        last = rows.at(-1)?.[0] ?? last;
+      }
+    }
+    return { ended: false, last };
+  }
+
+  /** The first rowid after `after` that lies on a good page. */
+  async function nextRowid(after: number): Promise<number | null> {
+    for (let tried = 0, ahead = 1; ahead < LONGEST_DEAD_STRETCH; ahead += Math.ceil(ahead / ROWS_TRIED_SINGLY)) {
+      const rows = await tryRead<[number]>(from, `SELECT rowid FROM ${source} WHERE rowid >= ${after + ahead} LIMIT 1`);
+      if (rows) return ahead === tried + 1 ? (rows[0]?.[0] ?? null) : nextRowid(after + tried);
+      tried = ahead;
+    }
+    return null;
+  }
+
+  /** A long row runs on into other pages, so its first values may be good though its last are not. */
+  async function copyByColumn(rowid: number): Promise<{ whole: boolean }> {
+    const values: (string | undefined)[] = [];
+    for (const name of columns) {
+      const rows = await tryRead<[string]>(from, `SELECT ${spelt([name])} FROM ${source} WHERE rowid = ${rowid}`);
+      values.push(rows?.[0]?.[0]);
+    }
+    await insert([values.map((value) => value ?? 'NULL').join()]);
+    return { whole: !values.includes(undefined) };
+  }
+
+  let run = await copyRun('ASC', null);
+  const copied: CopiedTable = { intact: run.ended, partlyRead: [] };
+  // There is no counting past a key that is text, so such a table is read from its other end.
+  if (withoutRowid && !run.ended) await copyRun('DESC', null);
+  while (!withoutRowid && !run.ended) {
+    const rowid = await nextRowid(Number(run.last));
+    if (rowid === null) break;
+    if (!(await copyByColumn(rowid)).whole) copied.partlyRead.push(rowid);
+    run = await copyRun('ASC', String(rowid));
+  }
+  return copied;
+}
