@@ -1,7 +1,9 @@
 import { Command } from 'commander';
 
+import { addBackupCommand } from './cli/backup';
+import { addDeviceCommands } from './cli/devices';
 import { addMasterCommands } from './cli/master';
-import { addRecordCommands } from './cli/records';
+import { addPatientCommands } from './cli/patients';
 import { addServerCommands } from './cli/serve';
 import { addUserCommands } from './cli/users';
 
@@ -19,7 +21,9 @@ const program = new Command('patient-registry')
 addServerCommands(program);
 addUserCommands(program);
 addMasterCommands(program);
-addRecordCommands(program);
+addPatientCommands(program);
+addDeviceCommands(program);
+addBackupCommand(program);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   process.exitCode = 1;

@@ -10,7 +10,8 @@ import { applyChanges, type Difference, type ImportResult } from '../master/appl
 import { MASTER_COLUMNS } from '../master/lists';
 import { masterCsv } from '../master/read';
 import { readChanges } from '../master/readChanges';
-import { quoted } from '../master/rowFaults';
+import { quoted } from '../terminal';
+import { standardOutput } from './output';
 import { typedPath, withDatabase } from './settings';
 
 function shown(entry: MasterRow, field: Difference['fields'][number]): string {
@@ -49,5 +50,5 @@ export function addMasterCommands(program: Command): void {
   master
     .command('export')
     .description('print every entry as CSV')
-    .action(() => withDatabase({ create: false }, async (db) => pipeline([await masterCsv(db)], process.stdout)));
+    .action(() => withDatabase({ create: false }, async (db) => pipeline([await masterCsv(db)], standardOutput())));
 }

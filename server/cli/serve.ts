@@ -4,17 +4,19 @@ import type { Command } from 'commander';
 
 import { SECOND, timestamp } from '@/lib/domain/time';
 
-import { claimDatabaseFor } from '../database/purpose';
+import { noRegistryAt } from '../database/open';
+import { claimDatabaseFor, isSetUp } from '../database/purpose';
 import type { Database } from '../database/tables';
 import { builtPreviewDir } from '../demo/preview';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD, seedDemo } from '../demo/seed';
 import { buildApp, type AppOptions } from '../http/app';
 import { InputError } from '../inputError';
-import { networkSettings, withDatabase } from './settings';
+import { databaseLocation, networkSettings, withDatabase } from './settings';
 
 const STOP_GRACE_MS = 10 * SECOND;
 
 interface Service {
+  create: boolean;
   prepare: (db: Database) => Promise<void>;
   options: AppOptions;
   announce: (url: string) => string;
@@ -31,9 +33,9 @@ function stopRequested(): Promise<void> {
   });
 }
 
-function run({ prepare, options, announce }: Service): Promise<void> {
+function run({ create, prepare, options, announce }: Service): Promise<void> {
   const { host, port, trustProxy } = networkSettings();
-  return withDatabase({ create: true }, async (db) => {
+  return withDatabase({ create }, async (db) => {
     await prepare(db);
     const app = buildApp(db, { ...options, trustProxy });
     const stop = stopRequested();
@@ -53,7 +55,12 @@ function run({ prepare, options, announce }: Service): Promise<void> {
 
 function serve(): Promise<void> {
   return run({
-    prepare: (db) => claimDatabaseFor(db, 'live'),
+    create: false,
+    prepare: async (db) => {
+      // An empty registry would refuse every phone's token, as if all staff had been signed out.
+      if (!(await isSetUp(db))) throw noRegistryAt(databaseLocation());
+      await claimDatabaseFor(db, 'live');
+    },
     options: { log: logLine },
     announce: (url) => `Listening on ${url}`,
   });
@@ -62,6 +69,7 @@ function serve(): Promise<void> {
 function demo(): Promise<void> {
   const previewDir = builtPreviewDir();
   return run({
+    create: true,
     prepare: seedDemo,
     // Failures only, so that the address and the accounts stay on the screen.
     options: { previewDir, log: (entry) => 'failure' in entry && logLine(entry) },

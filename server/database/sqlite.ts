@@ -1,17 +1,14 @@
-import { closeSync, existsSync, mkdirSync, openSync, renameSync, rmSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { sql, SqliteAdapter, SqliteDialect, type Dialect, type DialectAdapter, type SqliteDatabase } from 'kysely';
+import { SqliteAdapter, SqliteDialect, type Dialect, type DialectAdapter, type SqliteDatabase } from 'kysely';
 import { LruMap } from 'toad-cache';
 
 import { SECOND } from '@/lib/domain/time';
 
-import { InputError } from '../inputError';
-import type { Database } from './tables';
-
 const OWNER_ONLY_FOLDER = 0o700;
-const OWNER_ONLY_FILE = 0o600;
+export const OWNER_ONLY_FILE = 0o600;
 const STATEMENTS_KEPT = 200;
 
 /** SQLite can roll back a schema change, but Kysely's adapter says that it can't. A kill must not leave half of one. */
@@ -54,26 +51,13 @@ export function sqliteFileIn(dataDir: string): string {
   return path.join(dataDir, 'registry.db');
 }
 
-export function openSqliteFile(dataDir: string, { create }: { create: boolean }): Sqlite.Database {
+/** Makes the file if there is none. */
+export function openSqliteFile(dataDir: string): Sqlite.Database {
   const file = sqliteFileIn(dataDir);
   if (!existsSync(file)) {
-    if (!create) throw new InputError(`There is no registry in ${dataDir}. Set DATA_DIR to the server's data folder.`);
     mkdirSync(dataDir, { recursive: true, mode: OWNER_ONLY_FOLDER });
     // SQLite gives its journal files the permissions of this one.
     closeSync(openSync(file, 'a', OWNER_ONLY_FILE));
   }
   return new Sqlite(file, { timeout: 30 * SECOND });
-}
-
-/** Copies one snapshot without holding up writers. The file gets its name only once it is whole. */
-export async function backUpSqlite(db: Database, file: string): Promise<void> {
-  if (existsSync(file)) throw new InputError(`${file} already exists. Choose a new name.`);
-  const partial = `${file}.${process.pid}.partial`;
-  closeSync(openSync(partial, 'wx', OWNER_ONLY_FILE));
-  try {
-    await sql`vacuum into ${partial}`.execute(db);
-    renameSync(partial, file);
-  } finally {
-    rmSync(partial, { force: true });
-  }
 }

@@ -17,3 +17,14 @@ export async function noteDeviceContact(
     .onConflict((conflict) => conflict.column('deviceId').doUpdateSet(latest))
     .execute();
 }
+
+/** The longest silent first. */
+export function listDevices(db: Database): Promise<(DeviceRow & { email: string | null })[]> {
+  return db
+    .selectFrom('devices')
+    .leftJoin('users', 'users.id', 'devices.userId')
+    .selectAll('devices')
+    .select('email')
+    .orderBy('contactedAt')
+    .execute();
+}

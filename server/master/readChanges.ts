@@ -4,18 +4,20 @@ import { tidyLine, withAsciiDigits } from '@/lib/domain/text';
 import type { MasterList } from '../database/tables/master';
 import { InputError } from '../inputError';
 import { SERVER_LIMITS } from '../limits';
-import { unescapeFormula } from '../spreadsheet';
+import { unmarkedText } from '../spreadsheet';
+import { quoted } from '../terminal';
 import { entryId, listNamed, MASTER_LISTS, type MasterChange, type MasterColumn } from './lists';
 import { readTable, type TableRow } from './readTable';
-import { importError, quoted, type RowFault } from './rowFaults';
+import { importError, type RowFault } from './rowFaults';
 
 const YES = ['true', 'yes', 'y', '1'];
 const NO = ['false', 'no', 'n', '0'];
+const HIGHEST_SORT_ORDER = 999_999_999;
 const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 const FORMULA_ERROR = /^#(N\/A|REF!|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!)$/;
 
 function readText(column: MasterColumn, cell: string | undefined, maxLength: number): string {
-  const text = unescapeFormula(tidyLine(cell ?? ''));
+  const text = unmarkedText(tidyLine(cell ?? ''));
   if (text === '') throw new InputError(`${column} is empty.`);
   if (text.length > maxLength) throw new InputError(`${column} ${quoted(text)} is over ${maxLength} characters.`);
   if (text.includes('\uFFFD') || FORMULA_ERROR.test(text)) {
@@ -32,19 +34,21 @@ function readList(cell = ''): MasterList {
 
 function readCode(cell: string | undefined): string {
   const code = readText('code', cell, LIMITS.codeLength);
-  if (SHORTENED_NUMBER.test(code)) {
+  // A cell that is marked as text keeps its apostrophe, and so doesn't match.
+  if (SHORTENED_NUMBER.test(tidyLine(cell ?? ''))) {
     throw new InputError(`code ${quoted(code)} is a number that a spreadsheet shortened. Format the column as text.`);
   }
   return code;
 }
 
-/** "1.000" is a thousand in some countries and one in others, so it is refused; "1.0" and "1,00" are not. */
+/** "1.000" is a thousand in some countries and one in others, so it is refused; "1.0", "1,00" and "1E+00" are not. */
 function readSortOrder(cell: string): number {
-  const digits = /^([+-]?\d{1,9})([.,]0{1,2})?$/.exec(withAsciiDigits(tidyLine(cell)))?.[1];
-  if (digits === undefined) {
+  const text = withAsciiDigits(tidyLine(cell));
+  const number = /^[+-]?(\d+([.,]0{1,2})?|\d([.,]\d+)?E[+-]?\d+)$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
+  if (!Number.isInteger(number) || Math.abs(number) > HIGHEST_SORT_ORDER) {
     throw new InputError(`sortOrder ${quoted(cell)} must be a whole number of up to 9 digits, with no separators.`);
   }
-  return Number(digits);
+  return number;
 }
 
 function readActive(cell: string): boolean {

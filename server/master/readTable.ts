@@ -2,8 +2,9 @@ import { CsvError, parse } from 'csv-parse/sync';
 
 import { InputError } from '../inputError';
 import { MIB, SERVER_LIMITS } from '../limits';
+import { quoted } from '../terminal';
 import { listNamed, looseName, MASTER_COLUMNS, REQUIRED_COLUMNS, type MasterColumn } from './lists';
-import { importError, quoted } from './rowFaults';
+import { importError } from './rowFaults';
 
 /** A non-empty row under the header, numbered as a spreadsheet shows it. */
 export interface TableRow {
@@ -15,6 +16,9 @@ export interface TableRow {
 
 const HOW_TO_SAVE = 'In the spreadsheet, choose Save As and the type "CSV UTF-8".';
 const DELIMITER = /[,;\t]/;
+// Each cell costs memory and time, however empty it is.
+const MOST_CELLS = 2_000_000;
+const MOST_COLUMNS = 1024;
 const LINES_SEARCHED_FOR_HEADER = 50;
 const LOOKALIKE_HEADINGS: Partial<Record<MasterColumn, RegExp>> = {
   sortOrder: /sort|order/i,
@@ -33,15 +37,24 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
+function refuseTooManyCells(text: string): void {
+  const cellEnd = /[,;\t\n]|\r(?!\n)/g;
+  for (let cells = 1; cellEnd.test(text); cells += 1) {
+    if (cells > MOST_CELLS) {
+      throw new InputError(`The file has over ${MOST_CELLS} cells. Delete its empty rows and columns, or split it.`);
+    }
+  }
+}
+
 function isHeader(line: string): boolean {
-  const names = line.split(DELIMITER).map(looseName);
+  const names = line.split(DELIMITER, MOST_COLUMNS).map(looseName);
   return REQUIRED_COLUMNS.every((column) => names.includes(column));
 }
 
 /** A title may stand above the header, but an entry there would be lost without a word. */
 function refuseEntriesIn(titleLines: string[]): void {
   const faults = titleLines.flatMap((line, index) => {
-    const cells = line.split(DELIMITER).map(looseName).filter(Boolean);
+    const cells = line.split(DELIMITER, MOST_COLUMNS).map(looseName).filter(Boolean);
     const isEntry = cells.length >= REQUIRED_COLUMNS.length && cells.some((cell) => listNamed(cell));
     return isEntry ? [{ row: index + 1, cause: 'this entry is above the header. Move the header to the top.' }] : [];
   });
@@ -77,7 +90,9 @@ function parseRecords(lines: string[], firstRow: number): string[][] {
 
 /** Finds the table in a CSV file as a spreadsheet saves it, below any title. */
 export function readTable(bytes: Uint8Array): { rows: TableRow[]; otherColumns: string[] } {
-  const lines = decode(bytes).split(/\r\n?|\n/);
+  const text = decode(bytes);
+  refuseTooManyCells(text);
+  const lines = text.split(/\r\n?|\n/);
   const headerIndex = lines.slice(0, LINES_SEARCHED_FOR_HEADER).findIndex(isHeader);
   if (headerIndex === -1) {
     throw new InputError(
@@ -90,13 +105,14 @@ export function readTable(bytes: Uint8Array): { rows: TableRow[]; otherColumns: 
     throw new InputError(`The file has over ${SERVER_LIMITS.importRows} rows. Split it, and import each part.`);
   }
 
-  const [header = [], ...records] = parseRecords(lines.slice(headerIndex), headerRow);
+  const [headings = [], ...records] = parseRecords(lines.slice(headerIndex), headerRow);
+  const header = headings.slice(0, MOST_COLUMNS);
   refuseUnclearHeadings(header, headerRow);
   const columns = header.map(columnNamed);
   const rows = records.flatMap((record, index) => {
     const tableRow: TableRow = { row: headerRow + 1 + index, cells: {} };
-    const filled = [...record.entries()].filter(([, cell]) => cell.trim() !== '');
-    for (const [position, cell] of filled) {
+    const filled = record.flatMap((cell, position) => (cell.trim() === '' ? [] : [{ cell, position }]));
+    for (const { cell, position } of filled) {
       const column = columns[position];
       if (column) tableRow.cells[column] = cell;
       else if (!header[position]) tableRow.stray ??= cell;

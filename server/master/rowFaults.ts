@@ -13,7 +13,4 @@ export function importError(faults: RowFault[]): InputError {
   return new InputError(['Nothing was imported.', ...lines].join('\n'));
 }
 
-/** Shows a cell in a message, shortened and with its control characters escaped. */
-export function quoted(cell: string): string {
-  return JSON.stringify(cell.length > 40 ? `${cell.slice(0, 40)}…` : cell);
-}
+export { quoted } from '../terminal';

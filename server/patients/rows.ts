@@ -14,7 +14,7 @@ export function storedId(localId: string): string {
   return localId.toLowerCase();
 }
 
-export function toRow(patient: WirePatient, arrival: Arrival): PatientRow {
+export function toRow(patient: WirePatient, arrival: Arrival, placeInBatch: number): PatientRow {
   const { localId, personId, siteId, masterVersion, createdBy, createdAt, updatedAt, vitals } = patient;
   return Object.assign(fieldValuesOf(patient), arrival, {
     localId: storedId(localId),
@@ -27,6 +27,8 @@ export function toRow(patient: WirePatient, arrival: Arrival): PatientRow {
     vitalsId: vitals.id,
     bmi: bmiOf(vitals),
     takenAt: vitals.takenAt,
+    placeInBatch,
+    correction: null,
   });
 }
 

@@ -4,12 +4,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { Client } from 'pg';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 import type { WirePatient } from '@/lib/domain/wire/patient';
 import { openDatabase, type DatabaseLocation } from '@/server/database/open';
+import type { Database } from '@/server/database/tables';
 import { DEMO_PASSWORD, seedDemo } from '@/server/demo/seed';
 import { buildApp, type AppOptions } from '@/server/http/app';
+import { receiveBatch } from '@/server/patients/receive';
 
 import { wireSource } from '../support/people';
 import { CHEAP_PASSWORD_COST, officeOf } from '../support/server';
@@ -116,4 +118,12 @@ export function patients(count: number) {
 export function edited(patient: WirePatient, pulseBpm: number, laterByMs = 1): WirePatient {
   const updatedAt = new Date(Date.parse(patient.updatedAt) + laterByMs).toISOString();
   return { ...patient, updatedAt, vitals: { ...patient.vitals, pulseBpm } };
+}
+
+/** Stores records as a phone's batches would, with no server running. */
+export async function store(db: Database, ...records: WirePatient[]) {
+  for (let start = 0; start < records.length; start += 20) {
+    const { results } = await receiveBatch(db, records.slice(start, start + 20), 'user');
+    expect(results.filter(({ ok }) => !ok)).toEqual([]);
+  }
 }

@@ -12,11 +12,17 @@ export interface PatientRow extends Omit<WirePatient, 'vitals'>, Measurements {
   serverId: string;
   storedAt: Timestamp;
   uploadedBy: string;
+  /** A batch shares one `storedAt`. Phones send the oldest first, so this is the order of registration. */
+  placeInBatch: number;
+  /** A `Correction` as JSON, once the office has corrected the record. */
+  correction: string | null;
 }
 
 export interface PatientTables {
   patients: PatientRow;
   supersededPatients: PatientRow;
   withdrawals: { localId: string; withdrawnAt: Timestamp; withdrawnBy: string };
+  /** All that is left of an erased record, besides its withdrawal. */
+  erasures: Pick<PatientRow, 'localId' | 'serverId' | 'personId'>;
   devices: DeviceRow;
 }

@@ -1,0 +1,33 @@
+import type { Command } from 'commander';
+
+import { localDate } from '@/lib/domain/calendar';
+import { DAY, type Timestamp } from '@/lib/domain/time';
+
+import { listDevices } from '../devices/contacts';
+import { table } from '../terminal';
+import { withDatabase } from './settings';
+
+const HEADINGS = ['Phone', 'Last user', 'Last contact', 'Days silent', 'App version', 'Waiting'];
+
+function localTime(moment: Timestamp): string {
+  return `${localDate(moment)} ${new Date(moment).toLocaleTimeString('en-GB', { timeStyle: 'short' })}`;
+}
+
+function list(): Promise<void> {
+  return withDatabase({ create: false }, async (db) => {
+    const rows = (await listDevices(db)).map(({ deviceId, email, userId, contactedAt, appVersion, waiting }) => {
+      const daysSilent = Math.max(0, Math.floor((Date.now() - Date.parse(contactedAt)) / DAY));
+      return [deviceId, email ?? userId, localTime(contactedAt), String(daysSilent), appVersion, String(waiting)];
+    });
+    console.log(rows.length > 0 ? table([HEADINGS, ...rows]) : 'No phone has reported yet.');
+  });
+}
+
+export function addDeviceCommands(program: Command): void {
+  program
+    .command('devices')
+    .description('see which phones are in touch')
+    .command('list')
+    .description('show each phone, the longest silent first, with the records that it last said were waiting')
+    .action(list);
+}

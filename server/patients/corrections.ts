@@ -1,0 +1,68 @@
+import { valueProblems } from '@/lib/domain/fieldRules';
+import { ALL_FIELDS, type FieldName } from '@/lib/domain/fields';
+import type { Timestamp } from '@/lib/domain/time';
+import { bmiOf } from '@/lib/domain/vitals';
+
+import type { PatientRow } from '../database/tables/patients';
+
+export type Correctable = FieldName | 'siteId';
+export type CorrectableValues = Partial<Pick<PatientRow, Correctable>>;
+
+export const CORRECTABLE: Correctable[] = ['siteId', ...ALL_FIELDS.map(({ name }) => name)];
+
+export interface Correction {
+  at: Timestamp;
+  /** The fields where the office's value stands, each with what the phone last sent. */
+  sent: CorrectableValues;
+  /** Those that the phone has changed since, to something else. The export shows them until the office chooses. */
+  disputed: Correctable[];
+}
+
+export function correctionOf({ correction }: PatientRow): Correction | null {
+  return correction === null ? null : JSON.parse(correction);
+}
+
+export function fieldsIn(values: CorrectableValues): Correctable[] {
+  return CORRECTABLE.filter((field) => field in values);
+}
+
+export function valuesOf(source: CorrectableValues, fields: Correctable[]): CorrectableValues {
+  return Object.fromEntries(fields.map((field) => [field, source[field]]));
+}
+
+function rowWith(row: PatientRow, values: CorrectableValues, correction: Correction): PatientRow {
+  const changed = { ...row, ...values };
+  return { ...changed, bmi: bmiOf(changed), correction: JSON.stringify(correction) };
+}
+
+/** The record with the office's values, which settle any dispute over those fields. */
+export function withCorrection(row: PatientRow, values: CorrectableValues, at: Timestamp): PatientRow {
+  const earlier = correctionOf(row);
+  const sent = { ...valuesOf(row, fieldsIn(values)), ...earlier?.sent };
+  return rowWith(row, values, { at, sent, disputed: earlier?.disputed.filter((field) => !(field in values)) ?? [] });
+}
+
+/** All of `fields` if the rules allow it, and otherwise each that they do. */
+function fieldsThatFit(stored: PatientRow, incoming: PatientRow, fields: Correctable[]): Correctable[] {
+  const fits = (taken: Correctable[]): boolean =>
+    Object.keys(valueProblems({ ...stored, ...valuesOf(incoming, taken) })).length === 0;
+  if (fits(fields)) return fields;
+  return fields.reduce<Correctable[]>((taken, field) => (fits([...taken, field]) ? [...taken, field] : taken), []);
+}
+
+/**
+ * Lays the office's correction over a phone's newer version. The phone's other edits apply, unless one would
+ * break a rule with a corrected value, as an estimated age does beside a date of birth.
+ */
+export function keepingCorrection(stored: PatientRow, incoming: PatientRow, earlier: Correction): PatientRow {
+  const edited = CORRECTABLE.filter((field) => !(field in earlier.sent) && incoming[field] !== stored[field]);
+  const taken = fieldsThatFit(stored, incoming, edited);
+  const standing = [...fieldsIn(earlier.sent), ...edited.filter((field) => !taken.includes(field))];
+  const disputed = standing.filter(
+    (field) =>
+      incoming[field] !== stored[field] &&
+      (incoming[field] !== earlier.sent[field] || earlier.disputed.includes(field)),
+  );
+  const correction = { at: earlier.at, sent: valuesOf(incoming, standing), disputed };
+  return rowWith(incoming, valuesOf(stored, standing), correction);
+}

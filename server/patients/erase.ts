@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+
+import { localIdSchema } from '@/lib/domain/wire/patient';
+
+import { purgeDeletedRows } from '../database/purge';
+import type { Database } from '../database/tables';
+import { inWriteTurn } from '../database/transactions';
+import { InputError } from '../inputError';
+import type { RecordIds } from './find';
+import { storedId } from './rows';
+import { storeWithdrawals } from './store';
+
+/** Stands for a record that a phone has yet to send, or to send again after a restore. */
+export function absentRecord(typed: string): RecordIds {
+  const localId = localIdSchema.safeParse(typed.trim());
+  if (!localId.success) throw new InputError('A record that the server lacks needs its whole localId.');
+  return { localId: storedId(localId.data), serverId: randomUUID(), personId: null };
+}
+
+/** Leaves each record's IDs and a withdrawal. It can be repeated, to finish the work on the files. */
+export async function erasePatients(db: Database, records: RecordIds[]): Promise<void> {
+  const localIds = records.map(({ localId }) => localId);
+  await inWriteTurn(db, 'patients', async (trx, withdrawnAt) => {
+    await trx
+      .insertInto('erasures')
+      .values(records.map(({ localId, serverId, personId }) => ({ localId, serverId, personId })))
+      .onConflict((conflict) => conflict.column('localId').doNothing())
+      .execute();
+    await storeWithdrawals(trx, localIds, { withdrawnAt, withdrawnBy: 'office' });
+    await trx.deleteFrom('patients').where('localId', 'in', localIds).execute();
+    await trx.deleteFrom('supersededPatients').where('localId', 'in', localIds).execute();
+  });
+  await purgeDeletedRows(db, ['patients', 'superseded_patients']).catch((error: Error) => {
+    throw new InputError(
+      `The erasure is recorded, but the database's files may still hold the data: ${error.message}. Run this command again.`,
+    );
+  });
+}

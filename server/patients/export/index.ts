@@ -1,0 +1,66 @@
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+import type { CalendarDate } from '@/lib/domain/calendar';
+
+import { reliableSince } from '../../database/clockReturns';
+import type { Database } from '../../database/tables';
+import { inSnapshot } from '../../database/transactions';
+import { InputError } from '../../inputError';
+import { entryId } from '../../master/lists';
+import { existingEntryIds } from '../../master/read';
+import { daysIn } from '../../moment';
+import { quoted } from '../../terminal';
+import { exportColumns } from './columns';
+import { countPatients, patientPages, withdrawnPages, type Selection } from './pages';
+import { additionsReader, type ExportRecord } from './records';
+import { asCsv, asJson } from './text';
+
+export const EXPORT_FORMATS = ['csv', 'json', 'xlsx'] as const;
+
+export interface ExportRequest extends Selection {
+  format: (typeof EXPORT_FORMATS)[number];
+  /** Decides the local day, and the day of measurement for ages and flags. By default the machine's. */
+  timeZone?: string;
+  /** The first and the last local day of registration. */
+  from?: CalendarDate;
+  to?: CalendarDate;
+  onProgress?: (read: number, total: number) => void;
+}
+
+async function* pagesOf(trx: Database, request: ExportRequest): AsyncGenerator<ExportRecord[]> {
+  const { since, site, from, to, onProgress } = request;
+  // These come first, so that the last row still has the `storedAt` to continue from.
+  if (since !== undefined) yield* withdrawnPages(trx, since, site);
+
+  const dayOf = daysIn(request.timeZone);
+  const additionsOf = await additionsReader(trx, dayOf);
+  const total = onProgress ? await countPatients(trx, request) : 0;
+  let read = 0;
+  for await (const page of patientPages(trx, request)) {
+    const wanted = page.filter(
+      ({ createdAt }) => (!from || dayOf(createdAt) >= from) && (!to || dayOf(createdAt) <= to),
+    );
+    if (wanted.length > 0) yield wanted.map((row) => ({ row, additions: additionsOf(row) }));
+    read += page.length;
+    onProgress?.(read, total);
+  }
+}
+
+/** Streams one snapshot, in the order that the server stored it, so a record corrected meanwhile appears once. */
+export function exportPatients(db: Database, request: ExportRequest, output: Writable): Promise<void> {
+  return inSnapshot(db, async (trx) => {
+    const { format, since, site, from, to } = request;
+    if (from && to && from > to) throw new InputError(`--from ${from} is after --to ${to}.`);
+    if (site !== undefined && (await existingEntryIds(trx, [entryId('site', site)])).size === 0) {
+      throw new InputError(`No site has the code ${quoted(site)}. "master export" shows them all.`);
+    }
+    const pages = pagesOf(trx, { ...request, since: since && (await reliableSince(trx, since)) });
+    if (format === 'json') return pipeline(asJson(pages), output);
+    const columns = await exportColumns(trx);
+    if (format === 'csv') return pipeline(asCsv(columns, pages), output);
+    // Its library is large, so no other command loads it.
+    const { asXlsx } = await import('./xlsx');
+    return pipeline(asXlsx(columns, pages), output);
+  });
+}

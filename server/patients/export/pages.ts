@@ -1,0 +1,76 @@
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Timestamp } from '@/lib/domain/time';
+
+import type { Database, Tables } from '../../database/tables';
+import type { PatientRow } from '../../database/tables/patients';
+import type { Withdrawn } from './records';
+
+export interface Selection {
+  /** Only what was stored, corrected or withdrawn at or after this. */
+  since?: Timestamp;
+  site?: string;
+}
+
+const PAGE_ROWS = 100;
+
+async function* pages<Row>(pageAfter: (last: Row | undefined) => Promise<Row[]>): AsyncGenerator<Row[]> {
+  for (let page = await pageAfter(undefined); page.length > 0; page = await pageAfter(page.at(-1))) yield page;
+}
+
+function selected(db: Database, { site }: Selection): SelectQueryBuilder<Tables, 'patients', object> {
+  const notWithdrawn = db
+    .selectFrom('patients')
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('withdrawals').select('localId').whereRef('withdrawals.localId', '=', 'patients.localId'))),
+    );
+  return site === undefined ? notWithdrawn : notWithdrawn.where('siteId', '=', site);
+}
+
+export async function countPatients(db: Database, selection: Selection): Promise<number> {
+  const { count } = await selected(db, selection)
+    .where('storedAt', '>=', selection.since ?? '')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+export function patientPages(db: Database, selection: Selection): AsyncGenerator<PatientRow[]> {
+  const start = { storedAt: selection.since ?? '', placeInBatch: -1, localId: '' };
+  return pages<PatientRow>((last) => {
+    const { storedAt, placeInBatch, localId } = last ?? start;
+    return selected(db, selection)
+      .selectAll()
+      .where(({ eb, refTuple, tuple }) =>
+        eb(refTuple('storedAt', 'placeInBatch', 'localId'), '>', tuple(storedAt, placeInBatch, localId)),
+      )
+      .orderBy('storedAt')
+      .orderBy('placeInBatch')
+      .orderBy('localId')
+      .limit(PAGE_ROWS)
+      .execute();
+  });
+}
+
+/** The site of a record that was erased, or never arrived, is unknown, so every site hears of it. */
+export function withdrawnPages(db: Database, since: Timestamp, site?: string): AsyncGenerator<Withdrawn[]> {
+  const withdrawn = db
+    .selectFrom('withdrawals')
+    .leftJoin('patients', 'patients.localId', 'withdrawals.localId')
+    .leftJoin('erasures', 'erasures.localId', 'withdrawals.localId')
+    .select((eb) => [
+      'withdrawals.localId',
+      eb.fn.coalesce('patients.serverId', 'erasures.serverId').as('serverId'),
+      'withdrawnAt',
+    ])
+    .where('withdrawnAt', '>=', since);
+  const wanted =
+    site === undefined ? withdrawn : withdrawn.where((eb) => eb('siteId', 'is', null).or('siteId', '=', site));
+  return pages<Withdrawn>((last) =>
+    wanted
+      .where('withdrawals.localId', '>', last?.localId ?? '')
+      .orderBy('withdrawals.localId')
+      .limit(PAGE_ROWS)
+      .execute(),
+  );
+}

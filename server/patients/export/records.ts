@@ -1,0 +1,72 @@
+import { ageOn, birthFrom } from '@/lib/domain/age';
+import type { CalendarDate } from '@/lib/domain/calendar';
+import { CODED_FIELDS } from '@/lib/domain/fields';
+import { flagsOf } from '@/lib/domain/flags';
+import type { Timestamp } from '@/lib/domain/time';
+
+import type { Database } from '../../database/tables';
+import type { MasterList } from '../../database/tables/master';
+import type { PatientRow } from '../../database/tables/patients';
+import { entryId } from '../../master/lists';
+import { correctionOf } from '../corrections';
+import { labelColumnOf } from './columns';
+
+export type Cell = string | number | null;
+
+/** What the export adds to a stored record, by column. */
+export type Additions = Record<string, Cell>;
+
+export interface Withdrawn {
+  localId: string;
+  /** Null if the record itself never arrived. */
+  serverId: string | null;
+  withdrawnAt: Timestamp;
+}
+
+export type ExportRecord = { row: PatientRow; additions: Additions } | Withdrawn;
+
+/** Reads a record's cell in a table. A withdrawn record's are empty, but for its own three. */
+export function cellOf(record: ExportRecord, column: string): Cell {
+  const cellIn = (values: object): Cell | undefined => (values as Additions)[column];
+  return ('row' in record ? (cellIn(record.row) ?? cellIn(record.additions)) : cellIn(record)) ?? null;
+}
+
+function ageAndFlags(row: PatientRow, measuredOn: CalendarDate): Additions {
+  const age = ageOn(birthFrom(row, measuredOn), measuredOn);
+  const flags = Object.entries(flagsOf(row, row, measuredOn)).map(([name, { level }]) => `${name} ${level}`);
+  return {
+    ageYears: age?.years ?? null,
+    // An estimate in years alone says nothing of the months.
+    ageMonths: age && (!age.estimated || age.inMonths) ? age.months : null,
+    flags: flags.join('; ') || null,
+  };
+}
+
+function corrections(row: PatientRow): Additions {
+  const correction = correctionOf(row);
+  const disputed = correction?.disputed.map((field) => `${field}=${correction.sent[field] ?? ''}`);
+  return { correctedAt: correction?.at ?? null, disputed: disputed?.join('; ') || null };
+}
+
+/** Loads the lists and the accounts once, for every record of an export. */
+export async function additionsReader(
+  db: Database,
+  dayOf: (moment: Timestamp) => CalendarDate,
+): Promise<(row: PatientRow) => Additions> {
+  const entries = await db.selectFrom('masterEntries').select(['id', 'label']).execute();
+  const users = await db.selectFrom('users').select(['id', 'email']).execute();
+  const labels = new Map(entries.map(({ id, label }) => [id, label]));
+  const emails = new Map(users.map(({ id, email }) => [id, email]));
+  const labelOf = (list: MasterList, code: string | null): Cell => (code && labels.get(entryId(list, code))) ?? null;
+
+  return (row) => ({
+    siteLabel: labelOf('site', row.siteId),
+    ...Object.fromEntries(CODED_FIELDS.map(({ name, list }) => [labelColumnOf(name), labelOf(list, row[name])])),
+    createdByEmail: emails.get(row.createdBy) ?? null,
+    uploadedByEmail: emails.get(row.uploadedBy) ?? null,
+    ...ageAndFlags(row, dayOf(row.takenAt)),
+    localDay: dayOf(row.createdAt),
+    withdrawnAt: null,
+    ...corrections(row),
+  });
+}

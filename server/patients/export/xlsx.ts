@@ -1,0 +1,73 @@
+import { once } from 'node:events';
+import { PassThrough, type Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+
+import excel, { type CellValue } from 'exceljs';
+
+import { InputError } from '../../inputError';
+import type { CellKind, Column } from './columns';
+import { cellOf, type Cell, type ExportRecord } from './records';
+
+/** A sheet's limit, less the header. */
+const MOST_RECORDS = 1_048_575;
+/** Excel has no dates before 1900, and counts a 29 February in that year. */
+const FIRST_DAY = '1900-03-01';
+// What XML can't hold, and text that looks like the format's own escape for it.
+const NEEDS_ESCAPE = /_(?=x[\da-f]{4}_)|[\r\uFFFE\uFFFF]/gi;
+
+const LOOKS: Record<CellKind, { width: number; numFmt?: string }> = {
+  id: { width: 38, numFmt: '@' },
+  typed: { width: 24, numFmt: '@' },
+  listed: { width: 22, numFmt: '@' },
+  number: { width: 8 },
+  day: { width: 12, numFmt: 'yyyy-mm-dd' },
+  // A spreadsheet's times have no zone, so the cell says which.
+  time: { width: 24, numFmt: 'yyyy-mm-dd hh:mm:ss "UTC"' },
+};
+const FILTER_BUTTON_WIDTH = 5;
+
+function xlsxCell(cell: Cell, { kind }: Column): CellValue {
+  if (typeof cell !== 'string') return cell;
+  if ((kind === 'day' || kind === 'time') && cell >= FIRST_DAY) return new Date(cell);
+  const text = cell.replace(
+    NEEDS_ESCAPE,
+    (found) => `_x${found.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  );
+  // Only rich text is written as an inline string. Shared strings would all be held in memory.
+  return { richText: [{ text }] };
+}
+
+async function fill(file: PassThrough, columns: Column[], pages: AsyncIterable<ExportRecord[]>): Promise<void> {
+  // The fastest compression, since the writer never waits for it and what it leaves behind piles up in memory.
+  const workbook = new excel.stream.xlsx.WorkbookWriter({ stream: file, useStyles: true, zip: { zlib: { level: 1 } } });
+  const sheet = workbook.addWorksheet('Patients', { views: [{ state: 'frozen', ySplit: 1 }] });
+  sheet.columns = columns.map(({ name, kind }) => ({
+    header: name,
+    width: Math.max(LOOKS[kind].width, name.length + FILTER_BUTTON_WIDTH),
+    style: { numFmt: LOOKS[kind].numFmt },
+  }));
+  sheet.getRow(1).font = { bold: true };
+
+  let written = 0;
+  for await (const page of pages) {
+    written += page.length;
+    if (written > MOST_RECORDS) {
+      throw new InputError(
+        `A sheet holds ${MOST_RECORDS} records. Narrow the export with --from and --to, or use CSV.`,
+      );
+    }
+    for (const record of page) {
+      if (file.destroyed) return;
+      sheet.addRow(columns.map((column) => xlsxCell(cellOf(record, column.name), column))).commit();
+      await (file.writableNeedDrain ? once(file, 'drain') : setImmediate());
+    }
+  }
+  sheet.autoFilter = { from: { row: 1, column: 1 }, to: { row: written + 1, column: columns.length } };
+  await workbook.commit();
+}
+
+export function asXlsx(columns: Column[], pages: AsyncIterable<ExportRecord[]>): Readable {
+  const file = new PassThrough();
+  fill(file, columns, pages).catch((error: Error) => file.destroy(error));
+  return file;
+}
