@@ -21,7 +21,7 @@ export function MasterDataCard({ master, online }: { master: MasterSyncState; on
   const today = useToday();
   const [refreshed, setRefreshed] = useState(false);
   const { run, busy } = useAction();
-  const { version, lastSyncedAt, lastError } = master;
+  const { version, lastSyncedAt, lastError, status } = master;
 
   async function refresh(): Promise<void> {
     setRefreshed(false);
@@ -41,7 +41,7 @@ export function MasterDataCard({ master, online }: { master: MasterSyncState; on
       />
       {online ? null : <Txt variant="hint">{common.needsInternet}</Txt>}
       {supervisor ? null : <Txt variant="hint">{syncCenter.supervisorOnly}</Txt>}
-      {lastError ? (
+      {lastError && status === 'failed' ? (
         <Notice tone="warning" message={syncCenter.pullFailed(failureMessage(lastError))} />
       ) : (
         <Notice tone="success" message={refreshed ? syncCenter.refreshed : null} />

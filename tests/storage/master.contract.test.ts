@@ -3,37 +3,64 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { AT } from '../support/patients';
 import { STORES } from './support';
 
+const item = (code, label, sortOrder, active = true) => ({
+  id: code,
+  listType: 'village',
+  code,
+  label,
+  region: 'North',
+  sortOrder,
+  active,
+  updatedAt: AT,
+});
+const site = (id, name, active = true) => ({ id, code: id, name, region: '', active, updatedAt: AT });
+
 describe.each(STORES)('the %s store', (_, open) => {
   let store;
+  const codes = async (match, limit = 9) =>
+    (await store.read(({ master }) => master.options('village', match, limit))).map(({ code }) => code);
+  const siteIds = async (match) => (await store.read(({ master }) => master.siteOptions(match, 9))).map(({ id }) => id);
 
   beforeEach(async () => {
     store = await open();
+    await store.write(async ({ master }) => {
+      await master.stage([site('a', 'Zed')], [item('01', 'Zèbre', 1), item('02', 'Birch', 2), item('04', 'Elm', 0)]);
+      await master.stage(
+        [site('b', 'élan'), site('c', 'Shut', false)],
+        [item('03', 'Ash', 2), item('04', 'Elm', 0, false)],
+      );
+      await master.applyStaged();
+      await master.dropStaged();
+    });
   });
 
-  test('merges master data, and offers only active items, in order', async () => {
-    const item = (code, label, sortOrder, active = true) => ({
-      id: code,
-      listType: 'village',
-      code,
-      label,
-      region: '',
-      sortOrder,
-      active,
-      updatedAt: AT,
-    });
-    const site = { id: 's', code: '01', name: 'Site', region: '', active: false, updatedAt: AT };
-    await store.write(async ({ master }) => {
-      await master.stage([site], [item('01', 'Zèbre', 1), item('02', 'Birch', 2), item('04', 'Elm', 0)]);
-      await master.stage([], [item('03', 'Ash', 2), item('04', 'Elm', 0, false)]);
-      await master.applyStaged();
-    });
-    const codes = async (words, limit) =>
-      (await store.read(({ master }) => master.options('village', { words }, limit))).map(({ code }) => code);
-    expect(await codes([], 9)).toEqual(['01', '03', '02']);
-    expect(await codes([], 1)).toEqual(['01']);
-    expect(await codes(['zebre'], 9)).toEqual(['01']);
+  test('applies pages in order, and offers only active items: by words in the list’s order, by start in their own', async () => {
+    expect(await codes({ words: [] })).toEqual(['01', '03', '02']);
+    expect(await codes({ words: [] }, 1)).toEqual(['01']);
+    expect(await codes({ words: ['north', 'ebre'] })).toEqual(['01']);
+    expect(await codes({ start: '' })).toEqual(['03', '02', '01']);
+    expect(await codes({ start: 'birch no' })).toEqual(['02']);
     expect(await store.read(({ master }) => master.item('village', '04'))).toEqual(item('04', 'Elm', 0, false));
     expect(await store.read(({ master }) => master.item('payer', '04'))).toBeNull();
-    expect(await store.read(({ master }) => master.sites())).toEqual([site]);
+  });
+
+  test('offers active sites by name, and finds any by its id', async () => {
+    expect(await siteIds({ words: [] })).toEqual(['b', 'a']);
+    expect(await siteIds({ start: 'z' })).toEqual(['a']);
+    expect(await store.read(({ master }) => master.site('c'))).toEqual(site('c', 'Shut', false));
+    expect(await store.read(({ master }) => master.site('d'))).toBeNull();
+  });
+
+  test('shows no page that is staged or dropped', async () => {
+    await store.write(({ master }) => master.stage([], [item('05', 'Oak', 5)]));
+    expect(await codes({ start: 'oak' })).toEqual([]);
+    await store.write(({ master }) => master.dropStaged().then(master.applyStaged));
+    expect(await codes({ start: 'oak' })).toEqual([]);
+  });
+
+  test('deactivates everything, and deletes nothing', async () => {
+    await store.write(({ master }) => master.deactivateAll());
+    expect([await codes({ words: [] }), await siteIds({ words: [] })]).toEqual([[], []]);
+    expect(await store.read(({ master }) => master.item('village', '01'))).toEqual(item('01', 'Zèbre', 1, false));
   });
 });
