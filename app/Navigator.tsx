@@ -5,9 +5,9 @@ import { Portal } from 'react-native-paper';
 
 import { navigationTheme } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
-import { SessionContext } from '@/contexts/SessionContext';
+import { SessionContext, useSession } from '@/contexts/SessionContext';
 import { useCurrentSite, useNoOpenSite, useStoredSession } from '@/hooks/accountQueries';
-import { hasExpired, type StaffSession } from '@/lib/domain/session';
+import { hasExpired, pauseOf, type StaffSession } from '@/lib/domain/session';
 
 import { DetailScreen } from './DetailScreen';
 import { FormScreen } from './FormScreen';
@@ -35,14 +35,18 @@ function ChangeSite({ navigation }: StackProps<'ChangeSite'>): ReactNode {
 }
 
 function SignInAgain({ navigation }: StackProps<'SignInAgain'>): ReactNode {
-  return <SignInScreen reason="again" onSkip={() => navigation.goBack()} />;
+  const session = useSession();
+  const { now } = useServices();
+  // With uploads paused, it is most likely the same user signing in again.
+  const email = pauseOf(session, now()) ? session.email : '';
+  return <SignInScreen email={email} onBack={() => navigation.goBack()} />;
 }
 
 function SignedIn({ session }: { session: StaffSession }): ReactNode {
   const { now } = useServices();
   // Asked at launch only: a session that runs out mid-shift must not take the screen away.
   const [askToSignIn, setAskToSignIn] = useState(() => hasExpired(session, now()));
-  if (askToSignIn) return <SignInScreen reason="expired" onSkip={() => setAskToSignIn(false)} />;
+  if (askToSignIn) return <SignInScreen email={session.email} onContinueOffline={() => setAskToSignIn(false)} />;
 
   return (
     <SessionContext value={session}>
@@ -66,5 +70,5 @@ export function Navigator(): ReactNode {
   const session = useStoredSession();
   if (session === undefined) return null;
   // The key drops every screen of the sign-in before.
-  return session ? <SignedIn key={session.signInId} session={session} /> : <SignInScreen reason="first" />;
+  return session ? <SignedIn key={session.signInId} session={session} /> : <SignInScreen />;
 }

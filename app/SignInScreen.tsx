@@ -1,107 +1,169 @@
-import { useRef, useState, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
+import { Brand } from '@/components/signIn/Brand';
+import { KnownUsers } from '@/components/signIn/KnownUsers';
+import { Announced } from '@/components/ui/Announced';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
-import { Screen, screenStyles } from '@/components/ui/Screen';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { signIn } from '@/constants/strings/account';
+import { settings, signIn } from '@/constants/strings/account';
 import { common } from '@/constants/strings/common';
 import { failureMessage } from '@/constants/strings/sync';
-import { TOUCH_TARGET } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
+import { useSignOutReason } from '@/hooks/accountQueries';
 import { useAction } from '@/hooks/useAction';
-import type { Failure } from '@/lib/domain/uploadState';
+import { useCompact } from '@/hooks/useCompact';
+import type { SignOutReason } from '@/lib/domain/session';
+import type { SignInFailure } from '@/lib/session/signIn';
 
 interface SignInScreenProps {
-  reason: 'first' | 'again' | 'expired';
-  /** Goes on as the user who is already signed in. */
-  onSkip?(): void;
+  email?: string;
+  /** Given when switching user. */
+  onBack?(): void;
+  /** Given when the user's sign-in has run out. */
+  onContinueOffline?(): void;
 }
 
-function refusalMessage(failure: Failure, first: boolean): string {
-  const noConnection = first ? signIn.firstNeedsInternet : signIn.needsInternet;
-  const known: Partial<Record<Failure['code'], string>> = {
-    unauthorized: signIn.wrongCredentials,
-    bad_request: signIn.wrongCredentials,
-    forbidden: signIn.disabled,
-    rate_limited: signIn.tooManyTries,
-    no_connection: noConnection,
-    timeout: noConnection,
-    // What a Wi-Fi login page gives.
-    unreadable: noConnection,
-  };
-  return known[failure.code] ?? failureMessage(failure);
+interface Refusal {
+  message: string;
+  help?: string;
 }
 
-export function SignInScreen({ reason, onSkip }: SignInScreenProps): ReactNode {
+const SIGNED_OUT: Record<SignOutReason, Refusal> = {
+  account_disabled: { message: signIn.disabled, help: signIn.disabledHelp },
+  wrong_password: { message: signIn.wrongCredentials, help: signIn.oldPasswordHelp },
+};
+
+/** Brings the progress into view, as each refusal brings itself. */
+const UNDER_WAY = {};
+
+function refusalFor(failure: SignInFailure): Refusal {
+  switch (failure.code) {
+    case 'unauthorized':
+    case 'bad_request':
+      return { message: signIn.wrongCredentials };
+    case 'forbidden':
+      return { message: signIn.disabled };
+    case 'rate_limited':
+      return { message: signIn.tooManyTries(failure.wait) };
+    // The last two are what a Wi-Fi login page gives.
+    case 'no_connection':
+    case 'timeout':
+    case 'unreadable':
+    case 'unexpected_status':
+      return { message: signIn.firstNeedsInternet, help: signIn.offlineRule };
+    default:
+      return { message: failureMessage(failure) };
+  }
+}
+
+export function SignInScreen({ email: firstEmail = '', onBack, onContinueOffline }: SignInScreenProps): ReactNode {
   const { sessions } = useServices();
-  const [email, setEmail] = useState('');
+  const compact = useCompact();
+  const signOutReason = useSignOutReason();
+  const [email, setEmail] = useState(firstEmail);
   const [password, setPassword] = useState('');
   const [passwordShown, setPasswordShown] = useState(false);
   const [tried, setTried] = useState(false);
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [refusal, setRefusal] = useState<Refusal>();
   const passwordInput = useRef<TextInput>(null);
+  const attempt = useRef<AbortController>(null);
   const { run, busy, error } = useAction();
+
+  // Leaving the screen abandons the sign-in, so that a late answer switches nobody.
+  useEffect(() => () => attempt.current?.abort(), []);
 
   async function submit(): Promise<void> {
     setTried(true);
-    setRefusal(null);
+    setRefusal(undefined);
     if (!email.trim() || !password) return;
-    const failure = await sessions.signIn(email, password);
-    if (failure) setRefusal(refusalMessage(failure, reason === 'first'));
+    attempt.current = new AbortController();
+    const failure = await sessions.signIn(email, password, attempt.current.signal);
+    if (failure) setRefusal(refusalFor(failure));
   }
 
+  function chooseUser(chosen: string): void {
+    setEmail(chosen);
+    passwordInput.current?.focus();
+  }
+
+  const shown = !tried && signOutReason ? SIGNED_OUT[signOutReason] : refusal;
+  const noEmail = tried && !email.trim();
+  const noPassword = tried && !password;
+
   return (
-    <Screen title={common.appName} onBack={reason === 'again' ? onSkip : undefined}>
-      <KeyboardAwareScrollView
-        bottomOffset={2 * TOUCH_TARGET}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={screenStyles.body}
-      >
-        <Txt>{{ first: signIn.tagline, again: signIn.again, expired: signIn.expired }[reason]}</Txt>
-        <Card>
-          <Field label={signIn.email} error={tried && !email.trim() ? signIn.enterEmail : undefined}>
-            <Input
-              aria-label={signIn.email}
-              value={email}
-              onChangeText={setEmail}
-              keyboardType="email-address"
-              autoCapitalize="none"
-              enterKeyHint="next"
-              onSubmitEditing={() => passwordInput.current?.focus()}
-            />
-          </Field>
-          <Field label={signIn.password} error={tried && !password ? signIn.enterPassword : undefined}>
-            <Input
-              ref={passwordInput}
-              aria-label={signIn.password}
-              value={password}
-              onChangeText={setPassword}
-              secureTextEntry={!passwordShown}
-              autoCapitalize="none"
-              enterKeyHint="go"
-              onSubmitEditing={() => run(submit)}
-              trailing={
-                <Button
-                  variant="plain"
-                  label={passwordShown ? signIn.hidePassword : signIn.showPassword}
-                  onPress={() => setPasswordShown(!passwordShown)}
-                />
-              }
-            />
-          </Field>
-          <Notice tone="error" message={refusal ?? error} />
-          <Button label={signIn.title} disabled={busy} onPress={() => run(submit)} />
-        </Card>
-        {reason === 'expired' && onSkip ? (
-          <Button variant="outline" label={signIn.continueOffline} onPress={onSkip} />
+    <Screen title={onBack ? settings.switchUser : compact && common.appName} onBack={onBack}>
+      <ScreenBody>
+        {compact ? null : (
+          <View style={!onBack && styles.belowTop}>
+            <Brand />
+          </View>
+        )}
+        <Notice tone="info" message={onContinueOffline && signIn.expired} />
+        {compact ? null : <KnownUsers typed={email} onChoose={chooseUser} />}
+        <Field error={noEmail ? signIn.enterEmail : undefined}>
+          <Input
+            label={signIn.email}
+            invalid={noEmail}
+            value={email}
+            onChangeText={setEmail}
+            keyboardType="email-address"
+            autoCapitalize="none"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => passwordInput.current?.focus()}
+          />
+        </Field>
+        <Field error={noPassword ? signIn.enterPassword : undefined}>
+          <Input
+            ref={passwordInput}
+            label={signIn.password}
+            invalid={noPassword}
+            value={password}
+            onChangeText={setPassword}
+            secureTextEntry={!passwordShown}
+            autoCapitalize="none"
+            enterKeyHint="go"
+            onSubmitEditing={() => run(submit)}
+            trailing={
+              <Button
+                variant="plain"
+                label={passwordShown ? signIn.hidePassword : signIn.showPassword}
+                onPress={() => setPasswordShown(!passwordShown)}
+              />
+            }
+          />
+        </Field>
+        <Field showNow={busy ? UNDER_WAY : shown}>
+          <View style={styles.outcome}>
+            <Notice tone="error" message={error ?? shown?.message}>
+              {shown?.help ? <Txt variant="small">{shown.help}</Txt> : null}
+            </Notice>
+            <Button label={signIn.title} disabled={busy} onPress={() => run(submit)} />
+            {busy ? (
+              <Announced message={signIn.busy} style={styles.progress}>
+                <ActivityIndicator aria-label={signIn.busy} />
+                <Txt variant="strong">{signIn.busy}</Txt>
+              </Announced>
+            ) : null}
+          </View>
+        </Field>
+        {onContinueOffline ? (
+          <Button variant="outline" label={signIn.continueOffline} onPress={onContinueOffline} />
         ) : null}
-      </KeyboardAwareScrollView>
+      </ScreenBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  belowTop: { paddingTop: space.lg, paddingBottom: space.sm },
+  outcome: { gap: space.sm + space.xs, paddingBottom: space.xs },
+  progress: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+});

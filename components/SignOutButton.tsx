@@ -8,59 +8,63 @@ import { settings as words } from '@/constants/strings/account';
 import { common } from '@/constants/strings/common';
 import { banner } from '@/constants/strings/sync';
 import { useServices } from '@/contexts/ServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import { useOfflineEmails } from '@/hooks/accountQueries';
 import { useSyncStatus } from '@/hooks/syncQueries';
 import { useAction } from '@/hooks/useAction';
 
-export function SignOutButton({ onSignInAgain }: { onSignInAgain(): void }): ReactNode {
+interface SignOutProps {
+  onSwitchUser(): void;
+}
+
+function SignOutQuestion({ onSwitchUser, onClose }: SignOutProps & { onClose(): void }): ReactNode {
   const { sessions } = useServices();
+  const { email } = useSession();
   const status = useSyncStatus();
-  const [asking, setAsking] = useState(false);
+  const offlineEmails = useOfflineEmails();
   const { run, error } = useAction();
-  if (!status) return null;
-  const { queued, held, online } = status;
-  const close = (): void => setAsking(false);
+  if (!status || !offlineEmails) return null;
+  const { queued, held, online, counts, withdrawals } = status;
 
-  function signOut(): void {
-    run(async () => setAsking((await sessions.signOut()) > 0));
+  function switchUser(): void {
+    onClose();
+    onSwitchUser();
   }
 
-  function signInAgain(): void {
-    close();
-    onSignInAgain();
-  }
-
-  const blocked = (
-    <Prompt
-      title={words.notUploaded(queued)}
-      body={words.blockedBody}
-      onDismiss={close}
-      actions={[
-        { label: words.signInAgain, onPress: signInAgain },
-        { label: common.close, onPress: close },
-      ]}
-    >
-      <Notice tone="warning" message={held > 0 ? banner.held(held) : null} />
-      <UploadNowButton online={online} />
-    </Prompt>
-  );
-
-  const confirmation = (
-    <Prompt
-      title={online ? words.allSentTitle : words.offlineTitle}
-      body={online ? undefined : words.offlineBody}
-      onDismiss={close}
-      actions={[
-        { label: common.cancel, onPress: close },
-        { label: words.signOut, onPress: signOut, variant: 'danger' },
-      ]}
-    />
-  );
+  const blocked = queued > 0;
+  const question = blocked
+    ? { title: words.notUploaded(queued), body: words.blockedBody }
+    : {
+        title: words.signOutTitle,
+        body: offlineEmails.includes(email) ? words.canReturnOffline : words.needsInternetToReturn,
+      };
 
   return (
-    <>
-      <Button variant="danger" label={words.signOut} onPress={online ? signOut : () => setAsking(true)} />
+    <Prompt
+      {...question}
+      onDismiss={onClose}
+      actions={[
+        { label: blocked ? common.close : common.cancel, onPress: onClose },
+        blocked
+          ? { label: words.switchUser, onPress: switchUser }
+          : { label: words.signOut, onPress: () => run(sessions.signOut), variant: 'danger' },
+      ]}
+    >
       <Notice tone="error" message={error} />
-      {asking ? (queued > 0 ? blocked : confirmation) : null}
+      <Notice tone="warning" message={held > 0 ? banner.held(held) : null} />
+      <Notice tone="info" message={!blocked && counts.draft > 0 ? words.draftsStay(counts.draft) : null} />
+      <Notice tone="warning" message={!blocked && withdrawals > 0 ? words.deletionsWait(withdrawals) : null} />
+      {blocked || withdrawals > 0 ? <UploadNowButton online={online} /> : null}
+    </Prompt>
+  );
+}
+
+export function SignOutButton({ onSwitchUser }: SignOutProps): ReactNode {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button variant="danger" label={words.signOut} onPress={() => setAsking(true)} />
+      {asking ? <SignOutQuestion onSwitchUser={onSwitchUser} onClose={() => setAsking(false)} /> : null}
     </>
   );
 }

@@ -1,12 +1,21 @@
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import type { StaffSession } from '@/lib/domain/session';
+import type { SignOutReason, StaffSession } from '@/lib/domain/session';
 import type { Site } from '@/lib/domain/wire/master';
 
 import { useDeviceQuery } from './useDeviceQuery';
 
 export function useStoredSession(): StaffSession | null | undefined {
   return useDeviceQuery(['session'], ['session'], useServices().sessions.current);
+}
+
+export function useSignOutReason(): SignOutReason | null | undefined {
+  return useDeviceQuery(['signOutReason'], ['signOutReason'], useServices().sessions.signOutReason);
+}
+
+/** Of those who can sign in with no connection. */
+export function useOfflineEmails(): string[] | undefined {
+  return useDeviceQuery(['offlineEmails'], ['knownAccounts', 'network'], useServices().sessions.offlineEmails);
 }
 
 /** Null for someone whom this phone doesn't know. */

@@ -26,13 +26,13 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
   const site = useCurrentSite();
   const wifiOnly = useWifiOnly();
   const { run, error } = useAction();
-  const signInAgain = (): void => navigation.navigate('SignInAgain');
+  const switchUser = (): void => navigation.navigate('SignInAgain');
 
   return (
     <Screen inTab title={common.tabs.Settings}>
       <ScreenBody>
         <Card title={words.site}>
-          <Txt variant="strong">{site?.name}</Txt>
+          <Txt variant="strong">{site?.active ? site.name : words.noSite}</Txt>
           <Button variant="outline" label={words.changeSite} onPress={() => navigation.navigate('ChangeSite')} />
         </Card>
         <Card title={words.autoUpload}>
@@ -53,8 +53,8 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
         <Card title={words.account}>
           <LabelledValue label={words.roles[role]} value={email} />
           <LabelledValue label={words.device} value={shortId(deviceId)} />
-          <Button variant="outline" label={words.signInAgain} onPress={signInAgain} />
-          <SignOutButton onSignInAgain={signInAgain} />
+          <Button variant="outline" label={words.switchUser} onPress={switchUser} />
+          <SignOutButton onSwitchUser={switchUser} />
         </Card>
       </ScreenBody>
     </Screen>

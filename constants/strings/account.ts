@@ -1,11 +1,17 @@
 import { OFFLINE_DAYS } from '@/lib/domain/session';
+import { MINUTE, SECOND } from '@/lib/domain/time';
 import type { Role } from '@/lib/domain/wire/accounts';
 
 import { counted } from './common';
 
+function duration(ms: number): string {
+  return ms > MINUTE ? counted(Math.ceil(ms / MINUTE), 'minute') : counted(Math.ceil(ms / SECOND), 'second');
+}
+
 export const signIn = {
   title: 'Sign in',
-  tagline: 'Register patients with or without signal.',
+  busy: 'Signing in…',
+  knownHere: 'On this phone before: no signal needed',
   email: 'E-mail',
   password: 'Password',
   showPassword: 'Show',
@@ -15,10 +21,12 @@ export const signIn = {
   wrongCredentials: 'Wrong credentials',
   disabled: 'Account disabled',
   firstNeedsInternet: 'No connection – first sign-in needs internet',
-  needsInternet: 'No connection – signing in needs internet',
-  tooManyTries: 'Too many tries. Wait a few minutes, then try again.',
+  offlineRule: `After that, it works on this phone with no signal for ${OFFLINE_DAYS} days.`,
+  disabledHelp: 'Every record is still on this phone. A colleague can sign in and upload them.',
+  oldPasswordHelp: 'The office no longer accepts that password. Every record is still on this phone.',
+  tooManyTries: (wait?: number): string =>
+    `Too many tries. Wait ${wait ? duration(wait) : 'a few minutes'}, then try again.`,
   expired: `It has been over ${OFFLINE_DAYS} days. Sign in to upload, or go on working offline.`,
-  again: 'Records on this phone stay, whoever signs in.',
   continueOffline: 'Continue offline',
 };
 
@@ -33,6 +41,7 @@ export const sitePicker = {
 
 export const settings = {
   site: 'Site',
+  noSite: 'No open site is chosen',
   changeSite: 'Change site',
   autoUpload: 'Auto-upload',
   anyConnection: 'On any connection',
@@ -44,8 +53,11 @@ export const settings = {
   switchUser: 'Switch user',
   signOut: 'Sign out',
   notUploaded: (count: number): string => `${counted(count, 'record')} not uploaded`,
-  blockedBody: 'You can sign out once they are uploaded. A colleague can sign in without your signing out.',
-  allSentTitle: 'Everything is uploaded',
-  offlineTitle: 'Sign out while offline?',
-  offlineBody: 'Signing back in needs internet. Until then nobody can register patients on this phone.',
+  blockedBody: 'You can sign out once they are uploaded. To hand the phone to a colleague now, switch user.',
+  signOutTitle: 'Sign out?',
+  canReturnOffline: 'Records stay on this phone, and you can sign back in with no signal.',
+  needsInternetToReturn: 'Records stay on this phone. Signing back in needs internet.',
+  draftsStay: (count: number): string => `${counted(count, 'draft')} on this phone will not upload until submitted.`,
+  deletionsWait: (count: number): string =>
+    `${counted(count, 'deletion')} still to be sent. The office won’t know until someone signs in here with internet.`,
 };

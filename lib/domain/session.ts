@@ -1,18 +1,35 @@
-import { DAY, type Timestamp } from './time';
-import type { Role } from './wire/accounts';
+import { DAY, MINUTE, SECOND, type Timestamp } from './time';
+import type { Account } from './wire/accounts';
 
-export interface StaffSession {
-  /** New at each sign-in, so that a late refusal of an old token can be told apart. */
-  signInId: string;
-  userId: string;
-  email: string;
-  role: Role;
+/** What the server said when it last accepted someone's password on this phone. */
+interface CheckedAccount extends Account {
   tokenExpiresAt: Timestamp;
   lastOnlineAuthAt: Timestamp;
-  deviceId: string;
-  /** Set when the server refused this sign-in's token. */
-  refusal: Pause | null;
 }
+
+export interface StaffSession extends CheckedAccount {
+  /** New at each sign-in. */
+  signInId: string;
+  deviceId: string;
+  /** Uploads wait, because the server refused the user's token or the phone has none. */
+  tokenRefused: boolean;
+}
+
+export interface PasswordHash {
+  salt: string;
+  hash: string;
+}
+
+/** Someone whose password the phone can check by itself. */
+export interface KnownAccount {
+  account: CheckedAccount;
+  password: PasswordHash;
+  /** Since the last right one. */
+  wrongTries: number;
+}
+
+/** Why the phone signed someone out. */
+export type SignOutReason = 'account_disabled' | 'wrong_password';
 
 export type Pause = 'sign_in' | 'account_disabled';
 
@@ -20,18 +37,27 @@ export type Viewer = Pick<StaffSession, 'userId' | 'role'>;
 
 export const OFFLINE_DAYS = 30;
 
+const FREE_TRIES = 5;
+const FIRST_WAIT = 30 * SECOND;
+const LONGEST_WAIT = 5 * MINUTE;
+
 /** Whose records the viewer sees: their own, or with null everyone's. */
 export function ownerShownTo({ userId, role }: Viewer): string | null {
   return role === 'supervisor' ? null : userId;
 }
 
-// `tokenExpiresAt` is by the server's clock, so the server judges it: against a phone that runs ahead
-// it would make every fresh sign-in look expired.
-export function hasExpired(session: StaffSession, now: number): boolean {
-  return now - Date.parse(session.lastOnlineAuthAt) > OFFLINE_DAYS * DAY;
+export function hasExpired({ lastOnlineAuthAt, tokenExpiresAt }: CheckedAccount, now: number): boolean {
+  const age = now - Date.parse(lastOnlineAuthAt);
+  // `tokenExpiresAt` is by the server's clock, and on a phone that runs ahead it would end every fresh sign-in.
+  // So it counts only once the phone's clock has been set far back, which leaves the age unknown.
+  return age < -OFFLINE_DAYS * DAY ? now > Date.parse(tokenExpiresAt) : age > OFFLINE_DAYS * DAY;
 }
 
 export function pauseOf(session: StaffSession | null, now: number): Pause | null {
-  if (!session) return 'sign_in';
-  return session.refusal ?? (hasExpired(session, now) ? 'sign_in' : null);
+  return !session || session.tokenRefused || hasExpired(session, now) ? 'sign_in' : null;
+}
+
+/** How long the phone refuses to check another password by itself. */
+export function waitAfter(wrongTries: number): number {
+  return wrongTries < FREE_TRIES ? 0 : Math.min(FIRST_WAIT * 2 ** (wrongTries - FREE_TRIES), LONGEST_WAIT);
 }

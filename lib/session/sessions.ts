@@ -1,93 +1,76 @@
-import { pauseOf, type Pause, type StaffSession } from '@/lib/domain/session';
-import { timestamp } from '@/lib/domain/time';
-import { queuedCount, type Failure } from '@/lib/domain/uploadState';
+import { pauseOf, type Pause, type SignOutReason, type StaffSession } from '@/lib/domain/session';
+import type { Failure } from '@/lib/domain/uploadState';
 import type { Dependencies } from '@/lib/platform/dependencies';
-import { createSignal, type Signal } from '@/utils/signal';
+import type { Signal } from '@/utils/signal';
 
-import { noteServerTime } from './clockReading';
+import { createAccounts } from './accounts';
+import { createCheckIns, type CheckIns } from './checkIn';
+import { offlineEmails } from './knownAccounts';
 import type { Settings } from './settings';
+import { createSignIns, type SignInFailure } from './signIn';
+import { newestOf } from './tokens';
 
 export interface Credentials {
   token: string;
   signInId: string;
 }
 
-export interface Sessions {
+export interface Sessions extends CheckIns {
   current(): Promise<StaffSession | null>;
+  /** Why nobody is signed in, if that wasn't the user's choice. */
+  signOutReason(): Promise<SignOutReason | null>;
   /** The e-mail of anyone who has ever signed in on this phone. */
   emailOf(userId: string): Promise<string | null>;
-  /** Replaces whoever is signed in. Resolves to the failure, or null on success. */
-  signIn(email: string, password: string): Promise<Failure | null>;
+  /** The e-mails of those who can sign in with no connection. */
+  offlineEmails(): Promise<string[]>;
+  /** Replaces whoever is signed in, unless it is abandoned first. Resolves to the failure, or null on success. */
+  signIn(email: string, password: string, abandoned?: AbortSignal): Promise<SignInFailure | null>;
   /** Resolves to the number of records that stand in the way; with 0, the user is signed out. */
   signOut(): Promise<number>;
   /** What to call the server with, or why not. */
   credentials(): Promise<Credentials | Pause>;
-  /** Pauses uploads if the failure is the server refusing the token that is still in use. */
+  /** If the token is still in use, a 401 pauses uploads, and a 403 signs its user out. */
   noteFailure(used: Credentials, failure: Failure): Promise<void>;
+  /** Fires at a sign-in, and when a refused token works again. */
   signedIn: Signal;
 }
 
-const PAUSE_AFTER: Partial<Record<Failure['code'], Pause>> = { unauthorized: 'sign_in', forbidden: 'account_disabled' };
-
-export function createSessions({ store, api, secret, now, newId }: Dependencies, settings: Settings): Sessions {
-  const token = secret('token');
-  const signedIn = createSignal();
-  const current = (): Promise<StaffSession | null> => store.read(({ values }) => values.get('session'));
-
-  const pause = (signInId: string, refusal: Pause): Promise<void> =>
-    store.write(async ({ values }) => {
-      const session = await values.get('session');
-      if (session?.signInId === signInId) await values.set('session', { ...session, refusal });
-    });
+export function createSessions(dependencies: Dependencies, settings: Settings): Sessions {
+  const { store, now } = dependencies;
+  const accounts = createAccounts(dependencies, settings);
+  const signIns = createSignIns(dependencies, accounts);
+  const checkIns = createCheckIns(dependencies, accounts, signIns);
 
   return {
-    signedIn,
-    current,
+    ...checkIns,
+    signedIn: accounts.signedIn,
+    signIn: signIns.signIn,
+    current: () => store.read(({ values }) => values.get('session')),
+    signOutReason: () => store.read(({ values }) => values.get('signOutReason')),
     emailOf: (userId) => store.read(async ({ values }) => (await values.get('staffEmails'))?.[userId] ?? null),
-
-    async signIn(email, password) {
-      const reply = await api.login(email.trim(), password);
-      if (!reply.ok) return reply.failure;
-      const { token: issued, ...account } = reply.body;
-      // The token goes first, so a session never exists without one.
-      await token.write(issued);
-      await store.write(async (repository) => {
-        const { values, unsaved } = repository;
-        const deviceId = (await values.get('deviceId')) ?? newId();
-        await values.set('deviceId', deviceId);
-        const lastOnlineAuthAt = timestamp(now());
-        await values.set('session', { ...account, signInId: newId(), lastOnlineAuthAt, deviceId, refusal: null });
-        await values.set('staffEmails', { ...(await values.get('staffEmails')), [account.userId]: account.email });
-        await unsaved.endHoldsOfOthers(account.userId);
-        await noteServerTime(repository, reply, now());
-      });
-      signedIn.emit();
-      return null;
-    },
+    offlineEmails: () => store.read((repository) => offlineEmails(repository, now())),
 
     async signOut() {
-      const { queued, session } = await store.write(async ({ queue, values }) => {
-        const found = { queued: queuedCount(await queue.counts()), session: await values.get('session') };
-        if (found.queued === 0) await values.set('session', null);
-        return found;
-      });
-      if (queued === 0 && session) await Promise.all([token.clear(), settings.forgetSite(session.userId)]);
-      return queued;
+      const queued = await accounts.signOut();
+      if (queued > 0) return queued;
+      signIns.dropPassword();
+      void checkIns.checkIn();
+      return 0;
     },
 
     async credentials() {
-      const session = await current();
-      const paused = pauseOf(session, now());
-      if (paused || !session) return paused ?? 'sign_in';
-      const stored = await token.read();
-      if (stored !== null) return { token: stored, signInId: session.signInId };
-      await pause(session.signInId, 'sign_in');
+      await signIns.confirm();
+      const { session, tokens } = await accounts.state();
+      if (!session || pauseOf(session, now())) return 'sign_in';
+      const newest = newestOf(tokens, session.email);
+      if (newest && !newest.ending) return { token: newest.token, signInId: session.signInId };
+      if (!signIns.isUnconfirmed()) await accounts.noteNoToken(session.signInId);
       return 'sign_in';
     },
 
-    async noteFailure({ signInId }, { code }) {
-      const refusal = PAUSE_AFTER[code];
-      if (refusal) await pause(signInId, refusal);
+    async noteFailure({ token }, { code }) {
+      if (code !== 'unauthorized' && code !== 'forbidden') return;
+      await accounts.noteToken(token, { accepted: false, disabled: code === 'forbidden' });
     },
   };
 }

@@ -6,7 +6,8 @@ export interface Settings {
   /** The site that the user chose, which the office may have closed since. */
   site(userId: string): Promise<Site | null>;
   chooseSite(userId: string, siteId: string): Promise<void>;
-  forgetSite(userId: string): Promise<void>;
+  /** For an account that has a new ID. */
+  moveSite(fromUserId: string, toUserId: string): Promise<void>;
   wifiOnly(): Promise<boolean>;
   setWifiOnly(wifiOnly: boolean): Promise<void>;
   changed: Source;
@@ -29,7 +30,12 @@ export function createSettings({ store, preferences }: Dependencies): Settings {
       await preferences.setItem(siteKey(userId), siteId);
       changed.emit();
     },
-    forgetSite: (userId) => preferences.removeItem(siteKey(userId)),
+    async moveSite(fromUserId, toUserId) {
+      const siteId = await preferences.getItem(siteKey(fromUserId));
+      if (siteId === null) return;
+      await preferences.setItem(siteKey(toUserId), siteId);
+      await preferences.removeItem(siteKey(fromUserId));
+    },
     wifiOnly: async () => (await preferences.getItem(WIFI_ONLY)) === 'true',
     async setWifiOnly(wifiOnly) {
       await preferences.setItem(WIFI_ONLY, String(wifiOnly));

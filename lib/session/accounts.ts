@@ -1,0 +1,170 @@
+import type { Answer } from '@/lib/api/reply';
+import type { KnownAccount, PasswordHash, SignOutReason, StaffSession } from '@/lib/domain/session';
+import { timestamp } from '@/lib/domain/time';
+import { queuedCount } from '@/lib/domain/uploadState';
+import type { LoginReply, Role } from '@/lib/domain/wire/accounts';
+import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Repository } from '@/lib/storage/repository';
+import { createSerialQueue } from '@/utils/serialQueue';
+import { createSignal, type Signal } from '@/utils/signal';
+
+import { noteServerTime } from './clockReading';
+import { formerIds, isSameEmail, knownAccount, moveWork, offlineEmails, putKnownAccount } from './knownAccounts';
+import type { Settings } from './settings';
+import { createTokens, newestOf, withAllEnding, withNewestInUse, type KeptToken } from './tokens';
+
+export interface AccountsState {
+  session: StaffSession | null;
+  tokens: KeptToken[];
+  offlineEmails: string[];
+}
+
+/** What the server said of a token. A role comes with its acceptance, from a backend that can tell. */
+export type TokenNews = { accepted: true; role?: Role } | { accepted: false; disabled: boolean };
+
+/** Every change to who is signed in. Each spans the keystore and the database, so they take turns. */
+export interface Accounts {
+  state(): Promise<AccountsState>;
+  /** Keeps what the server gave for a right password, and signs the user in if `stillWanted` says so. */
+  keep(answer: Answer<LoginReply>, password: PasswordHash, stillWanted: () => boolean): Promise<void>;
+  /** Resolves to the new sign-in's ID, or to null if the account has just been forgotten. */
+  signInOffline(email: string): Promise<string | null>;
+  /** Resolves to the number of records that stand in the way; with 0, the user is signed out. */
+  signOut(): Promise<number>;
+  disable(email: string): Promise<void>;
+  /** The server refused this password. Also ends the sign-in that `signInId` names, if it still lasts. */
+  forgetPassword(email: string, password: PasswordHash, signInId?: string): Promise<void>;
+  /** Ignores news of a token that has been replaced. */
+  noteToken(token: string, news: TokenNews): Promise<void>;
+  noteNoToken(signInId: string): Promise<void>;
+  dropToken(token: string): Promise<void>;
+  /** Fires when the server can be called as someone new, or again. */
+  signedIn: Signal;
+}
+
+export function createAccounts(dependencies: Dependencies, settings: Settings): Accounts {
+  const { store, now, newId, report } = dependencies;
+  const tokens = createTokens(dependencies);
+  const inTurn = createSerialQueue();
+  const signedIn = createSignal();
+
+  async function startSession({ values, unsaved }: Repository, account: KnownAccount['account']): Promise<string> {
+    const deviceId = (await values.get('deviceId')) ?? newId();
+    const signInId = newId();
+    await values.set('deviceId', deviceId);
+    await values.set('session', { ...account, signInId, deviceId, tokenRefused: false });
+    await values.set('signOutReason', null);
+    await unsaved.endHoldsOfOthers(account.userId);
+    return signInId;
+  }
+
+  async function endSession({ values }: Repository, reason: SignOutReason): Promise<void> {
+    await values.set('session', null);
+    await values.set('signOutReason', reason);
+  }
+
+  async function sessionOf({ values }: Repository, email: string): Promise<StaffSession | null> {
+    const session = await values.get('session');
+    return isSameEmail(email, session?.email) ? session : null;
+  }
+
+  async function disable(repository: Repository, email: string): Promise<void> {
+    await putKnownAccount(repository, email, null);
+    if (await sessionOf(repository, email)) await endSession(repository, 'account_disabled');
+  }
+
+  async function keep(answer: Answer<LoginReply>, password: PasswordHash, stillWanted: () => boolean): Promise<void> {
+    const { token, ...issued } = answer.body;
+    const { userId, email } = issued;
+    const account = { ...issued, lastOnlineAuthAt: timestamp(now()) };
+    const session = await store.read((repository) => sessionOf(repository, email));
+    const former = await store.read((repository) => formerIds(repository, userId, email));
+    for (const formerId of former) await settings.moveSite(formerId, userId);
+    // The token goes first, so that a kill leaves no session without one.
+    const ending = !session && !stillWanted();
+    await tokens.change((kept) => [{ email, token, ending }, ...withAllEnding(kept, email)]);
+    await store.write(async (repository) => {
+      const { values } = repository;
+      await putKnownAccount(repository, email, { account, password, wrongTries: 0 });
+      await values.set('staffEmails', { ...(await values.get('staffEmails')), [userId]: email });
+      for (const formerId of former) await moveWork(repository, formerId, userId);
+      await noteServerTime(repository, answer, now());
+      if (stillWanted() || (session && session.userId !== userId)) await startSession(repository, account);
+      else if (session) await values.set('session', { ...session, ...account, tokenRefused: false });
+    });
+    signedIn.emit();
+  }
+
+  async function signInOffline(email: string): Promise<string | null> {
+    const known = await store.read((repository) => knownAccount(repository, email));
+    if (!known) return null;
+    // After a sign-out that the server hasn't heard of, the token is still good. Registering doesn't need it, though.
+    await tokens.change((kept) => withNewestInUse(kept, known.account.email)).catch(report);
+    return store.write(async (repository) => {
+      await putKnownAccount(repository, email, { ...known, wrongTries: 0 });
+      return startSession(repository, known.account);
+    });
+  }
+
+  async function signOut(): Promise<number> {
+    const queued = queuedCount(await store.read(({ queue }) => queue.counts()));
+    const session = await store.read(({ values }) => values.get('session'));
+    if (queued > 0 || !session) return queued;
+    // The token goes first, so that a kill can't leave it working.
+    await tokens.change((kept) => withAllEnding(kept, session.email));
+    await store.write(({ values }) => values.set('session', null));
+    return 0;
+  }
+
+  async function noteToken(token: string, news: TokenNews): Promise<void> {
+    const kept = await tokens.all();
+    const email = kept.find((each) => each.token === token)?.email;
+    if (email === undefined || newestOf(kept, email)?.token !== token) return;
+    const resumed = await store.write(async (repository) => {
+      if (!news.accepted && news.disabled) return disable(repository, email);
+      const role = news.accepted ? news.role : undefined;
+      const known = await knownAccount(repository, email);
+      if (known && role && role !== known.account.role) {
+        await putKnownAccount(repository, email, { ...known, account: { ...known.account, role } });
+      }
+      const session = await sessionOf(repository, email);
+      if (!session) return;
+      const next = { ...session, role: role ?? session.role, tokenRefused: !news.accepted };
+      if (next.role !== session.role || next.tokenRefused !== session.tokenRefused) {
+        await repository.values.set('session', next);
+      }
+      return session.tokenRefused && news.accepted;
+    });
+    if (resumed) signedIn.emit();
+  }
+
+  const write = (work: (repository: Repository) => Promise<void>): Promise<void> => inTurn(() => store.write(work));
+
+  return {
+    signedIn,
+    state: () =>
+      inTurn(async () => ({
+        tokens: await tokens.all(),
+        session: await store.read(({ values }) => values.get('session')),
+        offlineEmails: await store.read((repository) => offlineEmails(repository, now())),
+      })),
+    keep: (...args) => inTurn(() => keep(...args)),
+    signInOffline: (email) => inTurn(() => signInOffline(email)),
+    signOut: () => inTurn(signOut),
+    disable: (email) => write((repository) => disable(repository, email)),
+    forgetPassword: (email, { hash }, signInId) =>
+      write(async (repository) => {
+        const known = await knownAccount(repository, email);
+        if (known?.password.hash === hash) await putKnownAccount(repository, email, null);
+        const session = await sessionOf(repository, email);
+        if (session && session.signInId === signInId) await endSession(repository, 'wrong_password');
+      }),
+    noteToken: (token, news) => inTurn(() => noteToken(token, news)),
+    noteNoToken: (signInId) =>
+      write(async ({ values }) => {
+        const session = await values.get('session');
+        if (session?.signInId === signInId) await values.set('session', { ...session, tokenRefused: true });
+      }),
+    dropToken: (token) => inTurn(() => tokens.change((kept) => kept.filter((each) => each.token !== token))),
+  };
+}
