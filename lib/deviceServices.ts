@@ -10,6 +10,7 @@ import { network } from '@/lib/platform/network';
 import { secret } from '@/lib/platform/secrets';
 import { serverAddress } from '@/lib/platform/serverAddress';
 import { launchServices, type Services } from '@/lib/services';
+import { slowHash } from '@/lib/session/slowHash';
 import type { PassResult } from '@/lib/sync/uploader';
 
 let launched: Promise<Services> | undefined;
@@ -29,6 +30,7 @@ async function launch(): Promise<Services> {
     appVersion: Constants.expoConfig?.version ?? '',
     newId: randomUUID,
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+    slowHash,
     report: reportError,
   });
 }

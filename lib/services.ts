@@ -59,13 +59,18 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
     masterSync,
     syncStatus: () => readSyncStatus(dependencies, { gate, holds, uploader, masterSync }),
     uploadLog: () => store.read(({ log }) => log.latest(UPLOAD_LOG_LENGTH)),
-    startAutoSync: () =>
-      startAutoSync(dependencies, {
-        uploader,
-        masterSync,
-        signedIn: sessions.signedIn,
-        uploadTriggers: [holds.released, settings.changed],
-      }),
+    startAutoSync() {
+      const stops = [
+        sessions.startCheckIns(),
+        startAutoSync(dependencies, {
+          uploader,
+          masterSync,
+          signedIn: sessions.signedIn,
+          uploadTriggers: [holds.released, settings.changed],
+        }),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
     changes: mergeChanges(store.changes, {
       settings: [settings.changed],
       holds: [holds.taken, holds.released],

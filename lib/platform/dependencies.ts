@@ -45,6 +45,8 @@ export interface Dependencies {
   appVersion: string;
   newId(): string;
   randomBytes(count: number): Uint8Array;
+  /** A salted hash that takes long to work out. */
+  slowHash(password: string, salt: string): Promise<string>;
   /** For failures that no user is waiting on. */
   report(error: unknown): void;
 }

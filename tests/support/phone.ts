@@ -1,5 +1,7 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
+
+import Sqlite from 'better-sqlite3';
 
 import type { Api } from '@/lib/api/api';
 import { BLANK_FORM, type FormText } from '@/lib/domain/formText';
@@ -80,6 +82,7 @@ export class Phone {
       appVersion: '0.0.0-test',
       newId: this.newId,
       randomBytes,
+      slowHash: async (password, salt) => createHash('sha256').update(salt).update(password).digest('hex'),
       report: (error) => this.reported.push(error),
     };
     return { ...(await launchServices(dependencies)), dependencies, store: dependencies.store };

@@ -50,6 +50,7 @@ export async function startTestServer() {
   return {
     url,
     dataDir,
+    db,
     ...officeOf(db),
     close: async () => {
       const closed = app.close();
@@ -85,6 +86,7 @@ export async function startInProcessServer() {
   await app.ready();
   return {
     app,
+    db,
     ...officeOf(db),
     close: async () => {
       await app.close();

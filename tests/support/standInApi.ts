@@ -73,6 +73,10 @@ export function createStandInApi(accounts: StandInAccount[], master: MasterReply
         return answer({ userId: email, email, role, token, tokenExpiresAt: timestamp(now() + OFFLINE_DAYS * DAY) });
       }),
 
+    // Like any backend with only the spec's calls.
+    account: () => respond(() => failedReply('not_found', 404)),
+    logout: () => respond(() => failedReply('not_found', 404)),
+
     health: () => respond(() => answer({ ok: true })),
 
     pullMaster: (token, since) =>

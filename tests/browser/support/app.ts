@@ -3,7 +3,7 @@ import { expect, type BrowserContext, type Locator, type Page } from '@playwrigh
 import { PASSWORD, REGISTRAR } from '../../support/accounts';
 import { changeDatabaseFile } from './deviceDatabase';
 
-export const API_ROUTES = /\/(auth\/login|health|master|patients\/\w+)(\?|$)/;
+export const API_ROUTES = /\/(auth\/\w+|health|master|patients\/\w+)(\?|$)/;
 export const BATCH_ROUTE = '**/patients/batch';
 
 export type Entries = Record<string, string>;
@@ -105,7 +105,7 @@ export class App {
 
   async switchUser(email: string) {
     await this.tab('Settings').click();
-    await this.tap('Sign in again');
+    await this.tap('Switch user');
     await this.signIn(email);
   }
 
