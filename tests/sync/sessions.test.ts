@@ -40,15 +40,6 @@ test('A has 6 pending and a 401; B signs in, and all 6 upload as A’s', async (
   expect((await clinic.server.exportPatients()).map(({ createdBy }) => createdBy)).toEqual(Array(6).fill(userId));
 });
 
-test('a disabled account pauses uploads, and uses no attempt', async () => {
-  const clinic = await openClinic();
-  const localId = await clinic.register();
-  await clinic.server.setUserEnabled(REGISTRAR, false);
-  await clinic.sync();
-  expect(await clinic.queueState()).toBe('account_disabled');
-  expect(await clinic.upload(localId)).toMatchObject({ status: 'pending', attemptCount: 0 });
-});
-
 test('a late 401 for an old token doesn’t pause the new sign-in', async () => {
   const clinic = await openClinic();
   await clinic.register();
@@ -108,6 +99,7 @@ describe('signing out', () => {
     await clinic.sync();
     for (const givenName of ['One', 'Two']) await clinic.register({ givenName }, 'draft');
     expect(await clinic.app.sessions.signOut()).toBe(0);
+    await clinic.app.sessions.checkIn();
     expect([await clinic.app.sessions.current(), clinic.phone.secrets.size]).toEqual([null, 0]);
     await clinic.signIn(REGISTRAR);
     expect(await rows(clinic)).toHaveLength(7);

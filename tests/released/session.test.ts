@@ -1,0 +1,57 @@
+import path from 'node:path';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import { scratchFolder } from '../server/harness';
+import { PASSWORD, REGISTRAR } from '../support/accounts';
+import { apiOver } from '../support/link';
+import { Phone } from '../support/phone';
+import { openPhoneCopy } from '../support/phoneDatabase';
+import { frozenFile, frozenJson } from './frozen';
+import { frozenServer } from './frozenServer';
+
+const { time, keystore, shown } = frozenJson('device.json');
+const { refusal: _refusal, ...session } = shown.session;
+
+async function upgradedWith(storedSession: string) {
+  const phone = new Phone(openPhoneCopy(frozenFile('device.db'), path.join(scratchFolder(), 'patients.db')));
+  onTestFinished(() => void phone.database.close());
+  phone.database.prepare(`UPDATE stored_values SET value = ? WHERE key = 'session'`).run(storedSession);
+  phone.time = time;
+  phone.secrets.set('token', keystore.token);
+  const server = await frozenServer('SQLite');
+  const { sessions } = await phone.launch(apiOver((request) => request.deliver(), server));
+  const headers = { authorization: `Bearer ${keystore.token}` };
+  return { sessions, oldTokenGets: async () => (await server.app.inject({ url: '/master', headers })).statusCode };
+}
+
+const upgraded = (refusal) => upgradedWith(JSON.stringify({ ...session, refusal }));
+
+test('a released session goes on with its token, which a later sign-in replaces and ends', async () => {
+  const { sessions, oldTokenGets } = await upgraded(null);
+  await sessions.checkIn();
+  expect(await sessions.current()).toEqual({ ...session, tokenRefused: false });
+  expect(await sessions.credentials()).toMatchObject({ token: keystore.token });
+  expect([await sessions.emailOf(session.userId), await sessions.offlineEmails()]).toEqual([REGISTRAR, []]);
+  await sessions.signIn(REGISTRAR, PASSWORD);
+  await sessions.checkIn();
+  expect([await sessions.offlineEmails(), await oldTokenGets()]).toEqual([[REGISTRAR], 401]);
+});
+
+test('one that was stuck on "Sign in to upload" has its token tried again', async () => {
+  const { sessions } = await upgraded('sign_in');
+  expect(await sessions.credentials()).toBe('sign_in');
+  await sessions.checkIn();
+  expect(await sessions.credentials()).toMatchObject({ token: keystore.token });
+});
+
+test('one that was disabled is signed out', async () => {
+  const { sessions } = await upgraded('account_disabled');
+  expect([await sessions.current(), await sessions.signOutReason()]).toEqual([null, 'account_disabled']);
+});
+
+test('one that is cut off doesn’t stop the upgrade, and its token is ended', async () => {
+  const { sessions, oldTokenGets } = await upgradedWith('{"userId":');
+  await sessions.checkIn();
+  expect([await sessions.current(), await oldTokenGets()]).toEqual([null, 401]);
+});
