@@ -3,14 +3,16 @@ import fastifyStatic from '@fastify/static';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 
 import { PASSWORD_COST, type PasswordCost } from '../accounts/secrets';
+import { createStorageProbe } from '../database/storageProbe';
 import type { Database } from '../database/tables';
 import { SERVER_LIMITS, SIGN_IN_LIMITS, type SignInLimits } from '../limits';
 import { addAccountRoutes } from './accountRoutes';
 import { watchClock } from './clockWatch';
 import { describeFailure, HttpError, httpErrorFor } from './errors';
+import { addHealthRoute } from './healthRoute';
 import { addMasterRoutes } from './masterRoutes';
 import { requireToken } from './requireToken';
-import { addHealthRoute, addUploadRoutes } from './uploadRoutes';
+import { addUploadRoutes } from './uploadRoutes';
 
 export interface AppOptions {
   /** Gets one entry for each request, and one for each failure. */
@@ -69,7 +71,8 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
     });
   }
 
-  addHealthRoute(app, db);
+  const storage = createStorageProbe(db);
+  addHealthRoute(app, db, storage);
   addAccountRoutes(app, db, { limits: signInLimits, passwordCost });
   app.register(async (scope) => {
     // Checked before the body is read.
@@ -77,7 +80,7 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
     // A route's limit on the body also counts it after decompression.
     await scope.register(fastifyCompress, { encodings: ['gzip'], requestEncodings: ['gzip', 'identity'] });
     addMasterRoutes(scope, db);
-    addUploadRoutes(scope, db);
+    addUploadRoutes(scope, db, storage);
   });
   if (previewDir) app.register(fastifyStatic, { root: previewDir });
   return app;

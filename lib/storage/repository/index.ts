@@ -4,6 +4,7 @@ import type { MatchingRepository } from './matching';
 import type { OverviewRepository } from './overview';
 import type { PatientRepository } from './patients';
 import type { QueueRepository, WithdrawalRepository } from './queue';
+import type { ReceiptRepository } from './receipts';
 import type { UnsavedFormRepository } from './unsavedForms';
 import type { UploadLogRepository } from './uploadLog';
 import type { ValueRepository } from './values';
@@ -14,6 +15,7 @@ export interface Repository {
   matching: MatchingRepository;
   overview: OverviewRepository;
   queue: QueueRepository;
+  receipts: ReceiptRepository;
   withdrawals: WithdrawalRepository;
   unsaved: UnsavedFormRepository;
   master: MasterRepository;

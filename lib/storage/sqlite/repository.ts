@@ -7,6 +7,7 @@ import { sqliteMatching } from './matching';
 import { sqliteOverview } from './overview';
 import { sqlitePatients } from './patients';
 import { sqliteQueue } from './queue';
+import { sqliteReceipts } from './receipts';
 import { sqliteUnsavedForms } from './unsavedForms';
 import { sqliteUploadLog } from './uploadLog';
 import { sqliteValues } from './values';
@@ -18,6 +19,7 @@ export function sqliteRepository(db: Database, announce: Announce): Repository {
     matching: sqliteMatching(db),
     overview: sqliteOverview(db),
     queue: sqliteQueue(db, announce),
+    receipts: sqliteReceipts(db, announce),
     withdrawals: sqliteWithdrawals(db, announce),
     unsaved: sqliteUnsavedForms(db, announce),
     master: sqliteMaster(db, announce),
