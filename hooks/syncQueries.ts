@@ -1,5 +1,8 @@
 import { useServices } from '@/contexts/ServicesContext';
 import type { Topic } from '@/lib/changes';
+import { addedFieldsIn } from '@/lib/domain/addedFields';
+import { toWire, type Patient } from '@/lib/domain/patient';
+import { isQueued } from '@/lib/domain/uploadState';
 import type { UploadLogEntry } from '@/lib/storage/repository/uploadLog';
 import type { SyncStatus } from '@/lib/sync/syncStatus';
 
@@ -8,6 +11,10 @@ import { useDeviceQuery } from './useDeviceQuery';
 const STATUS_TOPICS: Topic[] = [
   'records',
   'withdrawals',
+  'unsaved',
+  'damage',
+  'server',
+  'keptFrom',
   'session',
   'clockReading',
   'masterState',
@@ -24,6 +31,12 @@ export function useSyncStatus(): SyncStatus | undefined {
 export function useClockWrong(): boolean {
   const select = (status: SyncStatus): boolean => status.clockWrong;
   return useDeviceQuery(['syncStatus'], STATUS_TOPICS, useServices().syncStatus, { select }) ?? false;
+}
+
+/** Whether the record waits because the server would drop one of its values. */
+export function useAwaitsUpgrade(patient: Patient): boolean {
+  const dropped = useSyncStatus()?.dropped ?? [];
+  return isQueued(patient.upload.status) && addedFieldsIn(toWire(patient), dropped).length > 0;
 }
 
 export function useUploadLog(): UploadLogEntry[] | undefined {

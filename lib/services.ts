@@ -10,9 +10,11 @@ import { createSettings, type Settings } from '@/lib/session/settings';
 import { UPLOAD_LOG_LENGTH, type UploadLogEntry } from '@/lib/storage/repository/uploadLog';
 import { startAutoSync } from '@/lib/sync/autoSync';
 import { createClaims } from '@/lib/sync/claims';
+import { createClockWatcher, type ClockWatcher } from '@/lib/sync/clockWatcher';
 import { createGate } from '@/lib/sync/gate';
 import { createHolds } from '@/lib/sync/holds';
 import { createMasterSync, type MasterSync } from '@/lib/sync/masterSync';
+import { createResends, type OtherRegistry } from '@/lib/sync/resends';
 import { readSyncStatus, type SyncStatus } from '@/lib/sync/syncStatus';
 import { createUploader, type Uploader } from '@/lib/sync/uploader';
 import type { Source } from '@/utils/signal';
@@ -26,6 +28,8 @@ export interface Services {
   settings: Settings;
   uploader: Uploader;
   masterSync: MasterSync;
+  otherRegistry: OtherRegistry;
+  clock: ClockWatcher;
   syncStatus(): Promise<SyncStatus>;
   uploadLog(): Promise<UploadLogEntry[]>;
   /** Returns the function that stops it. */
@@ -41,8 +45,10 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
   const settings = createSettings(dependencies);
   const sessions = createSessions(dependencies, settings);
   const claims = createClaims(dependencies, holds);
+  const resends = createResends(dependencies);
   const gate = createGate(dependencies, sessions, settings);
-  const uploader = createUploader(dependencies, claims, gate);
+  const uploader = createUploader({ dependencies, claims, resends, gate });
+  const clock = createClockWatcher(dependencies);
   const masterSync = createMasterSync(dependencies, sessions);
 
   // On a full disk the app must still open; every pass tries this again.
@@ -57,7 +63,9 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
     settings,
     uploader,
     masterSync,
-    syncStatus: () => readSyncStatus(dependencies, { gate, holds, uploader, masterSync }),
+    otherRegistry: resends,
+    clock,
+    syncStatus: () => readSyncStatus(dependencies, { gate, holds, uploader, masterSync, clock }),
     uploadLog: () => store.read(({ log }) => log.latest(UPLOAD_LOG_LENGTH)),
     startAutoSync() {
       const stops = [
@@ -66,7 +74,9 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
           uploader,
           masterSync,
           signedIn: sessions.signedIn,
-          uploadTriggers: [holds.released, settings.changed],
+          claims,
+ released: holds.released,
+ settingsChanged: settings.changed,
         }),
       ];
       return () => stops.forEach((stop) => stop());

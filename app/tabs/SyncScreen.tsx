@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { MasterDataCard } from '@/components/sync/MasterDataCard';
+import { OtherRegistryCard } from '@/components/sync/OtherRegistryCard';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { UploadLogCard } from '@/components/sync/UploadLogCard';
 import { UploadNowButton } from '@/components/sync/UploadNowButton';
@@ -23,9 +24,10 @@ export function SyncScreen({ navigation }: TabProps<'Sync'>): ReactNode {
   if (!status || !focused) return null;
   return (
     <Screen inTab title={syncCenter.title}>
+      <SyncBanner onSignIn={() => navigation.navigate('SignInAgain')} />
       <ScreenBody>
-        <SyncBanner onSignIn={() => navigation.navigate('SignInAgain')} />
         <UploadNowButton online={status.online} />
+        {status.elsewhere > 0 ? <OtherRegistryCard count={status.elsewhere} decided={status.keptBack} /> : null}
         <Card title={syncCenter.records}>
           {STATUSES.map((name) => (
             <Row key={name} spread testID={`count-${name}`}>

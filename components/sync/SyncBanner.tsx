@@ -1,82 +1,92 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Announced } from '@/components/ui/Announced';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
 import { signIn } from '@/constants/strings/account';
-import { common } from '@/constants/strings/common';
-import { formatMoment } from '@/constants/strings/dates';
-import { banner, queueStateMessages } from '@/constants/strings/sync';
-import { colors, radius, space, stroke } from '@/constants/tokens';
+import { notes as words } from '@/constants/strings/sync';
+import { colors, fontSize, space, stroke } from '@/constants/tokens';
+import { useServices } from '@/contexts/ServicesContext';
 import { useSyncStatus } from '@/hooks/syncQueries';
+import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
-import type { QueueState, SyncStatus } from '@/lib/sync/syncStatus';
 
-const NEEDS_THE_USER: QueueState[] = ['sign_in', 'account_disabled', 'stalled', 'device_error'];
+import { listsLine, statusLine, statusNotes, type Note } from './statusWords';
 
-function Progress({ done, total }: NonNullable<SyncStatus['progress']>): ReactNode {
+const LINE_HEIGHT = 32;
+/** A longer line gets smaller type, of which two rows still fit in the height. */
+const ROOMY_LENGTH = 30;
+/** The share of the window that notes may take before they scroll. */
+const NOTES_SHARE = 0.3;
+
+function Notes({ notes, onSignIn }: { notes: Note[]; onSignIn(): void }): ReactNode {
+  const { clock } = useServices();
+  const { run } = useAction();
+  const { height } = useWindowDimensions();
+  const buttons = {
+    sign_in: { label: signIn.title, onPress: onSignIn },
+    confirm_clock: { label: words.clockIsRight, onPress: () => run(clock.confirm) },
+  };
   return (
-    <>
-      <Txt variant="small">{banner.progress(done, total)}</Txt>
-      <View style={styles.bar}>
-        <ProgressBar aria-label={banner.progressBar} animatedValue={total ? done / total : 0} style={styles.bar} />
-      </View>
-    </>
+    <ScrollView
+      focusable
+      style={[styles.notes, { maxHeight: height * NOTES_SHARE }]}
+      contentContainerStyle={styles.noteList}
+    >
+      {notes.map(({ message, spoken, action }, index) => (
+        <View key={index} style={styles.note}>
+          <Announced message={spoken ?? message} style={styles.message}>
+            <Txt variant="small" style={styles.bold}>
+              {message}
+            </Txt>
+          </Announced>
+          {action ? <Button variant="outline" {...buttons[action]} style={styles.button} /> : null}
+        </View>
+      ))}
+    </ScrollView>
   );
 }
 
-/** Says whether the work is safe, and what to do if it isn't moving. */
+/** One line on the state of the work, and under it whatever needs doing. It spans the screen. */
 export function SyncBanner({ onSignIn }: { onSignIn(): void }): ReactNode {
   const status = useSyncStatus();
   const today = useToday();
-  if (!status) return null;
-  const { online, queued, queueState, progress, held, withdrawals, master, clockWrong } = status;
-  const paused = queueState === 'sign_in' || queueState === 'account_disabled';
-  const urgent = NEEDS_THE_USER.includes(queueState);
+  if (!status) return <View style={styles.line} />;
+  const line = statusLine(status);
+  const notes = statusNotes(status, today);
+  const type = [styles.type, line.length > ROOMY_LENGTH && styles.smallType];
 
   return (
-    <>
-      <View testID="banner" style={[styles.banner, urgent && styles.urgent]}>
-        <Row spread>
-          <Row>
-            <Icon name={online ? 'cloud-queue' : 'cloud-off'} size={20} />
-            <Txt variant="strong">{online ? banner.online : banner.offline}</Txt>
-          </Row>
-          <Txt variant="strong">{banner.pending(queued)}</Txt>
-        </Row>
-        {progress && queueState === 'uploading' ? (
-          <Progress {...progress} />
-        ) : (
-          <Txt variant={urgent ? 'strong' : 'small'} aria-live="polite">
-            {queueStateMessages[queueState]}
-          </Txt>
-        )}
-        {paused ? <Txt variant="small">{banner.pausedAdvice[queueState]}</Txt> : null}
-        {held > 0 ? <Txt variant="small">{banner.held(held)}</Txt> : null}
-        {withdrawals > 0 ? <Txt variant="small">{banner.withdrawals(withdrawals)}</Txt> : null}
-        <Txt variant="hint">
-          {banner.listsSynced(master.lastSyncedAt ? formatMoment(master.lastSyncedAt, today) : banner.never)}
-        </Txt>
-        {paused ? <Button variant="outline" label={signIn.title} onPress={onSignIn} /> : null}
+    <View testID="banner">
+      <View style={styles.line}>
+        <Icon name={status.online ? 'cloud-queue' : 'cloud-off'} size={18} color={colors.textOnFill} />
+        <Txt style={[type, styles.bold, styles.state]}>{line}</Txt>
+        <Txt style={[type, styles.lists]}>{listsLine(status, today)}</Txt>
       </View>
-      <Notice tone="warning" message={clockWrong ? common.clockWrong : null} />
-    </>
+      {notes.length > 0 ? <Notes notes={notes} onSignIn={onSignIn} /> : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    gap: space.xs / 2,
-    padding: space.sm,
-    backgroundColor: colors.surface,
-    borderWidth: stroke.thin,
-    borderColor: colors.secondary,
-    borderRadius: radius.control,
+  line: {
+    minHeight: LINE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.md,
+    backgroundColor: colors.secondary,
   },
-  urgent: { backgroundColor: colors.amberTint, borderColor: colors.amber },
-  bar: { height: space.sm, backgroundColor: colors.grey },
+  type: { color: colors.textOnFill, fontSize: fontSize.sm, lineHeight: LINE_HEIGHT / 2 },
+  smallType: { fontSize: fontSize.xs, lineHeight: fontSize.sm },
+  bold: { fontWeight: '700' },
+  state: { flex: 1 },
+  lists: { flexShrink: 0 },
+  notes: { flexGrow: 0, backgroundColor: colors.amberTint, borderBottomWidth: stroke.thin, borderColor: colors.amber },
+  noteList: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
+  note: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  message: { flex: 1 },
+  button: { maxWidth: '40%' },
 });

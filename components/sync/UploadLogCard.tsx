@@ -9,22 +9,38 @@ import { formatMoment } from '@/constants/strings/dates';
 import { eventNames, syncCenter } from '@/constants/strings/sync';
 import { useUploadLog } from '@/hooks/syncQueries';
 import { useToday } from '@/hooks/useToday';
+import { MINUTE } from '@/lib/domain/time';
+import type { UploadLogEntry } from '@/lib/storage/repository/uploadLog';
 
 const SHOWN_AT_FIRST = 10;
+/** A failure can come to one record twice, so failures are not added up. */
+const DONE_ONCE: UploadLogEntry['code'][] = ['uploaded', 'sent_again', 'withdrawn'];
+
+type Run = Omit<UploadLogEntry, 'shortIds'> & { count: number };
+
+/** Batches that followed each other with one outcome read as one line, at the time of the last. */
+function runsIn(newestFirst: UploadLogEntry[]): Run[] {
+  const runs: Run[] = [];
+  for (const { at, code, shortIds } of newestFirst) {
+    const later = runs.at(-1);
+    const sameRun = later?.code === code && Math.abs(Date.parse(later.at) - Date.parse(at)) < MINUTE;
+    if (sameRun && DONE_ONCE.includes(code)) later.count += shortIds.length;
+    else runs.push({ at, code, count: shortIds.length });
+  }
+  return runs;
+}
 
 export function UploadLogCard(): ReactNode {
-  const log = useUploadLog() ?? [];
+  const log = runsIn(useUploadLog() ?? []);
   const today = useToday();
   const [all, setAll] = useState(false);
   const shown = all ? log : log.slice(0, SHOWN_AT_FIRST);
   return (
     <Card title={syncCenter.log}>
       {log.length === 0 ? <Txt>{syncCenter.emptyLog}</Txt> : null}
-      {shown.map(({ at, code, shortIds }, index) => (
+      {shown.map(({ at, code, count }, index) => (
         <LabelledValue key={index} label={formatMoment(at, today)} value={eventNames[code]}>
-          {shortIds.length > 0 ? (
-            <Txt variant="small">{`${counted(shortIds.length, 'record')}: ${shortIds.join(', ')}`}</Txt>
-          ) : null}
+          {count > 0 ? <Txt variant="small">{counted(count, 'record')}</Txt> : null}
         </LabelledValue>
       ))}
       {shown.length < log.length ? (

@@ -1,9 +1,10 @@
 import { isCodedField } from '@/lib/domain/fields';
 import type { StatusEvent } from '@/lib/domain/patient';
 import { rejectedFields, type RejectedField } from '@/lib/domain/rejection';
-import type { Failure } from '@/lib/domain/uploadState';
+import { SECOND } from '@/lib/domain/time';
+import { TIME_TO_MEND, type Failure } from '@/lib/domain/uploadState';
 
-import { counted } from './common';
+import { common, counted } from './common';
 import { fieldLabels } from './form';
 
 const rejectedNames: Record<RejectedField, string> = { ...fieldLabels, dateOfBirth: 'Date of birth', siteId: 'Site' };
@@ -46,39 +47,61 @@ export const eventNames = {
   uploaded: 'Uploaded',
   withdrawn: 'Deletion sent to the office',
   withdrawal_unsupported: 'This server can’t take deletions. Tell the office',
-  server_unreachable: 'The server could not be reached',
+  server_unreachable: 'The server could not be reached, or could not store',
+  server_restored: 'The server had lost records that it was sent',
+  other_registry: 'This is not the registry that got the earlier records',
+  sent_again: 'Sent again',
+  unknown_code: 'The office’s lists lack a village, site or other choice',
 } satisfies Record<NonNullable<StatusEvent['message']>, string> & Record<string, string>;
 
-/** Whether the work is safe, and what to do if it isn't moving. */
-export const queueStateMessages = {
-  all_sent: 'Nothing is waiting to upload.',
-  uploading: 'Uploading…',
-  waiting: 'Safe on this phone. Uploads by itself.',
-  offline: 'Safe on this phone. Uploads when there is signal.',
-  needs_wifi: 'Safe on this phone. Waiting for Wi-Fi.',
-  unreachable: 'Safe on this phone. The server can’t be reached yet.',
-  server_busy: 'Safe on this phone. The server is busy, so it will try again.',
-  retrying: 'Safe on this phone. An upload failed, so it will try again.',
-  stalled: 'Safe on this phone, but some records need “Upload now” in Sync.',
-  device_error: 'Can’t upload. Check that the phone has free storage.',
-  sign_in: 'Sign in to upload',
-  account_disabled: 'Account disabled',
-};
+export const awaitsUpgradeMessage =
+  'The office must upgrade its server before this record can upload. It is safe on this phone until then.';
 
+const records = (count: number): string => counted(count, 'record');
+
+/** The parts of the banner's one line. */
 export const banner = {
   online: 'Online',
   offline: 'Offline',
   pending: (count: number): string => `${count} pending`,
-  listsSynced: (when: string): string => `Lists synced: ${when}`,
-  never: 'never',
+  allAColleagues: '(a colleague’s)',
+  someAColleagues: (count: number): string => `(${count} a colleague’s)`,
+  drafts: (count: number): string => counted(count, 'draft'),
+  deletions: (count: number): string => `${counted(count, 'deletion')} to send`,
   progress: (done: number, total: number): string => `Uploading… ${done} of ${total}`,
-  progressBar: 'Upload progress',
-  held: (count: number): string => `${counted(count, 'record')} held back until an edit is finished or discarded.`,
+  mending: `Uploads within ${TIME_TO_MEND / SECOND} s`,
+  needsWifi: 'Waiting for Wi-Fi',
+  unreachable: 'Server not available',
+  serverBusy: 'Server busy',
+  nextTry: (time: string): string => `Next try ${time}`,
+  lists: (when: string): string => `Lists ${when}`,
+  never: 'never',
+  held: (count: number): string => `${records(count)} held back until an edit is finished or discarded.`,
   withdrawals: (count: number): string => `${counted(count, 'deletion')} still to send.`,
-  pausedAdvice: {
-    sign_in: 'Your records are safe on this phone.',
-    account_disabled: 'Your records are safe on this phone. Ask the office, or let a colleague sign in.',
-  },
+};
+
+/** Under the line, when something needs doing or knowing. */
+export const notes = {
+  signIn: 'Sign in to upload',
+  diskFull: 'Can’t upload. The phone’s storage is full: delete some photos or videos.',
+  deviceError: 'Can’t upload. The phone can’t read or store its records: restart the app.',
+  stalled: (count: number): string => `Automatic tries have run out for ${records(count)}. Tap “Upload now” in Sync.`,
+  refused: (count: number): string => `The office refused ${records(count)}. Look under Failed to see what to change.`,
+  awaitingUpgrade: (count: number): string => `${records(count)} can’t upload until the office upgrades its server.`,
+  resending: (count: number): string => `Sending ${records(count)} again, to be sure that the office has a copy.`,
+  resendingSome: 'Some records are being sent again.',
+  toResend: (count: number): string => `${records(count)} will be sent again, to be sure that the office has a copy.`,
+  resendRefused: (count: number): string =>
+    `The office has lost ${records(count)} that it now refuses. Ask it to check its lists of sites and villages.`,
+  elsewhere: (count: number): string =>
+    `${records(count)} went to a different registry. A supervisor decides, in Sync.`,
+  waitedLong: (days: number): string => `A record has waited ${counted(days, 'day')} to upload.`,
+  signInEnds: (days: number): string =>
+    `Your sign-in ends in ${counted(days, 'day')}. Sign in again where there is signal.`,
+  lost: (count: number): string => `${records(count)} can’t be read.`,
+  toRepair: (count: number): string => `${records(count)} ${count === 1 ? 'needs' : 'need'} repair.`,
+  clockWrong: (today: string): string => `${common.clockWrong} It says that today is ${today}.`,
+  clockIsRight: 'The clock is right',
 };
 
 export const syncCenter = {
@@ -86,8 +109,24 @@ export const syncCenter = {
   records: 'Records on this phone',
   uploadNow: 'Upload now',
   passTally: (uploaded: number, failed: number): string => `${uploaded} uploaded${failed ? `, ${failed} failed` : ''}.`,
-  stopped: (why: string): string => `Upload stopped. ${why}`,
-  nothingToUpload: 'There was nothing to upload.',
+  allSent: 'Nothing is waiting to upload.',
+  notSent: (count: number): string => `${records(count)} still to send.`,
+  whyNotSent: {
+    sign_in: 'Uploads are paused until you sign in.',
+    offline: 'There is no connection.',
+    unreachable: 'The server is not available.',
+    server_busy: 'The server is busy, and asked the phone to wait.',
+    disk_full: 'The phone’s storage is full.',
+    device_error: 'The phone can’t read or store its records.',
+  },
+  otherRegistry: 'A different registry',
+  wentElsewhere: (count: number): string =>
+    `This server is not the one that got ${records(count)} from this phone. None is sent to it unless a supervisor says so.`,
+  sendEverythingAgain: 'Send everything again',
+  sendEverythingBody:
+    'Every uploaded record on this phone goes to this server, practice records too. The phone can’t take them back.',
+  send: 'Send',
+  keepThemBack: 'Don’t send them',
   master: 'Master data',
   version: 'Version',
   lastSynced: 'Last synced',

@@ -1,15 +1,21 @@
+import { addedFieldsIn } from '@/lib/domain/addedFields';
 import { SECOND } from '@/lib/domain/time';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 import {
+  authorsReplySchema,
   batchReplySchema,
   healthReplySchema,
-  withdrawalSchema,
+  withdrawalReplySchema,
+  type AuthorsReply,
   type BatchReply,
-  type Withdrawal,
+  type CheckInHeaders,
+  type HealthReply,
+  type ReceiptRequest,
+  type WithdrawalReply,
 } from '@/lib/domain/wire/uploads';
 
 import type { Reply } from './reply';
-import { TRANSFER_DEADLINE, type Transport } from './transport';
+import type { Transport } from './transport';
 
 const HEALTH_DEADLINE = 5 * SECOND;
 
@@ -17,34 +23,69 @@ interface CallOptions {
   signal?: AbortSignal;
 }
 
+export interface WriteOptions extends CallOptions {
+  receipt?: ReceiptRequest;
+  compress?: boolean;
+}
+
 export interface UploadsApi {
-  health(token: string, options?: CallOptions): Promise<Reply<unknown>>;
-  uploadBatch(token: string, patients: WirePatient[], options?: CallOptions): Promise<Reply<BatchReply>>;
-  withdraw(token: string, localIds: string[], options?: CallOptions): Promise<Reply<Withdrawal>>;
+  health(token: string, options?: CallOptions & { checkIn?: CheckInHeaders }): Promise<Reply<HealthReply>>;
+  uploadBatch(token: string, patients: WirePatient[], options?: WriteOptions): Promise<Reply<BatchReply>>;
+  withdraw(token: string, localIds: string[], options?: WriteOptions): Promise<Reply<WithdrawalReply>>;
+  knownAuthors(token: string, userIds: string[], options?: CallOptions): Promise<Reply<AuthorsReply>>;
+}
+
+function withoutNulls(values: object): object {
+  return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null));
+}
+
+/** Added fields travel in a body that an older server can't read, so that it refuses them and doesn't drop them. */
+function batchBody(records: WirePatient[]): object {
+  const patients = records.map((record) => withoutNulls({ ...record, vitals: withoutNulls(record.vitals) }));
+  const fields = [...new Set(records.flatMap((record) => addedFieldsIn(record)))];
+  return fields.length > 0 ? { extended: { fields, patients } } : { patients };
 }
 
 export function uploadsApi(send: Transport): UploadsApi {
-  const transfer = { method: 'POST', deadline: TRANSFER_DEADLINE };
   return {
-    health: (token, options) =>
-      send({ ...options, token, url: '/health', deadline: HEALTH_DEADLINE, replySchema: healthReplySchema }),
-    uploadBatch: (token, patients, options) =>
+    health: (token, { checkIn, signal } = {}) =>
       send({
-        ...transfer,
+        token,
+        signal,
+        url: '/health',
+        headers: { ...checkIn },
+        deadline: HEALTH_DEADLINE,
+        replySchema: healthReplySchema,
+      }),
+
+    uploadBatch: (token, patients, { receipt, ...options } = {}) =>
+      send({
+        method: 'POST',
         ...options,
         token,
         url: '/patients/batch',
-        data: { patients },
+        data: { ...batchBody(patients), receipt },
         replySchema: batchReplySchema,
       }),
-    withdraw: (token, localIds, options) =>
+
+    withdraw: (token, localIds, { receipt, signal } = {}) =>
       send({
-        ...transfer,
-        ...options,
+        method: 'POST',
+        signal,
         token,
         url: '/patients/withdraw',
-        data: { localIds },
-        replySchema: withdrawalSchema,
+        data: { localIds, receipt },
+        replySchema: withdrawalReplySchema,
+      }),
+
+    knownAuthors: (token, userIds, options) =>
+      send({
+        method: 'POST',
+        ...options,
+        token,
+        url: '/patients/authors',
+        data: { userIds },
+        replySchema: authorsReplySchema,
       }),
   };
 }

@@ -11,3 +11,8 @@ export function rejectedFields(failure: Failure | null): RejectedField[] {
   const named = (failure.detail ?? '').split('; ').map((fault) => /^(?:vitals\.)?(\w+): /.exec(fault)?.[1]);
   return EDITABLE.filter((field) => named.includes(field));
 }
+
+/** Whether the server refused a record for a site or a list entry that it doesn't have. */
+export function citesUnknownCode({ code, detail = '' }: Failure): boolean {
+  return code === 'rejected' && detail.includes(': unknown_code');
+}

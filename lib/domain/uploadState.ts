@@ -25,7 +25,10 @@ export interface UploadState {
   status: Status;
   attemptCount: number;
   lastError: Failure | null;
-  /** When a Failed record is retried. Null once it has used its attempts and waits for "Upload now". */
+  /**
+   * When a Failed record is retried; null once it has used its attempts and waits for "Upload now". On a Pending
+   * record, when its time to mend ends; null once it has.
+   */
   retryAt: number | null;
   /** Names the batch that holds an Uploading record. */
   claim: string | null;
@@ -82,9 +85,12 @@ export function asUploaded(state: UploadState, serverId: string, now: number): U
   return { ...state, status: 'uploaded', claim: null, lastError: null, serverId, uploadedAt: timestamp(now) };
 }
 
+export function backoffAfter(attemptCount: number): number {
+  return FIRST_BACKOFFS[attemptCount - 1] ?? LONGEST_BACKOFF;
+}
+
 export function asFailed(state: UploadState, lastError: Failure, now: number): UploadState {
   const attemptCount = state.attemptCount + 1;
-  const backoff = FIRST_BACKOFFS[state.attemptCount] ?? LONGEST_BACKOFF;
-  const retryAt = attemptCount < MAX_AUTOMATIC_ATTEMPTS ? now + backoff : null;
+  const retryAt = attemptCount < MAX_AUTOMATIC_ATTEMPTS ? now + backoffAfter(attemptCount) : null;
   return { ...state, status: 'failed', claim: null, attemptCount, lastError, retryAt };
 }

@@ -1,4 +1,5 @@
 import type { Answer } from '@/lib/api/reply';
+import { watchFrom } from '@/lib/domain/clockCheck';
 import type { Repository } from '@/lib/storage/repository';
 
 export async function noteServerTime(
@@ -6,5 +7,8 @@ export async function noteServerTime(
   { serverTime }: Answer<unknown>,
   phoneTime: number,
 ): Promise<void> {
-  if (serverTime !== null) await values.set('clockReading', { serverTime, phoneTime });
+  if (serverTime === null) return;
+  const reading = { serverTime, phoneTime };
+  await values.set('clockReading', reading);
+  await values.set('clockWatch', watchFrom(reading));
 }

@@ -1,56 +1,95 @@
 import { MINUTE, SECOND } from '@/lib/domain/time';
+import { TIME_TO_MEND } from '@/lib/domain/uploadState';
 import type { Dependencies } from '@/lib/platform/dependencies';
-import type { Signal, Source } from '@/utils/signal';
+import type { Source } from '@/utils/signal';
 
+import type { Claims } from './claims';
 import type { MasterSync } from './masterSync';
 import type { Uploader } from './uploader';
 
 const TICK = 20 * SECOND;
-const PULL_EVERY = 15 * MINUTE;
+const SYNC_EVERY = 15 * MINUTE;
 
 export interface AutoSyncParts {
   uploader: Uploader;
   masterSync: MasterSync;
-  signedIn: Signal;
-  uploadTriggers: Source[];
+  claims: Claims;
+  signedIn: Source;
+  /** Fires when a form ends, by a save or otherwise. */
+  released: Source;
+  settingsChanged: Source;
 }
 
 /** Starts uploads and master pulls whenever they may have become possible. Returns the function that stops it. */
 export function startAutoSync(
-  { network, store, report }: Dependencies,
-  { uploader, masterSync, signedIn, uploadTriggers }: AutoSyncParts,
+  { network, leftFront, store, now, report }: Dependencies,
+  { uploader, masterSync, claims, signedIn, released, settingsChanged }: AutoSyncParts,
 ): () => void {
-  // Counted in ticks, so that a jump of the clock changes nothing. A failed pull is retried sooner.
-  let ticksToPull = 0;
+  // Counted in ticks, so that a jump of the clock changes nothing.
+  let ticksToSync = 0;
+  let pullFailed = false;
+  const waits = new Set<ReturnType<typeof setTimeout>>();
 
-  const upload = (): void => void uploader.run('automatic');
+  const upload = (): void => void uploader.run('automatic', { onlyIfDue: true });
+
+  /** The timer ends the wait and not the clock, which may be set back meanwhile. */
+  function uploadAfterWait(): void {
+    const end = now() + TIME_TO_MEND;
+    const wait = setTimeout(() => {
+      waits.delete(wait);
+      claims.endWaits(end).then(upload, report);
+    }, TIME_TO_MEND);
+    waits.add(wait);
+  }
 
   async function pull(): Promise<void> {
-    ticksToPull = PULL_EVERY / TICK;
+    pullFailed = false;
     const session = await store.read(({ values }) => values.get('session'));
-    if (!session || !(await network.current()).connected) return;
-    if (!(await masterSync.pull('changes'))) ticksToPull = MINUTE / TICK;
+    if (session && (await network.current()).connected) pullFailed = !(await masterSync.pull('changes'));
+  }
+
+  /** Asks once: if a pull of everything fails, later pulls finish it. */
+  async function pullIfStale(): Promise<void> {
+    const stale = await store.write(async ({ values }) => {
+      const found = await values.get('listsStale');
+      if (found) await values.set('listsStale', null);
+      return found;
+    });
+    if (stale) pullFailed = !(await masterSync.pull('everything'));
   }
 
   function syncAll(): void {
+    ticksToSync = SYNC_EVERY / TICK;
     pull().catch(report);
-    upload();
+    void uploader.run('automatic');
   }
 
   const timer = setInterval(() => {
-    ticksToPull -= 1;
-    if (ticksToPull <= 0) syncAll();
-    else upload();
+    ticksToSync -= 1;
+    if (ticksToSync <= 0) return syncAll();
+    if (pullFailed) pull().catch(report);
+    upload();
   }, TICK);
   const subscriptions = [
     network.subscribe(syncAll),
     signedIn.subscribe(syncAll),
-    ...uploadTriggers.map((trigger) => trigger.subscribe(upload)),
+    settingsChanged.subscribe(upload),
+    released.subscribe(upload),
+    released.subscribe(uploadAfterWait),
+    leftFront.subscribe(() => void uploader.run('background', { onlyIfDue: true })),
+    store.changes.subscribe(({ topic }) => {
+      if (topic === 'listsStale') pullIfStale().catch(report);
+      if (topic === 'repaired') syncAll();
+    }),
   ];
+  // A background pass may have found the server changed.
+  pullIfStale().catch(report);
   syncAll();
+  uploadAfterWait();
 
   return () => {
     clearInterval(timer);
+    waits.forEach(clearTimeout);
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -5,7 +5,7 @@ import type { Dependencies } from '@/lib/platform/dependencies';
 import type { Credentials, Sessions } from '@/lib/session/sessions';
 import type { Settings } from '@/lib/session/settings';
 
-import type { Mode } from './claims';
+import type { Mode } from './batches';
 
 export type Obstacle = Pause | 'offline' | 'needs_wifi' | 'server_busy';
 

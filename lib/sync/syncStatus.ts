@@ -1,26 +1,60 @@
-import { clockLooksWrong } from '@/lib/domain/clockCheck';
+import { fieldsDroppedBy, type AddedField } from '@/lib/domain/addedFields';
+import { OFFLINE_DAYS } from '@/lib/domain/session';
+import { DAY, timestamp } from '@/lib/domain/time';
 import { isQueued, queuedCount } from '@/lib/domain/uploadState';
 import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Repository } from '@/lib/storage/repository';
+import type { DamageCounts } from '@/lib/storage/repository/damage';
 import type { QueueCounts } from '@/lib/storage/repository/queue';
 
+import type { ClockWatcher } from './clockWatcher';
 import type { Gate, Obstacle } from './gate';
 import type { Holds } from './holds';
 import type { MasterSync, MasterSyncState } from './masterSync';
 import type { Uploader, UploaderActivity } from './uploader';
 
-/** The one thing that a registrar most needs to know about the queue. */
+/** What the queue is doing, or the first reason why it isn't moving. */
 export type QueueState =
-  Obstacle | NonNullable<UploaderActivity['trouble']> | 'all_sent' | 'uploading' | 'stalled' | 'retrying' | 'waiting';
+  | Obstacle
+  | NonNullable<UploaderActivity['trouble']>
+  | 'all_sent'
+  | 'damaged'
+  | 'uploading'
+  | 'stalled'
+  | 'retrying'
+  | 'waiting';
 
-export interface SyncStatus {
+interface StoredStatus {
+  counts: QueueCounts;
+  /** Pending, Uploading and Failed, on the whole device. The next four count some of these. */
+  queued: number;
+  colleagues: number;
+  /** Held back by an unfinished edit. */
+  held: number;
+  refused: number;
+  awaitingUpgrade: number;
+  /** The fields that the server is known to drop. */
+  dropped: AddedField[];
+  /** Those that the user can open. */
+  drafts: number;
+  withdrawals: number;
+  /** Uploaded records that the server may lack, and how many of them it has refused. */
+  toResend: number;
+  resendsRefused: number;
+  /** Uploaded records that went to another registry, and whether a supervisor chose to keep them from this one. */
+  elsewhere: number;
+  keptBack: boolean;
+  damage: DamageCounts;
+  /** When Failed records are next tried by themselves, if that lies ahead. */
+  nextRetryAt: number | null;
+  /** Of the oldest queued record. */
+  daysWaited: number;
+  signInDaysLeft: number | null;
+}
+
+export interface SyncStatus extends StoredStatus {
   online: boolean;
   queueState: QueueState;
-  counts: QueueCounts;
-  /** Pending, Uploading and Failed, on the whole device. */
-  queued: number;
-  /** Queued records that an unfinished edit holds back. */
-  held: number;
-  withdrawals: number;
   progress: UploaderActivity['progress'];
   master: MasterSyncState;
   clockWrong: boolean;
@@ -31,41 +65,64 @@ interface StatusParts {
   holds: Holds;
   uploader: Uploader;
   masterSync: MasterSync;
+  clock: ClockWatcher;
+}
+
+/** An older stamp is taken to come from a clock that was wrong. */
+const LONGEST_BELIEVED_WAIT = 365 * DAY;
+
+async function readStored(repository: Repository, holds: Holds, now: number): Promise<StoredStatus> {
+  const { queue, overview, values, receipts } = repository;
+  const [session, server, counts] = [await values.get('session'), await values.get('server'), await queue.counts()];
+  const own = session ? await overview.counts({ userId: session.userId, role: 'registrar' }) : counts;
+  const dropped = server ? fieldsDroppedBy(server.registry) : [];
+  const { waitingSince, nextRetryAt, ...delays } = await queue.delays(dropped, timestamp(now - LONGEST_BELIEVED_WAIT));
+  const resends = server?.registry && (await receipts.counts(server.registry.id));
+  const heldEntries = await queue.entries(await holds.heldIds(repository));
+  return {
+    ...delays,
+    counts,
+    queued: queuedCount(counts),
+    colleagues: queuedCount(counts) - queuedCount(own),
+    held: heldEntries.filter(({ upload }) => isQueued(upload.status)).length,
+    dropped,
+    drafts: (session?.role === 'supervisor' ? counts : own).draft,
+    withdrawals: (await repository.withdrawals.all()).length,
+    toResend: resends?.owed ?? 0,
+    resendsRefused: resends?.refused ?? 0,
+    elsewhere: resends?.elsewhere ?? 0,
+    keptBack: (await values.get('keptFrom')) === server?.registry?.id,
+    damage: await repository.damage.counts(),
+    nextRetryAt: nextRetryAt !== null && nextRetryAt > now && counts.failed > delays.refused ? nextRetryAt : null,
+    daysWaited: waitingSince ? Math.floor((now - Date.parse(waitingSince)) / DAY) : 0,
+    signInDaysLeft: session && Math.ceil(OFFLINE_DAYS - (now - Date.parse(session.lastOnlineAuthAt)) / DAY),
+  };
 }
 
 function queueStateFor(
-  counts: QueueCounts,
+  { counts, queued, withdrawals, toResend, damage }: StoredStatus,
   obstacle: Obstacle | null,
   { progress, trouble }: UploaderActivity,
 ): QueueState {
   if (obstacle === 'sign_in' || obstacle === 'account_disabled') return obstacle;
-  if (queuedCount(counts) === 0) return 'all_sent';
+  if (queued + withdrawals + toResend === 0) return damage.lost + damage.toRepair > 0 ? 'damaged' : 'all_sent';
   if (progress) return 'uploading';
-  if (counts.stalled > 0) return 'stalled';
-  return obstacle ?? trouble ?? (counts.failed > 0 ? 'retrying' : 'waiting');
+  return obstacle ?? trouble ?? (counts.stalled > 0 ? 'stalled' : counts.failed > 0 ? 'retrying' : 'waiting');
 }
 
 export async function readSyncStatus(
   { store, network, now }: Dependencies,
-  { gate, holds, uploader, masterSync }: StatusParts,
+  { gate, holds, uploader, masterSync, clock }: StatusParts,
 ): Promise<SyncStatus> {
-  const stored = await store.read(async (repository) => {
-    const heldEntries = await repository.queue.entries(await holds.heldIds(repository));
-    return {
-      counts: await repository.queue.counts(),
-      held: heldEntries.filter(({ upload }) => isQueued(upload.status)).length,
-      withdrawals: (await repository.withdrawals.all()).length,
-      clockWrong: clockLooksWrong(await repository.values.get('clockReading'), now()),
-    };
-  });
+  const stored = await store.read((repository) => readStored(repository, holds, now()));
   const obstacle = await gate.obstacle('automatic');
   const activity = uploader.activity();
   return {
     ...stored,
     online: (await network.current()).connected,
-    queueState: queueStateFor(stored.counts, obstacle, activity),
-    queued: queuedCount(stored.counts),
+    queueState: queueStateFor(stored, obstacle, activity),
     progress: activity.progress,
     master: await masterSync.state(),
+    clockWrong: await clock.looksWrong(),
   };
 }

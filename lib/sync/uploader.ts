@@ -1,12 +1,11 @@
-import { queuedCount, type Failure } from '@/lib/domain/uploadState';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Failure } from '@/lib/domain/uploadState';
+import { isDiskFull } from '@/lib/storage/storeError';
 import { CodedError } from '@/utils/codedError';
 import { createSerialQueue } from '@/utils/serialQueue';
 import { createSignal, type Source } from '@/utils/signal';
 
-import type { Claims, Mode } from './claims';
-import type { Gate } from './gate';
-import { runUploadPass, type PassEnd, type PassObserver } from './uploadPass';
+import type { Mode } from './batches';
+import { runUploadPass, type PassEnd, type PassObserver, type PassParts, type PassRequest } from './uploadPass';
 
 export interface PassResult {
   end: PassEnd | 'device_error';
@@ -17,25 +16,35 @@ export interface PassResult {
 export interface UploaderActivity {
   progress: { done: number; total: number } | null;
   /** What kept the last pass from working, if the fault lay with the server or the phone. */
-  trouble: 'unreachable' | 'device_error' | null;
+  trouble: 'unreachable' | 'disk_full' | 'device_error' | null;
+}
+
+export interface RunOptions {
+  /** Ends this pass and those ahead of it, with no attempt used. The result still waits for their database work. */
+  signal?: AbortSignal;
+  /** Leaves the network alone unless there is something to send. */
+  onlyIfDue?: boolean;
 }
 
 export interface Uploader {
-  /**
-   * Runs a pass once the one under way has ended. Never rejects. `signal` ends this pass and those ahead of it, with
-   * no attempt used; the result still waits for their database work.
-   */
-  run(mode: Mode, options?: { signal?: AbortSignal }): Promise<PassResult>;
+  /** Runs a pass once the one under way has ended. Never rejects. */
+  run(mode: Mode, options?: RunOptions): Promise<PassResult>;
   activity(): UploaderActivity;
   /** Fires when the activity changes, and when a pass ends. */
   changed: Source;
 }
 
-export function createUploader(dependencies: Dependencies, claims: Claims, gate: Gate): Uploader {
-  const { store, report } = dependencies;
+interface ScheduledPass {
+  abort: AbortController;
+  result: Promise<PassResult>;
+  alwaysCheckIn: boolean;
+}
+
+export function createUploader(parts: PassParts): Uploader {
+  const { report } = parts.dependencies;
   const enqueue = createSerialQueue();
   const changed = createSignal();
-  const waiting = new Map<Mode, Promise<PassResult>>();
+  const waiting = new Map<Mode, ScheduledPass>();
   const unfinished = new Set<AbortController>();
   // A poor signal is nobody's fault, and any other failure is news only the first time.
   const unremarkable = new Set<Failure['code']>(['no_connection', 'timeout']);
@@ -53,63 +62,69 @@ export function createUploader(dependencies: Dependencies, claims: Claims, gate:
     unremarkable.add(code);
   }
 
-  async function pass(mode: Mode, signal: AbortSignal): Promise<PassResult> {
+  async function pass(request: Omit<PassRequest, 'observer'>): Promise<PassResult> {
     const tally = { uploaded: 0, failed: 0 };
+    let total = 0;
+    function showProgress(): void {
+      const done = tally.uploaded + tally.failed;
+      show({ progress: done < total ? { done, total } : null });
+    }
     const observer: PassObserver = {
       onHealth: (healthy) => show({ trouble: healthy ? null : 'unreachable' }),
-      async onStart() {
-        const counts = await store.read(({ queue }) => queue.counts());
-        show({ progress: { done: 0, total: queuedCount(counts) - (mode === 'manual' ? 0 : counts.stalled) } });
+      onStart(due) {
+        total = tally.uploaded + tally.failed + due;
+        showProgress();
       },
       onVerdicts(verdicts) {
         for (const verdict of verdicts) {
           if (verdict.kind !== 'postponed') tally[verdict.kind] += 1;
           if (verdict.kind === 'failed') reportOnce(verdict.failure.code);
         }
-        const done = tally.uploaded + tally.failed;
-        show({ progress: { done, total: Math.max(done, activity.progress?.total ?? 0) } });
+        showProgress();
       },
     };
     try {
-      const end = await runUploadPass({ dependencies, claims, gate, observer, signal }, mode);
-      show({
-        progress: null,
-        trouble: activity.trouble === 'unreachable' && end !== 'nothing_due' ? 'unreachable' : null,
-      });
+      const end = await runUploadPass(parts, { ...request, observer });
+      const unreachable = end === 'declined' || (activity.trouble === 'unreachable' && end !== 'nothing_due');
+      show({ progress: null, trouble: unreachable ? 'unreachable' : null });
       return { ...tally, end };
     } catch (error) {
       // A record that this leaves Uploading is picked up by the next pass.
-      if (activity.trouble !== 'device_error') report(error);
-      show({ progress: null, trouble: 'device_error' });
+      const trouble = isDiskFull(error) ? 'disk_full' : 'device_error';
+      if (activity.trouble !== trouble) report(error);
+      show({ progress: null, trouble });
       return { ...tally, end: 'device_error' };
     }
   }
 
-  function schedule(mode: Mode): Promise<PassResult> {
+  function schedule(mode: Mode): ScheduledPass {
     const abort = new AbortController();
     const result = enqueue(() => {
       waiting.delete(mode);
-      return pass(mode, abort.signal).finally(() => {
+      return pass({ mode, alwaysCheckIn: scheduled.alwaysCheckIn, signal: abort.signal }).finally(() => {
         unfinished.delete(abort);
         changed.emit();
       });
     });
+    const scheduled: ScheduledPass = { abort, result, alwaysCheckIn: false };
     unfinished.add(abort);
-    waiting.set(mode, result);
-    return result;
+    waiting.set(mode, scheduled);
+    return scheduled;
   }
 
   return {
     changed,
     activity: () => activity,
-    run(mode, { signal } = {}) {
+    run(mode, { signal, onlyIfDue } = {}) {
       // Triggers that arrive during a pass share the one pass that follows it.
-      const next = waiting.get(mode) ?? schedule(mode);
+      const shared = waiting.get(mode);
+      const next = shared && !shared.abort.signal.aborted ? shared : schedule(mode);
+      next.alwaysCheckIn ||= !onlyIfDue;
       const passes = [...unfinished];
       const stop = (): void => passes.forEach((each) => each.abort());
       if (signal?.aborted) stop();
       signal?.addEventListener('abort', stop);
-      return next;
+      return next.result;
     },
   };
 }

@@ -1,9 +1,14 @@
 import type { Reply } from '@/lib/api/reply';
 import type { Failure } from '@/lib/domain/uploadState';
-import type { WirePatient } from '@/lib/domain/wire/patient';
 import type { BatchReply } from '@/lib/domain/wire/uploads';
 
-import type { Verdict } from './claims';
+/** What became of one record in a batch. */
+export type Verdict = { localId: string } & (
+  | { kind: 'uploaded'; serverId: string }
+  | { kind: 'failed'; failure: Failure }
+  /** No attempt is used. `failure` is absent if the server never judged the request. */
+  | { kind: 'postponed'; failure?: Failure }
+);
 
 const LONGEST_REASON = 200;
 
@@ -12,18 +17,14 @@ export function pausesQueue({ code }: Failure): boolean {
   return code === 'unauthorized' || code === 'forbidden' || code === 'rate_limited';
 }
 
-function verdictOn(localId: string, reply: Reply<BatchReply>): Verdict {
-  if (!reply.ok) return { kind: pausesQueue(reply.failure) ? 'postponed' : 'failed', failure: reply.failure };
+export function verdictOn(localId: string, reply: Reply<BatchReply>): Verdict {
+  if (!reply.ok) return { localId, kind: pausesQueue(reply.failure) ? 'postponed' : 'failed', failure: reply.failure };
   const result = reply.body.results.find((candidate) => candidate.localId === localId);
-  if (result?.ok && result.serverId) return { kind: 'uploaded', serverId: result.serverId };
-  if (!result || result.ok) return { kind: 'failed', failure: { code: 'unanswered' } };
-  return { kind: 'failed', failure: { code: 'rejected', detail: result.error?.slice(0, LONGEST_REASON) } };
+  if (result?.ok && result.serverId) return { localId, kind: 'uploaded', serverId: result.serverId };
+  if (!result || result.ok) return { localId, kind: 'failed', failure: { code: 'unanswered' } };
+  return { localId, kind: 'failed', failure: { code: 'rejected', detail: result.error?.slice(0, LONGEST_REASON) } };
 }
 
-export function verdictsOn(sent: WirePatient[], reply: Reply<BatchReply>): Map<string, Verdict> {
-  return new Map(sent.map(({ localId }) => [localId, verdictOn(localId, reply)]));
-}
-
-export function postponed(unsent: WirePatient[]): Map<string, Verdict> {
-  return new Map(unsent.map(({ localId }) => [localId, { kind: 'postponed' }]));
+export function uploadedIds(verdicts: Verdict[]): string[] {
+  return verdicts.filter(({ kind }) => kind === 'uploaded').map(({ localId }) => localId);
 }

@@ -1,36 +1,36 @@
 import type { FailedReply } from '@/lib/api/reply';
 import { LIMITS } from '@/lib/domain/limits';
-import { shortId } from '@/lib/domain/patient';
-import { timestamp } from '@/lib/domain/time';
 import type { Dependencies } from '@/lib/platform/dependencies';
 
-import { logTrouble } from './logTrouble';
+import { logRecords, logTrouble } from './log';
+import { keepReceipts, prepareWrite, receiptGiven } from './receipts';
 
 /**
  * Tells the server of deleted records that it may hold. An id leaves the list only on an answer.
  * `healthy` says that the API itself is answering, so that a 404 is not some login page's.
  */
 export async function sendWithdrawals(
-  dependencies: Dependencies,
+  { store, api, now }: Dependencies,
   token: string,
   healthy: boolean,
   signal: AbortSignal,
-): Promise<FailedReply | null> {
-  const { store, api, now } = dependencies;
+): Promise<FailedReply | 'declined' | null> {
   const queued = await store.read(({ withdrawals }) => withdrawals.all());
   for (let start = 0; start < queued.length; start += LIMITS.batchSize) {
     const sent = queued.slice(start, start + LIMITS.batchSize);
-    const reply = await api.withdraw(token, sent, { signal });
+    const options = await prepareWrite(store, signal);
+    const reply = await api.withdraw(token, sent, options);
     if (!reply.ok && !(healthy && reply.failure.code === 'not_found')) {
-      await logTrouble(dependencies, reply.failure.code);
+      if (!signal.aborted) await logTrouble(store, now(), reply.failure.code);
       return reply;
     }
+    if (reply.ok && reply.body.declined) return 'declined';
     const answered = reply.ok ? sent.filter((localId) => reply.body.localIds.includes(localId)) : sent;
     if (answered.length === 0) continue;
-    await store.write(async ({ withdrawals, log }) => {
-      await withdrawals.remove(answered);
-      const code = reply.ok ? 'withdrawn' : 'withdrawal_unsupported';
-      await log.add({ at: timestamp(now()), code, shortIds: answered.map(shortId) });
+    await store.write(async (repository) => {
+      await repository.withdrawals.remove(answered);
+      if (reply.ok) await keepReceipts(repository, answered, receiptGiven(options, reply));
+      await logRecords(repository, now(), reply.ok ? 'withdrawn' : 'withdrawal_unsupported', answered);
     });
   }
   return null;

@@ -2,34 +2,64 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
 import { LIMITS } from '@/lib/domain/limits';
-import { withdrawalSchema } from '@/lib/domain/wire/uploads';
+import { ADDED_FIELDS } from '@/lib/domain/wire/patient';
+import {
+  authorsSchema,
+  receiptRequestSchema,
+  withdrawnIdsSchema,
+  type AuthorsReply,
+  type BatchReply,
+  type ReceiptRequest,
+  type WithdrawalReply,
+} from '@/lib/domain/wire/uploads';
 
+import type { StorageProbe } from '../database/storageProbe';
 import type { Database } from '../database/tables';
 import { SERVER_LIMITS } from '../limits';
 import { receiveBatch, withdraw } from '../patients/receive';
+import { knownUsers, registryId } from '../receipts/receipts';
 import { parseOrRefuse } from './errors';
 
 // The items are checked one by one later, so that a bad one doesn't fail its batch.
-const batchSchema = z.object({ patients: z.array(z.unknown()).max(LIMITS.batchSize) });
+const patients = z.array(z.unknown()).max(LIMITS.batchSize);
+const receipt = receiptRequestSchema.optional();
 
-export function addHealthRoute(app: FastifyInstance, db: Database): void {
-  app.get('/health', async () => ({ ok: true }));
-}
+const batchSchema = z.union([
+  z.object({ receipt, patients }),
+  z
+    .object({ receipt, extended: z.object({ patients, fields: z.array(z.enum(ADDED_FIELDS)) }) })
+    .transform(({ extended, ...rest }) => ({ ...rest, patients: extended.patients })),
+]);
+const withdrawalSchema = z.object({ receipt, localIds: withdrawnIdsSchema });
 
-export function addUploadRoutes(scope: FastifyInstance, db: Database): void {
-  scope.post('/patients/batch', { bodyLimit: SERVER_LIMITS.batchBytes }, async (request) => {
-    const { patients } = parseOrRefuse(
-      batchSchema,
-      request.body,
-      `{patients} with at most ${LIMITS.batchSize} records`,
+export function addUploadRoutes(scope: FastifyInstance, db: Database, storage: StorageProbe): void {
+  /** A full disk is no fault of the records. A phone that asks for a receipt is declined, which costs it no attempt. */
+  async function declineIfFull(error: unknown, asked: ReceiptRequest | undefined): Promise<null> {
+    storage.suspect();
+    const canStore = await storage.check().then(
+      () => true,
+      () => false,
     );
-    return receiveBatch(db, patients, request.userId);
+    if (canStore || !asked) throw error;
+    return null;
+  }
+
+  scope.post('/patients/batch', { bodyLimit: SERVER_LIMITS.batchBytes }, async (request): Promise<BatchReply> => {
+    const body = parseOrRefuse(batchSchema, request.body, `{patients} with at most ${LIMITS.batchSize} records`);
+    const results = await receiveBatch(db, body.patients, request.userId, body.receipt).catch((error: unknown) =>
+      declineIfFull(error, body.receipt),
+    );
+    return results ? { results, receipt: body.receipt?.number } : { results: [], declined: true };
   });
 
-  scope.post('/patients/withdraw', async (request) => {
-    const expected = `{localIds} with at most ${LIMITS.batchSize} UUIDs`;
-    const withdrawal = parseOrRefuse(withdrawalSchema, request.body, expected);
-    await withdraw(db, withdrawal.localIds, request.userId);
-    return withdrawal;
+  scope.post('/patients/withdraw', async (request): Promise<WithdrawalReply> => {
+    const body = parseOrRefuse(withdrawalSchema, request.body, `{localIds} with at most ${LIMITS.batchSize} UUIDs`);
+    const stored = await withdraw(db, body.localIds, request.userId, body.receipt);
+    return stored ? { localIds: body.localIds, receipt: body.receipt?.number } : { localIds: [], declined: true };
+  });
+
+  scope.post('/patients/authors', async (request): Promise<AuthorsReply> => {
+    const { userIds } = parseOrRefuse(authorsSchema, request.body, `{userIds} with at most ${LIMITS.batchSize} IDs`);
+    return { registryId: await registryId(db), userIds: await knownUsers(db, userIds) };
   });
 }

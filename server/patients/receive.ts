@@ -1,12 +1,13 @@
 import { CODED_FIELDS } from '@/lib/domain/fields';
 import { LIMITS } from '@/lib/domain/limits';
 import { checkWirePatient, type WirePatient } from '@/lib/domain/wire/patient';
-import type { BatchReply } from '@/lib/domain/wire/uploads';
+import type { BatchReply, ReceiptRequest } from '@/lib/domain/wire/uploads';
 
 import type { Database } from '../database/tables';
 import { inWriteTurn } from '../database/transactions';
 import { entryId } from '../master/lists';
 import { existingEntryIds } from '../master/read';
+import { giveReceipt } from '../receipts/receipts';
 import { storedId } from './rows';
 import { storePatients, storeWithdrawals } from './store';
 
@@ -39,25 +40,37 @@ function localIdOf(item: unknown): string | null {
   return typeof localId === 'string' && localId.length <= LIMITS.codeLength ? localId : null;
 }
 
-export async function receiveBatch(db: Database, items: unknown[], uploadedBy: string): Promise<BatchReply> {
+/** Resolves to null, and stores nothing, if the receipt can't be given. */
+export async function receiveBatch(
+  db: Database,
+  items: unknown[],
+  uploadedBy: string,
+  receipt?: ReceiptRequest,
+): Promise<BatchReply['results'] | null> {
   const checked = await checkItems(db, items);
   const accepted = checked.flatMap((item) => (item.ok ? [item.patient] : []));
-  const current =
-    accepted.length > 0
-      ? await inWriteTurn(db, 'patients', (trx, storedAt) => storePatients(trx, accepted, { storedAt, uploadedBy }))
-      : undefined;
-  return {
-    results: checked.map((item, index) => {
-      if (!item.ok) return { localId: localIdOf(items[index]), serverId: null, ok: false, error: item.error };
-      const { localId } = item.patient;
-      return { localId, serverId: current?.get(storedId(localId))?.serverId, ok: true };
-    }),
-  };
+  const current = await inWriteTurn(db, 'patients', async (trx, storedAt) => {
+    if (receipt && !(await giveReceipt(trx, receipt))) return null;
+    return accepted.length > 0 ? storePatients(trx, accepted, { storedAt, uploadedBy }) : undefined;
+  });
+  if (current === null) return null;
+  return checked.map((item, index) => {
+    if (!item.ok) return { localId: localIdOf(items[index]), serverId: null, ok: false, error: item.error };
+    const { localId } = item.patient;
+    return { localId, serverId: current?.get(storedId(localId))?.serverId, ok: true };
+  });
 }
 
-export async function withdraw(db: Database, localIds: string[], withdrawnBy: string): Promise<void> {
-  if (localIds.length === 0) return;
-  await inWriteTurn(db, 'patients', (trx, withdrawnAt) =>
-    storeWithdrawals(trx, localIds, { withdrawnAt, withdrawnBy }),
-  );
+/** Resolves to false, and stores nothing, if the receipt can't be given. */
+export function withdraw(
+  db: Database,
+  localIds: string[],
+  withdrawnBy: string,
+  receipt?: ReceiptRequest,
+): Promise<boolean> {
+  return inWriteTurn(db, 'patients', async (trx, withdrawnAt) => {
+    if (receipt && !(await giveReceipt(trx, receipt))) return false;
+    if (localIds.length > 0) await storeWithdrawals(trx, localIds, { withdrawnAt, withdrawnBy });
+    return true;
+  });
 }

@@ -1,9 +1,14 @@
 import { json, webPage, type LinkReply, type LinkRequest } from '../support/link';
 import type { Random } from '../support/random';
+import type { Life } from './life';
 
 export interface InFlight {
   request: LinkRequest;
   reply(reply: LinkReply | null): void;
+  /** The run of the app that sent it. */
+  life: Life;
+  /** The app has stopped waiting for it, and it may still arrive. */
+  abandoned?: boolean;
 }
 
 const FATES = {
@@ -67,7 +72,7 @@ export class UnreliableNetwork {
     if (fate === 'partial' && sent.patients) {
       // Only some records get through, and their results come in another order.
       const patients = sent.patients.filter(() => random.chance(0.5)).reverse();
-      return request.deliver(JSON.stringify({ patients }));
+      return request.deliver(JSON.stringify({ patients, receipt: random.chance(0.7) ? sent.receipt : undefined }));
     }
     const reply = await request.deliver();
     if (fate === 'replyLost') return null;

@@ -1,10 +1,15 @@
 import { setImmediate as idle } from 'node:timers/promises';
 
+import { DAY } from '@/lib/domain/time';
+
+import { seededRandom } from '../support/random';
 import { startInProcessServer } from '../support/server';
-import { checkEnd, checkUploaded } from './checks';
+import { checkEnd, checkStep } from './checks';
 import { World } from './world';
 
-const STEPS = 70;
+const STEPS = 90;
+const SECOND_PHONES_SHARE = 0.3;
+const SERVER_CLOCK_JUMP = 3650 * DAY;
 
 const WEIGHTS = {
   register: 8,
@@ -19,7 +24,12 @@ const WEIGHTS = {
   sync: 10,
   uploadNow: 4,
   editAsUploadStarts: 3,
-  moveRequest: 30,
+  backgroundTask: 3,
+  backgroundDeadline: 1,
+  moveRequest: 35,
+  goodSignal: 4,
+  restore: 2.5,
+  jumpServerClock: 0.3,
   lateArrival: 3,
   kill: 2,
   killSoon: 2,
@@ -31,11 +41,19 @@ const WEIGHTS = {
   changeNetwork: 1,
 };
 
-function actionsIn(world: World): Record<keyof typeof WEIGHTS, () => Promise<unknown> | void> {
+/** What the phones share. */
+interface Office {
+  /** The server's database as it was at each earlier step, also in pasts that a restore has undone. */
+  backups: Buffer[];
+  clockAhead: number;
+}
+
+function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, () => Promise<unknown> | void> {
   const { random, network, phone, server } = world;
   const register = () => world.openNew().then(() => world.save());
   const editAndSave = () => world.openEdit().then(() => world.save());
-  const upload = () => world.app.uploader.run(random.pick(['automatic', 'manual']));
+  const upload = () => world.app.uploader.run(random.pick(['automatic', 'background', 'manual']));
+  let deadline: AbortController | null = null;
 
   return {
     register: () => world.act(register),
@@ -51,6 +69,18 @@ function actionsIn(world: World): Record<keyof typeof WEIGHTS, () => Promise<unk
     remove: () => world.act(() => world.remove()),
     sync: () => world.act(() => world.app.uploader.run('automatic')),
     uploadNow: () => world.act(() => world.app.uploader.run('manual')),
+    backgroundTask() {
+      const task = (deadline = new AbortController());
+      return world.act(async () => {
+        await world.app.uploader.run('background', { signal: task.signal });
+        if (deadline === task) deadline = null;
+      });
+    },
+    async backgroundDeadline() {
+      if (!deadline) return;
+      network.inFlight.forEach((each) => (each.abandoned = true));
+      await world.act(async () => deadline?.abort());
+    },
 
     // The health check passes, and an edit lands somewhere among the steps of claiming a batch.
     async editAsUploadStarts() {
@@ -71,7 +101,18 @@ function actionsIn(world: World): Record<keyof typeof WEIGHTS, () => Promise<unk
       await world.act(async () => undefined);
       return next && `${next.request.path} ${fate}`;
     },
+    async goodSignal() {
+      await world.act(upload);
+      for (let left = random.between(2, 8); left > 0 && network.inFlight.length > 0; left -= 1) {
+        const { request, reply } = network.inFlight.shift()!;
+        reply(await request.deliver());
+        await world.act(async () => undefined);
+      }
+    },
     lateArrival: () => network.deliverOneLate(),
+
+    restore: () => server.restore(random.pick(office.backups)),
+    jumpServerClock: () => void (office.clockAhead = office.clockAhead ? 0 : SERVER_CLOCK_JUMP),
 
     kill: () => world.act(async () => world.life.kill()),
     killSoon: () => world.life.plan('kill', random.between(1, 40)),
@@ -83,7 +124,7 @@ function actionsIn(world: World): Record<keyof typeof WEIGHTS, () => Promise<unk
 
     signIn: () => world.signIn(),
     revokeTokens: () => server.revokeTokens(),
-    jumpClock: () => world.jumpClock(),
+    jumpClock: () => world.act(() => world.jumpClock()),
     changeNetwork: () => phone.setConnection({ connected: random.chance(0.8), wifi: random.chance(0.5) }),
   };
 }
@@ -110,24 +151,32 @@ async function heal(world: World) {
 /** Rejects if the run finds a fault. Resolves to the story of the run, which `onStep` also gets line by line. */
 export async function simulate(seed: number, onStep?: (line: string) => void) {
   const server = await startInProcessServer();
-  const world = new World(seed, server);
-  const actions = actionsIn(world);
+  const random = seededRandom(seed);
+  const office: Office = { backups: [], clockAhead: 0 };
+  const worlds = [new World(random, server), new World(random, server)];
+  const actions = worlds.map((world) => actionsIn(world, office));
   const seen = new Set<string>();
   const story: string[] = [];
+  // The phones have clocks of their own, so this is the server's.
+  const trueNow = Date.now;
+  Date.now = () => trueNow() + office.clockAhead;
   try {
-    await world.begin();
+    for (const world of worlds) await world.begin();
     for (let step = 0; step < STEPS; step += 1) {
-      const name = world.random.weighted(WEIGHTS);
-      const outcome = await actions[name]();
-      story.push(typeof outcome === 'string' ? outcome : name);
+      office.backups.push(server.backUp());
+      const at = random.chance(SECOND_PHONES_SHARE) ? 1 : 0;
+      const name = random.weighted(WEIGHTS);
+      const outcome = await actions[at]![name]();
+      story.push(`Phone ${at + 1}: ${typeof outcome === 'string' ? outcome : name}`);
       onStep?.(story.at(-1)!);
-      await checkUploaded(world, seen);
+      await checkStep(worlds[at]!, seen);
     }
-    await heal(world);
-    await checkEnd(world);
+    for (const world of worlds) await heal(world);
+    await checkEnd(worlds);
     return story;
   } finally {
-    world.phone.database.close();
+    Date.now = trueNow;
+    for (const { phone } of worlds) phone.database.close();
     await server.close();
   }
 }

@@ -11,13 +11,14 @@ import { StoreError } from '@/lib/storage/storeError';
 
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { apiOver, type Link } from '../support/link';
-import { formText, Phone, type Launched } from '../support/phone';
-import { seededRandom, type Random } from '../support/random';
+import { formText, NOON, Phone, type Launched } from '../support/phone';
+import type { Random } from '../support/random';
 import type { InProcessServer } from '../support/server';
 import { Life } from './life';
 import { UnreliableNetwork } from './network';
 
 const USERS = [REGISTRAR, SECOND_REGISTRAR, SUPERVISOR];
+const YEAR = 365 * DAY;
 const CLOCK_JUMPS = [
   0,
   2 * MINUTE,
@@ -26,8 +27,9 @@ const CLOCK_JUMPS = [
   -5 * MINUTE,
   -DAY,
   31 * DAY,
-  -17 * 365 * DAY,
-  3 * 365 * DAY,
+  -17 * YEAR,
+  3 * YEAR,
+  10 * YEAR,
 ];
 
 /** What the user was told is saved. It is kept apart from the app, and is the measure of both databases. */
@@ -37,12 +39,13 @@ export interface Saved {
   createdBy: string;
 }
 
-/** A phone, its users and the server, and all that can happen to them. */
+/** One phone, its users and its link to the server, and all that can happen to them. */
 export class World {
-  readonly random: Random;
   readonly phone: Phone;
   readonly network: UnreliableNetwork;
   readonly saved = new Map<string, Saved>();
+  /** Submitted records that the current user has typed changes to. */
+  readonly edited = new Set<string>();
   life!: Life;
   app!: Launched;
   viewer!: StaffSession;
@@ -53,10 +56,9 @@ export class World {
   private failure: unknown;
 
   constructor(
-    seed: number,
+    readonly random: Random,
     readonly server: InProcessServer,
   ) {
-    this.random = seededRandom(seed);
     this.phone = new Phone(new Sqlite(':memory:'), this.random.uuid);
     this.network = new UnreliableNetwork(this.random);
   }
@@ -66,6 +68,7 @@ export class World {
     await this.signIn();
     await this.app.masterSync.pull('changes');
     this.siteId = (await this.app.lists.siteOptions('')).items[0]!.id;
+    await this.app.syncStatus();
     this.healthy = false;
   }
 
@@ -73,11 +76,19 @@ export class World {
     const life = new Life(this.phone);
     const link: Link = (request) => {
       if (life.dead) return Promise.resolve(null);
-      return this.healthy ? request.deliver() : new Promise((reply) => this.network.inFlight.push({ request, reply }));
+      return this.healthy
+        ? request.deliver()
+        : new Promise((reply) => this.network.inFlight.push({ request, reply, life }));
     };
     this.life = life;
     this.editor = null;
     this.app = await this.phone.launch(apiOver(link, this.server), life.beforeStatement);
+    assert.ok(!this.statuses().some(({ status }) => status === 'uploading'), 'Launch leaves nothing Uploading');
+  }
+
+  statuses() {
+    const query = 'SELECT local_id AS localId, status, server_id AS serverId FROM patients';
+    return this.phone.database.prepare(query).all() as { localId: string; status: string; serverId: string }[];
   }
 
   /** Lets a job run as far as it can. It may never end, since the app can die under it. */
@@ -99,11 +110,15 @@ export class World {
     await idle();
     this.healthy = wasHealthy;
     assert.equal(await signingIn, null);
-    this.viewer = (await this.app.sessions.current())!;
+    const viewer = (await this.app.sessions.current())!;
+    if (viewer.userId !== this.viewer?.userId) this.edited.clear();
+    this.viewer = viewer;
   }
 
-  jumpClock() {
+  async jumpClock() {
     this.phone.time += this.random.pick(CLOCK_JUMPS);
+    if (this.phone.time < NOON + 2 * YEAR) return;
+    assert.ok((await this.app.syncStatus()).clockWrong, 'A clock that is years ahead is noticed');
   }
 
   private anyRecord() {
@@ -131,6 +146,7 @@ export class World {
   type(editor: Editor) {
     this.versions += 1;
     const text = formText({ notes: `Version ${this.versions}`, weightKg: String(1 + this.versions / 4) });
+    if (editor.subject === 'submitted') this.edited.add(editor.target.localId);
     editor.type(text);
     void editor.flush();
     return text;

@@ -26,7 +26,15 @@ describe.each(STORES)('the %s store', (_, open) => {
     );
     const waiting = (query) =>
       store.read(({ queue }) =>
-        queue.waiting({ afterSeq: 0, excluding: [held.localId], backingOff: null, limit: 20, ...query }),
+        queue.waiting({
+          afterSeq: 0,
+          excluding: [held.localId],
+          backingOff: null,
+          mending: false,
+          dropped: [],
+          limit: 20,
+          ...query,
+        }),
       );
     expect(ids(await waiting({ backingOff: { from: 100, to: 200 } }))).toEqual(ids([due, farAhead, pending]));
     const [oldest] = await waiting({ limit: 1 });
@@ -53,6 +61,62 @@ describe.each(STORES)('the %s store', (_, open) => {
       failed: 3,
       uploaded: 1,
       stalled: 1,
+      mending: 0,
+    });
+  });
+
+  test('tells what delays the queue', async () => {
+    const [mending, mended, visit] = await save(
+      inState({ status: 'pending', retryAt: 150 }),
+      inState({ status: 'pending', retryAt: 100 }),
+      { ...inState({ status: 'pending' }), personId: 'a person', updatedAt: '2027-01-01T00:00:00.000Z' },
+      { ...inState({ status: 'failed', retryAt: 300, lastError: { code: 'rejected' } }), updatedAt: '2010' },
+      inState({ status: 'failed', retryAt: 250, lastError: { code: 'timeout' } }),
+    );
+    await store.read(async ({ queue }) => {
+      const query = { afterSeq: 0, excluding: [], backingOff: { from: 0, to: 999 }, limit: 20 };
+      expect(ids(await queue.waiting({ ...query, mending: false, dropped: [] }))).toEqual([visit.localId]);
+      expect(ids(await queue.waiting({ ...query, mending: true, dropped: ['personId'] }))).toEqual(
+        ids([mending, mended]),
+      );
+      expect(await queue.countWaiting({ ...query, mending: true, dropped: ['pulseBpm'] })).toBe(3);
+      expect(await queue.countWaiting({ ...query, mending: true, dropped: ['temperatureC'] })).toBe(0);
+      expect(ids(await queue.mended({ from: 100, to: 150 }))).toEqual([mended.localId]);
+      expect(await queue.delays(['personId'], '2026')).toEqual({
+        refused: 1,
+        awaitingUpgrade: 1,
+        nextRetryAt: 250,
+        waitingSince: visit.updatedAt,
+      });
+    });
+  });
+
+  test('keeps receipts, and says what each registry is owed', async () => {
+    const [kept, lost, old] = await save(...[1, 2, 3].map(() => inState({ status: 'uploaded' })));
+    await store.write(async ({ receipts, withdrawals }) => {
+      const owed = async (backingOff = null) =>
+        ids(
+          (await receipts.owed('live', { afterSeq: 0, backingOff, dropped: [], limit: 20 })).map((row) => row.patient),
+        );
+      await receipts.keep([kept.localId], { registryId: 'live', number: 1 });
+      await receipts.keep([lost.localId, 'withdrawn'], { registryId: 'live', number: 2 });
+      await receipts.keep([old.localId], { registryId: null, number: null });
+      expect([await receipts.last('live'), await receipts.last('pilot')]).toEqual([2, 0]);
+
+      await receipts.voidAfter('live', 1);
+      expect([await owed(), await withdrawals.all(), await receipts.last('live')]).toEqual([
+        [lost.localId],
+        ['withdrawn'],
+        1,
+      ]);
+      await receipts.noteFailed({ localId: lost.localId, attemptCount: 0, retryAt: 50, refused: true });
+      expect(await owed({ from: 0, to: 100 })).toEqual([]);
+
+      expect(await receipts.unplacedAuthors(20)).toEqual([old.createdBy]);
+      await receipts.place([old.createdBy], 'pilot');
+      expect(await receipts.counts('live')).toEqual({ owed: 1, refused: 1, elsewhere: 1 });
+      await receipts.oweAll('live');
+      expect(await owed({ from: 0, to: 100 })).toEqual(ids([kept, lost, old]));
     });
   });
 

@@ -2,11 +2,11 @@ import { onTestFinished } from 'vitest';
 
 import type { FormText } from '@/lib/domain/formText';
 import type { StaffSession } from '@/lib/domain/session';
-import type { WirePatient } from '@/lib/domain/wire/patient';
+import { ADDED_FIELDS, type WirePatient } from '@/lib/domain/wire/patient';
 import type { SaveIntent } from '@/lib/registration/savePatient';
 
 import { PASSWORD, REGISTRAR } from './accounts';
-import { apiOver, type Link, type LinkRequest } from './link';
+import { apiOver, json, type Link, type LinkRequest } from './link';
 import { formText, Phone, type Launched } from './phone';
 import { startInProcessServer, type InProcessServer } from './server';
 import type { BeforeStatement } from './sqlite';
@@ -14,7 +14,10 @@ import type { BeforeStatement } from './sqlite';
 export const BATCH = '/patients/batch';
 
 export const delivered: Link = (request) => request.deliver();
-export const patientsIn = ({ body }: LinkRequest): WirePatient[] => JSON.parse(body!).patients;
+export const patientsIn = ({ body }: LinkRequest): WirePatient[] => {
+  const sent = JSON.parse(body!);
+  return (sent.extended ?? sent).patients;
+};
 
 /** A signed-in phone and the real server, with a link between them that a test can break. */
 export class Clinic {
@@ -89,6 +92,18 @@ export class Clinic {
     this.faults.set(BATCH, async ({ deliver }) => (await deliver(), null));
   }
 
+  /** Until the faults are cleared, the server is as first released: no receipts, and only the spec's fields. */
+  downgradeServer() {
+    this.faults.set('/health', async () => json(200, { ok: true }));
+    this.faults.set('/patients/withdraw', ({ body, deliver }) =>
+      deliver(JSON.stringify({ localIds: JSON.parse(body!).localIds })),
+    );
+    this.faults.set(BATCH, ({ body, deliver }) => {
+      const { patients } = JSON.parse(body!, (key, value) => (ADDED_FIELDS.includes(key) ? undefined : value));
+      return deliver(JSON.stringify({ patients }));
+    });
+  }
+
   /** Stops the next request to `path` on its way. Resolves once it is there, to the function that ends it. */
   stall(path: string) {
     return new Promise<(fate?: Link) => void>((arrived) => {
@@ -100,9 +115,10 @@ export class Clinic {
   }
 }
 
-export async function openClinic(email = REGISTRAR) {
-  const clinic = new Clinic(await startInProcessServer());
-  onTestFinished(() => clinic.server.close());
+/** With `shared`, a second phone on a server that the caller closes. */
+export async function openClinic(email = REGISTRAR, shared?: InProcessServer) {
+  const clinic = new Clinic(shared ?? (await startInProcessServer()));
+  if (!shared) onTestFinished(() => clinic.server.close());
   await clinic.relaunch();
   await clinic.signIn(email);
   await clinic.app.masterSync.pull('changes');

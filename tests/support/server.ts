@@ -66,7 +66,8 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 let demoImage: Promise<Buffer> | undefined;
 
-async function buildDemoImage() {
+/** A new registry with the demo's data, as a backup. */
+export async function buildDemoImage() {
   const connection = new Sqlite(':memory:');
   const db = databaseOn(sqliteDialect(connection));
   await migrate(db);
@@ -76,10 +77,8 @@ async function buildDemoImage() {
   return image;
 }
 
-/** The same app on its own in-memory copy of the demo's data, with no socket: call it with `app.inject`. */
-export async function startInProcessServer() {
-  demoImage ??= buildDemoImage();
-  const connection = new Sqlite(await demoImage);
+async function openImage(image: Buffer) {
+  const connection = new Sqlite(image);
   const db = databaseOn(sqliteDialect(connection));
   const signInLimits = { ...SIGN_IN_LIMITS, perAccount: 1_000_000, perAddress: 1_000_000 };
   const app = buildApp(db, { signInLimits, passwordCost: CHEAP_PASSWORD_COST });
@@ -87,7 +86,9 @@ export async function startInProcessServer() {
   return {
     app,
     db,
+    connection,
     ...officeOf(db),
+    backUp: () => connection.serialize(),
     close: async () => {
       await app.close();
       await db.destroy();
@@ -95,5 +96,19 @@ export async function startInProcessServer() {
       connection.close();
     },
   };
+}
+
+/** The same app on its own in-memory copy of the demo's data, with no socket: call it with `app.inject`. */
+export async function startInProcessServer() {
+  demoImage ??= buildDemoImage();
+  const server = {
+    ...(await openImage(await demoImage)),
+    /** Stops the server, and starts it on a backup. */
+    async restore(image: Buffer) {
+      await server.close();
+      Object.assign(server, await openImage(image));
+    },
+  };
+  return server;
 }
 export type InProcessServer = Awaited<ReturnType<typeof startInProcessServer>>;

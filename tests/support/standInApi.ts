@@ -77,7 +77,9 @@ export function createStandInApi(accounts: StandInAccount[], master: MasterReply
     account: () => respond(() => failedReply('not_found', 404)),
     logout: () => respond(() => failedReply('not_found', 404)),
 
-    health: () => respond(() => answer({ ok: true })),
+    health: () => respond(() => answer({ ok: true, lastReceipt: 0 })),
+
+    knownAuthors: () => respond(() => failedReply('not_found', 404)),
 
     pullMaster: (token, since) =>
       respondTo(token, () => {

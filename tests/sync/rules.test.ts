@@ -52,7 +52,7 @@ test('rule 3: an edit is newer even if the clock went back, and uploading is no 
 describe('rule 4', () => {
   test('an edit that begins at any statement of a pass is either sent or not allowed', async () => {
     const outcomes = new Set();
-    for (let editAt = 0; editAt < 25; editAt += 1) {
+    for (let editAt = 0; editAt < 60; editAt += 1) {
       const clinic = await openClinic();
       const localId = await clinic.register({ pulseBpm: '72' });
       let [count, opening] = [0];

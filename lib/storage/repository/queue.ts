@@ -1,6 +1,9 @@
-import type { ClockReading } from '@/lib/domain/clockCheck';
+import type { AddedField } from '@/lib/domain/addedFields';
+import type { ClockReading, ClockWatch } from '@/lib/domain/clockCheck';
 import type { Patient, Sequenced } from '@/lib/domain/patient';
+import type { Timestamp } from '@/lib/domain/time';
 import type { Status, UploadState } from '@/lib/domain/uploadState';
+import type { Registry } from '@/lib/domain/wire/uploads';
 
 export interface QueueEntry {
   localId: string;
@@ -9,27 +12,59 @@ export interface QueueEntry {
 
 export interface WaitingQuery {
   afterSeq: number;
-  excluding: string[];
   /** Leaves out Failed records with no retry time, or one after `from` and up to `to`. Null takes them all. */
   backingOff: { from: number; to: number } | null;
+  /** Leaves out records with a value in any of these. */
+  dropped: AddedField[];
   limit: number;
+}
+
+export interface DueQuery extends WaitingQuery {
+  excluding: string[];
+  /** Whether to take Pending records that are still in their time to mend. */
+  mending: boolean;
 }
 
 export type QueueCounts = Record<Status, number> & {
   /** The Failed records that have no retry time. */
   stalled: number;
+  /** The Pending records that are still in their time to mend. */
+  mending: number;
 };
 
-export const NO_COUNTS: QueueCounts = { draft: 0, pending: 0, uploading: 0, failed: 0, uploaded: 0, stalled: 0 };
+export const NO_COUNTS: QueueCounts = {
+  draft: 0,
+  pending: 0,
+  uploading: 0,
+  failed: 0,
+  uploaded: 0,
+  stalled: 0,
+  mending: 0,
+};
+
+export interface QueueDelays {
+  /** The Failed records that the server refused for what they hold. */
+  refused: number;
+  /** The queued records with a value that the server would drop. */
+  awaitingUpgrade: number;
+  nextRetryAt: number | null;
+  /** The earliest `updatedAt` in the queue. */
+  waitingSince: Timestamp | null;
+}
 
 /** The whole device's records, whoever is signed in. */
 export interface QueueRepository {
   /** Pending and Failed records, oldest first. */
-  waiting(query: WaitingQuery): Promise<Sequenced<Patient>[]>;
+  waiting(query: DueQuery): Promise<Sequenced<Patient>[]>;
+  countWaiting(query: DueQuery): Promise<number>;
   uploading(): Promise<QueueEntry[]>;
+  /** Pending records whose time to mend ends by `from`, or after `to`. */
+  mended(span: { from: number; to: number }): Promise<QueueEntry[]>;
   entries(localIds: string[]): Promise<QueueEntry[]>;
   update(entries: QueueEntry[]): Promise<void>;
   counts(): Promise<QueueCounts>;
+  /** `waitingSince` overlooks stamps before `notBefore`. */
+  delays(dropped: AddedField[], notBefore: Timestamp): Promise<QueueDelays>;
 }
 
 export interface WithdrawalRepository {
@@ -40,4 +75,13 @@ export interface WithdrawalRepository {
 
 export interface QueueValues {
   clockReading: ClockReading;
+  clockWatch: ClockWatch;
+  /** What the last check-in found. `registry` is null if the server said nothing of itself. */
+  server: { registry: Registry | null; lastRegistryId: string | null };
+  /** The highest receipt number that this phone has asked for. */
+  receiptCounter: number;
+  /** Set when the server was restored or replaced, until a fresh pull of the lists has been asked for. */
+  listsStale: true;
+  /** The registry to which a supervisor chose not to send other registries' records. */
+  keptFrom: string;
 }

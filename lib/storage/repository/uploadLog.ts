@@ -3,7 +3,17 @@ import type { Failure } from '@/lib/domain/uploadState';
 
 export interface UploadLogEntry {
   at: Timestamp;
-  code: Failure['code'] | 'uploaded' | 'interrupted' | 'withdrawn' | 'withdrawal_unsupported' | 'server_unreachable';
+  code:
+    | Failure['code']
+    | 'uploaded'
+    | 'interrupted'
+    | 'withdrawn'
+    | 'withdrawal_unsupported'
+    | 'server_unreachable'
+    | 'server_restored'
+    | 'other_registry'
+    | 'sent_again'
+    | 'unknown_code';
   shortIds: string[];
 }
 

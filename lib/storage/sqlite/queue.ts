@@ -1,27 +1,54 @@
-import { eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
+
+import type { AddedField } from '@/lib/domain/addedFields';
+import { isVitalName } from '@/lib/domain/fields';
 
 import type { Announce } from '../change';
-import { NO_COUNTS, type QueueEntry, type QueueRepository } from '../repository/queue';
+import { NO_COUNTS, type DueQuery, type QueueDelays, type QueueEntry, type QueueRepository } from '../repository/queue';
 import type { Database } from './connection';
 import { selectPatients, uploadColumns } from './patientRows';
-import { patients } from './schema/patients';
+import { patients, vitalSigns } from './schema/patients';
 import { statusCounts } from './schema/queue';
+
+const QUEUED = sql`status IN ('pending', 'uploading', 'failed')`;
+
+export function isRetryDue(retryAt: Column, { from, to }: { from: number; to: number }): SQL {
+  return sql`(${retryAt} <= ${from} OR ${retryAt} > ${to})`;
+}
+
+export function hasValueIn(fields: AddedField[]): SQL {
+  const tests = fields.map((field) =>
+    isVitalName(field)
+      ? sql`(SELECT ${vitalSigns[field]} FROM vital_signs WHERE patient_seq = patients.seq) IS NOT NULL`
+      : sql`${patients[field]} IS NOT NULL`,
+  );
+  return sql`(${sql.join([sql`0`, ...tests], sql` OR `)})`;
+}
+
+function dueSeqs({ afterSeq, excluding, backingOff, mending, dropped, limit }: DueQuery): SQL {
+  const free = sql`seq > ${afterSeq} AND ${notInArray(patients.localId, excluding)} AND NOT ${hasValueIn(dropped)}`;
+  const mended = mending ? sql`1` : sql`retry_at IS NULL`;
+  const due = backingOff ? isRetryDue(patients.retryAt, backingOff) : sql`1`;
+  return sql`(
+    SELECT seq FROM patients WHERE status = 'pending' AND ${mended} AND ${free}
+    UNION ALL
+    SELECT seq FROM patients INDEXED BY patients_failed WHERE status = 'failed' AND ${due} AND ${free}
+    ORDER BY seq LIMIT ${limit})`;
+}
 
 export function sqliteQueue(db: Database, announce: Announce): QueueRepository {
   const entriesWhere = (where: SQL): Promise<QueueEntry[]> =>
     db.select({ localId: patients.localId, upload: uploadColumns }).from(patients).where(where);
 
   return {
-    waiting({ afterSeq, excluding, backingOff, limit }) {
-      const free = sql`seq > ${afterSeq} AND ${notInArray(patients.localId, excluding)}`;
-      const due = backingOff ? sql`(retry_at <= ${backingOff.from} OR retry_at > ${backingOff.to})` : sql`1`;
-      const oldest = sql`(
-        SELECT seq FROM patients WHERE status = 'pending' AND ${free}
-        UNION ALL
-        SELECT seq FROM patients INDEXED BY patients_failed WHERE status = 'failed' AND ${due} AND ${free}
-        ORDER BY seq LIMIT ${limit})`;
-      return selectPatients(db, inArray(patients.seq, oldest));
-    },
+    waiting: (query) => selectPatients(db, inArray(patients.seq, dueSeqs(query))),
+
+    countWaiting: (query) => db.$count(dueSeqs(query)),
+
+    mended: (span) =>
+      entriesWhere(sql`seq IN (
+        SELECT seq FROM patients INDEXED BY patients_by_retry
+        WHERE status = 'pending' AND retry_at IS NOT NULL AND ${isRetryDue(patients.retryAt, span)})`),
 
     uploading: () => entriesWhere(eq(patients.status, 'uploading')),
 
@@ -43,8 +70,24 @@ export function sqliteQueue(db: Database, announce: Announce): QueueRepository {
       for (const { status, hasRetry, total } of await db.select().from(statusCounts)) {
         counts[status] += total;
         if (status === 'failed' && !hasRetry) counts.stalled = total;
+        if (status === 'pending' && hasRetry) counts.mending = total;
       }
       return counts;
     },
+
+    delays: (dropped, notBefore) =>
+      db
+        .select({
+          refused: sql<number>`(SELECT count(*) FROM patients INDEXED BY patients_refused
+            WHERE status = 'failed' AND instr(last_error, '"code":"rejected"'))`,
+          awaitingUpgrade:
+            dropped.length > 0 ? db.$count(patients, sql`${QUEUED} AND ${hasValueIn(dropped)}`) : sql<number>`0`,
+          nextRetryAt: sql<number | null>`(SELECT min(retry_at) FROM patients INDEXED BY patients_by_retry
+            WHERE status = 'failed' AND retry_at IS NOT NULL)`,
+          waitingSince: sql<string | null>`(SELECT min(updated_at) FROM patients INDEXED BY patients_queued_since
+            WHERE ${QUEUED} AND updated_at >= ${notBefore})`,
+        })
+        .from(sql`(SELECT 1)`)
+        .get() as Promise<QueueDelays>,
   };
 }

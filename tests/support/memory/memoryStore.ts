@@ -8,6 +8,7 @@ import { memoryMatching } from './matching';
 import { memoryOverview } from './overview';
 import { memoryPatients } from './patients';
 import { memoryQueue, memoryUploadLog, memoryWithdrawals } from './queue';
+import { memoryReceipts } from './receipts';
 import { upserted, type MemoryState } from './state';
 
 function memoryUnsavedForms(state: MemoryState): UnsavedFormRepository {
@@ -33,6 +34,7 @@ export function createMemoryStore(): Store {
     rows: [],
     events: [],
     withdrawals: [],
+    receipts: [],
     unsaved: [],
     sites: [],
     items: [],
@@ -47,6 +49,7 @@ export function createMemoryStore(): Store {
     unsaved: memoryUnsavedForms(state),
     matching: memoryMatching(state),
     withdrawals: memoryWithdrawals(state),
+    receipts: memoryReceipts(state),
     log: memoryUploadLog(state),
     damage: {
       counts: async () => ({ lost: 0, toRepair: 0 }),

@@ -1,3 +1,6 @@
+import { addedFieldsIn, type AddedField } from '@/lib/domain/addedFields';
+import { toWire, type Patient } from '@/lib/domain/patient';
+import { isQueued } from '@/lib/domain/uploadState';
 import {
   NO_COUNTS,
   type QueueEntry,
@@ -8,19 +11,47 @@ import { UPLOAD_LOG_LENGTH, type UploadLogRepository } from '@/lib/storage/repos
 
 import { upserted, type MemoryState } from './state';
 
+export const hasValueIn = (patient: Patient, fields: AddedField[]) => addedFieldsIn(toWire(patient), fields).length > 0;
+
+export const isRetryDue = (retryAt: number | null, { from, to }: { from: number; to: number }) =>
+  retryAt !== null && (retryAt <= from || retryAt > to);
+
 export function memoryQueue(state: MemoryState): QueueRepository {
   const entries = (): QueueEntry[] => state.rows.map(({ patient: { localId, upload } }) => ({ localId, upload }));
 
+  const waiting: QueueRepository['waiting'] = async ({ afterSeq, excluding, backingOff, mending, dropped, limit }) =>
+    state.rows
+      .map(({ seq, patient }) => ({ ...patient, seq }))
+      .filter(
+        (patient) => patient.seq > afterSeq && !excluding.includes(patient.localId) && !hasValueIn(patient, dropped),
+      )
+      .filter(({ upload: { status, retryAt } }) =>
+        status === 'pending'
+          ? mending || retryAt === null
+          : status === 'failed' && (!backingOff || isRetryDue(retryAt, backingOff)),
+      )
+      .slice(0, limit);
+
   return {
-    waiting: async ({ afterSeq, excluding, backingOff, limit }) =>
-      state.rows
-        .map(({ seq, patient }) => ({ ...patient, seq }))
-        .filter(({ seq, localId }) => seq > afterSeq && !excluding.includes(localId))
-        .filter(({ upload: { status, retryAt } }) => {
-          const due = !backingOff || (retryAt !== null && (retryAt <= backingOff.from || retryAt > backingOff.to));
-          return status === 'pending' || (status === 'failed' && due);
-        })
-        .slice(0, limit),
+    waiting,
+
+    countWaiting: async (query) => (await waiting(query)).length,
+
+    mended: async (span) =>
+      entries().filter(({ upload }) => upload.status === 'pending' && isRetryDue(upload.retryAt, span)),
+
+    async delays(dropped, notBefore) {
+      const queued = state.rows.map(({ patient }) => patient).filter(({ upload }) => isQueued(upload.status));
+      const failed = queued.map(({ upload }) => upload).filter(({ status }) => status === 'failed');
+      const retries = failed.flatMap(({ retryAt }) => retryAt ?? []);
+      const stamps = queued.map(({ updatedAt }) => updatedAt).filter((at) => at >= notBefore);
+      return {
+        refused: failed.filter(({ lastError }) => lastError?.code === 'rejected').length,
+        awaitingUpgrade: queued.filter((patient) => hasValueIn(patient, dropped)).length,
+        nextRetryAt: retries.length > 0 ? Math.min(...retries) : null,
+        waitingSince: stamps.sort()[0] ?? null,
+      };
+    },
 
     uploading: async () => entries().filter(({ upload }) => upload.status === 'uploading'),
 
@@ -38,6 +69,7 @@ export function memoryQueue(state: MemoryState): QueueRepository {
       for (const { upload } of entries()) {
         counts[upload.status] += 1;
         if (upload.status === 'failed' && upload.retryAt === null) counts.stalled += 1;
+        if (upload.status === 'pending' && upload.retryAt !== null) counts.mending += 1;
       }
       return counts;
     },

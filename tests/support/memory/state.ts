@@ -1,8 +1,17 @@
 import type { Patient, StatusEvent } from '@/lib/domain/patient';
 import type { MasterItem, Site } from '@/lib/domain/wire/master';
+import type { Receipt } from '@/lib/storage/repository/receipts';
 import type { UnsavedFormRow } from '@/lib/storage/repository/unsavedForms';
 import type { UploadLogEntry } from '@/lib/storage/repository/uploadLog';
 import type { StoredValues } from '@/lib/storage/repository/values';
+
+export interface MemoryReceipt extends Receipt {
+  localId: string;
+  author: string | undefined;
+  attemptCount: number;
+  retryAt: number | null;
+  refused: boolean;
+}
 
 /** Arrays and objects here are replaced, never changed, so a shallow copy is a snapshot. */
 export interface MemoryState {
@@ -11,6 +20,7 @@ export interface MemoryState {
   rows: { seq: number; patient: Patient }[];
   events: StatusEvent[];
   withdrawals: string[];
+  receipts: MemoryReceipt[];
   unsaved: UnsavedFormRow[];
   sites: Site[];
   items: MasterItem[];

@@ -18,3 +18,17 @@ export const uploadLog = sqliteTable('upload_log', {
   code: text().$type<UploadLogEntry['code']>().notNull(),
   shortIds: text({ mode: 'json' }).$type<string[]>().notNull(),
 });
+
+export const receipts = sqliteTable('receipts', {
+  localId: text().primaryKey(),
+  /** Null for a withdrawal. */
+  patientSeq: integer(),
+  /** As it was at upload: a later sign-in can move the record to another user ID. */
+  author: text(),
+  registryId: text(),
+  /** Null while the registry is owed it. */
+  number: integer(),
+  attemptCount: integer().notNull(),
+  retryAt: integer(),
+  refused: integer({ mode: 'boolean' }).notNull(),
+});

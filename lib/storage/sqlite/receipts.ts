@@ -1,0 +1,97 @@
+import { and, eq, gt, inArray, isNotNull, isNull, lt, max, or, sql, type SQL } from 'drizzle-orm';
+
+import type { Announce } from '../change';
+import type { ReceiptRepository } from '../repository/receipts';
+import type { Database } from './connection';
+import { selectPatients } from './patientRows';
+import { hasValueIn, isRetryDue } from './queue';
+import { patients } from './schema/patients';
+import { receipts } from './schema/queue';
+import { sqliteWithdrawals } from './withdrawals';
+
+const isRecord = isNotNull(receipts.patientSeq);
+const owedTo = (registryId: string): SQL | undefined =>
+  and(eq(receipts.registryId, registryId), isNull(receipts.number));
+const unplaced = and(isNull(receipts.registryId), isNull(receipts.number));
+
+export function sqliteReceipts(db: Database, announce: Announce): ReceiptRepository {
+  async function owe(registryId: string, where?: SQL): Promise<void> {
+    await db
+      .update(receipts)
+      .set({ registryId, number: null, attemptCount: 0, retryAt: null, refused: false })
+      .where(where);
+    // A withdrawal holds nothing but an ID, so one whose registry is unknown is simply sent too.
+    for (const owed of [owedTo(registryId), unplaced]) {
+      const taken = await db
+        .delete(receipts)
+        .where(and(owed, isNull(receipts.patientSeq)))
+        .returning({ localId: receipts.localId });
+      for (const { localId } of taken) await sqliteWithdrawals(db, announce).add(localId);
+    }
+    announce({ topic: 'server' });
+  }
+
+  return {
+    async keep(localIds, { registryId, number }) {
+      await db.run(sql`
+        INSERT OR REPLACE INTO receipts (local_id, patient_seq, author, registry_id, number)
+        SELECT id.value, seq, created_by, ${registryId}, ${number}
+        FROM json_each(${JSON.stringify(localIds)}) AS id LEFT JOIN patients ON local_id = id.value`);
+      announce({ topic: 'server' });
+    },
+
+    async last(registryId) {
+      const [row] = await db
+        .select({ number: max(receipts.number) })
+        .from(receipts)
+        .where(eq(receipts.registryId, registryId));
+      return row?.number ?? 0;
+    },
+
+    voidAfter: (registryId, number) =>
+      owe(registryId, and(eq(receipts.registryId, registryId), gt(receipts.number, number))),
+
+    async unplacedAuthors(limit) {
+      const rows = await db
+        .selectDistinct({ author: sql<string>`author` })
+        .from(receipts)
+        .where(and(unplaced, isRecord))
+        .limit(limit);
+      return rows.map(({ author }) => author);
+    },
+
+    place: (authors, registryId) => owe(registryId, and(unplaced, inArray(receipts.author, authors))),
+
+    oweAll: (registryId) => owe(registryId),
+
+    async owed(registryId, { afterSeq, backingOff, dropped, limit }) {
+      const due = backingOff ? or(isNull(receipts.retryAt), isRetryDue(receipts.retryAt, backingOff)) : undefined;
+      const rows = await db
+        .select({ seq: patients.seq, attemptCount: receipts.attemptCount })
+        .from(receipts)
+        .innerJoin(patients, eq(patients.seq, receipts.patientSeq))
+        .where(and(owedTo(registryId), gt(receipts.patientSeq, afterSeq), due, sql`NOT ${hasValueIn(dropped)}`))
+        .orderBy(receipts.patientSeq)
+        .limit(limit);
+      const attempts = new Map(rows.map(({ seq, attemptCount }) => [seq, attemptCount]));
+      const records = await selectPatients(db, inArray(patients.seq, [...attempts.keys()]));
+      return records.map((patient) => ({ patient, attemptCount: attempts.get(patient.seq) ?? 0 }));
+    },
+
+    async noteFailed({ localId, ...state }) {
+      await db.update(receipts).set(state).where(eq(receipts.localId, localId));
+      announce({ topic: 'server' });
+    },
+
+    async counts(registryId) {
+      const total = (where: SQL | undefined): Promise<number> => db.$count(receipts, where);
+      // Two ranges, since "not equal" would read this registry's rows too.
+      const [before, after] = [lt, gt].map((side) => and(side(receipts.registryId, registryId), isRecord));
+      return {
+        owed: await total(and(owedTo(registryId), isRecord)),
+        refused: await total(sql`registry_id = ${registryId} AND refused`),
+        elsewhere: (await total(before)) + (await total(after)),
+      };
+    },
+  };
+}

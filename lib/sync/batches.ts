@@ -1,0 +1,48 @@
+import { fieldsDroppedBy } from '@/lib/domain/addedFields';
+import { LIMITS } from '@/lib/domain/limits';
+import type { Patient, Sequenced } from '@/lib/domain/patient';
+import { LONGEST_BACKOFF } from '@/lib/domain/uploadState';
+import type { ReceiptRequest } from '@/lib/domain/wire/uploads';
+import type { Repository } from '@/lib/storage/repository';
+import type { WaitingQuery } from '@/lib/storage/repository/queue';
+
+import { knownRegistry } from './receipts';
+import type { Verdict } from './verdicts';
+
+/** A background pass is an automatic one that can't wait for a slip to be mended: the app may not run again soon. */
+export type Mode = 'automatic' | 'background' | 'manual';
+
+export interface Batch {
+  patients: Sequenced<Patient>[];
+  /** Stores what became of some of them. `receipt` is the one that the server gave, if any. */
+  settle(repository: Repository, verdicts: Verdict[], receipt?: ReceiptRequest): Promise<void>;
+}
+
+/** Where a pass gets records from: the queue, or those to be sent again. */
+export interface BatchSource {
+  anyDue(mode: Mode): Promise<boolean>;
+  claimNext(mode: Mode, afterSeq: number): Promise<Batch | null>;
+}
+
+/** A record that has failed this often may be what breaks its batches, so it stops sharing them. */
+const GOES_ALONE_AFTER = 3;
+
+export function firstBatch<Entry>(waiting: Entry[], attemptsOf: (entry: Entry) => number): Entry[] {
+  const loner = waiting.findIndex((entry) => attemptsOf(entry) >= GOES_ALONE_AFTER);
+  return loner === -1 ? waiting : waiting.slice(0, Math.max(loner, 1));
+}
+
+export async function waitingQuery(
+  repository: Repository,
+  mode: Mode,
+  afterSeq: number,
+  now: number,
+): Promise<WaitingQuery> {
+  return {
+    afterSeq,
+    limit: LIMITS.batchSize,
+    // No backoff is longer than this span, so a retry beyond it was set before the clock went back.
+    backingOff: mode === 'manual' ? null : { from: now, to: now + LONGEST_BACKOFF },
+    dropped: fieldsDroppedBy(await knownRegistry(repository)),
+  };
+}

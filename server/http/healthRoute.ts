@@ -1,0 +1,43 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+
+import { reference } from '@/lib/domain/wire/common';
+import { ADDED_FIELDS } from '@/lib/domain/wire/patient';
+import type { CheckInHeaders, HealthReply } from '@/lib/domain/wire/uploads';
+
+import type { StorageProbe } from '../database/storageProbe';
+import type { Database } from '../database/tables';
+import { noteDeviceContact } from '../devices/contacts';
+import { lastReceipt, registryId } from '../receipts/receipts';
+import { HttpError, parseOrRefuse } from './errors';
+import { requireToken } from './requireToken';
+
+const checkInSchema = z.object({
+  'device-id': reference,
+  'app-version': reference.or(z.literal('')),
+  'records-waiting': z.string().regex(/^\d{1,9}$/),
+}) satisfies z.ZodType<CheckInHeaders>;
+
+/** Anyone is answered, since a restore can lose a token. Only a signed-in phone is noted for the office. */
+async function answerCheckIn(db: Database, request: FastifyRequest): Promise<HealthReply> {
+  const headers = parseOrRefuse(checkInSchema, request.headers, 'Device-Id, App-Version and Records-Waiting');
+  const { 'device-id': deviceId, 'app-version': appVersion, 'records-waiting': waiting } = headers;
+  await requireToken(db, request).catch((error: unknown) => {
+    if (!(error instanceof HttpError)) throw error;
+  });
+  if (request.userId) {
+    await noteDeviceContact(db, { deviceId, userId: request.userId, appVersion, waiting: Number(waiting) });
+  }
+  return {
+    ok: true,
+    registry: { id: await registryId(db), fields: ADDED_FIELDS, takesGzip: true },
+    lastReceipt: await lastReceipt(db, deviceId),
+  };
+}
+
+export function addHealthRoute(app: FastifyInstance, db: Database, storage: StorageProbe): void {
+  app.get('/health', async (request) => {
+    await storage.check();
+    return 'device-id' in request.headers ? answerCheckIn(db, request) : { ok: true };
+  });
+}

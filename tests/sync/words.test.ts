@@ -1,0 +1,146 @@
+import { describe, expect, test } from 'vitest';
+
+import { listsLine, statusLine, statusNotes, uploadOutcome } from '@/components/sync/statusWords';
+import { failureMessage } from '@/constants/strings/sync';
+import { rejectedFields } from '@/lib/domain/rejection';
+import { DAY } from '@/lib/domain/time';
+
+import { SECOND_REGISTRAR } from '../support/accounts';
+import { BATCH, openClinic } from '../support/clinic';
+import { json, webPage } from '../support/link';
+import { TODAY } from '../support/patients';
+
+const line = async (clinic) => statusLine(await clinic.app.syncStatus());
+const notes = async (clinic) => statusNotes(await clinic.app.syncStatus(), TODAY).map(({ message }) => message);
+const outcome = async (clinic, result) => uploadOutcome(result, await clinic.app.syncStatus());
+
+describe('the banner', () => {
+  test('gives the connection, the counts and the last pull, and on a good day no more', async () => {
+    const clinic = await openClinic();
+    for (const givenName of ['A', 'B', 'C']) await clinic.register({ givenName }, 'draft');
+    expect(await line(clinic)).toBe('Online · 0 pending · 3 drafts');
+    expect(await notes(clinic)).toEqual([]);
+    const status = await clinic.app.syncStatus();
+    expect([listsLine(status, TODAY), listsLine(status, '2027-01-07')]).toEqual(['Lists 12:00', 'Lists 6 Jan']);
+  });
+
+  test('says when pending records are a colleague’s, and leaves out her drafts', async () => {
+    const clinic = await openClinic();
+    await clinic.registerMany(2);
+    await clinic.register({}, 'draft');
+    await clinic.signIn(SECOND_REGISTRAR);
+    clinic.phone.setConnection({ connected: false });
+    expect(await line(clinic)).toBe('Offline · 2 pending (a colleague’s)');
+    await clinic.register();
+    expect(await line(clinic)).toBe('Offline · 3 pending (2 a colleague’s)');
+  });
+
+  test('with one record due and three backing off says 0 of 1, and when the rest are tried', async () => {
+    const clinic = await openClinic();
+    await clinic.registerMany(3);
+    clinic.loseBatchReplies();
+    await clinic.sync();
+    await clinic.register();
+    const stalled = clinic.stall(BATCH);
+    const pass = clinic.sync();
+    const release = await stalled;
+    expect(await line(clinic)).toBe('Online · 4 pending · Uploading… 0 of 1 · Next try 12:01');
+    release();
+    await pass;
+  });
+
+  test('after 28 days says how long a record has waited, and that the sign-in ends in 2', async () => {
+    const clinic = await openClinic();
+    await clinic.register();
+    clinic.phone.time += 28 * DAY;
+    await clinic.relaunch();
+    expect(await notes(clinic)).toEqual([
+      'A record has waited 28 days to upload.',
+      'Your sign-in ends in 2 days. Sign in again where there is signal.',
+    ]);
+  });
+
+  test('blames the storage only when it is full', async () => {
+    const clinic = await openClinic();
+    await clinic.register();
+    for (const [error, words] of [
+      ['database or disk is full', 'storage is full'],
+      ['disk I/O error', 'restart the app'],
+    ]) {
+      clinic.beforeStatement = (sql) => {
+        if (sql === 'COMMIT') throw new Error(error);
+      };
+      await clinic.sync();
+      expect(await notes(clinic)).toEqual([expect.stringContaining(words)]);
+    }
+  });
+});
+
+describe('"Upload now"', () => {
+  test('says that a deletion waits', async () => {
+    const clinic = await openClinic();
+    const localId = await clinic.register();
+    clinic.loseBatchReplies();
+    await clinic.sync();
+    await clinic.app.records.remove(clinic.viewer, localId);
+    clinic.faults.set('/patients/withdraw', async () => webPage(502));
+    expect(await outcome(clinic, await clinic.uploadNow())).toEqual({
+      allSent: false,
+      message: '1 deletion still to send.',
+    });
+    expect(await line(clinic)).toContain('1 deletion to send');
+  });
+
+  test('says that a record is held back', async () => {
+    const clinic = await openClinic();
+    await clinic.openEdit(await clinic.register());
+    expect(await outcome(clinic, await clinic.uploadNow())).toEqual({
+      allSent: false,
+      message: '1 record held back until an edit is finished or discarded.',
+    });
+  });
+
+  test.each([
+    ['/health', '1 record still to send. The server is not available.'],
+    [BATCH, '0 uploaded, 1 failed.'],
+  ])('takes back its failure at %s once the server has recovered', async (path, message) => {
+    const clinic = await openClinic();
+    await clinic.register();
+    clinic.faults.set(path, async () => null);
+    const result = await clinic.uploadNow();
+    expect(await outcome(clinic, result)).toEqual({ allSent: false, message });
+    clinic.faults.clear();
+    clinic.phone.time += 60_000;
+    await clinic.sync();
+    expect(await outcome(clinic, result)).toEqual({ allSent: true, message: 'Nothing is waiting to upload.' });
+  });
+});
+
+describe('a record that the server refuses', () => {
+  test('for a village or site that it lacks asks for another, and promises no new try', async () => {
+    const clinic = await openClinic();
+    const localId = await clinic.register({ villageCode: 'V1' });
+    clinic.server.connection.prepare(`DELETE FROM master_entries WHERE code IN ('V1', ?)`).run(clinic.siteId);
+    await clinic.sync();
+    const { lastError } = await clinic.upload(localId);
+    expect(rejectedFields(lastError)).toEqual(['siteId', 'villageCode']);
+    expect(failureMessage(lastError)).toBe(
+      'The office doesn’t have what was chosen for Site, Village. Tap Edit and choose another.',
+    );
+    expect(await line(clinic)).toBe('Online · 1 pending');
+    expect(await notes(clinic)).toEqual(['The office refused 1 record. Look under Failed to see what to change.']);
+    expect(await clinic.app.uploadLog()).toMatchObject([{ code: 'unknown_code' }]);
+  });
+
+  test.each([
+    ['vitals.spo2Pct: invalid_type; phone: bad_phone', ['phone', 'spo2Pct']],
+    ['updatedAt: invalid_format', []],
+    ['Not today', []],
+  ])('with "%s" names %j', async (error, fields) => {
+    const clinic = await openClinic();
+    const localId = await clinic.register();
+    clinic.faults.set(BATCH, async () => json(200, { results: [{ localId, ok: false, error }] }));
+    await clinic.sync();
+    expect(rejectedFields((await clinic.upload(localId)).lastError)).toEqual(fields);
+  });
+});
