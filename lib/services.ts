@@ -75,8 +75,8 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
           masterSync,
           signedIn: sessions.signedIn,
           claims,
- released: holds.released,
- settingsChanged: settings.changed,
+          released: holds.released,
+          settingsChanged: settings.changed,
         }),
       ];
       return () => stops.forEach((stop) => stop());

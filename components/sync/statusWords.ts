@@ -61,7 +61,7 @@ function damageMessages({ damage: { lost, toRepair } }: SyncStatus): string[] {
 /** What needs doing or knowing, the most pressing first. On a good day there is nothing. */
 export function statusNotes(status: SyncStatus, today: CalendarDate): Note[] {
   const { queueState, counts, refused, held, awaitingUpgrade, resendsRefused, clockWrong, daysWaited } = status;
-  const paused = queueState === 'sign_in' || queueState === 'account_disabled';
+  const paused = queueState === 'sign_in';
   const resending = status.toResend - resendsRefused;
   // Days can't be counted by a wrong clock.
   const daysLeft = paused || clockWrong ? null : status.signInDaysLeft;

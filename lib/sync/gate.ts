@@ -13,6 +13,8 @@ export type Obstacle = Pause | 'offline' | 'needs_wifi' | 'server_busy';
 export interface Gate {
   obstacle(mode: Mode): Promise<Obstacle | null>;
   enter(mode: Mode): Promise<Credentials | Obstacle>;
+  /** Asks the server about a token that it refused, in case it now takes it. */
+  retryToken(): Promise<void>;
   /** Closes the gate if the server's refusal calls for it. */
   noteFailedReply(used: Credentials, failed: FailedReply): Promise<void>;
 }
@@ -39,6 +41,9 @@ export function createGate({ network, now }: Dependencies, sessions: Sessions, s
   return {
     obstacle,
     enter: async (mode) => (await obstacle(mode)) ?? sessions.credentials(),
+    async retryToken() {
+      if ((await sessions.current())?.tokenRefused) await sessions.checkIn();
+    },
     async noteFailedReply(used, { failure, retryAfter = USUAL_WAIT }) {
       if (failure.code === 'rate_limited') {
         wait = { signInId: used.signInId, from: now(), until: now() + Math.min(retryAfter, LONGEST_WAIT) };

@@ -104,7 +104,7 @@ function queueStateFor(
   obstacle: Obstacle | null,
   { progress, trouble }: UploaderActivity,
 ): QueueState {
-  if (obstacle === 'sign_in' || obstacle === 'account_disabled') return obstacle;
+  if (obstacle === 'sign_in') return obstacle;
   if (queued + withdrawals + toResend === 0) return damage.lost + damage.toRepair > 0 ? 'damaged' : 'all_sent';
   if (progress) return 'uploading';
   return obstacle ?? trouble ?? (counts.stalled > 0 ? 'stalled' : counts.failed > 0 ? 'retrying' : 'waiting');

@@ -138,6 +138,7 @@ export async function runUploadPass(
   if (signal.aborted) return 'interrupted';
   await claims.requeueInterrupted();
   await claims.endWaits(now());
+  if (mode === 'manual') await gate.retryToken();
   if (!alwaysCheckIn) {
     const reasonNotTo = (await anyDue()) ? await gate.obstacle(mode) : 'nothing_due';
     if (reasonNotTo) return reasonNotTo;

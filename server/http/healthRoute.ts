@@ -5,12 +5,13 @@ import { reference } from '@/lib/domain/wire/common';
 import { ADDED_FIELDS } from '@/lib/domain/wire/patient';
 import type { CheckInHeaders, HealthReply } from '@/lib/domain/wire/uploads';
 
+import { holderOfToken } from '../accounts/tokens';
 import type { StorageProbe } from '../database/storageProbe';
 import type { Database } from '../database/tables';
 import { noteDeviceContact } from '../devices/contacts';
 import { lastReceipt, registryId } from '../receipts/receipts';
-import { HttpError, parseOrRefuse } from './errors';
-import { requireToken } from './requireToken';
+import { parseOrRefuse } from './errors';
+import { bearerToken } from './requireToken';
 
 const checkInSchema = z.object({
   'device-id': reference,
@@ -22,11 +23,9 @@ const checkInSchema = z.object({
 async function answerCheckIn(db: Database, request: FastifyRequest): Promise<HealthReply> {
   const headers = parseOrRefuse(checkInSchema, request.headers, 'Device-Id, App-Version and Records-Waiting');
   const { 'device-id': deviceId, 'app-version': appVersion, 'records-waiting': waiting } = headers;
-  await requireToken(db, request).catch((error: unknown) => {
-    if (!(error instanceof HttpError)) throw error;
-  });
-  if (request.userId) {
-    await noteDeviceContact(db, { deviceId, userId: request.userId, appVersion, waiting: Number(waiting) });
+  const holder = await holderOfToken(db, bearerToken(request));
+  if (holder?.enabled && holder.inDate) {
+    await noteDeviceContact(db, { deviceId, userId: holder.account.userId, appVersion, waiting: Number(waiting) });
   }
   return {
     ok: true,
