@@ -52,7 +52,7 @@ export function createMasterSync({ store, api, network, now, report }: Dependenc
   /** Resolves to how many entries have yet to come. */
   async function pullPage(): Promise<number | Failure> {
     const credentials = await sessions.credentials();
-    if (typeof credentials === 'string') return { code: credentials === 'sign_in' ? 'unauthorized' : 'forbidden' };
+    if (typeof credentials === 'string') return { code: 'unauthorized' };
     const position = await store.read(nextPosition);
     const reply = await api.pullMaster(credentials.token, position.since, {
       limit: PAGE_ENTRIES,

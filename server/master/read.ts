@@ -7,7 +7,7 @@ import { CLOCK_SLACK } from '../database/clockReturns';
 import type { Database } from '../database/tables';
 import type { MasterRow } from '../database/tables/master';
 import { inSnapshot, lastStampMs } from '../database/transactions';
-import { CSV_FOR_SPREADSHEETS, escapeFormula } from '../spreadsheet';
+import { CSV_FOR_SPREADSHEETS, listText } from '../spreadsheet';
 import { MASTER_COLUMNS } from './lists';
 
 export async function masterVersion(db: Database): Promise<number> {
@@ -50,7 +50,7 @@ export async function masterCsv(db: Database): Promise<string> {
   const entries = await entriesChangedAfter(db, undefined);
   return stringify(
     entries.map((entry) => ({ ...entry, active: entry.active ? 'yes' : 'no' })),
-    { ...CSV_FOR_SPREADSHEETS, header: true, columns: MASTER_COLUMNS, cast: { string: escapeFormula } },
+    { ...CSV_FOR_SPREADSHEETS, header: true, columns: MASTER_COLUMNS, cast: { string: listText } },
   );
 }
 

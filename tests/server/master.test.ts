@@ -75,7 +75,7 @@ describe.each(ENGINES)('master data on %s', (engine) => {
     const labels = (await pullMaster(db)).items.map(({ label }) => label);
     expect(labels).toEqual(expect.arrayContaining(['=1+1', "'t Hoekje", 'A;"B", C']));
     const exported = await masterCsv(db);
-    expect(exported).toContain("village,007,'=1+1,-5,yes,");
+    expect(exported).toContain("village,'007,'=1+1,-5,yes,");
     expect(await importMaster(exported)).toMatchObject({ version: 2, differences: [] });
   });
 
