@@ -19,9 +19,6 @@ const LONGEST_SILENCE = 60 * SECOND;
 /** 4 kbit/s. An upload that is slower than this has stalled. */
 const SLOWEST_MS_PER_BYTE = 2;
 
-/** No limit on the whole. */
-export const TRANSFER_DEADLINE = undefined;
-
 export interface TransportOptions {
   baseURL: string;
   adapter?: AxiosAdapter;
