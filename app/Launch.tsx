@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { RepairingPrompt } from '@/components/RepairingPrompt';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { common } from '@/constants/strings/common';
 import { ServicesProvider } from '@/contexts/ServicesContext';
@@ -40,6 +41,7 @@ export function Launch(): ReactNode {
   return (
     <ServicesProvider services={outcome.services}>
       <Navigator />
+      <RepairingPrompt />
     </ServicesProvider>
   );
 }

@@ -23,7 +23,7 @@ export const trouble = {
   setAside: 'Start again',
   setAsideTitle: 'Set the old records aside?',
   setAsideBody:
-    'The old file is kept on the phone, but the app starts empty. Patients who were not uploaded must be registered again.',
+    'The old file is kept on the phone, but the app starts empty. Patients who were not uploaded must be registered again. You will need internet to sign in.',
   setAsideConfirm: 'Set aside',
   notRepaired: `The file of records is damaged, and could not be repaired. Restart the app, and tell your supervisor. ${KEEP_THE_APP}`,
   crashTitle: 'Something went wrong',
@@ -42,6 +42,8 @@ const lostParts = {
 
 export const damage = {
   title: 'Damaged file',
+  repairing: 'Repairing the records',
+  keepOpen: 'Keep the app open. With many records this can take a few minutes.',
   headline(lost: number): string {
     const cost = lost > 0 ? `${counted(lost, 'record')} can’t be read.` : 'See what was lost.';
     return `The file of records was damaged, and has been repaired. ${cost}`;

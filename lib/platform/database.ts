@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 
-import { fileName, numberInUse, type DatabaseFolder } from '@/lib/storage/sqlite/files';
+import { fileName, numberInUse, startAfresh, type DatabaseFolder } from '@/lib/storage/sqlite/files';
 import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import type { Store } from '@/lib/storage/store';
 import { StoreError } from '@/lib/storage/storeError';
@@ -57,8 +57,7 @@ export async function openDeviceStore(): Promise<Store> {
   return openStoreIn(folder);
 }
 
-/** Leaves a file that won't open where it is, with its key, and has the next launch start another. */
-export async function setDeviceStoreAside(): Promise<void> {
-  const folder = encryptedFolder();
-  await folder.setAside(await numberInUse(folder));
+/** Leaves a file that won't open where it is, with its key. */
+export function setDeviceStoreAside(): Promise<void> {
+  return startAfresh(encryptedFolder());
 }

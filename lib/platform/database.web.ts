@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import { fileName, numberInUse, type DatabaseFolder } from '@/lib/storage/sqlite/files';
+import { fileName, numberInUse, startAfresh, type DatabaseFolder } from '@/lib/storage/sqlite/files';
 import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import type { Store } from '@/lib/storage/store';
 import { StoreError } from '@/lib/storage/storeError';
@@ -10,8 +10,8 @@ import { expoConnection } from './expoConnection';
 const LOCK = 'patients.db';
 /** Long enough for the page before a reload to let go. */
 const WAIT_FOR_OTHER_TAB = 2000;
-/** The database, its copy during a repair and the secrets, each with its journals. */
-const FILES_IN_USE = 8;
+/** What expo-sqlite starts with: enough for the database, its copy and the secrets, each with a journal. */
+const POOL_SIZE = 6;
 
 let ownership: Promise<void> | undefined;
 
@@ -40,6 +40,8 @@ const folder: DatabaseFolder = {
     const file = expoConnection(await openDatabaseAsync(fileName(number)));
     // The browser's file system has no shared memory, and without it SQLite allows WAL only in this mode.
     await file.exec('PRAGMA locking_mode = EXCLUSIVE');
+    // As on phones. The pool has no file to spare.
+    await file.exec('PRAGMA temp_store = MEMORY');
     return file;
   },
   async remove(number) {
@@ -51,11 +53,12 @@ const folder: DatabaseFolder = {
   },
 };
 
-/** expo-sqlite has as many files as it finds in its folder at its start, or six, and each one set aside takes two. */
+/** expo-sqlite's pool is the files that it finds in its folder at its start, and each database set aside keeps two. */
 async function makeRoom(): Promise<void> {
+  const setAside = (await numberInUse(folder)) - 1;
+  if (setAside === 0) return;
   const pool = await directory('expo-sqlite');
-  const wanted = FILES_IN_USE + 2 * (await numberInUse(folder));
-  for (let count = (await namesIn('expo-sqlite')).length; count < wanted; count += 1) {
+  for (let count = (await namesIn('expo-sqlite')).length; count < POOL_SIZE + 2 * setAside; count += 1) {
     await pool.getFileHandle(crypto.randomUUID(), { create: true });
   }
 }
@@ -68,6 +71,6 @@ export async function openDeviceStore(): Promise<Store> {
   return openStoreIn(folder);
 }
 
-export async function setDeviceStoreAside(): Promise<void> {
-  await folder.setAside(await numberInUse(folder));
+export function setDeviceStoreAside(): Promise<void> {
+  return startAfresh(folder);
 }

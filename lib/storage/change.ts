@@ -6,6 +6,8 @@ export type StoreChange =
   | { topic: 'withdrawals' | 'unsaved' | 'master' | 'log' | 'damage' | keyof StoredValues }
   /** Something was deleted that must leave no trace in the files. */
   | { topic: 'erased' }
+  /** The file is being copied, and every job waits. */
+  | { topic: 'repairing'; underWay: boolean }
   /** Damage was repaired, so anything may have changed. */
   | { topic: 'repaired' };
 

@@ -92,6 +92,7 @@ test('a file that won’t open is set aside as it is, and its key and spare are 
   const keys = Object.fromEntries(phone.keystore);
   const content = readFileSync(phone.file).fill(0, 0, 4096);
   writeFileSync(phone.file, content);
+  writeFileSync(phone.file.replace('.db', '-2.db'), 'Half a copy, from a repair that was killed');
   await failsWith('damaged');
   await setAside();
   expect(await storedValue()).toBeNull();

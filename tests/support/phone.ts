@@ -1,8 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 
-import Sqlite from 'better-sqlite3';
-
 import type { Api } from '@/lib/api/api';
 import { BLANK_FORM, type FormText } from '@/lib/domain/formText';
 import type { Connection, Dependencies } from '@/lib/platform/dependencies';
@@ -33,6 +31,7 @@ export class Phone {
   time = NOON;
   connection: Connection = { connected: true, wifi: true };
   uptime = 0;
+  inFront = true;
   keystoreLocked = false;
   readonly secrets = new Map<string, string>();
   readonly leftFront = createSignal();
@@ -65,7 +64,7 @@ export class Phone {
         : openSqliteStore(nodeConnection(this.database, beforeStatement))),
       network: { current: async () => this.connection, subscribe: this.networkChanged.subscribe },
       leftFront: this.leftFront,
-      inFront: () => true,
+      inFront: () => this.inFront,
       secret: (name) => ({
         read: () =>
           this.keystoreLocked ? Promise.reject(new Error('Locked')) : Promise.resolve(this.secrets.get(name) ?? null),

@@ -28,6 +28,14 @@ export async function numberInUse(folder: DatabaseFolder): Promise<number> {
   return number;
 }
 
+/** Has the next launch start an empty file. */
+export async function startAfresh(folder: DatabaseFolder): Promise<void> {
+  const number = await numberInUse(folder);
+  // A kill in mid-repair may have left half a copy.
+  await folder.remove(number + 1);
+  await folder.setAside(number);
+}
+
 // FULL, because "Saved" must outlive a dead battery. secure_delete, because a deleted patient must be gone.
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;

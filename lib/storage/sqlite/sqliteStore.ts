@@ -1,4 +1,4 @@
-import { createSignal } from '@/utils/signal';
+import { createSignal, type Signal } from '@/utils/signal';
 
 import type { StoreChange } from '../change';
 import { createStore, type Store } from '../store';
@@ -13,7 +13,10 @@ import { tryRead } from './repair/tryRead';
 import { sqliteRepository } from './repository';
 
 /** Nothing is checked at launch. A job that meets damage has it repaired, and runs once more. */
-async function openStore(connection: SqlConnection, repair: () => Promise<void>): Promise<Store> {
+async function openStore(
+  connection: SqlConnection,
+  repair: (changes: Signal<StoreChange>) => Promise<void>,
+): Promise<Store> {
   const changes = createSignal<StoreChange>();
 
   async function despiteDamage<Result>(job: () => Promise<Result>): Promise<Result> {
@@ -22,9 +25,11 @@ async function openStore(connection: SqlConnection, repair: () => Promise<void>)
       return await attempt();
     } catch (error) {
       if (!isDamage(error)) throw error;
-      await repair().catch(rethrowAsStoreError);
+      await repair(changes).catch(rethrowAsStoreError);
+      const result = await attempt();
+      // Only now, or screens that read again and fail again would never rest.
       changes.emit({ topic: 'repaired' });
-      return attempt();
+      return result;
     }
   }
 
@@ -71,11 +76,13 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
     number += 1;
   }
 
-  async function repair(): Promise<void> {
+  async function repair(changes: Signal<StoreChange>): Promise<void> {
     // What failed may have been one bad read, which SQLCipher never forgets.
     await file.close();
     const sound = (await tryRead(file, 'PRAGMA integrity_check(1)'))?.[0]?.[0] === 'ok';
-    await (sound ? mendRows(file) : replaceFile());
+    if (sound) return mendRows(file);
+    changes.emit({ topic: 'repairing', underWay: true });
+    await replaceFile().finally(() => changes.emit({ topic: 'repairing', underWay: false }));
   }
 
   try {

@@ -5,9 +5,10 @@ import path from 'node:path';
 import type { BrowserContext, Page } from '@playwright/test';
 import Sqlite from 'better-sqlite3';
 
+import { fileName } from '@/lib/storage/sqlite/files';
+
 /** expo-sqlite keeps each file under a random name, behind a header that starts with its real one. */
 const HEADER = 4096;
-const FILES = ['patients.db', 'patients.db-wal'];
 const CHUNK = 4_000_000;
 
 type Operation = { name: string; header: number; write?: { at: number; base64: string } };
@@ -43,22 +44,36 @@ async function replace(page: Page, name: string, content: Buffer) {
   }
 }
 
+async function countSetAside() {
+  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('set-aside');
+  return (await Array.fromAsync(folder.keys())).length;
+}
+
 /** Hands `change` a copy of the closed preview's database file, and puts the file back afterwards. */
 export async function changeDatabaseFile(context: BrowserContext, url: string, change: (file: string) => unknown) {
   const folder = mkdtempSync(path.join(tmpdir(), 'preview-'));
-  const file = path.join(folder, FILES[0]!);
   const page = await context.newPage();
   await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto(`${url}/blank`);
-  await page.evaluate((name) => navigator.locks.request(name, () => undefined), FILES[0]!);
-  for (const name of FILES)
+  await page.evaluate((name) => navigator.locks.request(name, () => undefined), fileName(1));
+  const inUse = fileName((await page.evaluate(countSetAside)) + 1);
+  const file = path.join(folder, inUse);
+  for (const name of [inUse, `${inUse}-wal`])
     writeFileSync(path.join(folder, name), await page.evaluate(inBrowser, { name, header: HEADER }), 'base64');
   if (statSync(`${file}-wal`).size > 0) runningSql('PRAGMA wal_checkpoint')(file);
   await change(file);
-  await replace(page, FILES[0]!, readFileSync(file));
-  await replace(page, FILES[1]!, Buffer.alloc(0));
+  await replace(page, inUse, readFileSync(file));
+  await replace(page, `${inUse}-wal`, Buffer.alloc(0));
   await page.close();
   rmSync(folder, { recursive: true });
 }
 
 export const runningSql = (sql: string) => (file: string) => new Sqlite(file).exec(sql).close();
+
+export const zeroingRootOf = (table: string) => (file: string) => {
+  const database = new Sqlite(file);
+  const page = database.prepare('SELECT rootpage FROM sqlite_master WHERE name = ?').pluck().get(table) as number;
+  const size = database.pragma('page_size', { simple: true }) as number;
+  database.close();
+  writeFileSync(file, readFileSync(file).fill(0, (page - 1) * size, page * size));
+};

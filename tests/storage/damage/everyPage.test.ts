@@ -3,15 +3,7 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { REGISTRAR } from '../../support/accounts';
-import {
-  damageCounts,
-  damageReport,
-  hundredPending,
-  PAGE,
-  phoneWithHundred,
-  spoilPages,
-  stillReadable,
-} from './support';
+import { damageReport, hundredPending, PAGE, phoneWithHundred, spoilPages, stillReadable } from './support';
 
 async function checkPage(page) {
   const clinic = await phoneWithHundred();
@@ -39,8 +31,10 @@ async function checkPage(page) {
   expect(
     [...lost.map(({ name }) => name), ...toRepair.map(({ givenName }) => `${givenName} Testperson`)].sort(),
   ).toEqual(missing.map((row) => `${row.given_name} Testperson`));
-  expect(await damageCounts(clinic)).toEqual({ lost: lost.length, toRepair: toRepair.length });
-  // BANNER
+  expect(await clinic.app.syncStatus()).toMatchObject({
+    queueState: missing.length > 0 ? 'damaged' : 'all_sent',
+    damage: { lost: lost.length, toRepair: toRepair.length },
+  });
 
   // A form reads the lists, and any that it finds damaged come back with the next pull.
   await clinic.trySave({ givenName: '' });

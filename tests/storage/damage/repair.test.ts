@@ -34,6 +34,7 @@ async function spoilt(name, leaves = [0], fill = 0) {
 
 test('records between several bad pages are sent, and the old file is kept as it was', async () => {
   const clinic = await spoilt('patients', [0, 2, 3, 5], 0xa7);
+  expect(await clinic.app.records.open(clinic.viewer, clinic.ids[0])).toBeNull();
   await clinic.uploadNow();
   expect(await idsOnServer(clinic)).toEqual(clinic.readable);
   expect(clinic.readable.length).toBeGreaterThan(30);
@@ -93,6 +94,21 @@ test.each(['upload_log', 'status_events'])('a bad page of %s costs only history,
   expect(await clinic.app.uploadLog()).not.toEqual([]);
 });
 
+test('records whose receipts are lost are sent again, and none is doubled', async () => {
+  const clinic = await phoneWithHundred();
+  await clinic.relaunch();
+  await clinic.uploadNow();
+  spoilPages(clinic.phone, leavesOf(clinic.phone, 'receipts').slice(0, 1));
+  await clinic.relaunch();
+  await clinic.registerMany(20);
+  await clinic.uploadNow();
+  await clinic.uploadNow();
+  expect(clinic.phone.files.isSetAside(1)).toBe(true);
+  expect(clinic.phone.database.prepare('SELECT count(number) FROM receipts').pluck().get()).toBe(120);
+  expect(await idsOnServer(clinic)).toHaveLength(120);
+  expect(await clinic.queueState()).toBe('all_sent');
+});
+
 test('a save that meets a bad page of the search index succeeds once, and the index is rebuilt', async () => {
   const clinic = await spoilt('search_grams');
   const topics = [];
@@ -102,7 +118,7 @@ test('a save that meets a bad page of the search index succeeds once, and the in
   expect((await found('pataab'))[0]).toMatchObject({ localId: clinic.ids[1] });
   expect(await found('aaron')).toHaveLength(1);
   expect(await clinic.counts()).toMatchObject({ pending: 101 });
-  expect(topics).toContain('repaired');
+  expect(topics.filter((topic) => topic.startsWith('repair'))).toEqual(['repairing', 'repairing', 'repaired']);
   expect(await damageReport(clinic)).toEqual(NOTHING);
 });
 
@@ -123,6 +139,15 @@ test('one bad read of a sound file makes no copy', async () => {
   };
   expect(await clinic.counts()).toMatchObject({ pending: 100 });
   expect(existsSync(clinic.phone.files.path(2))).toBe(false);
+});
+
+test('a job that fails again after a repair gives up, and has nothing read again', async () => {
+  const clinic = await phoneWithHundred();
+  await clinic.relaunch();
+  const changes = [];
+  clinic.app.changes.subscribe((change) => changes.push(change));
+  await expect(clinic.app.store.read(async () => JSON.parse('{'))).rejects.toMatchObject({ code: 'damaged' });
+  expect(changes).toEqual([]);
 });
 
 test('a launch reads no record', async () => {

@@ -31,6 +31,7 @@ test('with no vitals for the oldest record the rest upload, and it needs repair 
   await clinic.uploadNow();
   expect(await idsOnServer(clinic)).toEqual(ids.slice(1).sort());
   await clinic.app.damage.dismiss(clinic.viewer);
+  expect(await clinic.queueState()).toBe('damaged');
   expect((await damageReport(clinic)).toRepair).toMatchObject([{ localId: ids[0], givenName: 'Amina' }]);
   expect((await clinic.app.records.open(clinic.viewer, ids[0])).history.at(-1)).toMatchObject({ message: 'damaged' });
 

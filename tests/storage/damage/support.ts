@@ -27,7 +27,7 @@ async function registerHundred() {
   await clinic.relaunch();
   await clinic.signIn(REGISTRAR);
   await clinic.app.masterSync.pull('changes');
-  const siteId = (await clinic.app.lists.sites())[0].id;
+  const siteId = (await clinic.app.lists.siteOptions('')).items[0].id;
   clinic.siteId = siteId;
   const ids = [];
   for (let number = 0; number < 100; number += 1) {

@@ -37,7 +37,7 @@ export async function copyFile(old: DatabaseFile, copy: SqlConnection): Promise<
 
   const patients = damaged.get('patients');
   await mendRows(copy, {
-    tables: [...damaged.keys()].filter((table) => table !== 'patients'),
+    tables: [...damaged.keys()],
     records: patients ? await lostRecords(old, copy) : [],
     partlyRead: patients?.partlyRead ?? [],
   });

@@ -5,11 +5,11 @@ import { tryRead } from './tryRead';
 
 export type Loss = typeof losses.$inferInsert;
 
-/** Search text is the folded name, followed by numbers. */
+/** Search text is the folded name, then the phone number, then "#" and the ID number. */
 function nameIn(searchText: string): string {
   return searchText
     .split(' ')
-    .filter((word) => !/\d/.test(word))
+    .filter((word) => !/[\d#]/.test(word))
     .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
     .join(' ');
 }

@@ -8,7 +8,7 @@ import { TABLES } from './tables';
 
 /** What copying a file has cost. */
 interface CopyLosses {
-  /** Those besides `patients` that lost rows. */
+  /** Those that lost rows. */
   tables: string[];
   records: Loss[];
   /** The `seq` of each record that lost values. */
@@ -67,8 +67,10 @@ export async function mendRows(
     await connection.exec(mendRecords([...partlyRead, ...broken.flat().map(Number)]));
     const db = databaseOver(connection);
     for (const record of records) await db.insert(losses).values(record);
-    for (const { part, remedy } of [...tables, ...cut].flatMap((table) => TABLES[table] ?? [])) {
-      if (part) await db.insert(losses).values({ part });
+    for (const table of new Set([...tables, ...cut])) {
+      const { part, remedy } = TABLES[table] ?? {};
+      // Lost records have been told of one by one.
+      if (part && (table !== 'patients' || cut.includes(table))) await db.insert(losses).values({ part });
       if (remedy) await connection.exec(remedy);
     }
   });

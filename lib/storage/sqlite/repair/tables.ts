@@ -1,4 +1,5 @@
 import type { LostPart } from '../../repository/damage';
+import { ADD_MISSING_RECEIPTS } from '../migrations/receipts';
 
 /** What a repair can't learn from the schema. A table that is not named here is copied as far as it can be read. */
 interface TableFacts {
@@ -19,8 +20,8 @@ const PULL_EVERYTHING = `
     WHERE key = 'masterState'`;
 
 export const TABLES: Record<string, TableFacts> = {
-  // Its lost rows are told of one by one.
-  patients: { json: ['last_error'], part: 'history' },
+  patients: { json: ['last_error'], part: 'history', remedy: ADD_MISSING_RECEIPTS },
+  receipts: { remedy: ADD_MISSING_RECEIPTS },
   status_events: { part: 'history' },
   upload_log: { json: ['short_ids'], part: 'history' },
   unsaved_forms: { part: 'typing' },
