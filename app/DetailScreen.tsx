@@ -1,48 +1,69 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { History, LastError } from '@/components/patients/History';
-import { PatientLines } from '@/components/patients/PatientLines';
-import { RecordValues } from '@/components/patients/RecordValues';
+import { History, Provenance } from '@/components/patients/History';
+import { PatientRow } from '@/components/patients/PatientRow';
+import { PersonLine } from '@/components/patients/PersonLine';
+import { RecordNotices } from '@/components/patients/RecordNotices';
+import { NotGiven, RecordValues } from '@/components/patients/RecordValues';
+import { VitalTiles } from '@/components/patients/VitalTiles';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Notice } from '@/components/ui/Notice';
 import { Prompt } from '@/components/ui/Prompt';
 import { Row } from '@/components/ui/Row';
-import { Screen, ScreenBody, ScreenFooter, screenStyles } from '@/components/ui/Screen';
-import { stepNames } from '@/constants/strings/form';
+import { Screen, ScreenFooter, screenStyles } from '@/components/ui/Screen';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+import { Txt } from '@/components/ui/Txt';
+import { common } from '@/constants/strings/common';
 import { detail } from '@/constants/strings/patients';
+import { fontSize, space } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import { STEPS } from '@/data/fields';
-import { useSites } from '@/hooks/listQueries';
+import { useCurrentSite } from '@/hooks/accountQueries';
 import { useRecord } from '@/hooks/recordQueries';
 import { useAction } from '@/hooks/useAction';
-import { formTextOf } from '@/lib/domain/formText';
-import { summaryOf } from '@/lib/domain/patient';
+import { useToday } from '@/hooks/useToday';
+import { DETAIL_FIELDS } from '@/lib/domain/fields';
+import { fullName } from '@/lib/domain/names';
+import { summaryOf, type Patient } from '@/lib/domain/patient';
+import { identityOf, personIdOf, textOf } from '@/lib/domain/returnVisit';
 import { isEditable } from '@/lib/domain/uploadState';
 import type { OpenedRecord } from '@/lib/registration/records';
 
 import type { StackProps } from './routes';
 import { useFormOpener } from './useFormOpener';
 
-function RecordCards({ patient, history }: OpenedRecord): ReactNode {
-  const site = useSites()?.find(({ id }) => id === patient.siteId);
-  const text = patient.draftText ?? formTextOf(patient.details, patient.vitals);
+/** The header and the line below it show the rest. */
+const LISTED_FIELDS = DETAIL_FIELDS.filter(({ kind, name }) => kind !== 'name' && name !== 'sexCode');
+
+function RecordBody({
+  patient,
+  history,
+  otherVisits,
+  onOpen,
+}: OpenedRecord & { onOpen(localId: string): void }): ReactNode {
+  const text = textOf(patient);
   const { status } = patient.upload;
   return (
     <>
-      <Card>
-        <PatientLines patient={summaryOf(patient)} />
-      </Card>
-      <LastError upload={patient.upload} />
+      <PersonLine patient={summaryOf(patient)} instead="" style={styles.person} />
+      <VitalTiles patient={patient} />
+      <RecordNotices patient={patient} />
+      <RecordValues fields={LISTED_FIELDS} text={text} />
+      <Provenance patient={patient} history={history} />
+      <NotGiven text={text} />
       <Notice tone="info" message={status === 'uploading' || status === 'uploaded' ? detail.locked[status] : null} />
-      {STEPS.map((step) => (
-        <Card key={step} title={stepNames[step]}>
-          <RecordValues step={step} text={text} saved={patient} />
-          {step === 'administrative' ? <LabelledValue label={detail.site} value={site?.name ?? ''} /> : null}
-        </Card>
-      ))}
+      {otherVisits.length > 0 ? (
+        <>
+          <Txt variant="heading">{detail.otherVisits}</Txt>
+          <View style={styles.fullWidth}>
+            {otherVisits.map((visit) => (
+              <PatientRow key={visit.localId} patient={visit} onOpen={onOpen} />
+            ))}
+          </View>
+        </>
+      ) : null}
       <History events={history} />
     </>
   );
@@ -52,46 +73,68 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
   const { localId } = route.params;
   const { records } = useServices();
   const viewer = useSession();
+  const site = useCurrentSite();
+  const today = useToday();
   const record = useRecord(localId);
   const { open, offers } = useFormOpener((request) => navigation.navigate('Form', { request }), localId);
-  const [deleting, setDeleting] = useState<'asking' | 'refused' | null>(null);
+  const [deleting, setDeleting] = useState<'asking' | 'agreed' | 'refused' | null>(null);
   const { run, error } = useAction();
+  const patient = record?.patient;
+  const name = patient && (fullName(patient.details) || common.noName);
+  const editable = patient !== undefined && isEditable(patient.upload.status);
+  const deciding = deleting === 'asking' || deleting === 'agreed';
+
+  useEffect(() => (deciding ? records.hold(localId) : undefined), [deciding, records, localId]);
 
   async function remove(): Promise<void> {
-    setDeleting(null);
-    if (await records.remove(viewer, localId)) navigation.goBack();
+    setDeleting('agreed');
+    const removed = await records.remove(viewer, localId).finally(() => setDeleting(null));
+    if (removed) navigation.goBack();
     else setDeleting('refused');
   }
 
+  function newVisit(of: Patient, siteId: string): void {
+    open({ kind: 'new', siteId, filled: identityOf(of, today), personId: personIdOf(of) });
+  }
+
   return (
-    <Screen title={detail.title} onBack={() => navigation.goBack()}>
-      <ScreenBody>
-        {offers}
+    <Screen
+      title={
+        <Txt variant="name" role="heading">
+          {name}
+        </Txt>
+      }
+      aside={patient ? <Badge status={patient.upload.status} /> : null}
+      onBack={() => navigation.goBack()}
+    >
+      <ScrollArea key={localId} style={styles.body}>
+        <View style={styles.fullWidth}>{offers}</View>
         <Notice tone="info" message={record === null ? detail.gone : null} />
-        {record ? <RecordCards {...record} /> : null}
-      </ScreenBody>
-      {error || deleting === 'refused' ? (
-        <ScreenFooter>
-          <Notice tone="error" message={error ?? detail.deleteRefused} />
-        </ScreenFooter>
-      ) : null}
-      {record && isEditable(record.patient.upload.status) && deleting !== 'asking' ? (
-        <ScreenFooter>
-          <Row>
+        {record ? <RecordBody {...record} onOpen={(other) => navigation.push('Detail', { localId: other })} /> : null}
+      </ScrollArea>
+      <ScreenFooter>
+        <Notice tone="error" message={error ?? (deleting === 'refused' ? detail.deleteRefused : null)} />
+        <Row wrap>
+          {editable && !deciding ? (
+            <Button variant="danger" label={detail.delete} onPress={() => setDeleting('asking')} />
+          ) : null}
+          {patient && !patient.draftText && site?.active ? (
             <Button
-              variant="danger"
-              label={detail.delete}
-              onPress={() => setDeleting('asking')}
-              style={screenStyles.grow}
+              variant={editable ? 'outline' : 'primary'}
+              label={detail.newVisit}
+              onPress={() => newVisit(patient, site.id)}
+              style={!editable && screenStyles.grow}
             />
+          ) : null}
+          {editable ? (
             <Button label={detail.edit} onPress={() => open({ kind: 'edit', localId })} style={screenStyles.grow} />
-          </Row>
-        </ScreenFooter>
-      ) : null}
-      {deleting === 'asking' ? (
+          ) : null}
+        </Row>
+      </ScreenFooter>
+      {deleting === 'asking' && name ? (
         <Prompt
           title={detail.deleteTitle}
-          body={detail.deleteBody}
+          body={detail.deleteBody(name)}
           onDismiss={() => setDeleting(null)}
           actions={[
             { label: detail.keep, onPress: () => setDeleting(null) },
@@ -102,3 +145,9 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
+  person: { fontSize: fontSize.md },
+  fullWidth: { marginHorizontal: -space.md },
+});

@@ -13,12 +13,12 @@ import { keepScreenAwake } from '@/lib/platform/screenAwake';
 import type { StackProps } from './routes';
 
 export function FormScreen({ route, navigation }: StackProps<'Form'>): ReactNode {
-  const editor = useEditor(route.params.request);
+  const [editor, setEditor] = useEditor(route.params.request);
   useFocusEffect(keepScreenAwake);
 
-  function showSaved({ upload }: Patient): void {
+  function showSaved({ localId }: Patient): void {
     lightBuzz();
-    const saved = upload.status === 'draft' ? 'draft' : editor?.subject === 'submitted' ? 'edited' : 'submitted';
+    const saved = { localId, subject: editor?.subject ?? 'new' };
     navigation.popTo('Home', { screen: 'Patients', params: { saved } });
   }
 
@@ -28,6 +28,8 @@ export function FormScreen({ route, navigation }: StackProps<'Form'>): ReactNode
       <RegistrationForm
         key={editor.target.localId}
         editor={editor}
+        onMovedTo={setEditor}
+        joined={route.params.request.kind === 'new' && editor.subject !== 'new'}
         onSaved={showSaved}
         onLeft={() => navigation.goBack()}
       />

@@ -1,33 +1,42 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SiteList } from '@/components/SiteList';
+import { PullProgress } from '@/components/sync/PullProgress';
 import { Button } from '@/components/ui/Button';
-import { Choice } from '@/components/ui/Choice';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { settings as settingsWords, sitePicker } from '@/constants/strings/account';
+import { settings as settingsWords } from '@/constants/strings/account';
 import { common } from '@/constants/strings/common';
+import { sitePicker } from '@/constants/strings/sites';
 import { failureMessage } from '@/constants/strings/sync';
 import { space } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite } from '@/hooks/accountQueries';
-import { useSites } from '@/hooks/listQueries';
+import { useSiteOptions } from '@/hooks/listQueries';
 import { useSyncStatus } from '@/hooks/syncQueries';
 import { useAction } from '@/hooks/useAction';
 
 function NoSites({ onSignIn }: { onSignIn(): void }): ReactNode {
   const { masterSync } = useServices();
   const master = useSyncStatus()?.master;
-  if (!master || master.status === 'pulling') return <Notice tone="info" message={sitePicker.downloading} />;
+  if (!master || master.status === 'pulling') {
+    return (
+      <>
+        <Notice tone="info" message={sitePicker.downloading} />
+        <PullProgress />
+      </>
+    );
+  }
   return (
     <>
-      <Notice tone="warning" message={master.lastSyncedAt ? sitePicker.noSites : sitePicker.notDownloaded}>
+      <Notice tone="warning" message={master.lastSyncedAt ? sitePicker.noOpenSite : sitePicker.notDownloaded}>
         {master.lastError ? <Txt variant="small">{failureMessage(master.lastError)}</Txt> : null}
       </Notice>
       <Button label={common.tryAgain} onPress={() => void masterSync.pull('everything')} />
-      <Button variant="outline" label={settingsWords.signInAgain} onPress={onSignIn} />
+      <Button variant="outline" label={settingsWords.switchUser} onPress={onSignIn} />
     </>
   );
 }
@@ -36,7 +45,7 @@ export function SitePickerScreen({ onDone, onSignIn }: { onDone?(): void; onSign
   const { settings } = useServices();
   const { userId } = useSession();
   const current = useCurrentSite();
-  const sites = useSites()?.filter(({ active }) => active);
+  const sites = useSiteOptions();
   const { run, error } = useAction();
 
   async function choose(siteId: string): Promise<void> {
@@ -46,29 +55,23 @@ export function SitePickerScreen({ onDone, onSignIn }: { onDone?(): void; onSign
 
   return (
     <Screen title={sitePicker.title} onBack={onDone}>
-      <ScreenBody>
-        <Notice tone="warning" message={current?.active === false ? sitePicker.closed(current.name) : null} />
-        <Notice tone="error" message={error} />
-        {sites?.length === 0 ? (
+      {sites?.items.length === 0 ? (
+        <ScreenBody>
           <NoSites onSignIn={onSignIn} />
-        ) : (
-          <View role="radiogroup" aria-label={sitePicker.sites} style={styles.sites}>
-            {sites?.map(({ id, name, region }) => (
-              <Choice
-                key={id}
-                label={name}
-                note={region}
-                chosen={id === current?.id}
-                onChoose={() => run(() => choose(id))}
-              />
-            ))}
+        </ScreenBody>
+      ) : (
+        <>
+          <View style={styles.notices}>
+            <Notice tone="warning" message={current?.active === false ? sitePicker.closed(current.name) : null} />
+            <Notice tone="error" message={error} />
           </View>
-        )}
-      </ScreenBody>
+          <SiteList chosen={current?.id} onChoose={(siteId) => run(() => choose(siteId))} />
+        </>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  sites: { gap: space.sm },
+  notices: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
 });

@@ -2,12 +2,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Confirmation } from '@/components/patients/RegisterBar';
+import type { SavedForm } from '@/components/patients/SavedBar';
 import type { FormRequest } from '@/lib/registration/forms';
 
 export type TabRoutes = {
-  /** `saved` comes from the form that has just closed. */
-  Patients: { saved?: Confirmation } | undefined;
+  /** `saved` comes from the form that has just closed. `hidesTabs` makes room for a search above the keyboard. */
+  Patients: { saved?: SavedForm; hidesTabs?: boolean } | undefined;
   Sync: undefined;
   Settings: undefined;
 };

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { UnsavedNotice, UnsavedPrompt } from '@/components/patients/UnsavedForms';
 import { Notice } from '@/components/ui/Notice';
+import { space } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useUnsavedForms } from '@/hooks/recordQueries';
@@ -40,16 +42,18 @@ export function useFormOpener(show: (request: FormRequest) => void, localId?: st
   function open(request: FormRequest): void {
     run(async () => {
       // Read afresh, since a tap can come before the list above has loaded.
-      const waiting = (await forms.unsaved(viewer)).filter(concerns);
-      // Text that can't be resumed stands only in the way of editing its own record.
-      const unsaved = waiting.find(({ state }) => localId || state === 'resumable');
+      const waiting = await forms.unsaved(viewer);
+      // An edit waits only for its own record's text, and a new form for any that can be resumed.
+      const unsaved = waiting.find((form) =>
+        request.kind === 'new' ? form.state === 'resumable' : form.localId === request.localId,
+      );
       if (unsaved) setAsking({ unsaved, then: request });
       else show(request);
     });
   }
 
   const offers = (
-    <>
+    <View style={error || (recovered.length > 0 && !asking) ? styles.offers : styles.none}>
       <Notice tone="error" message={error} />
       {asking ? (
         <UnsavedPrompt
@@ -68,8 +72,13 @@ export function useFormOpener(show: (request: FormRequest) => void, localId?: st
           />
         ))
       )}
-    </>
+    </View>
   );
 
   return { open, offers };
 }
+
+const styles = StyleSheet.create({
+  offers: { gap: space.sm, padding: space.sm },
+  none: { display: 'none' },
+});

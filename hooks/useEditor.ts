@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -7,25 +7,37 @@ import { reportError } from '@/lib/platform/crashReports';
 import type { Editor } from '@/lib/registration/editor';
 import type { FormRequest } from '@/lib/registration/forms';
 
-/** Keeps an editor open while the screen is. Undefined while it opens, and null if it can't. */
-export function useEditor(request: FormRequest): Editor | null | undefined {
+/**
+ * Keeps an editor open while the screen is: undefined while it opens, and null if it can't. The function puts another
+ * editor in its place.
+ */
+export function useEditor(request: FormRequest): [Editor | null | undefined, (next: Editor) => void] {
   const { forms } = useServices();
-  const { userId, role } = useSession();
+  const viewer = useSession();
   const [editor, setEditor] = useState<Editor | null>();
+  // A role that changes mid-entry must not reopen the form.
+  const open = useEffectEvent(() => forms.open(viewer, request));
 
   useEffect(() => {
-    const opening = forms.open({ userId, role }, request).catch((error: unknown) => {
-      reportError(error);
-      return null;
-    });
-    void opening.then(setEditor);
+    let wanted = true;
+    open().then(
+      (opened) => (wanted ? setEditor(opened) : opened?.close()),
+      (error: unknown) => {
+        reportError(error);
+        setEditor(null);
+      },
+    );
+    return () => void (wanted = false);
+  }, [request]);
+
+  useEffect(() => {
     // Timers stop in the background, where the system may end the app at any time.
-    const leaving = AppState.addEventListener('change', () => void opening.then((opened) => opened?.flush()));
+    const leaving = AppState.addEventListener('change', () => void editor?.flush());
     return () => {
       leaving.remove();
-      void opening.then((opened) => opened?.close());
+      void editor?.close();
     };
-  }, [forms, userId, role, request]);
+  }, [editor]);
 
-  return editor;
+  return [editor, setEditor];
 }

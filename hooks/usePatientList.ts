@@ -1,35 +1,39 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import type { PatientSummary } from '@/lib/domain/patient';
-import { PAGE_SIZE, type ListFilter } from '@/lib/registration/records';
+import { reportError } from '@/lib/platform/crashReports';
+import { createPatientList, type ListState } from '@/lib/registration/patientList';
+import type { ListFilter } from '@/lib/registration/records';
 
-interface PatientList {
-  rows: PatientSummary[] | undefined;
-  /** While true, `rows` are still those of the filter before. */
-  outdated: boolean;
+interface ShownList {
+  /** Undefined until the first read ends. */
+  state: ListState | undefined;
   loadMore(): void;
 }
 
-export function usePatientList(filter: ListFilter): PatientList {
-  const { records } = useServices();
-  const viewer = useSession();
-  const { data, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['patients', viewer.userId, filter],
-    queryFn: ({ pageParam }) => records.page(viewer, filter, pageParam),
-    initialPageParam: null as number | null,
-    getNextPageParam: (page) => page[PAGE_SIZE - 1]?.seq,
-    meta: { isAffectedBy: ({ topic }) => topic === 'records' },
-    placeholderData: keepPreviousData,
-  });
+/** `keptId` names a record to show even if it has left the filter. */
+export function usePatientList(filter: ListFilter, keptId: string | undefined): ShownList {
+  const { records, changes } = useServices();
+  const { userId, role } = useSession();
+  const list = useMemo(() => createPatientList(records, { userId, role }), [records, userId, role]);
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
 
-  async function loadMore(): Promise<void> {
-    // Asked during a re-query, the first call only waits for it: cancelling would leave stale rows.
-    const before = data?.pages.length;
-    const result = await fetchNextPage({ cancelRefetch: false });
-    if (result.hasNextPage && result.data?.pages.length === before) await fetchNextPage({ cancelRefetch: false });
-  }
+  useEffect(() => {
+    const show = (): void => void list.show(filter).catch((error: unknown) => setFailure({ error }));
+    show();
+    return changes.subscribe((change) => {
+      if (change.topic === 'records') list.refresh(change.localIds).catch(reportError);
+      if (change.topic === 'repaired') show();
+    });
+  }, [list, filter, changes]);
 
-  return { rows: data?.pages.flat(), outdated: isPlaceholderData, loadMore };
+  useEffect(() => {
+    if (keptId) list.keep(keptId).catch(reportError);
+  }, [list, keptId]);
+
+  const state = useSyncExternalStore(list.changed.subscribe, list.state);
+  // Rows that answer another search would mislead, so this goes to the crash screen, which reports it.
+  if (failure) throw failure.error;
+  return { state, loadMore: () => void list.loadMore().catch(reportError) };
 }

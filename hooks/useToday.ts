@@ -2,9 +2,28 @@ import { useSyncExternalStore } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { localDate, type CalendarDate } from '@/lib/domain/calendar';
+import { SECOND } from '@/lib/domain/time';
+import { createSignal } from '@/utils/signal';
+
+/** Often enough for midnight, and for a clock that someone has just set. */
+const LOOK_EVERY = 15 * SECOND;
+
+const tick = createSignal();
+let watchers = 0;
+let timer: ReturnType<typeof setInterval> | undefined;
+
+/** One timer serves every row. */
+function watchClock(listener: () => void): () => void {
+  const unsubscribe = tick.subscribe(listener);
+  if ((watchers += 1) === 1) timer = setInterval(tick.emit, LOOK_EVERY);
+  return () => {
+    unsubscribe();
+    if ((watchers -= 1) === 0) clearInterval(timer);
+  };
+}
 
 /** Changes when the day does, so that ages and "Today" don't go stale on a screen left open overnight. */
 export function useToday(): CalendarDate {
-  const { changes, now } = useServices();
-  return useSyncExternalStore(changes.subscribe, () => localDate(now()));
+  const { now } = useServices();
+  return useSyncExternalStore(watchClock, () => localDate(now()));
 }

@@ -10,7 +10,7 @@ const COMMON_SOURCES = ['package-lock.json', 'scripts/build.mjs', 'constants', '
 // prettier-ignore
 const APP_SOURCES = [
   ...COMMON_SOURCES, 'index.ts', 'app.json', 'app.config.js', 'babel.config.js', 'metro.config.js',
-  'app', 'assets', 'components', 'contexts', 'hooks', 'patches', 'utils',
+  'app', 'assets', 'components', 'contexts', 'hooks', 'utils',
 ];
 
 function filesUnder(source) {
@@ -60,8 +60,6 @@ function buildServer() {
 }
 
 export async function buildAll() {
-  // Here, not in `postinstall`, which would also run for an office that installs only the server.
-  run('npx', ['patch-package', '--error-on-fail'], { stdio: ['ignore', 'ignore', 2] });
   await buildServer();
   await buildPreview('web', { EXPO_PUBLIC_SENTRY_DSN: '' });
 }

@@ -1,55 +1,63 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PatientRow } from '@/components/patients/PatientRow';
-import { RegisterBar } from '@/components/patients/RegisterBar';
+import { DamageNotice } from '@/components/patients/DamageNotice';
+import { PatientRows } from '@/components/patients/PatientRows';
+import { SavedBar } from '@/components/patients/SavedBar';
 import { StatusChips } from '@/components/patients/StatusChips';
+import { TodayButton } from '@/components/patients/TodayButton';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Screen } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
 import { list } from '@/constants/strings/patients';
-import { space } from '@/constants/tokens';
+import { sitePicker } from '@/constants/strings/sites';
+import { fontSize, space } from '@/constants/tokens';
+import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite } from '@/hooks/accountQueries';
-import { usePatientList } from '@/hooks/usePatientList';
-import type { PatientSummary } from '@/lib/domain/patient';
+import { useCompact } from '@/hooks/useCompact';
+import type { FormText } from '@/lib/domain/formText';
+import { EVERYONE } from '@/lib/registration/patientList';
 import type { ListFilter } from '@/lib/registration/records';
 
 import type { TabProps } from '../routes';
 import { useFormOpener } from '../useFormOpener';
 
-const EVERYONE: ListFilter = { search: '', status: null };
-
-// Left on, the list would hold still while a new patient arrives above the top.
-const FOLLOW_NEW_ROWS = { disabled: true };
-
-function emptyMessage({ search, status }: ListFilter): string {
-  if (search.trim()) return list.noMatch;
-  return status ? list.noneWithStatus : list.empty;
+function SiteAndUser({ site }: { site: string | undefined }): ReactNode {
+  return (
+    <View style={styles.who}>
+      <Txt variant="label" numberOfLines={1}>
+        {site}
+      </Txt>
+      <Txt numberOfLines={1} style={styles.email}>
+        {useSession().email}
+      </Txt>
+    </View>
+  );
 }
 
 export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): ReactNode {
   const saved = route.params?.saved;
   const site = useCurrentSite();
+  const compact = useCompact();
   const [filter, setFilter] = useState(EVERYONE);
   const [shownSaved, setShownSaved] = useState(saved);
-  const { rows, outdated, loadMore } = usePatientList(filter);
+  const [searchFocused, setSearchFocused] = useState(false);
   const { open, offers } = useFormOpener((request) => navigation.navigate('Form', { request }));
-  const scroller = useRef<FlashListRef<PatientSummary>>(null);
+  const needsAllRoom = compact && (searchFocused || filter.search !== '');
 
-  // A search left standing would hide the patient who was just saved.
+  // A search left standing would hide a new patient. An edit keeps the search that led to it.
   if (saved !== shownSaved) {
     setShownSaved(saved);
-    if (saved) setFilter(EVERYONE);
+    if (saved?.subject === 'new') setFilter(EVERYONE);
   }
 
-  useEffect(() => {
-    if (saved) scroller.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [saved]);
-
   useEffect(() => navigation.addListener('blur', () => navigation.setParams({ saved: undefined })), [navigation]);
+  useEffect(() => navigation.setParams({ hidesTabs: needsAllRoom }), [navigation, needsAllRoom]);
 
   function narrow(change: Partial<ListFilter>): void {
     setFilter({ ...filter, ...change });
@@ -57,48 +65,67 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
   }
 
   const openDetail = (localId: string): void => navigation.navigate('Detail', { localId });
+  const register = site?.active
+    ? (filled?: Partial<FormText>): void => open({ kind: 'new', siteId: site.id, filled })
+    : undefined;
 
   return (
     <Screen
-      inTab
-      title={common.tabs.Patients}
-      aside={
-        <Txt variant="small" style={styles.site}>
-          {site?.name}
-        </Txt>
-      }
+      inTab={!needsAllRoom}
+      title={compact ? null : common.tabs.Patients}
+      aside={<SiteAndUser site={site?.name} />}
     >
-      <FlashList
-        ref={scroller}
-        data={rows}
-        keyExtractor={({ localId }) => localId}
-        renderItem={({ item }) => <PatientRow patient={item} onOpen={openDetail} />}
-        onEndReached={loadMore}
-        onEndReachedThreshold={1}
-        maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <SyncBanner onSignIn={() => navigation.navigate('SignInAgain')} />
+      <SyncBanner onSignIn={() => navigation.navigate('SignInAgain')} />
+      <Row style={styles.tools}>
+        <View style={styles.search}>
+          <SearchBox
+            label={list.search}
+            placeholder={list.searchPlaceholder}
+            value={filter.search}
+            onChange={(search) => narrow({ search })}
+            onFocus={() => setSearchFocused(true)}
+            onBlur={() => setSearchFocused(false)}
+          />
+        </View>
+        <TodayButton onOpen={openDetail} />
+        {register && (compact || saved) ? (
+          <Button icon="add" iconOnly label={list.register} onPress={register} style={styles.plus} />
+        ) : null}
+      </Row>
+      <StatusChips chosen={filter.status} onChoose={(status) => narrow({ status })} />
+      <PatientRows
+        filter={filter}
+        saved={saved}
+        header={
+          <>
+            <DamageNotice onOpen={openDetail} />
             {offers}
-            <SearchBox
-              label={list.search}
-              placeholder={list.searchPlaceholder}
-              value={filter.search}
-              onChange={(search) => narrow({ search })}
-            />
-            <StatusChips chosen={filter.status} onChoose={(status) => narrow({ status })} />
-          </View>
+          </>
         }
-        ListEmptyComponent={rows && !outdated ? <Txt style={styles.empty}>{emptyMessage(filter)}</Txt> : null}
+        onOpen={openDetail}
+        onRegister={register}
       />
-      <RegisterBar confirmation={saved} onRegister={() => site && open({ kind: 'new', siteId: site.id })} />
+      {register && saved ? (
+        <SavedBar saved={saved} onEdit={() => open({ kind: 'edit', localId: saved.localId })} onRegister={register} />
+      ) : null}
+      {register && !saved && !compact ? (
+        <ScreenFooter>
+          <Button icon="add" label={list.register} onPress={register} />
+        </ScreenFooter>
+      ) : null}
+      {site === undefined || register ? null : (
+        <ScreenFooter>
+          <Notice tone="warning" message={sitePicker.noOpenSite} />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  site: { flex: 1, flexGrow: 99, textAlign: 'right', fontWeight: '700' },
-  header: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
-  empty: { padding: space.lg, textAlign: 'center' },
+  who: { flexShrink: 99, alignItems: 'flex-end' },
+  email: { fontSize: fontSize.xs },
+  tools: { columnGap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  search: { flex: 1 },
+  plus: { boxShadow: 'none' },
 });

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +23,7 @@ export function Tabs(): ReactNode {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
 
-  const optionsFor = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
+  const optionsFor = ({ name, params }: RouteProp<TabRoutes>): BottomTabNavigationOptions => ({
     headerShown: false,
     title: common.tabs[name],
     tabBarAccessibilityLabel: common.tabs[name],
@@ -32,11 +33,15 @@ export function Tabs(): ReactNode {
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
-    tabBarStyle: [styles.bar, { height: TOUCH_TARGET + LABEL_HEIGHT * fontScale + insets.bottom }],
+    tabBarStyle: [
+      styles.bar,
+      { height: TOUCH_TARGET + LABEL_HEIGHT * fontScale + insets.bottom },
+      params?.hidesTabs && styles.hidden,
+    ],
   });
 
   return (
-    <Tab.Navigator screenOptions={({ route }) => optionsFor(route.name)} screenListeners={{ tabPress: lightBuzz }}>
+    <Tab.Navigator screenOptions={({ route }) => optionsFor(route)} screenListeners={{ tabPress: lightBuzz }}>
       <Tab.Screen name="Patients" component={PatientsScreen} />
       <Tab.Screen name="Sync" component={SyncScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
@@ -46,5 +51,6 @@ export function Tabs(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: stroke.thick, borderTopColor: colors.outline },
+  hidden: { display: 'none' },
   label: { ...capitals, fontSize: fontSize.xs },
 });

@@ -1,45 +1,69 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/Card';
 import { LabelledValue } from '@/components/ui/LabelledValue';
-import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { statusNames } from '@/constants/strings/common';
 import { formatMoment } from '@/constants/strings/dates';
+import { form } from '@/constants/strings/form';
 import { detail } from '@/constants/strings/patients';
-import { eventNames, failureMessage } from '@/constants/strings/sync';
+import { eventNames } from '@/constants/strings/sync';
+import { useStaffEmail } from '@/hooks/accountQueries';
+import { useSite } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
-import type { StatusEvent } from '@/lib/domain/patient';
-import { timestamp } from '@/lib/domain/time';
-import type { UploadState } from '@/lib/domain/uploadState';
+import { hasTypedVital } from '@/lib/domain/formText';
+import { shortId, type StatusEvent } from '@/lib/domain/patient';
+import { textOf } from '@/lib/domain/returnVisit';
+import type { OpenedRecord } from '@/lib/registration/records';
 
-export function LastError({
-  upload: { lastError, attemptCount, retryAt, status },
-}: {
-  upload: UploadState;
-}): ReactNode {
-  const today = useToday();
-  if (!lastError) return null;
-  const next = retryAt === null ? detail.stalled : detail.nextTry(formatMoment(timestamp(retryAt), today));
+function useStaffName(userId: string | null): string {
+  const email = useStaffEmail(userId ?? '');
+  return email === undefined ? '' : (email ?? detail.unknownStaff);
+}
+
+function HistoryLine({ event: { at, toStatus, message, userId } }: { event: StatusEvent }): ReactNode {
+  const who = useStaffName(userId);
   return (
-    <Notice tone={status === 'failed' ? 'error' : 'info'} message={`${detail.lastError}: ${failureMessage(lastError)}`}>
-      <Txt variant="small">{detail.attempts(attemptCount)}</Txt>
-      {status === 'failed' ? <Txt variant="small">{next}</Txt> : null}
-    </Notice>
+    <LabelledValue
+      label={formatMoment(at, useToday())}
+      value={statusNames[toStatus] + (message ? ` – ${eventNames[message]}` : '')}
+    >
+      {userId ? <Txt variant="hint">{who}</Txt> : null}
+    </LabelledValue>
+  );
+}
+
+/** Where, when and by whom a record was made and last changed. */
+export function Provenance({ patient, history }: Pick<OpenedRecord, 'patient' | 'history'>): ReactNode {
+  const today = useToday();
+  const site = useSite(patient.siteId);
+  const lastEditor =
+    history
+      .slice(1)
+      .filter(({ userId }) => userId)
+      .at(-1)?.userId ?? null;
+  const creator = useStaffName(patient.createdBy);
+  const editor = useStaffName(lastEditor);
+  return (
+    <>
+      <LabelledValue label={form.site} value={site?.name ?? ''} />
+      <LabelledValue label={detail.registered} value={formatMoment(patient.createdAt, today)} />
+      {hasTypedVital(textOf(patient)) ? (
+        <LabelledValue label={detail.measured} value={formatMoment(patient.vitals.takenAt, today)} />
+      ) : null}
+      <LabelledValue label={detail.by} value={creator} />
+      {lastEditor ? <LabelledValue label={detail.editedBy} value={editor} /> : null}
+      <LabelledValue label={detail.localId} value={shortId(patient.localId)} />
+    </>
   );
 }
 
 export function History({ events }: { events: StatusEvent[] }): ReactNode {
-  const today = useToday();
   return (
-    <Card title={detail.history}>
-      {events.map(({ id, at, toStatus, message }) => (
-        <LabelledValue
-          key={id}
-          label={formatMoment(at, today)}
-          value={statusNames[toStatus] + (message ? ` – ${eventNames[message]}` : '')}
-        />
+    <>
+      <Txt variant="heading">{detail.history}</Txt>
+      {events.map((event) => (
+        <HistoryLine key={event.id} event={event} />
       ))}
-    </Card>
+    </>
   );
 }

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Choice } from '@/components/ui/Choice';
+import { screenStyles } from '@/components/ui/Screen';
 import { statusNames } from '@/constants/strings/common';
 import { list } from '@/constants/strings/patients';
 import { space } from '@/constants/tokens';
+import { useOwnCounts } from '@/hooks/recordQueries';
 import { STATUSES, type Status } from '@/lib/domain/uploadState';
 
 interface StatusChipsProps {
@@ -12,27 +14,37 @@ interface StatusChipsProps {
   onChoose(status: Status | null): void;
 }
 
-/** Wrapped, not scrolled sideways: Failed must not be out of sight. */
+/** Each count stands under its word, so that all six fit a 360 dp screen and Failed is never out of sight there. */
 export function StatusChips({ chosen, onChoose }: StatusChipsProps): ReactNode {
-  // Three to a row, or fewer when the text is large.
-  const flexBasis = `${30 * useWindowDimensions().fontScale}%` as const;
+  const counts = useOwnCounts();
+  const countOf = (status: Status | null): string =>
+    counts ? String(status ? counts[status] : STATUSES.reduce((sum, each) => sum + counts[each], 0)) : ' ';
   return (
-    <View role="radiogroup" aria-label={list.filters} style={styles.chips}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={list.filters}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
       {[null, ...STATUSES].map((status) => (
         <Choice
           key={status ?? 'all'}
-          variant="chip"
+          variant="filter"
           label={status ? statusNames[status] : list.all}
+          note={countOf(status)}
           chosen={status === chosen}
           onChoose={() => onChoose(status)}
-          style={[styles.chip, { flexBasis }]}
+          style={screenStyles.grow}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  chip: { flexGrow: 1, paddingHorizontal: space.xs / 2 },
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.sm, paddingBottom: space.xs },
 });

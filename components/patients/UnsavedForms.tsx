@@ -10,8 +10,8 @@ import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
 import { formatMoment } from '@/constants/strings/dates';
 import { recovery } from '@/constants/strings/form';
-import { STEPS } from '@/data/fields';
 import { useToday } from '@/hooks/useToday';
+import { ALL_FIELDS } from '@/lib/domain/fields';
 import { fullName } from '@/lib/domain/names';
 import type { UnsavedForm } from '@/lib/registration/forms';
 
@@ -54,9 +54,7 @@ export function UnsavedPrompt({
       ]}
     >
       <NameAndTime unsaved={unsaved} />
-      {unsaved.state === 'not_sent'
-        ? STEPS.map((step) => <RecordValues key={step} step={step} text={unsaved.text} />)
-        : null}
+      {unsaved.state === 'not_sent' ? <RecordValues fields={ALL_FIELDS} text={unsaved.text} /> : null}
     </Prompt>
   );
 }

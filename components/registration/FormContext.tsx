@@ -1,21 +1,20 @@
-import { createContext, use } from 'react';
-import type { Control } from 'react-hook-form';
-import type { View } from 'react-native';
+import { createContext, use, useSyncExternalStore } from 'react';
+import type { TextInput } from 'react-native';
 
-import type { CalendarDate } from '@/lib/domain/calendar';
-import type { FormField, FormText } from '@/lib/domain/formText';
+import type { FormField } from '@/lib/domain/formText';
 import type { ProblemPlace } from '@/lib/domain/readForm';
+import type { Editor } from '@/lib/registration/editor';
+import type { FormView } from '@/lib/registration/formState';
 
 /** What a field needs of its form. None of it changes as one types, so it re-renders nothing. */
 export interface FormWiring {
-  control: Control<FormText>;
-  reveal(places: readonly ProblemPlace[]): void;
+  editor: Editor;
+  /** A new object each time that the form sends the user to a place. */
+  sentTo: { place?: ProblemPlace };
+  /** Lets the form focus a field's input, for as long as that is drawn. */
+  attach(field: FormField, input: TextInput | null): void;
   /** Moves to the next field that takes typing, or else to the next step. */
   focusAfter(field: FormField): void;
-  /** Tells the form where a place is drawn, so that Submit can scroll to it. */
-  anchor(place: ProblemPlace, view: View | null): void;
-  /** The day of measurement, if the record has vitals already. */
-  measuredOn: CalendarDate | null;
 }
 
 export const FormContext = createContext<FormWiring | null>(null);
@@ -24,4 +23,10 @@ export function useFormWiring(): FormWiring {
   const wiring = use(FormContext);
   if (!wiring) throw new Error('useFormWiring needs a registration form');
   return wiring;
+}
+
+/** Renders again only when the selected value changes, so select text or a number, and no new object. */
+export function useFormValue<Value>(select: (view: FormView) => Value): Value {
+  const { editor } = useFormWiring();
+  return useSyncExternalStore(editor.changed.subscribe, () => select(editor.view()));
 }

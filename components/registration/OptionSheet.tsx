@@ -1,83 +1,56 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Choice } from '@/components/ui/Choice';
-import { SearchBox } from '@/components/ui/SearchBox';
+import { Button } from '@/components/ui/Button';
+import { SearchableList } from '@/components/ui/SearchableList';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
-import { form } from '@/constants/strings/form';
-import { space } from '@/constants/tokens';
-import type { ListType } from '@/data/fields';
+import { fieldLabels, pickList } from '@/constants/strings/form';
 import { useOptions } from '@/hooks/listQueries';
+import { FIELD, LIST_OF_FIELD, type CodedField } from '@/lib/domain/fields';
 
 interface OptionSheetProps {
-  title: string;
-  listType: ListType;
-  searchable: boolean;
+  name: CodedField;
+  long: boolean;
   chosen: string;
-  allowNone: boolean;
   onChoose(code: string): void;
-  onClose(): void;
+  /** Offered for a village that isn't listed. */
+  onPutInNotes?(typed: string): void;
 }
 
-interface Option {
-  code: string;
-  label: string;
-  note?: string;
-}
-
-export function OptionSheet({
-  title,
-  listType,
-  searchable,
-  chosen,
-  allowNone,
-  onChoose,
-  onClose,
-}: OptionSheetProps): ReactNode {
+function OptionList({ name, long, chosen, onChoose, onPutInNotes }: OptionSheetProps): ReactNode {
   const [search, setSearch] = useState('');
-  const options = useOptions(listType, search);
-  const insets = useSafeAreaInsets();
-
-  const found = (options?.items ?? []).map(({ code, label }, _, all): Option => {
-    // Two villages can share a name, and then only the code tells them apart.
-    const ambiguous = all.some((other) => other.label === label && other.code !== code);
-    return { code, label, note: [ambiguous && code].filter(Boolean).join(' · ') };
-  });
-  const clearing = allowNone && chosen && !search ? [{ code: '', label: form.none }] : [];
-
+  const options = useOptions(LIST_OF_FIELD[name], search);
+  const clearing = !FIELD[name].required && chosen && !search ? [{ key: '', label: pickList.none }] : [];
+  const entries = [
+    ...clearing,
+    ...(options?.items ?? []).map(({ code, label, region }) => ({ key: code, label, region })),
+  ];
   return (
-    <Sheet title={title} tall={searchable} onClose={onClose}>
-      {searchable ? (
-        <View style={styles.search}>
-          <SearchBox label={form.searchList} value={search} onChange={setSearch} />
-        </View>
-      ) : null}
-      <BottomSheetFlatList<Option>
-        role="radiogroup"
-        aria-label={title}
-        data={[...clearing, ...found]}
-        keyExtractor={({ code }: Option) => code}
-        renderItem={({ item }: { item: Option }) => (
-          <Choice
-            label={item.label}
-            note={item.note}
-            chosen={item.code === chosen}
-            onChoose={() => onChoose(item.code)}
-          />
-        )}
-        ListEmptyComponent={options ? <Txt>{search ? form.noOption : form.emptyList}</Txt> : null}
-        ListFooterComponent={options?.more ? <Txt variant="hint">{form.moreOptions}</Txt> : null}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + space.md }]}
-      />
-    </Sheet>
+    <SearchableList
+      label={fieldLabels[name]}
+      search={search}
+      onSearch={setSearch}
+      found={options && { entries, more: options.more }}
+      chosen={chosen}
+      onChoose={onChoose}
+      long={long}
+      notListed={
+        onPutInNotes && (
+          <>
+            <Txt variant="small">{pickList.villageNotListed}</Txt>
+            <Button variant="outline" label={pickList.putInNotes} onPress={() => onPutInNotes(search.trim())} />
+          </>
+        )
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.md, paddingBottom: space.sm },
-  list: { gap: space.sm, paddingHorizontal: space.md },
-});
+/** The whole of a master list. */
+export function OptionSheet({ onClose, ...list }: OptionSheetProps & { onClose(): void }): ReactNode {
+  return (
+    <Sheet title={fieldLabels[list.name]} tall={list.long} onClose={onClose}>
+      <OptionList {...list} />
+    </Sheet>
+  );
+}

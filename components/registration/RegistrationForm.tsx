@@ -1,144 +1,172 @@
-import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
-import { Screen, screenStyles } from '@/components/ui/Screen';
-import { common } from '@/constants/strings/common';
-import { form as words } from '@/constants/strings/form';
-import { placeLabel } from '@/constants/strings/problems';
-import { space } from '@/constants/tokens';
-import { STEPS } from '@/data/fields';
-import { useClockWrong } from '@/hooks/syncQueries';
+import { Screen } from '@/components/ui/Screen';
+import { form } from '@/constants/strings/form';
+import { colors, space, stroke } from '@/constants/tokens';
+import { useServices } from '@/contexts/ServicesContext';
+import { STEPS, type Step } from '@/data/fields';
 import { useAction } from '@/hooks/useAction';
 import { useBackInterception } from '@/hooks/useBackInterception';
-import { useShownProblems } from '@/hooks/useShownProblems';
-import type { FormText } from '@/lib/domain/formText';
+import { useCompact } from '@/hooks/useCompact';
 import type { Patient } from '@/lib/domain/patient';
+import type { ProblemPlace } from '@/lib/domain/readForm';
+import type { UnlikelySize } from '@/lib/domain/unlikelySize';
+import { reportError } from '@/lib/platform/crashReports';
 import type { Editor } from '@/lib/registration/editor';
-import type { SaveIntent, SaveResult } from '@/lib/registration/savePatient';
+import type { ShownMatch } from '@/lib/registration/findDuplicates';
+import type { Answered } from '@/lib/registration/questions';
+import type { SaveIntent } from '@/lib/registration/savePatient';
 
-import { CarriedOverNote } from './CarriedOverNote';
+import { DuplicatePrompt } from './DuplicatePrompt';
 import { FormContext } from './FormContext';
 import { FormFooter } from './FormFooter';
-import { DuplicatePrompt, LeavePrompt } from './prompts';
-import { AdministrativeStep, IdentityStep } from './steps';
+import { FormHeading } from './FormHeading';
+import { LeavePrompt, SizePrompt } from './prompts';
+import { StepBody } from './StepBody';
 import { StepTabs } from './StepTabs';
-import { stepsWith, useFormSteps } from './useFormSteps';
-import { VitalsStep } from './VitalsStep';
+import { useFormSteps } from './useFormSteps';
 
 interface RegistrationFormProps {
   editor: Editor;
+  /** "Same person" has moved the typed text into the match's own form. */
+  onMovedTo(editor: Editor): void;
+  /** Whether this is the form that the text was moved into. */
+  joined: boolean;
   onSaved(patient: Patient): void;
   onLeft(): void;
 }
 
-export function RegistrationForm({ editor, onSaved, onLeft }: RegistrationFormProps): ReactNode {
-  const form = useForm<FormText>({ defaultValues: editor.opening });
-  const [{ reveal, revealAll }, faulty] = useShownProblems(form);
-  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  const content = useRef<View>(null);
-  const { step, moved, goTo, goToProblem, anchor, focusAfter } = useFormSteps(form, reveal, { scroller, content });
-  const [result, setResult] = useState<SaveResult | null>(null);
-  const [leaving, setLeaving] = useState(false);
-  const [footerHeight, setFooterHeight] = useState(0);
-  const action = useAction();
-  const insets = useSafeAreaInsets();
-  const clockWrong = useClockWrong();
-  const recoveryFailing = useSyncExternalStore(editor.recoveryChanged.subscribe, editor.recoveryFailing);
-  const previous = STEPS[STEPS.indexOf(step) - 1];
-  const next = STEPS[STEPS.indexOf(step) + 1];
-  const canBeDraft = editor.subject !== 'submitted';
+type Question =
+  | { kind: 'leaving' }
+  /** `thenSubmit` is set if Submit raised it, and not leaving Identity. */
+  | { kind: 'possible_duplicate'; matches: ShownMatch[]; thenSubmit: boolean }
+  | { kind: 'unlikely_size'; size: UnlikelySize };
 
-  useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => editor.type(values) }),
-    [form, editor],
-  );
+export function RegistrationForm({ editor, onMovedTo, joined, onSaved, onLeft }: RegistrationFormProps): ReactNode {
+  const { forms } = useServices();
+  const [question, setQuestion] = useState<Question | null>(null);
+  const [unsaved, setUnsaved] = useState<'invalid' | 'refused' | null>(null);
+  const { position, goTo, goOn, goToProblem, attach, focusAfter } = useFormSteps(editor, askAboutMatches);
+  const action = useAction();
+  const compact = useCompact();
+  const recoveryFailing = useSyncExternalStore(editor.recovery.failingChanged.subscribe, editor.recovery.failing);
+  const { step } = position;
+  const [firstStep] = useState(step);
+  const previous = STEPS[STEPS.indexOf(step) - 1];
 
   const exit = useBackInterception((leave) => {
     if (previous) goTo(previous);
-    else if (editor.hasChanges()) setLeaving(true);
+    else if (editor.hasChanges()) setQuestion({ kind: 'leaving' });
     else leave();
   });
 
+  // The step changes without waiting for this, so that quick typing lands in the right field. Submit checks again.
+  function askAboutMatches(): void {
+    editor.findMatches().then((matches) => {
+      if (matches.length > 0) setQuestion((open) => open ?? { kind: 'possible_duplicate', matches, thenSubmit: false });
+    }, reportError);
+  }
+
+  function act(job: () => Promise<void>): void {
+    action.run(() => {
+      setQuestion(null);
+      setUnsaved(null);
+      return job();
+    });
+  }
+
   function save(intent: SaveIntent): void {
-    action.run(async () => {
-      setLeaving(false);
-      setResult(null);
-      const saved = await editor.save(intent);
-      if (saved.kind === 'saved') return exit.leave(() => onSaved(saved.patient));
-      setResult(saved);
-      if (saved.kind !== 'invalid') return;
-      revealAll(saved.problems);
-      goToProblem(saved.problems);
+    act(async () => {
+      const result = await editor.save(intent);
+      if (result.kind === 'saved') exit.leave(() => onSaved(result.patient));
+      else if (result.kind === 'nothing_typed') exit.leave(onLeft);
+      else if (result.kind === 'possible_duplicate') setQuestion({ ...result, thenSubmit: true });
+      else if (result.kind === 'unlikely_size') setQuestion(result);
+      else setUnsaved(result.kind);
+      if (result.kind === 'invalid') goToProblem(result.problems);
     });
   }
 
   function discard(): void {
-    action.run(async () => {
-      setLeaving(false);
+    act(async () => {
       await editor.discard();
       exit.leave(onLeft);
     });
   }
 
-  const saveFailure = action.error ? words.notSaved(action.error) : result?.kind === 'refused' ? words.refused : null;
+  function samePerson(match: Patient): void {
+    act(async () => {
+      const next = await forms.samePerson(editor, match);
+      if (next === editor) goTo('identity');
+      else onMovedTo(next);
+    });
+  }
+
+  function confirm(what: keyof Answered, thenSubmit: boolean): void {
+    editor.confirm(what);
+    if (thenSubmit) save('submit');
+    else backTo(step, position.place);
+  }
+
+  function backTo(target: Step, place?: ProblemPlace): void {
+    setQuestion(null);
+    goTo(target, place);
+  }
+
+  const saveFailure = action.error ? form.notSaved(action.error) : unsaved === 'refused' ? form.refused : null;
 
   return (
-    <FormContext value={{ control: form.control, reveal, anchor, focusAfter, measuredOn: editor.measuredOn }}>
+    <FormContext value={{ editor, sentTo: position, attach, focusAfter }}>
       <Screen
-        title={words.titles[editor.subject]}
-        aside={canBeDraft ? <Button variant="plain" label={words.saveDraft} onPress={() => save('draft')} /> : null}
+        title={<FormHeading step={compact ? step : null} />}
+        aside={
+          editor.subject === 'submitted' ? null : (
+            <Button variant="plain" label={form.saveDraft} onPress={() => save('draft')} style={styles.saveDraft} />
+          )
+        }
       >
-        <StepTabs current={step} faultySteps={stepsWith(faulty)} onChoose={goTo} />
-        {/* The offset leaves room for the footer, and for an error under the active field. */}
-        <KeyboardAwareScrollView
-          ref={scroller}
-          bottomOffset={footerHeight + space.xl}
-          keyboardShouldPersistTaps="handled"
+        {compact ? <View style={styles.rule} /> : <StepTabs current={step} onChoose={goTo} />}
+        <StepBody key={step} step={step} notice={joined && step === firstStep ? form.joined : null} />
+        <FormFooter
+          onBack={exit.back}
+          onNext={step === 'administrative' ? undefined : goOn}
+          onSubmit={() => save('submit')}
+          listsProblems={unsaved === 'invalid' && !compact}
         >
-          <View ref={content} collapsable={false} style={screenStyles.body}>
-            <Notice tone="warning" message={clockWrong ? common.clockWrong : null} />
-            {step === 'identity' ? <IdentityStep autoFocus={editor.subject === 'new' && !moved} /> : null}
-            {step === 'vitals' ? <VitalsStep noneEntered={faulty.includes('vitals')} /> : null}
-            {step === 'administrative' ? <AdministrativeStep /> : null}
-          </View>
-        </KeyboardAwareScrollView>
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          <FormFooter onBack={exit.back} onNext={next && (() => goTo(next))} onSubmit={() => save('submit')}>
-            <Notice tone="error" message={saveFailure ?? (recoveryFailing ? words.recoveryFailing : null)} />
-            {result?.kind === 'invalid' && faulty.length > 0 ? (
-              <FieldError message={words.toFix(faulty.map(placeLabel))} />
-            ) : null}
-            <CarriedOverNote carried={editor.carriedOver} />
-          </FormFooter>
-        </KeyboardStickyView>
+          <Notice tone="error" message={saveFailure ?? (recoveryFailing ? form.recoveryFailing : null)} />
+        </FormFooter>
       </Screen>
-      {result?.kind === 'possible_duplicate' ? (
+      {question?.kind === 'possible_duplicate' ? (
         <DuplicatePrompt
-          matches={result.matches}
-          onContinue={() => save('submit_despite_duplicate')}
-          onDismiss={() => setResult(null)}
+          matches={question.matches}
+          onSame={samePerson}
+          onSomeoneElse={() => confirm('identity', question.thenSubmit)}
+          onDismiss={() => backTo('identity')}
         />
       ) : null}
-      {leaving ? (
+      {question?.kind === 'unlikely_size' ? (
+        <SizePrompt
+          size={question.size}
+          onRight={() => confirm('size', true)}
+          onWrong={() => backTo('vitals', question.size.weightKg === null ? 'heightCm' : 'weightKg')}
+        />
+      ) : null}
+      {question?.kind === 'leaving' ? (
         <LeavePrompt
-          onKeepDraft={canBeDraft ? () => save('draft') : undefined}
+          subject={editor.subject}
+          onKeepDraft={() => save('draft')}
           onDiscard={discard}
-          onDismiss={() => setLeaving(false)}
+          onDismiss={() => setQuestion(null)}
         />
       ) : null}
     </FormContext>
   );
 }
+
+const styles = StyleSheet.create({
+  saveDraft: { maxWidth: '45%', marginRight: -space.sm },
+  rule: { height: stroke.thin, backgroundColor: colors.primary },
+});

@@ -6,14 +6,17 @@ import { Txt } from '@/components/ui/Txt';
 import { form, stepNames } from '@/constants/strings/form';
 import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { STEPS, type Step } from '@/data/fields';
+import { stepsWith } from '@/lib/domain/readForm';
+
+import { useFormValue } from './FormContext';
 
 interface StepTabsProps {
   current: Step;
-  faultySteps: Step[];
   onChoose(step: Step): void;
 }
 
-export function StepTabs({ current, faultySteps, onChoose }: StepTabsProps): ReactNode {
+export function StepTabs({ current, onChoose }: StepTabsProps): ReactNode {
+  const faultySteps = useFormValue(({ shown }) => stepsWith(shown).join());
   return (
     <View role="tablist" style={styles.tabs}>
       {STEPS.map((step) => {

@@ -1,65 +1,77 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet, type TextInputProps } from 'react-native';
 
-import { Field } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
 import { Txt } from '@/components/ui/Txt';
-import { fieldLabels, fieldUnits, form } from '@/constants/strings/form';
+import { fieldUnits, form, labelWithOptional } from '@/constants/strings/form';
 import { space } from '@/constants/tokens';
-import type { FormField } from '@/lib/domain/formText';
+import type { FieldRow } from '@/data/fields';
+import { fieldOfInput, type FormField } from '@/lib/domain/formText';
 
-import { useFormWiring } from './FormContext';
+import { useFormValue, useFormWiring } from './FormContext';
 
-interface TypedFieldProps extends Pick<
-  TextInputProps,
-  'inputMode' | 'autoCapitalize' | 'autoFocus' | 'multiline' | 'placeholder'
-> {
+const KEYBOARDS: Record<FieldRow['kind'], TextInputProps> = {
+  name: { autoCapitalize: 'words' },
+  line: { autoCapitalize: 'characters' },
+  paragraphs: { autoCapitalize: 'sentences', multiline: true },
+  phone: { inputMode: 'tel' },
+  birthDate: { inputMode: 'numeric' },
+  number: { inputMode: 'numeric' },
+  code: {},
+};
+
+interface TypedFieldProps {
   name: FormField;
-  optional?: boolean;
-  hint?: string;
-  /** For a narrow field, whose error the row around it shows. */
-  errorElsewhere?: boolean;
-  children?: ReactNode;
+  /** Called after each keystroke, and for the keyboard's Next key in place of moving on. */
+  onTyped?(text: string, before: string): void;
+  onNextKey?(): void;
 }
 
 /** Keeps exactly what is typed. It has no length limit, since that would cut pasted text without a word. */
-export function TypedField({ name, optional, errorElsewhere, children, ...input }: TypedFieldProps): ReactNode {
-  const { control, reveal, focusAfter } = useFormWiring();
-  const {
-    field: { value, onChange, ref: inputRef },
-    fieldState: { error },
-  } = useController({ control, name });
+export function TypedField({ name, onTyped, onNextKey }: TypedFieldProps): ReactNode {
+  const { editor, attach, focusAfter } = useFormWiring();
+  const value = useFormValue(({ text }) => text[name]);
+  const invalid = useFormValue(({ shown }) => shown[name] !== undefined);
+  const field = fieldOfInput(name);
+  const label = labelWithOptional(name);
   const unit = fieldUnits[name];
-  const suffix = unit ? `(${unit})` : optional ? form.optional : undefined;
-  const next: TextInputProps = {
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => focusAfter(name),
-  };
+
+  function type(text: string): void {
+    editor.type({ [name]: text });
+    onTyped?.(text, value);
+  }
 
   return (
-    <Field error={errorElsewhere ? undefined : error?.message}>
-      <Input
-        ref={inputRef}
-        label={fieldLabels[name]}
-        aria-label={`${fieldLabels[name]} ${suffix ?? ''}`}
-        value={value}
-        onChangeText={onChange}
-        // Passing through an empty field is no mistake yet.
-        onBlur={() => value && reveal([name])}
-        invalid={error !== undefined}
-        trailing={unit ? <Txt style={styles.unit}>{unit}</Txt> : null}
-        // The web build knows only the older name for `submitBehavior`.
-        blurOnSubmit={false}
-        {...(input.multiline ? null : next)}
-        {...input}
-      />
-      {children}
-    </Field>
+    <Input
+      ref={(input) => attach(name, input)}
+      label={label}
+      aria-label={unit ? `${label} (${unit})` : label}
+      value={value}
+      onChangeText={type}
+      // Passing through an empty field is no mistake yet.
+      onBlur={() => editor.view().text[name] && editor.reveal([name])}
+      invalid={invalid}
+      placeholder={field.kind === 'name' && field.mayBeAbsent ? form.oneNameHint : undefined}
+      trailing={
+        unit ? (
+          <Txt variant="hint" style={styles.unit}>
+            {form.shortUnits[unit] ?? unit}
+          </Txt>
+        ) : null
+      }
+      {...KEYBOARDS[field.kind]}
+      {...(field.kind === 'number' && !field.whole && { inputMode: 'decimal' })}
+      {...(field.kind !== 'paragraphs' && {
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        // The web build knows only this older name for `submitBehavior`.
+        blurOnSubmit: false,
+        onSubmitEditing: onNextKey ?? (() => focusAfter(name)),
+      })}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  unit: { flexShrink: 0, paddingRight: space.sm },
+  unit: { flexShrink: 0, paddingRight: space.sm, pointerEvents: 'none' },
 });

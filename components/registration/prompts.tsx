@@ -1,77 +1,51 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { PatientLines } from '@/components/patients/PatientLines';
 import { Prompt } from '@/components/ui/Prompt';
-import { Txt } from '@/components/ui/Txt';
-import { formatDate } from '@/constants/strings/dates';
-import { form } from '@/constants/strings/form';
-import { describeMatch } from '@/constants/strings/matching';
-import { colors, radius, space } from '@/constants/tokens';
-import { summaryOf } from '@/lib/domain/patient';
-import type { ShownMatch } from '@/lib/registration/findDuplicates';
-
-function Match({ match }: { match: ShownMatch }): ReactNode {
-  if (!match.patient) return <Txt variant="strong">{form.colleagueMatch}</Txt>;
-  const { dateOfBirth, phone } = match.patient.details;
-  const more = [dateOfBirth && formatDate(dateOfBirth), phone].filter(Boolean).join(' · ');
-  return (
-    <>
-      <PatientLines patient={summaryOf(match.patient)} />
-      {more ? <Txt variant="small">{more}</Txt> : null}
-      <Txt variant="strong">{describeMatch(match.reasons)}</Txt>
-    </>
-  );
-}
-
-interface DuplicatePromptProps {
-  matches: ShownMatch[];
-  onContinue(): void;
-  onDismiss(): void;
-}
-
-export function DuplicatePrompt({ matches, onContinue, onDismiss }: DuplicatePromptProps): ReactNode {
-  return (
-    <Prompt
-      title={form.duplicateTitle}
-      body={form.duplicateBody}
-      onDismiss={onDismiss}
-      actions={[
-        { label: form.continue, onPress: onContinue, variant: 'primary' },
-        { label: form.keepEditing, onPress: onDismiss },
-      ]}
-    >
-      {matches.map((match, index) => (
-        <View key={index} style={styles.match}>
-          <Match match={match} />
-        </View>
-      ))}
-    </Prompt>
-  );
-}
+import { questions } from '@/constants/strings/form';
+import type { UnlikelySize } from '@/lib/domain/unlikelySize';
+import type { Editor } from '@/lib/registration/editor';
 
 interface LeavePromptProps {
-  /** Absent for a submitted record, which can't become a draft. */
-  onKeepDraft?(): void;
+  subject: Editor['subject'];
+  onKeepDraft(): void;
   onDiscard(): void;
   onDismiss(): void;
 }
 
-export function LeavePrompt({ onKeepDraft, onDiscard, onDismiss }: LeavePromptProps): ReactNode {
+export function LeavePrompt({ subject, onKeepDraft, onDiscard, onDismiss }: LeavePromptProps): ReactNode {
+  const { title, body, keep, discard } = questions.leaving[subject];
   return (
     <Prompt
-      title={onKeepDraft ? form.keepDraftTitle : form.dropChangesTitle}
-      body={onKeepDraft ? form.keepDraftBody : form.dropChangesBody}
+      title={title}
+      body={body}
       onDismiss={onDismiss}
       actions={[
-        ...(onKeepDraft ? [{ label: form.keepDraft, onPress: onKeepDraft, variant: 'primary' as const }] : []),
-        { label: form.keepEditing, onPress: onDismiss },
-        { label: form.discard, onPress: onDiscard, variant: 'danger' },
+        ...(keep ? [{ label: keep, onPress: onKeepDraft, variant: 'primary' as const }] : []),
+        { label: questions.keepEditing, onPress: onDismiss },
+        { label: discard, onPress: onDiscard, variant: 'danger' },
       ]}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  match: { gap: space.xs, padding: space.sm, backgroundColor: colors.amberTint, borderRadius: radius.control },
-});
+export function SizePrompt({
+  size,
+  onRight,
+  onWrong,
+}: {
+  size: UnlikelySize;
+  onRight(): void;
+  onWrong(): void;
+}): ReactNode {
+  return (
+    <Prompt
+      title={questions.size}
+      body={questions.sizeBody(size)}
+      onDismiss={onWrong}
+      actions={[
+        { label: questions.sizeWrong, onPress: onWrong, variant: 'primary' },
+        { label: questions.sizeRight, onPress: onRight },
+      ]}
+    />
+  );
+}

@@ -1,80 +1,82 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import { Keyboard, type ScrollView, type View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 
-import { space } from '@/constants/tokens';
 import { STEPS, type Step } from '@/data/fields';
-import { isCodedField } from '@/lib/domain/fields';
-import { FIELDS_OF_STEP, type FormField, type FormText } from '@/lib/domain/formText';
-import { placesOfStep, type FormProblems, type ProblemPlace } from '@/lib/domain/readForm';
+import { FIELDS_OF_STEP, hasTypedVital } from '@/lib/domain/formText';
+import { placesOfStep, placesWith, stepsWith, type FormProblems, type ProblemPlace } from '@/lib/domain/readForm';
+import type { Editor } from '@/lib/registration/editor';
 
 import type { FormWiring } from './FormContext';
 
-interface FormSteps extends Pick<FormWiring, 'anchor' | 'focusAfter'> {
+interface Position {
   step: Step;
-  /** Whether the user has left the first step yet. */
-  moved: boolean;
-  goTo(step: Step): void;
+  place?: ProblemPlace;
+}
+
+interface FormSteps extends Pick<FormWiring, 'attach' | 'focusAfter'> {
+  position: Position;
+  goTo(step: Step, place?: ProblemPlace): void;
+  /** Goes to the next step, with its first input ready for typing if nothing has been typed there. */
+  goOn(): void;
   /** Shows the first problem of this step if it has one, and otherwise the first of all. */
   goToProblem(problems: FormProblems): void;
 }
 
-interface Views {
-  scroller: RefObject<Pick<ScrollView, 'scrollTo'> | null>;
-  content: RefObject<View | null>;
-}
-
-function takesTyping(place: ProblemPlace): place is FormField {
-  return place !== 'vitals' && !isCodedField(place);
-}
-
-export function stepsWith(places: ProblemPlace[]): Step[] {
-  return STEPS.filter((step) => placesOfStep(step).some((place) => places.includes(place)));
+/** A draft opens on the step that it lacks, and a refused record on what the office refused. */
+function openingPosition({ subject, view }: Editor): Position {
+  const { text, problems, shown } = view();
+  if (subject === 'new')
+    return { step: 'identity', place: (['givenName', 'familyName'] as const).find((name) => !text[name]) };
+  const [step = 'identity'] = stepsWith(subject === 'draft' ? problems : shown);
+  return { step, place: placesWith(shown)[0] };
 }
 
 /** Moves between the form's steps and fields. */
-export function useFormSteps(
-  form: UseFormReturn<FormText>,
-  reveal: FormWiring['reveal'],
-  { scroller, content }: Views,
-): FormSteps {
-  const [position, setPosition] = useState<{ step: Step; place?: ProblemPlace } | null>(null);
-  const anchors = useRef(new Map<ProblemPlace, View | null>());
-  const step = position?.step ?? STEPS[0];
+export function useFormSteps(editor: Editor, onLeaveIdentity: () => void): FormSteps {
+  const [position, setPosition] = useState(() => openingPosition(editor));
+  const inputs = useRef(new Map<ProblemPlace, TextInput | null>());
+  const { step } = position;
 
   useEffect(() => {
-    const place = position?.place;
-    const view = place && anchors.current.get(place);
-    if (!view || !content.current) return scroller.current?.scrollTo({ y: 0, animated: false });
-    view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - space.lg, animated: false }));
-    if (takesTyping(place)) form.setFocus(place);
+    const input = position.place && inputs.current.get(position.place);
+    if (input) input.focus();
     else Keyboard.dismiss();
-  }, [position, form, scroller, content]);
+  }, [position]);
 
   function goTo(next: Step, place?: ProblemPlace): void {
     // Going back to check something is no reason to be told off for the step not yet done.
-    if (STEPS.indexOf(next) > STEPS.indexOf(step)) reveal(placesOfStep(step));
+    if (STEPS.indexOf(next) > STEPS.indexOf(step)) editor.reveal(placesOfStep(step));
+    if (step === 'identity' && next !== step) onLeaveIdentity();
     setPosition({ step: next, place });
   }
 
+  function goOn(): void {
+    const next = STEPS[STEPS.indexOf(step) + 1];
+    if (!next) return;
+    const fields = FIELDS_OF_STEP[next];
+    goTo(next, next === 'vitals' && !hasTypedVital(editor.view().text) ? fields[0] : undefined);
+  }
+
   return {
-    step,
-    moved: position !== null,
+    position,
     goTo,
-    anchor: (place, view) => void anchors.current.set(place, view),
+    goOn,
+    attach: (field, input) => void inputs.current.set(field, input),
 
     goToProblem(problems) {
-      const faulty = stepsWith(Object.keys(problems) as ProblemPlace[]);
+      const faulty = stepsWith(problems);
       const target = faulty.includes(step) ? step : (faulty[0] ?? step);
       setPosition({ step: target, place: placesOfStep(target).find((place) => problems[place]) });
     },
 
     focusAfter(field) {
-      const fields: readonly FormField[] = FIELDS_OF_STEP[step];
-      const next = fields.slice(fields.indexOf(field) + 1).find(takesTyping);
-      const nextStep = STEPS[STEPS.indexOf(step) + 1];
-      if (next) form.setFocus(next);
-      else if (nextStep) goTo(nextStep, FIELDS_OF_STEP[nextStep][0]);
+      const fields = FIELDS_OF_STEP[step];
+      const next = fields
+        .slice(fields.indexOf(field) + 1)
+        .map((name) => inputs.current.get(name))
+        .find(Boolean);
+      if (next) next.focus();
+      else goOn();
     },
   };
 }

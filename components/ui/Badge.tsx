@@ -17,9 +17,7 @@ export function Badge({ status }: { status: Status }): ReactNode {
 
 const styles = StyleSheet.create({
   badge: {
-    alignSelf: 'flex-start',
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs / 2,
+    paddingHorizontal: space.xs,
     borderWidth: stroke.thin,
     borderColor: colors.text,
     borderRadius: radius.badge,

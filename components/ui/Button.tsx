@@ -13,6 +13,8 @@ export interface ButtonProps {
   icon?: IconName;
   /** Screen readers still get the label. */
   iconOnly?: boolean;
+  /** What screen readers get instead of the label. */
+  accessibleName?: string;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,6 +27,7 @@ export function Button({
   variant = 'primary',
   icon,
   iconOnly,
+  accessibleName = label,
   disabled,
   style,
 }: ButtonProps): ReactNode {
@@ -32,7 +35,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibleName}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [

@@ -6,9 +6,9 @@ import { colors, hardShadow, radius, SHADOW_OFFSET, space, stroke } from '@/cons
 
 import { Txt } from './Txt';
 
-export function Card({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+export function Card({ title, dense, children }: { title?: string; dense?: boolean; children: ReactNode }): ReactNode {
   return (
-    <Surface mode="flat" elevation={0} style={styles.card}>
+    <Surface mode="flat" elevation={0} style={[styles.card, dense && styles.dense]}>
       {title ? <Txt variant="heading">{title}</Txt> : null}
       {children}
     </Surface>
@@ -26,4 +26,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     boxShadow: hardShadow,
   },
+  dense: { gap: space.xs / 2, padding: space.sm, marginBottom: SHADOW_OFFSET },
 });

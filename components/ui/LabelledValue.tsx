@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { common } from '@/constants/strings/common';
+import { space } from '@/constants/tokens';
 
 import { Txt } from './Txt';
 
-/** A label over its value. */
+/** A label beside its value, as one line of a table. */
 export function LabelledValue({
   label,
   value,
@@ -16,10 +16,20 @@ export function LabelledValue({
   children?: ReactNode;
 }): ReactNode {
   return (
-    <View>
-      <Txt variant="hint">{label}</Txt>
-      <Txt variant={value ? 'strong' : 'body'}>{value || common.notGiven}</Txt>
-      {children}
+    <View style={styles.line}>
+      <Txt variant="hint" style={styles.label}>
+        {label}
+      </Txt>
+      <View style={styles.value}>
+        <Txt>{value}</Txt>
+        {children}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'baseline', columnGap: space.sm },
+  label: { flex: 1 },
+  value: { flex: 2 },
+});

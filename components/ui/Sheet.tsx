@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { common } from '@/constants/strings/common';
@@ -21,7 +22,6 @@ interface SheetProps {
 }
 
 const SNAP_POINTS = { whole: ['100%'], tall: ['92%'], short: ['62%'] };
-const QUICK = { duration: 150 };
 
 function Background({ style }: { style?: View['props']['style'] }): ReactNode {
   return <View style={[style, styles.background]} />;
@@ -49,9 +49,10 @@ export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode
         snapPoints={SNAP_POINTS[compact ? 'whole' : tall ? 'tall' : 'short']}
         topInset={top}
         enableDynamicSizing={false}
-        enablePanDownToClose
-        animationConfigs={QUICK}
-        onClose={onClose}
+        // What it holds scrolls by itself, and its search box takes the focus at once.
+        enableContentPanningGesture={false}
+        animateOnMount={false}
+        overrideReduceMotion={ReduceMotion.Always}
         backgroundComponent={Background}
         handleComponent={null}
         // Left as it comes, the sheet is one "slider" to a screen reader, and hides its options.

@@ -1,7 +1,11 @@
 import type { Step } from '@/data/fields';
 import { ALL_FIELDS } from '@/lib/domain/fields';
 import type { Flag } from '@/lib/domain/flags';
-import type { FormField } from '@/lib/domain/formText';
+import { fieldOfInput, type FormField } from '@/lib/domain/formText';
+import type { UnlikelySize } from '@/lib/domain/unlikelySize';
+
+import { firstFew } from './common';
+import { formatAge } from './dates';
 
 export const fieldLabels: Record<FormField, string> = {
   givenName: 'Given name',
@@ -11,7 +15,7 @@ export const fieldLabels: Record<FormField, string> = {
   birthMonth: 'Month',
   birthYear: 'Year',
   estimatedAgeYears: 'Estimated age',
-  estimatedAgeMonths: 'Months',
+  estimatedAgeMonths: 'Plus months',
   phone: 'Phone',
   villageCode: 'Village',
   idDocTypeCode: 'ID type',
@@ -45,45 +49,86 @@ export const form = {
   next: 'Next',
   submit: 'Submit',
   saveDraft: 'Save draft',
-  optional: '(optional)',
   stepHasErrors: 'has errors',
-  toFix: (labels: string[]): string =>
-    `Not saved yet. Check: ${labels.slice(0, 3).join(', ')}${labels.length > 3 ? ` and ${labels.length - 3} more` : ''}`,
-  oneNameHint: 'Only one name? Type “-” here.',
+  toFix: (labels: string[]): string => `Not saved yet. Check: ${firstFew(labels, 3)}`,
+  oneNameHint: 'Only one name? Type -',
   dateOfBirth: 'Date of birth',
-  estimateHint: 'Only if the date of birth is not known.',
-  vitalsHint: 'Enter at least one.',
+  useEstimate: (age: string): string => `Use ${age}`,
+  shortUnits: { years: 'y' } as Partial<Record<string, string>>,
   bmi: 'BMI',
-  bmiNeeds: 'Needs weight and height',
-  carriedOver: 'As last patient:',
-  choose: 'Choose…',
-  none: 'None',
-  recent: 'Recent',
+  site: 'Site',
+  changeSite: 'Change',
   retiredMark: '(no longer in use)',
-  searchList: 'Search this list',
-  noOption: 'Nothing matches. Try fewer letters.',
-  emptyList: 'This list is empty. Ask the office to add to it.',
-  moreOptions: 'There are more. Type to narrow the list.',
   flag: ({ level, forAge }: Flag): string =>
     `${level === 'high' ? 'High' : 'Low'}${forAge ? ' for age' : ''} – recheck`,
+  summary: 'What will be saved',
+  noVitals: 'No vitals yet',
+  newVisit: 'New visit of someone registered before. Check the details.',
+  joined: 'This is the record that was already on the phone, with what you typed added.',
+  notSamePerson: 'Not the same',
 
   notSaved: (cause: string): string => `Not saved. ${cause} What you typed is still here.`,
   recoveryFailing: 'The phone can’t keep a copy of this form. Its storage may be full. Don’t close the app.',
   refused: 'Not saved. This record was uploaded, changed or deleted after you opened it. What you typed is still here.',
   cannotOpen: 'This record can’t be edited now. It may have been uploaded.',
+};
 
-  keepDraftTitle: 'Keep as a draft?',
-  keepDraftBody: 'A draft stays on this phone until you submit it.',
-  keepDraft: 'Keep draft',
-  dropChangesTitle: 'Discard your changes?',
-  dropChangesBody: 'The record stays as it was. To keep the changes, go on editing and press Submit.',
+/** One of the ages and one of the vitals is needed, so none of those is called optional. */
+export function labelWithOptional(input: FormField): string {
+  const { required, step, kind } = fieldOfInput(input);
+  const oneOfSeveral = step === 'vitals' || kind === 'birthDate' || input === 'estimatedAgeYears';
+  return required || oneOfSeveral ? fieldLabels[input] : `${fieldLabels[input]} (optional)`;
+}
+
+export const pickList = {
+  choose: 'Choose…',
+  none: 'None',
+  search: 'Search this list',
+  noMatch: 'Nothing matches. Try fewer letters.',
+  noMatchAtAll: 'Nothing matches.',
+  empty: 'This list is empty. Ask the office to add to it.',
+  more: 'There are more. Type to narrow the list.',
+  villageNotListed: 'Not listed? Leave the village blank, and put its name in Notes.',
+  putInNotes: 'Put it in Notes',
+  villageNote: (name: string): string => `Village: ${name}`,
+};
+
+export const questions = {
   keepEditing: 'Keep editing',
-  discard: 'Discard',
+  leaving: {
+    new: {
+      title: 'Keep as a draft?',
+      body: 'A draft stays on this phone until you submit it.',
+      keep: 'Keep draft',
+      discard: 'Discard',
+    },
+    draft: {
+      title: 'Keep your changes?',
+      body: 'If you discard the changes, the draft stays as it was.',
+      keep: 'Keep changes',
+      discard: 'Discard changes',
+    },
+    submitted: {
+      title: 'Discard your changes?',
+      body: 'The record stays as it was. To keep the changes, go on editing and press Submit.',
+      keep: null,
+      discard: 'Discard changes',
+    },
+  },
 
-  duplicateTitle: 'Possible duplicate',
-  duplicateBody: 'This person may already be registered at this site.',
-  colleagueMatch: 'A colleague’s record on this phone matches.',
-  continue: 'Continue and save',
+  duplicate: 'Possible duplicate',
+  colleagueMatch: 'A colleague’s record on this phone matches. Ask the patient if they have been registered.',
+  seen: (when: string, site: string): string => `Seen ${when} at ${site}`,
+  samePerson: 'Same person',
+  someoneElse: 'No, continue',
+
+  size: 'Is this right?',
+  sizeBody: ({ weightKg, heightCm, bmi, age }: UnlikelySize): string => {
+    const sizes = [weightKg && `${weightKg} kg`, heightCm && `${heightCm} cm`].filter(Boolean).join(' and ');
+    return `${sizes}${bmi ? ` (BMI ${bmi.toFixed(1)})` : ''} is very unusual for someone aged ${formatAge(age)}.`;
+  },
+  sizeWrong: 'Correct it',
+  sizeRight: 'Yes, save',
 };
 
 export const recovery = {

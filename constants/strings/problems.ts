@@ -1,20 +1,23 @@
+import { isCodedField } from '@/lib/domain/fields';
+import { AGE_FIELDS } from '@/lib/domain/formText';
 import { LIMITS } from '@/lib/domain/limits';
 import type { Problem } from '@/lib/domain/problems';
-import type { ProblemPlace } from '@/lib/domain/readForm';
+import { placesWith, type FormProblems, type ProblemPlace } from '@/lib/domain/readForm';
 
-import { fieldLabels, fieldUnits, stepNames } from './form';
+import { dotted, firstFew, inSentence } from './common';
+import { fieldLabels, fieldUnits, form, stepNames } from './form';
 
 export function placeLabel(place: ProblemPlace): string {
-  return place === 'vitals' ? stepNames.vitals : fieldLabels[place];
+  return place === 'vitals' ? stepNames.vitals : place === 'siteId' ? form.site : fieldLabels[place];
 }
 
 /** Says how to put it right. */
 export function problemMessage(place: ProblemPlace, problem: Problem): string {
   const label = placeLabel(place);
-  const unit = place === 'vitals' ? undefined : fieldUnits[place];
+  const unit = place === 'vitals' || place === 'siteId' ? undefined : fieldUnits[place];
   switch (problem.code) {
     case 'required':
-      return `${place.endsWith('Code') ? 'Choose' : 'Enter'} the ${label.toLowerCase()}`;
+      return `${isCodedField(place) ? 'Choose' : 'Enter'} the ${inSentence(label)}`;
     case 'bad_character':
       return `Remove “${problem.character}”. A name can have letters, spaces, hyphens and apostrophes`;
     case 'needs_letter':
@@ -39,6 +42,10 @@ export function problemMessage(place: ProblemPlace, problem: Problem): string {
       return `Enter ${LIMITS.phoneDigitsMin} to ${LIMITS.phoneDigitsMax} digits. A + may come first`;
     case 'short_year':
       return 'Enter the year with 4 digits, like 1988';
+    case 'not_gregorian':
+      return `The year must be Gregorian. By this phone it is now ${problem.thisYear}`;
+    case 'year_only':
+      return 'Without the day, use an estimated age';
     case 'no_such_date':
       return 'That month has no such day. Check the day and month';
     case 'born_in_future':
@@ -52,6 +59,29 @@ export function problemMessage(place: ProblemPlace, problem: Problem): string {
     case 'months_not_for_age':
       return 'Months go only with an estimate of 0 or 1 year. Clear them';
     case 'retired':
-      return `This ${place === 'idDocTypeCode' ? label : label.toLowerCase()} is no longer in use. Choose another`;
+      return `This ${inSentence(label)} is no longer in use. Choose another`;
+    case 'refused_by_office':
+      return `The office refused this ${inSentence(label)}. Change it`;
   }
+}
+
+const ABSENT: Problem['code'][] = ['required', 'no_age', 'no_vitals'];
+
+/** What stands between a draft and Submit, such as "Needs vitals, visit type". Null if nothing does. */
+export function whatIsLacking(problems: FormProblems, most: number): string | null {
+  const places = placesWith(problems);
+  const isAbsent = (place: ProblemPlace): boolean => ABSENT.some((code) => problems[place]?.code === code);
+  const name = (place: ProblemPlace): string =>
+    AGE_FIELDS.some((field) => field === place) ? 'age' : inSentence(placeLabel(place));
+  const list = (verb: string, of: ProblemPlace[]): string =>
+    of.length > 0 ? `${verb} ${firstFew([...new Set(of.map(name))], most)}` : '';
+  return (
+    dotted(
+      list('Needs', places.filter(isAbsent)),
+      list(
+        'Check',
+        places.filter((place) => !isAbsent(place)),
+      ),
+    ) || null
+  );
 }

@@ -1,3 +1,5 @@
+import type { AgeGroup } from '@/data/vitals';
+
 import { daysBetween, monthsBefore, wholeMonthsBetween, yearsBefore, type CalendarDate } from './calendar';
 import type { PatientDetails } from './fields';
 
@@ -31,4 +33,13 @@ export function ageOn(birth: Birth | null, day: CalendarDate): Age | null {
   const { bornOn, ...precision } = birth;
   const months = wholeMonthsBetween(bornOn, day);
   return { years: Math.floor(months / 12), months, days: daysBetween(bornOn, day), ...precision };
+}
+
+/** An estimate is taken as the age at measurement, whichever day it was entered. */
+export function ageAtMeasurement(given: GivenAge, measuredOn: CalendarDate): Age | null {
+  return ageOn(birthFrom(given, measuredOn), measuredOn);
+}
+
+export function groupFor<Group extends AgeGroup>(groups: readonly Group[], age: Age): Group | undefined {
+  return groups.find(({ under: [count, unit] }) => age[unit] < count);
 }

@@ -62,3 +62,9 @@ export function wholeMonthsBetween(from: CalendarDate, to: CalendarDate): number
   const end = dateParts(to);
   return (end.year - start.year) * 12 + end.month - start.month - (end.day < start.day ? 1 : 0);
 }
+
+/** The moment at which a day begins where the phone is, or one so many days later. */
+export function localMidnight(date: CalendarDate, daysLater = 0): number {
+  const { year, month, day } = dateParts(date);
+  return new Date(year, month - 1, day + daysLater).getTime();
+}

@@ -1,6 +1,6 @@
 import { BANDS_AT_ANY_AGE, BANDS_BY_AGE, type NormalBand } from '@/data/vitals';
 
-import { ageOn, birthFrom, type Age, type GivenAge } from './age';
+import { ageAtMeasurement, groupFor, type Age, type GivenAge } from './age';
 import type { CalendarDate } from './calendar';
 import { VITAL_NAMES, type Measurements, type VitalName } from './fields';
 
@@ -38,20 +38,15 @@ export function flagFor(name: VitalName, value: number | null, age: Age | null):
   const atAnyAge = levelIn(BANDS_AT_ANY_AGE[name], value, 0);
   if (atAnyAge) return { level: atAnyAge, forAge: false };
   if (!age) return null;
-  const banded = ageForBands(age);
-  const group = BANDS_BY_AGE.find(({ under: [count, unit] }) => banded[unit] < count);
-  const level = levelIn(group?.bands[name], value, age.years);
+  const level = levelIn(groupFor(BANDS_BY_AGE, ageForBands(age))?.bands[name], value, age.years);
   return level && { level, forAge: true };
 }
 
 export type Flags = Partial<Record<VitalName, Flag>>;
 
-/**
- * The flags that the form, the list, Detail and the export all show. An estimate is taken as the age at
- * measurement, whichever day it was entered.
- */
+/** The flags that the form, the list, Detail and the export all show. */
 export function flagsOf(given: GivenAge, measured: Measurements, measuredOn: CalendarDate): Flags {
-  const age = ageOn(birthFrom(given, measuredOn), measuredOn);
+  const age = ageAtMeasurement(given, measuredOn);
   const flags: Flags = {};
   for (const name of VITAL_NAMES) {
     const flag = flagFor(name, measured[name], age);

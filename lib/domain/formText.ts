@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { STEPS, type Step } from '@/data/fields';
 
 import { dateParts } from './calendar';
-import { ALL_FIELDS, type FieldName, type Measurements, type PatientDetails } from './fields';
+import { ALL_FIELDS, FIELD, type Field, type FieldName, type Measurements, type PatientDetails } from './fields';
 
 export const BIRTH_FIELDS = ['birthDay', 'birthMonth', 'birthYear'] as const;
 export type BirthField = (typeof BIRTH_FIELDS)[number];
@@ -11,8 +11,14 @@ export type BirthField = (typeof BIRTH_FIELDS)[number];
 /** One input of the form. Each field is one, except the date of birth, which is three. */
 export type FormField = Exclude<FieldName, 'dateOfBirth'> | BirthField;
 
+export const AGE_FIELDS: readonly FormField[] = [...BIRTH_FIELDS, 'estimatedAgeYears', 'estimatedAgeMonths'];
+
 export function inputsOf(name: FieldName): readonly FormField[] {
   return name === 'dateOfBirth' ? BIRTH_FIELDS : [name];
+}
+
+export function fieldOfInput(input: FormField): Field {
+  return input === 'birthDay' || input === 'birthMonth' || input === 'birthYear' ? FIELD.dateOfBirth : FIELD[input];
 }
 
 /** Each step's inputs, in the order in which they are shown. */
@@ -54,4 +60,12 @@ export function formTextOf(details: PatientDetails, measured: Measurements): For
     birthYear: born?.year,
   };
   return Object.fromEntries(FORM_FIELDS.map((field) => [field, String(values[field] ?? '')])) as FormText;
+}
+
+export function isTyped(text: string): boolean {
+  return text.trim() !== '';
+}
+
+export function hasTypedVital(text: FormText): boolean {
+  return FIELDS_OF_STEP.vitals.some((field) => isTyped(text[field]));
 }

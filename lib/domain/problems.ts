@@ -13,13 +13,17 @@ export type Problem =
   | { code: 'no_vitals' }
   | { code: 'bad_phone' }
   | { code: 'short_year' }
+  | { code: 'not_gregorian'; thisYear: number }
+  /** A year was typed with no day. This is the estimate that it gives. */
+  | { code: 'year_only'; years: number; months: number | null }
   | { code: 'no_such_date' }
   | { code: 'born_in_future' }
   | { code: 'born_too_long_ago' }
   | { code: 'no_age' }
   | { code: 'both_ages' }
   | { code: 'months_not_for_age' }
-  | { code: 'retired' };
+  | { code: 'retired' }
+  | { code: 'refused_by_office' };
 
 export type Problems<Field extends string> = Partial<Record<Field, Problem>>;
 

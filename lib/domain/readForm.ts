@@ -15,13 +15,14 @@ import {
   type PatientDetails,
 } from './fields';
 import { FIELDS_OF_STEP, type FormField, type FormText } from './formText';
+import { tidyName } from './names';
 import { parseNumber, type Parsed } from './numbers';
 import { tidyPhone } from './phone';
 import type { Problems } from './problems';
 import { tidyLine, tidyParagraphs } from './text';
 
 /** `vitals` stands for the step as a whole, which needs at least one value. */
-export type ProblemPlace = FormField | 'vitals';
+export type ProblemPlace = FormField | 'vitals' | 'siteId';
 export type FormProblems = Problems<ProblemPlace>;
 
 export interface FormReading {
@@ -32,14 +33,24 @@ export interface FormReading {
 }
 
 export function placesOfStep(step: Step): readonly ProblemPlace[] {
-  return step === 'vitals' ? ['vitals', ...FIELDS_OF_STEP.vitals] : FIELDS_OF_STEP[step];
+  if (step === 'vitals') return ['vitals', ...FIELDS_OF_STEP.vitals];
+  return step === 'administrative' ? [...FIELDS_OF_STEP.administrative, 'siteId'] : FIELDS_OF_STEP[step];
 }
 
 export const PROBLEM_PLACES: ProblemPlace[] = STEPS.flatMap(placesOfStep);
 
+/** In the form's order. */
+export function placesWith(problems: FormProblems): ProblemPlace[] {
+  return PROBLEM_PLACES.filter((place) => problems[place]);
+}
+
+export function stepsWith(problems: FormProblems): Step[] {
+  return STEPS.filter((step) => placesOfStep(step).some((place) => problems[place]));
+}
+
 function readField(field: Field, typed: string): Parsed<string | number> {
   if (field.kind === 'number') return parseNumber(typed);
-  const tidy = { name: tidyLine, line: tidyLine, paragraphs: tidyParagraphs, phone: tidyPhone };
+  const tidy = { name: tidyName, line: tidyLine, paragraphs: tidyParagraphs, phone: tidyPhone };
   const text = field.kind === 'code' || field.kind === 'birthDate' ? typed : tidy[field.kind](typed);
   return { value: text || (field.required ? '' : null) };
 }

@@ -1,9 +1,5 @@
-import { VITAL_NAMES, type Measurements } from './fields';
+import type { Measurements } from './fields';
 import { LIMITS } from './limits';
-
-export function hasAnyVital(measured: Measurements): boolean {
-  return VITAL_NAMES.some((name) => measured[name] !== null);
-}
 
 /** Rounds half up in whole numbers: in floating point, 48 kg at 160 cm falls just short of 18.75. */
 export function bmiOf({ weightKg, heightCm }: Pick<Measurements, 'weightKg' | 'heightCm'>): number | null {

@@ -1,37 +1,40 @@
-import type { CalendarDate } from '@/lib/domain/calendar';
-import { sameText, type FormText } from '@/lib/domain/formText';
+import { FORM_FIELDS, isTyped, sameText, type FormField, type FormText } from '@/lib/domain/formText';
+import { PROBLEM_PLACES, type FormProblems } from '@/lib/domain/readForm';
 import { timestamp } from '@/lib/domain/time';
 import type { Dependencies } from '@/lib/platform/dependencies';
 import { createSerialQueue } from '@/utils/serialQueue';
-import { createSignal, type Signal } from '@/utils/signal';
 
-import type { CarriedOver } from './habits';
+import type { ShownMatch } from './findDuplicates';
+import { createFormState, type Entry, type FormState } from './formState';
+import { matchesFor, type Answered } from './questions';
+import { createRecoveryCopy, type RecoveryCopy } from './recoveryCopy';
 import { savePatient, type FormTarget, type SaveIntent, type SaveResult } from './savePatient';
-
-/** Counted from the first keystroke, not the last, so steady typing can't put the copy off. */
-const RECOVERY_DELAY = 200;
 
 export interface EditorStart {
   target: FormTarget;
   subject: 'new' | 'draft' | 'submitted';
   /** What the form would hold had nothing been typed. */
-  untouched: FormText;
-  /** What it opens with, which after a Resume is the recovered text. */
-  opening: FormText;
-  carriedOver: CarriedOver;
-  /** The day of measurement, if the record has vitals already. */
-  measuredOn: CalendarDate | null;
+  untouched: Entry;
+  /** What it opens with, which after a Resume is the recovered form. */
+  resumed?: Entry;
+  /** What an earlier save has asked about already. */
+  answered: Answered;
+  /** What the office refused in the record. */
+  refused: FormProblems;
 }
 
 /** One open form. It keeps a recovery copy of what is typed, and holds the record back from upload. */
-export interface Editor extends EditorStart {
-  type(text: FormText): void;
+export interface Editor extends FormState, Pick<EditorStart, 'target' | 'subject'> {
+  /** The text that the form opened with. */
+  opening: FormText;
+  recovery: Pick<RecoveryCopy, 'failing' | 'failingChanged'>;
   hasChanges(): boolean;
   /** Writes the recovery copy without waiting for the delay. */
   flush(): Promise<void>;
-  /** Whether the last recovery copy could not be written; `recoveryChanged` fires when that changes. */
-  recoveryFailing(): boolean;
-  recoveryChanged: Signal;
+  /** Records that may be this person's. None if staff have answered for this identity. */
+  findMatches(): Promise<ShownMatch[]>;
+  /** Takes staff's word for the identity or the sizes as they now stand, so that they aren't asked again. */
+  confirm(question: keyof Answered): void;
   /** Saves the latest text. After one success, further calls only repeat the result. */
   save(intent: SaveIntent): Promise<SaveResult>;
   discard(): Promise<void>;
@@ -39,95 +42,102 @@ export interface Editor extends EditorStart {
   close(): Promise<void>;
 }
 
+function sameEntry(a: Entry, b: Entry): boolean {
+  return sameText(a.text, b.text) && a.siteId === b.siteId && a.personId === b.personId;
+}
+
 export function createEditor(dependencies: Dependencies, start: EditorStart, release: () => void): Editor {
   const { store, now, report } = dependencies;
-  const { viewer, localId, siteId, editedVersion } = start.target;
+  const { target, subject, untouched, resumed: opening = untouched } = start;
+  const { viewer, localId, editedVersion } = target;
+  const form = createFormState(opening, now, subject === 'submitted');
+  const answered = { ...start.answered };
   // Saving and the recovery copy take turns, so a late copy can't bring back a saved form.
   const enqueue = createSerialQueue();
-  const recoveryChanged = createSignal();
-  let text = start.opening;
-  let copied = start.opening;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let failing = false;
+  const recovery = createRecoveryCopy(() => enqueue(writeCopy), report);
+  let copied = opening;
   let ending: SaveResult | undefined;
 
-  const hasChanges = (): boolean => !sameText(text, start.untouched);
+  const hasChanges = (): boolean => !sameEntry(form.view(), untouched);
 
-  function cancelTimer(): void {
-    clearTimeout(timer);
-    timer = undefined;
-  }
-
-  function end(result: SaveResult): void {
+  function end(result: SaveResult): SaveResult {
     ending ??= result;
-    cancelTimer();
+    recovery.stop();
     release();
+    return ending;
   }
 
   async function writeCopy(): Promise<void> {
-    if (ending || sameText(text, copied)) return;
-    const copy = text;
+    const copy = form.view();
+    if (ending || sameEntry(copy, copied)) return;
+    const { text, siteId, personId, takenAt } = copy;
     const row = {
       userId: viewer.userId,
       localId,
       siteId,
-      personId: null,
-      takenAt: null,
+      personId,
+      takenAt,
       editedVersion,
-      holdsUpload: start.subject === 'submitted',
+      json: JSON.stringify(text),
     };
     const worthKeeping = hasChanges();
     await store.write(({ unsaved }) =>
       worthKeeping
-        ? unsaved.put({ ...row, json: JSON.stringify(copy), typedAt: timestamp(now()) })
+        ? unsaved.put({ ...row, holdsUpload: subject === 'submitted', typedAt: timestamp(now()) })
         : unsaved.remove(localId, viewer.userId),
     );
     copied = copy;
   }
 
-  async function flush(): Promise<void> {
-    cancelTimer();
-    const failed = await enqueue(writeCopy).then(
-      () => false,
-      (error: unknown) => {
-        if (!failing) report(error);
-        return true;
-      },
-    );
-    if (failed === failing) return;
-    failing = failed;
-    recoveryChanged.emit();
+  async function discard(): Promise<SaveResult> {
+    await store.write(({ unsaved }) => unsaved.remove(localId, viewer.userId));
+    return end({ kind: 'nothing_typed' });
   }
 
-  return {
-    ...start,
-    hasChanges,
-    flush,
-    recoveryChanged,
-    recoveryFailing: () => failing,
+  /** What "Same household" filled in is no patient yet. */
+  function isAboutNobody(): boolean {
+    const { text } = form.view();
+    const isNew = (field: FormField): boolean => isTyped(text[field]) && text[field] !== untouched.text[field];
+    return subject === 'new' && !isTyped(text.givenName) && !FORM_FIELDS.some(isNew);
+  }
 
-    type(typed) {
-      text = { ...typed };
-      if (!ending) timer ??= setTimeout(flush, RECOVERY_DELAY);
-    },
+  form.mark(start.refused);
+  form.changed.subscribe(() => !ending && recovery.schedule());
+
+  return {
+    ...form,
+    target,
+    subject,
+    opening: opening.text,
+    recovery,
+    hasChanges,
+    flush: recovery.flush,
+
+    findMatches: () => store.read((repository) => matchesFor(repository, target, form.view(), answered, now())),
+
+    confirm: (question) => void (answered[question] = form.view()),
 
     save: (intent) =>
       enqueue(async () => {
         if (ending) return ending;
-        const result = await savePatient(dependencies, start.target, text, intent);
-        if (result.kind === 'saved') end(result);
-        return result;
+        if (intent === 'draft' && isAboutNobody()) return discard();
+        const result = await savePatient(dependencies, target, form.view(), intent, answered);
+        if (result.kind === 'invalid') {
+          form.mark(retiredAmong(result.problems));
+          form.reveal(PROBLEM_PLACES);
+        }
+        return result.kind === 'saved' ? end(result) : result;
       }),
 
-    discard: () =>
-      enqueue(async () => {
-        await store.write(({ unsaved }) => unsaved.remove(localId, viewer.userId));
-        end({ kind: 'refused' });
-      }),
+    discard: async () => void (await enqueue(discard)),
 
     async close() {
-      await flush();
+      await recovery.flush();
       end({ kind: 'refused' });
     },
   };
+}
+
+function retiredAmong(problems: FormProblems): FormProblems {
+  return Object.fromEntries(Object.entries(problems).filter(([, { code }]) => code === 'retired'));
 }

@@ -1,17 +1,21 @@
+import type { ListType } from '@/data/fields';
 import { localDate } from '@/lib/domain/calendar';
-import { BLANK_FORM, formTextOf, parseStoredForm, type FormText } from '@/lib/domain/formText';
+import { BLANK_FORM, hasTypedVital, inputsOf, parseStoredForm, type FormText } from '@/lib/domain/formText';
 import type { Patient } from '@/lib/domain/patient';
+import type { FormProblems, ProblemPlace } from '@/lib/domain/readForm';
+import { rejectedFields } from '@/lib/domain/rejection';
+import { canContinueIn, identityOf, personIdOf, textOf, withKnownIdentity } from '@/lib/domain/returnVisit';
 import type { Viewer } from '@/lib/domain/session';
 import type { Timestamp } from '@/lib/domain/time';
 import { isEditable } from '@/lib/domain/uploadState';
-import { hasAnyVital } from '@/lib/domain/vitals';
+import type { MasterItem } from '@/lib/domain/wire/master';
 import type { Dependencies } from '@/lib/platform/dependencies';
 import type { Repository } from '@/lib/storage/repository';
 import type { UnsavedFormRow } from '@/lib/storage/repository/unsavedForms';
 import type { Holds } from '@/lib/sync/holds';
 
 import { createEditor, type Editor, type EditorStart } from './editor';
-import { carriedOver, type CarriedOver } from './habits';
+import { recentCodes } from './recents';
 import { isStillOpenToEdit } from './savePatient';
 
 /** Typing that a kill or a crash cut short. */
@@ -22,11 +26,21 @@ export type UnsavedForm = { localId: string; typedAt: Timestamp } & (
   | { state: 'unreadable' }
 );
 
-export type FormRequest = { kind: 'new'; siteId: string } | { kind: 'edit' | 'resume'; localId: string };
+export type FormRequest =
+  /** `filled` is what staff asked to have filled in: a household, a returning person or a searched name. */
+  | { kind: 'new'; siteId: string; filled?: Partial<FormText>; personId?: string }
+  | { kind: 'edit' | 'resume'; localId: string };
 
 export interface Forms {
   /** Null if the record can no longer be edited. */
   open(viewer: Viewer, request: FormRequest): Promise<Editor | null>;
+  /**
+   * Acts on "Same person". Resolves to the editor to go on in: the match's own, with the typed text moved into it, or
+   * else `editor` as a new visit.
+   */
+  samePerson(editor: Editor, match: Patient): Promise<Editor>;
+  /** The active entries of a list that the user chose lately, as their chips stand. */
+  recentItems(userId: string, list: ListType): Promise<MasterItem[]>;
   /** Newest first. */
   unsaved(viewer: Viewer): Promise<UnsavedForm[]>;
   discardUnsaved(viewer: Viewer, localId: string): Promise<void>;
@@ -41,55 +55,101 @@ function assess(row: UnsavedFormRow, record: Patient | null): UnsavedForm {
   return { localId, typedAt, text, state: resumable ? 'resumable' : 'not_sent' };
 }
 
-function startFrom(viewer: Viewer, record: Patient, carried: CarriedOver): EditorStart {
-  const { localId, siteId, updatedAt, draftText, details, vitals } = record;
-  const untouched = draftText ?? formTextOf(details, vitals);
+function refusedIn({ upload }: Patient): FormProblems {
+  const places = rejectedFields(upload.status === 'failed' ? upload.lastError : null).flatMap(
+    (name): readonly ProblemPlace[] => (name === 'siteId' ? [name] : inputsOf(name).slice(-1)),
+  );
+  return Object.fromEntries(places.map((place) => [place, { code: 'refused_by_office' }]));
+}
+
+async function startFrom({ values }: Repository, viewer: Viewer, record: Patient): Promise<EditorStart> {
+  const { localId, siteId, personId, updatedAt, details, vitals, upload } = record;
+  const text = textOf(record);
+  const saved = { details, measured: vitals };
+  const isDraft = upload.status === 'draft';
+  const identity = !isDraft || (await values.get(`notDuplicate:${localId}`)) ? saved : undefined;
   return {
-    target: { viewer, localId, siteId, editedVersion: updatedAt },
-    subject: draftText ? 'draft' : 'submitted',
-    untouched,
-    opening: untouched,
-    // A draft keeps its own values, which may have been carried over when it was begun.
-    carriedOver: draftText ? carried : {},
-    measuredOn: hasAnyVital(vitals) ? localDate(vitals.takenAt) : null,
+    target: { viewer, localId, editedVersion: updatedAt },
+    subject: isDraft ? 'draft' : 'submitted',
+    untouched: { text, siteId, personId, takenAt: hasTypedVital(text) ? vitals.takenAt : null },
+    answered: { identity, size: isDraft ? undefined : saved },
+    refused: refusedIn(record),
   };
 }
 
-function startBlank(
+function startNew(
   viewer: Viewer,
-  { localId, siteId }: Pick<Patient, 'localId' | 'siteId'>,
-  carried: CarriedOver,
+  localId: string,
+  { siteId, filled, personId }: Omit<Extract<FormRequest, { kind: 'new' }>, 'kind'>,
 ): EditorStart {
-  const target = { viewer, localId, siteId, editedVersion: null };
-  const untouched = { ...BLANK_FORM, ...carried };
-  return { target, subject: 'new', untouched, opening: untouched, carriedOver: carried, measuredOn: null };
+  return {
+    target: { viewer, localId, editedVersion: null },
+    subject: 'new',
+    untouched: { text: { ...BLANK_FORM, ...filled }, siteId, personId: personId ?? null, takenAt: null },
+    answered: {},
+    refused: {},
+  };
 }
 
 export function createForms(dependencies: Dependencies, holds: Holds): Forms {
-  const { store, newId } = dependencies;
+  const { store, now, newId } = dependencies;
 
   async function startOf(repository: Repository, viewer: Viewer, request: FormRequest): Promise<EditorStart | null> {
-    const carried = await carriedOver(repository, viewer.userId);
-    if (request.kind === 'new') return startBlank(viewer, { localId: newId(), siteId: request.siteId }, carried);
+    if (request.kind === 'new') return startNew(viewer, newId(), request);
     const record = await repository.patients.get(viewer, request.localId);
     const row = (await repository.unsaved.ofUser(viewer.userId)).find(({ localId }) => localId === request.localId);
     if (request.kind === 'edit') {
       // Editing afresh would write over recovered text that the user has not yet resumed or discarded.
-      return record && !row && isEditable(record.upload.status) ? startFrom(viewer, record, carried) : null;
+      return record && !row && isEditable(record.upload.status) ? startFrom(repository, viewer, record) : null;
     }
     const form = row && assess(row, record);
     if (!row || form?.state !== 'resumable') return null;
-    return { ...(record ? startFrom(viewer, record, carried) : startBlank(viewer, row, carried)), opening: form.text };
+    const { localId, siteId, personId, typedAt } = row;
+    const start = record ? await startFrom(repository, viewer, record) : startNew(viewer, localId, { siteId });
+    const takenAt = hasTypedVital(form.text) ? (row.takenAt ?? start.untouched.takenAt ?? typedAt) : null;
+    return { ...start, resumed: { text: form.text, siteId, personId, takenAt } };
   }
 
+  // The check and the hold are one job, so no batch can claim the record between them.
+  const open: Forms['open'] = (viewer, request) =>
+    store.read(async (repository) => {
+      const start = await startOf(repository, viewer, request);
+      if (!start) return null;
+      const editor = createEditor(dependencies, start, holds.hold(start.target.localId));
+      if (request.kind === 'new' && request.personId) editor.confirm('identity');
+      return editor;
+    });
+
   return {
-    async open(viewer, request) {
-      // The check and the hold are one job, so no batch can claim the record between them.
-      return store.read(async (repository) => {
-        const start = await startOf(repository, viewer, request);
-        return start && createEditor(dependencies, start, holds.hold(start.target.localId));
-      });
+    open,
+
+    async samePerson(editor, match) {
+      const today = localDate(now());
+      const typed = editor.view().text;
+      const mayContinue = editor.subject === 'new' && canContinueIn(match, typed, today);
+      const ofMatch = mayContinue ? await open(editor.target.viewer, { kind: 'edit', localId: match.localId }) : null;
+      const next = ofMatch ?? editor;
+      next.type(withKnownIdentity(typed, ofMatch?.opening ?? { ...BLANK_FORM, ...identityOf(match, today) }));
+      next.confirm('identity');
+      if (!ofMatch) {
+        editor.set({ personId: personIdOf(match) });
+        return editor;
+      }
+      await ofMatch.flush();
+      // The text is in the other form by now, so a copy left behind loses nothing.
+      await editor.discard().catch(dependencies.report);
+      return ofMatch;
     },
+
+    recentItems: (userId, list) =>
+      store.read(async (repository) => {
+        const items: MasterItem[] = [];
+        for (const code of await recentCodes(repository, userId, list)) {
+          const item = await repository.master.item(list, code);
+          if (item?.active) items.push(item);
+        }
+        return items;
+      }),
 
     unsaved: (viewer) =>
       store.read(async ({ unsaved, patients }) => {

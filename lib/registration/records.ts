@@ -1,11 +1,18 @@
-import type { Patient, PatientSummary, Sequenced, StatusEvent } from '@/lib/domain/patient';
+import { localMidnight, type CalendarDate } from '@/lib/domain/calendar';
+import { tallyOf, type DayTally } from '@/lib/domain/dayTally';
+import { summaryOf, type Patient, type PatientSummary, type Sequenced, type StatusEvent } from '@/lib/domain/patient';
+import { personIdOf } from '@/lib/domain/returnVisit';
 import { parseSearch } from '@/lib/domain/search';
 import type { Viewer } from '@/lib/domain/session';
+import { timestamp } from '@/lib/domain/time';
 import { isEditable, type Status } from '@/lib/domain/uploadState';
 import type { Dependencies } from '@/lib/platform/dependencies';
+import type { TimeSpan } from '@/lib/storage/repository/overview';
+import type { PageQuery } from '@/lib/storage/repository/patients';
 import type { Holds } from '@/lib/sync/holds';
 
 export const PAGE_SIZE = 45;
+const NEAR_SHOWN = 10;
 
 export interface ListFilter {
   search: string;
@@ -15,35 +22,67 @@ export interface ListFilter {
 export interface OpenedRecord {
   patient: Patient;
   history: StatusEvent[];
+  /** The person's other records, oldest first. */
+  otherVisits: PatientSummary[];
 }
+
+export type ListRow = Sequenced<PatientSummary>;
 
 export interface Records {
   /** Newest first. `before` is the `seq` of the last row already shown. */
-  page(viewer: Viewer, filter: ListFilter, before?: number | null): Promise<Sequenced<PatientSummary>[]>;
+  page(viewer: Viewer, filter: ListFilter, before?: number | null): Promise<ListRow[]>;
+  /** Those of these records that pass the filter. */
+  rows(viewer: Viewer, filter: ListFilter, localIds: string[]): Promise<ListRow[]>;
+  /** Names spelt nearly like the search, which `page` doesn't find. */
+  near(viewer: Viewer, filter: ListFilter): Promise<ListRow[]>;
+  counts(viewer: Viewer): Promise<Record<Status, number>>;
+  submittedOn(viewer: Viewer, day: CalendarDate): Promise<number>;
+  tally(viewer: Viewer, day: CalendarDate): Promise<DayTally>;
   open(viewer: Viewer, localId: string): Promise<OpenedRecord | null>;
+  /** Keeps a record from uploading while staff decide about it. Returns the function that lets go. */
+  hold(localId: string): () => void;
   /** False if the record is being uploaded, or has been. */
   remove(viewer: Viewer, localId: string): Promise<boolean>;
 }
 
+function spanOf(day: CalendarDate): TimeSpan {
+  return { from: timestamp(localMidnight(day)), to: timestamp(localMidnight(day, 1)) };
+}
+
 export function createRecords({ store }: Dependencies, holds: Holds): Records {
+  const find = (
+    viewer: Viewer,
+    { search, status }: ListFilter,
+    range: Omit<PageQuery, 'terms' | 'status'>,
+  ): Promise<ListRow[]> =>
+    store.read(({ patients }) => patients.page(viewer, { terms: parseSearch(search), status, ...range }));
+
   return {
-    page: (viewer, { search, status }, before = null) =>
-      store.read(({ patients }) =>
-        patients.page(viewer, { terms: parseSearch(search), status, before, limit: PAGE_SIZE }),
-      ),
+    page: (viewer, filter, before = null) => find(viewer, filter, { before, limit: PAGE_SIZE }),
+    rows: (viewer, filter, localIds) => find(viewer, filter, { before: null, limit: localIds.length, localIds }),
+    near: (viewer, filter) => store.read(({ patients }) => patients.near(viewer, { ...filter, limit: NEAR_SHOWN })),
+    counts: (viewer) => store.read(({ overview }) => overview.counts(viewer)),
+    submittedOn: (viewer, day) => store.read(({ overview }) => overview.countSubmittedIn(viewer, spanOf(day))),
+    tally: (viewer, day) =>
+      store.read(async ({ overview }) => tallyOf(await overview.registeredIn(viewer, spanOf(day)), day)),
+    hold: holds.hold,
 
     open: (viewer, localId) =>
-      store.read(async ({ patients }) => {
+      store.read(async ({ patients, overview }) => {
         const patient = await patients.get(viewer, localId);
-        return patient && { patient, history: await patients.history(viewer, localId) };
+        if (!patient) return null;
+        const visits = await overview.visitsOf(viewer, personIdOf(patient));
+        const otherVisits = visits.filter((visit) => visit.localId !== localId).map(summaryOf);
+        return { patient, history: await patients.history(viewer, localId), otherVisits };
       }),
 
     async remove(viewer, localId) {
-      const removed = await store.write(async ({ patients, unsaved, withdrawals }) => {
+      const removed = await store.write(async ({ patients, unsaved, values, withdrawals }) => {
         const patient = await patients.get(viewer, localId);
         if (!patient || !isEditable(patient.upload.status)) return false;
         await patients.remove(localId);
         await unsaved.remove(localId, null);
+        await values.set(`notDuplicate:${localId}`, null);
         if (patient.upload.everClaimed) await withdrawals.add(localId);
         return true;
       });

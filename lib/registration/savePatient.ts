@@ -1,26 +1,26 @@
 import { birthFrom } from '@/lib/domain/age';
 import { localDate } from '@/lib/domain/calendar';
-import { sameIdentity } from '@/lib/domain/duplicates';
-import { CODED_FIELDS, LIST_OF_FIELD } from '@/lib/domain/fields';
-import type { FormText } from '@/lib/domain/formText';
+import { CODED_FIELDS } from '@/lib/domain/fields';
 import { nextVersionTime, type Patient } from '@/lib/domain/patient';
 import { readForm, type FormProblems, type FormReading } from '@/lib/domain/readForm';
 import type { Viewer } from '@/lib/domain/session';
 import { timestamp, type Timestamp } from '@/lib/domain/time';
-import { asPending, DRAFT_STATE, isEditable } from '@/lib/domain/uploadState';
-import { bmiOf, hasAnyVital } from '@/lib/domain/vitals';
+import type { UnlikelySize } from '@/lib/domain/unlikelySize';
+import { asSubmitted, DRAFT_STATE, isEditable } from '@/lib/domain/uploadState';
+import { bmiOf } from '@/lib/domain/vitals';
 import type { Dependencies } from '@/lib/platform/dependencies';
 import type { Repository } from '@/lib/storage/repository';
-import { storedMasterState } from '@/lib/sync/masterSync';
+import { storedMasterState } from '@/lib/sync/masterPages';
 
-import { findDuplicates, showMatches, type ShownMatch } from './findDuplicates';
-import { rememberHabits } from './habits';
+import type { ShownMatch } from './findDuplicates';
+import type { Entry } from './formState';
+import { isIdentityAnswered, matchesFor, sizeToAskAbout, type Answered } from './questions';
+import { rememberChoices } from './recents';
 
 /** Which record a form is about. */
 export interface FormTarget {
   viewer: Viewer;
   localId: string;
-  siteId: string;
   /** The `updatedAt` of the record that the form started from; null for a new patient. */
   editedVersion: Timestamp | null;
 }
@@ -29,10 +29,14 @@ export type SaveIntent = 'draft' | 'submit' | 'submit_despite_duplicate';
 
 export type SaveResult =
   | { kind: 'saved'; patient: Patient }
+  | { kind: 'nothing_typed' }
   | { kind: 'invalid'; problems: FormProblems }
   | { kind: 'possible_duplicate'; matches: ShownMatch[] }
+  | { kind: 'unlikely_size'; size: UnlikelySize }
   /** The record was sent, changed or deleted after the form opened. */
   | { kind: 'refused' };
+
+type Form = Entry & FormReading;
 
 /** Whether `existing` is still the record that the form started from, and may be changed. */
 export function isStillOpenToEdit(existing: Patient | null, editedVersion: Timestamp | null): boolean {
@@ -40,35 +44,36 @@ export function isStillOpenToEdit(existing: Patient | null, editedVersion: Times
   return existing.updatedAt === editedVersion && isEditable(existing.upload.status);
 }
 
-async function retiredCodes({ master }: Repository, text: FormText): Promise<FormProblems> {
-  const problems: FormProblems = {};
-  for (const { name: field } of CODED_FIELDS) {
-    if (text[field] && !(await master.item(LIST_OF_FIELD[field], text[field]))?.active) {
-      problems[field] = { code: 'retired' };
-    }
+async function problemsOf({ master }: Repository, { text, problems }: Form): Promise<FormProblems> {
+  const all = { ...problems };
+  for (const { name, list } of CODED_FIELDS) {
+    if (text[name] && !(await master.item(list, text[name]))?.active) all[name] = { code: 'retired' };
   }
-  return problems;
+  return all;
 }
 
 function nextVersion(
-  { now: clock, newId }: Dependencies,
-  { viewer, localId, siteId }: FormTarget,
+  { viewer, localId }: FormTarget,
   existing: Patient | null,
-  { details, measured }: FormReading,
+  { details, measured, siteId, personId, takenAt }: Form,
+  now: number,
+  newId: () => string,
 ): Omit<Patient, 'draftText' | 'upload' | 'masterVersion'> {
-  const now = clock();
   const sameEstimate =
     existing?.details.estimatedAgeYears === details.estimatedAgeYears &&
     existing.details.estimatedAgeMonths === details.estimatedAgeMonths;
   const ageEnteredOn = existing && sameEstimate ? existing.ageEnteredOn : localDate(now);
-  // Correcting a reading doesn't change when it was taken.
-  const takenAt = existing && hasAnyVital(existing.vitals) ? existing.vitals.takenAt : timestamp(now);
   return {
     localId,
     siteId,
-    personId: existing?.personId ?? null,
+    personId,
     details,
-    vitals: { id: existing?.vitals.id ?? newId(), ...measured, bmi: bmiOf(measured), takenAt },
+    vitals: {
+      id: existing?.vitals.id ?? newId(),
+      ...measured,
+      bmi: bmiOf(measured),
+      takenAt: takenAt ?? timestamp(now),
+    },
     birth: birthFrom(details, ageEnteredOn),
     ageEnteredOn,
     createdBy: existing?.createdBy ?? viewer.userId,
@@ -77,46 +82,40 @@ function nextVersion(
   };
 }
 
-/** An edit that leaves the identity alone has had its warning already. */
-function needsDuplicateCheck(existing: Patient | null, next: Pick<Patient, 'details' | 'birth'>): boolean {
-  if (!existing || existing.upload.status === 'draft') return true;
-  return !sameIdentity(existing, next);
-}
-
 /** Checks and saves in one transaction, which also clears the form's recovery copy. */
 export function savePatient(
-  dependencies: Dependencies,
+  { store, now: clock, newId }: Dependencies,
   target: FormTarget,
-  text: FormText,
+  entry: Entry,
   intent: SaveIntent,
+  answered: Answered,
 ): Promise<SaveResult> {
-  const { store, now, newId } = dependencies;
   const { viewer, localId, editedVersion } = target;
+  const asDraft = intent === 'draft';
 
   return store.write(async (repository): Promise<SaveResult> => {
+    const now = clock();
     const existing = await repository.patients.get(viewer, localId);
     const fromStatus = existing?.upload.status ?? null;
     const wasSubmitted = fromStatus !== null && fromStatus !== 'draft';
-    if (!isStillOpenToEdit(existing, editedVersion) || (intent === 'draft' && wasSubmitted)) return { kind: 'refused' };
+    if (!isStillOpenToEdit(existing, editedVersion) || (asDraft && wasSubmitted)) return { kind: 'refused' };
 
-    const today = localDate(now());
-    const reading = readForm(text, today);
-    const next = nextVersion(dependencies, target, existing, reading);
-    if (intent !== 'draft') {
-      const problems = { ...reading.problems, ...(await retiredCodes(repository, text)) };
-      if (Object.keys(problems).length > 0) return { kind: 'invalid', problems };
-    }
-    if (intent === 'submit' && needsDuplicateCheck(existing, next)) {
-      const matches = await findDuplicates(repository, next, today);
-      if (matches.length > 0)
-        return { kind: 'possible_duplicate', matches: await showMatches(repository, viewer, matches) };
+    const form = { ...entry, ...readForm(entry.text, localDate(now)) };
+    const problems = asDraft ? {} : await problemsOf(repository, form);
+    if (Object.keys(problems).length > 0) return { kind: 'invalid', problems };
+    if (intent === 'submit') {
+      const matches = await matchesFor(repository, target, form, answered, now);
+      if (matches.length > 0) return { kind: 'possible_duplicate', matches };
+      const size = sizeToAskAbout(form, answered, now);
+      if (size) return { kind: 'unlikely_size', size };
     }
 
+    const upload = existing?.upload ?? DRAFT_STATE;
     const patient: Patient = {
-      ...next,
+      ...nextVersion(target, existing, form, now, newId),
       masterVersion: (await storedMasterState(repository)).version,
-      draftText: intent === 'draft' ? text : null,
-      upload: intent === 'draft' ? DRAFT_STATE : asPending(existing?.upload ?? DRAFT_STATE),
+      draftText: asDraft ? entry.text : null,
+      upload: asDraft ? upload : asSubmitted(upload, now),
     };
     await repository.patients.save(patient);
     const toStatus = patient.upload.status;
@@ -127,13 +126,17 @@ export function savePatient(
         patientLocalId: localId,
         fromStatus,
         toStatus,
-        at: timestamp(now()),
+        at: timestamp(now),
         userId: viewer.userId,
         message,
       },
     ]);
-    if (intent !== 'draft' && !wasSubmitted) await rememberHabits(repository, viewer.userId, patient.details);
-    await repository.unsaved.remove(localId, viewer.userId);
+    if (!wasSubmitted) await rememberChoices(repository, viewer.userId, patient.details);
+    if (asDraft || fromStatus === 'draft') {
+      const notDuplicate = asDraft && isIdentityAnswered(form, answered, localDate(now));
+      await repository.values.set(`notDuplicate:${localId}`, notDuplicate || null);
+    }
+    await repository.unsaved.remove(localId, viewer.userId, { saved: true });
     return { kind: 'saved', patient };
   });
 }

@@ -45,5 +45,5 @@ export async function moveWork({ patients, unsaved, values }: Repository, from: 
     await unsaved.put({ ...form, userId: to });
     await unsaved.remove(form.localId, from);
   }
-  await values.set(`habits:${to}`, (await values.get(`habits:${to}`)) ?? (await values.get(`habits:${from}`)));
+  await values.set(`recents:${to}`, (await values.get(`recents:${to}`)) ?? (await values.get(`recents:${from}`)));
 }

@@ -3,7 +3,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { API_ROUTES, patient } from './support/app';
 import { expect, test } from './support/fixtures';
 
-const LONG = { 'Family name': 'M'.repeat(60), Day: '1', Month: '3', Year: '1988' };
+const BORN = { Day: '1', Month: '3', Year: '1988' };
+const LONG = { 'Family name': 'M'.repeat(60), ...BORN };
 const LONG_GIVEN = 'W'.repeat(60);
 const RIGHT_TO_LEFT = 'عبد الرحمن بن محمد بن عبد الله بن إبراهيم الهاشمي القرشي';
 
@@ -99,11 +100,11 @@ for (const viewport of [
       await app.start();
       await app.context.route(API_ROUTES, (route) => route.fulfill({ status: 500 }));
       await app.register(patient(LONG_GIVEN, LONG));
-      await app.begin(patient(LONG_GIVEN, LONG));
-      await app.tap('Submit');
+      await app.begin({ 'Given name': LONG_GIVEN, Sex: 'Female', ...LONG });
+      await app.tap('Next');
       await check(app, 'Possible duplicate', app.dialog());
       await app.answer('Keep editing');
-      await app.fill({ 'Given name': RIGHT_TO_LEFT, 'Family name': 'בן־דוד' });
+      await app.fill(patient(RIGHT_TO_LEFT, { 'Family name': 'בן־דוד', ...BORN }));
       await app.submit();
       await check(app, 'List', app.row(RIGHT_TO_LEFT));
       await app.tab('Sync').click();

@@ -13,8 +13,7 @@ test('a patient registered offline outlives a reload, uploads, and is in the exp
   await app.page.reload();
   await expect(app.row('Amina')).toContainText('Pending');
   await app.restoreApi();
-  await app.goOffline();
-  await app.goOnline();
+  await app.leaveAndReturn();
   await expect(app.row('Amina')).toContainText('Uploaded');
   await app.page.reload();
   await expect(app.row('Amina')).toContainText('Uploaded');

@@ -2,7 +2,7 @@ import { patient } from './support/app';
 import { expect, test } from './support/fixtures';
 
 test('a failed first pull can be retried from Site Picker', async ({ app }) => {
-  await app.context.route('**/master', (route) => route.abort());
+  await app.context.route(/\/master/, (route) => route.abort());
   await app.open();
   await app.signIn();
   await expect(app.text('have not been downloaded')).toBeVisible();

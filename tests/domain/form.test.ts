@@ -179,7 +179,7 @@ describe('birth', () => {
     [born('29', '2', '2024'), {}],
     [born('1', '13', '1988'), { birthMonth: 'out_of_range' }],
     [born('1', '3', '88'), { birthYear: 'short_year' }],
-    [born('', '', '1988'), { birthDay: 'required', birthMonth: 'required' }],
+    [born('', '', '1988'), { birthYear: 'year_only' }],
     [born('6', '1', '2027'), {}],
     [born('7', '1', '2027'), { birthYear: 'born_in_future' }],
     [born('6', '1', '1907'), {}],

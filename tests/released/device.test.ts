@@ -49,7 +49,11 @@ test('so are the counts, the log and the lists', async () => {
   const { counts, held, withdrawals, master } = shown;
   expect(await app.syncStatus()).toMatchObject({ counts, held, withdrawals, master });
   expect(await app.uploadLog()).toMatchObject(shown.log);
-  expect(await app.lists.sites()).toMatchObject(shown.sites);
+  expect((await app.lists.siteOptions('')).items).toMatchObject(shown.sites);
+  expect((await app.forms.recentItems(registrar.viewer.userId, 'village')).map(({ code }) => code)).toEqual(
+    registrar.recentVillages,
+  );
+  expect((await app.lists.options('village', 'oke example')).items).toMatchObject([{ code: '007' }]);
   for (const item of shown.items) expect(await app.lists.item(item.listType, item.code)).toMatchObject(item);
 });
 

@@ -100,6 +100,8 @@ describe.each(STORES)('the %s store', (_, open) => {
       userId,
       localId,
       siteId: 's',
+      personId: null,
+      takenAt: AT,
       editedVersion: AT,
       holdsUpload: true,
       json,

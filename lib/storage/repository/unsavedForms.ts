@@ -21,6 +21,6 @@ export interface UnsavedFormRepository {
   ofUser(userId: string): Promise<UnsavedFormRow[]>;
   heldIds(): Promise<string[]>;
   endHoldsOfOthers(userId: string): Promise<void>;
-  /** With a null user, everyone's. */
-  remove(localId: string, userId: string | null): Promise<void>;
+  /** With a null user, everyone's. Unless the text was `saved`, it must leave no trace in the files. */
+  remove(localId: string, userId: string | null, options?: { saved: boolean }): Promise<void>;
 }

@@ -1,9 +1,14 @@
+import type { ListType } from '@/data/fields';
+
 import type { AccountValues } from './accounts';
 import type { MasterValues } from './master';
 import type { QueueValues } from './queue';
 
 export interface StoredValues extends AccountValues, MasterValues, QueueValues {
-  [habits: `habits:${string}`]: { visitTypeCode: string; programCode: string; recentVillages: string[] };
+  /** A user's recent entries of each list: as their chips stand, and by last use, the newest first. */
+  [recents: `recents:${string}`]: Partial<Record<ListType, { chips: string[]; byUse: string[] }>>;
+  /** Set while a draft's identity is one of which staff have said that it is no duplicate. */
+  [notDuplicate: `notDuplicate:${string}`]: true;
 }
 
 export interface ValueRepository {

@@ -31,10 +31,15 @@ export function sqliteUnsavedForms(db: Database, announce: Announce): UnsavedFor
       await db.update(unsavedForms).set({ holdsUpload: false }).where(ne(unsavedForms.userId, userId));
       announce({ topic: 'unsaved' });
     },
-    async remove(localId, userId) {
+    async remove(localId, userId, options) {
       const ofUser = userId === null ? undefined : eq(unsavedForms.userId, userId);
-      await db.delete(unsavedForms).where(and(eq(unsavedForms.localId, localId), ofUser));
+      const removed = await db
+        .delete(unsavedForms)
+        .where(and(eq(unsavedForms.localId, localId), ofUser))
+        .returning({ localId: unsavedForms.localId });
+      if (removed.length === 0) return;
       announce({ topic: 'unsaved' });
+      if (!options?.saved) announce({ topic: 'erased' });
     },
   };
 }

@@ -1,5 +1,10 @@
 import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 
+import { fieldLabels, stepNames } from '@/constants/strings/form';
+import { STEPS } from '@/data/fields';
+import { isCodedField } from '@/lib/domain/fields';
+import { FIELDS_OF_STEP } from '@/lib/domain/formText';
+
 import { PASSWORD, REGISTRAR } from '../../support/accounts';
 import { changeDatabaseFile } from './deviceDatabase';
 
@@ -8,27 +13,7 @@ export const BATCH_ROUTE = '**/patients/batch';
 
 export type Entries = Record<string, string>;
 
-const STEP_OF: [step: string, labels: string[]][] = [
-  [
-    'Identity',
-    [
-      'Given name',
-      'Family name',
-      'Sex',
-      'Day',
-      'Month',
-      'Year',
-      'Estimated age',
-      'Phone',
-      'Village',
-      'ID type',
-      'ID number',
-    ],
-  ],
-  ['Vitals', ['Weight', 'Height', 'Temperature', 'Systolic', 'Diastolic', 'Pulse', 'SpO₂', 'Respiratory rate']],
-  ['Administrative', ['Visit type', 'Program', 'Payer', 'Notes']],
-];
-const PICKED = ['Village', 'ID type', 'Visit type', 'Program', 'Payer'];
+const STEP_NAMES = STEPS.map((step) => stepNames[step]);
 
 const startsWith = (text: string) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
@@ -62,7 +47,8 @@ export class App {
   field = (label: string) => this.page.getByRole('textbox', { name: startsWith(label) });
   picker = (label: string) => this.page.getByRole('button', { name: startsWith(label) });
   row = (name: string) => this.page.getByRole('button', { name: startsWith(name) });
-  rows = () => this.page.getByRole('button', { name: /ID [\da-f]{8}$/ });
+  rows = () => this.page.getByTestId(/^row-/).filter({ visible: true });
+  rowIds = () => this.rows().evaluateAll((rows) => rows.map((row) => row.dataset.testid!.slice('row-'.length)));
   tab = (name: string) => this.page.getByRole('tab', { name: startsWith(name) });
   text = (text: string | RegExp) => this.page.getByText(text).filter({ visible: true });
   dialog = () => this.page.getByRole('dialog');
@@ -109,14 +95,34 @@ export class App {
     await this.signIn(email);
   }
 
+  /** With the keyboard up the steps' tabs are out of sight, and Next and Back lead there. */
+  async goToStep(name: string) {
+    await this.button('Submit').waitFor();
+    if (await this.tab('Identity').isVisible()) return this.tab(name).click();
+    for (;;) {
+      const heading = await this.text(new RegExp(`^(${STEP_NAMES.join('|')}) · `)).textContent();
+      const at = STEP_NAMES.findIndex((step) => heading!.startsWith(step));
+      if (STEP_NAMES[at] === name) return;
+      await this.tap(at < STEP_NAMES.indexOf(name) ? 'Next' : 'Back');
+    }
+  }
+
+  /** Through the whole list, unless the entry has a chip. */
+  async choose(label: string, entry: string) {
+    const chip = this.page.getByRole('radiogroup', { name: label }).getByRole('radio', { name: entry, exact: true });
+    if (label !== 'Village' || (await chip.isVisible())) return (await chip.isChecked()) ? undefined : chip.click();
+    await this.picker(label).click();
+    await this.field('Search this list').fill(entry);
+    await this.dialog().getByRole('radio', { name: entry, exact: true }).click();
+  }
+
   async fill(entries: Entries) {
-    for (const [step, labels] of STEP_OF) {
-      const wanted = labels.filter((label) => label in entries);
-      if (wanted.length > 0) await this.tab(step).click();
-      for (const label of wanted) {
-        if (PICKED.includes(label)) await this.picker(label).click();
-        if (PICKED.includes(label) || label === 'Sex') await this.radio(entries[label]!).click();
-        else await this.field(label).fill(entries[label]!);
+    for (const step of STEPS) {
+      const wanted = FIELDS_OF_STEP[step].filter((name) => fieldLabels[name] in entries);
+      if (wanted.length > 0) await this.goToStep(stepNames[step]);
+      for (const name of wanted) {
+        const label = fieldLabels[name];
+        await (isCodedField(name) ? this.choose(label, entries[label]!) : this.field(label).fill(entries[label]!));
       }
     }
   }
@@ -134,6 +140,12 @@ export class App {
   async register(entries: Entries) {
     await this.begin(entries);
     await this.submit();
+  }
+
+  /** Without the wait that follows a Submit. */
+  async registerAndSend(entries: Entries) {
+    await this.register(entries);
+    await this.leaveAndReturn();
   }
 
   async edit(name: string, changes: Entries) {

@@ -5,6 +5,11 @@ export const visits = `
   ALTER TABLE unsaved_forms ADD COLUMN person_id TEXT;
   ALTER TABLE unsaved_forms ADD COLUMN taken_at TEXT;
 
+  UPDATE stored_values SET
+    key = 'recents:' || substr(key, length('habits:') + 1),
+    value = json_object('village', json_object('chips', value->'recentVillages', 'byUse', value->'recentVillages'))
+  WHERE key LIKE 'habits:%' AND json_valid(value);
+
   -- A day's records.
   CREATE INDEX patients_by_day ON patients (created_at);
 

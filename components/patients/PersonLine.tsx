@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { TextProps } from 'react-native';
+
+import { Txt } from '@/components/ui/Txt';
+import { dotted } from '@/constants/strings/common';
+import { formatAge } from '@/constants/strings/dates';
+import { useMasterItem } from '@/hooks/listQueries';
+import { useToday } from '@/hooks/useToday';
+import { ageOn } from '@/lib/domain/age';
+import type { PatientSummary } from '@/lib/domain/patient';
+
+/** Sex, age and village. `instead` takes the village's place. */
+export function PersonLine({
+  patient,
+  instead,
+  ...text
+}: { patient: PatientSummary; instead?: string | null } & Pick<TextProps, 'numberOfLines' | 'style'>): ReactNode {
+  const age = ageOn(patient.birth, useToday());
+  const sex = useMasterItem('sex', patient.sexCode);
+  const village = useMasterItem('village', patient.villageCode ?? '');
+  return (
+    <Txt variant="small" {...text}>
+      {dotted(sex?.label, age && formatAge(age), instead ?? village?.label)}
+    </Txt>
+  );
+}

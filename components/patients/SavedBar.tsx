@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Announced } from '@/components/ui/Announced';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Txt } from '@/components/ui/Txt';
+import { common } from '@/constants/strings/common';
+import { detail, saved as words } from '@/constants/strings/patients';
+import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { useRecord } from '@/hooks/recordQueries';
+import { useWaitsToUpload } from '@/hooks/useWaitsToUpload';
+import type { FormText } from '@/lib/domain/formText';
+import { fullName } from '@/lib/domain/names';
+import type { Patient } from '@/lib/domain/patient';
+import { householdOf } from '@/lib/domain/returnVisit';
+import { isEditable } from '@/lib/domain/uploadState';
+import type { Editor } from '@/lib/registration/editor';
+
+/** The form that has just closed. */
+export interface SavedForm {
+  localId: string;
+  subject: Editor['subject'];
+}
+
+interface SavedBarProps {
+  saved: SavedForm;
+  onEdit(): void;
+  onRegister(filled?: Partial<FormText>): void;
+}
+
+function SavedRecord({
+  patient,
+  saved: { subject },
+  onEdit,
+  onRegister,
+}: SavedBarProps & { patient: Patient }): ReactNode {
+  const { upload } = patient;
+  const waits = useWaitsToUpload(upload);
+  const headline = words.headlines[upload.status === 'draft' ? 'draft' : subject === 'submitted' ? 'edited' : 'new'];
+  const message = headline(fullName(patient.details) || common.noName);
+  return (
+    <View style={styles.bar}>
+      <Row style={styles.top}>
+        <Icon name="check-circle" size={20} />
+        <Announced message={message} style={styles.words}>
+          <Txt variant="small" numberOfLines={2} style={styles.headline}>
+            {message}
+          </Txt>
+          {waits ? (
+            <Txt variant="label" style={styles.waits}>
+              {words.waits}
+            </Txt>
+          ) : null}
+        </Announced>
+        {isEditable(upload.status) ? <Button variant="plain" label={detail.edit} onPress={onEdit} /> : null}
+      </Row>
+      <Row>
+        <Button
+          variant="outline"
+          label={words.sameHousehold}
+          onPress={() => onRegister(householdOf(patient))}
+          style={styles.button}
+        />
+        <Button label={words.registerNext} onPress={() => onRegister()} style={styles.button} />
+      </Row>
+    </View>
+  );
+}
+
+/** Names the patient who was just saved, and offers what usually comes next. */
+export function SavedBar(props: SavedBarProps): ReactNode {
+  const record = useRecord(props.saved.localId);
+  return record ? <SavedRecord {...props} patient={record.patient} /> : null;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm,
+    backgroundColor: colors.greenTint,
+    borderTopWidth: stroke.thin,
+    borderColor: colors.green,
+  },
+  top: { minHeight: TOUCH_TARGET },
+  words: { flex: 1 },
+  headline: { fontWeight: '700' },
+  waits: { fontWeight: '400' },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 0 },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Txt } from '@/components/ui/Txt';
+import { fieldLabels, fieldUnits, form } from '@/constants/strings/form';
+import { colors, fontSize, radius, space } from '@/constants/tokens';
+import { localDate } from '@/lib/domain/calendar';
+import { VITAL_NAMES } from '@/lib/domain/fields';
+import { flagsOf, type Flag } from '@/lib/domain/flags';
+import { hasTypedVital, isTyped } from '@/lib/domain/formText';
+import type { Patient } from '@/lib/domain/patient';
+import { textOf } from '@/lib/domain/returnVisit';
+
+function Tile({ label, value, unit, flag }: { label: string; value: string; unit?: string; flag?: Flag }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={[styles.tile, { flexBasis: `${30 * fontScale}%` }, flag && styles.flagged]}>
+      <Txt style={styles.small}>{label}</Txt>
+      <Txt variant="name">
+        {value}
+        {unit ? <Txt style={styles.small}>{` ${unit}`}</Txt> : null}
+      </Txt>
+      {flag ? <Txt variant="label">{form.flag(flag)}</Txt> : null}
+    </View>
+  );
+}
+
+/** The vitals that were typed, with their flags. */
+export function VitalTiles({ patient }: { patient: Patient }): ReactNode {
+  const { details, vitals } = patient;
+  const text = textOf(patient);
+  const flags = flagsOf(details, vitals, localDate(vitals.takenAt));
+  if (!hasTypedVital(text)) return null;
+  return (
+    <Card dense>
+      <Row wrap style={styles.tiles}>
+        {VITAL_NAMES.filter((name) => isTyped(text[name])).map((name) => (
+          <Tile key={name} label={fieldLabels[name]} value={text[name]} unit={fieldUnits[name]} flag={flags[name]} />
+        ))}
+        {vitals.bmi === null ? null : <Tile label={form.bmi} value={vitals.bmi.toFixed(1)} />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch', columnGap: space.xs, rowGap: space.xs },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    padding: space.xs,
+    backgroundColor: colors.surface,
+    borderRadius: radius.control,
+  },
+  flagged: { backgroundColor: colors.flag },
+  small: { fontSize: fontSize.xs, fontWeight: '400' },
+});

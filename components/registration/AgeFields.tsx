@@ -1,0 +1,118 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Announced } from '@/components/ui/Announced';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Txt } from '@/components/ui/Txt';
+import { dotted } from '@/constants/strings/common';
+import { formatAge, formatDate } from '@/constants/strings/dates';
+import { form } from '@/constants/strings/form';
+import { colors, space, stroke } from '@/constants/tokens';
+import { useToday } from '@/hooks/useToday';
+import { ageAtMeasurement } from '@/lib/domain/age';
+import { takesMonths } from '@/lib/domain/fieldRules';
+import { BIRTH_FIELDS, type FormField } from '@/lib/domain/formText';
+import { withAsciiDigits } from '@/lib/domain/text';
+
+import { useFormValue, useFormWiring } from './FormContext';
+import { FormLine } from './FormLine';
+import { TypedField } from './TypedField';
+
+/** The highest first digit that a second digit can follow. */
+const MAY_GO_ON = { birthDay: 3, birthMonth: 1 };
+
+/** The inputs' shares of a line at the usual size of text. */
+const WIDTHS = { birthDay: 48, birthMonth: 52, birthYear: 64, estimatedAgeYears: 100 };
+
+function isComplete(part: keyof typeof MAY_GO_ON, text: string): boolean {
+  const digits = withAsciiDigits(text);
+  return /^\d\d$/.test(digits) || (/^\d$/.test(digits) && Number(digits) > MAY_GO_ON[part]);
+}
+
+/** The month in words shows at once if day and month were swapped. */
+function Echo(): ReactNode {
+  const today = useToday();
+  const echo = useFormValue(({ details }) => {
+    const age = ageAtMeasurement(details, today);
+    if (!age || (age.estimated && !age.inMonths)) return '';
+    return dotted(details.dateOfBirth && formatDate(details.dateOfBirth), formatAge(age));
+  });
+  return echo ? (
+    <Announced message={echo}>
+      <Txt variant="small" style={styles.echo}>
+        {echo}
+      </Txt>
+    </Announced>
+  ) : null;
+}
+
+function OfferOfEstimate(): ReactNode {
+  const { editor } = useFormWiring();
+  const today = useToday();
+  const years = useFormValue(({ shown }) => (shown.birthYear?.code === 'year_only' ? shown.birthYear.years : null));
+  const months = useFormValue(({ shown }) => (shown.birthYear?.code === 'year_only' ? shown.birthYear.months : null));
+  const age = ageAtMeasurement({ dateOfBirth: null, estimatedAgeYears: years, estimatedAgeMonths: months }, today);
+  if (!age) return null;
+  const estimate = {
+    birthMonth: '',
+    birthYear: '',
+    estimatedAgeYears: String(years),
+    estimatedAgeMonths: String(months ?? ''),
+  };
+  return <Button variant="outline" label={form.useEstimate(formatAge(age))} onPress={() => editor.type(estimate)} />;
+}
+
+/** The date of birth and the estimate that stands in for it. Day and Month move on by themselves. */
+export function AgeFields(): ReactNode {
+  const { editor, focusAfter } = useFormWiring();
+  const { fontScale } = useWindowDimensions();
+  const asksMonths = useFormValue(
+    ({ details, text }) => takesMonths(details.estimatedAgeYears) || text.estimatedAgeMonths !== '',
+  );
+  const movedOnFrom = useRef<FormField | null>(null);
+
+  function moveOnIfComplete(name: FormField, text: string, before: string): void {
+    const complete =
+      (name === 'birthDay' || name === 'birthMonth') && text.length >= before.length && isComplete(name, text);
+    movedOnFrom.current = complete ? name : null;
+    if (complete) focusAfter(name);
+  }
+
+  // Someone who presses Next out of habit, after the field has moved on by itself, means the same one move.
+  function next(name: FormField): void {
+    const alreadyMoved = movedOnFrom.current !== null && editor.view().text[name] === '';
+    movedOnFrom.current = null;
+    if (!alreadyMoved) focusAfter(name);
+  }
+
+  const names = [...BIRTH_FIELDS, 'estimatedAgeYears'] as const;
+  return (
+    <>
+      <FormLine places={names} after={<OfferOfEstimate />}>
+        <Row wrap role="group" aria-label={form.dateOfBirth} style={styles.line}>
+          {names.map((name) => (
+            <View key={name} style={{ flexGrow: WIDTHS[name], flexBasis: WIDTHS[name] * fontScale }}>
+              <TypedField
+                name={name}
+                onTyped={(text, before) => moveOnIfComplete(name, text, before)}
+                onNextKey={() => next(name)}
+              />
+            </View>
+          ))}
+        </Row>
+        <Echo />
+      </FormLine>
+      {asksMonths ? (
+        <FormLine places={['estimatedAgeMonths']}>
+          <TypedField name="estimatedAgeMonths" />
+        </FormLine>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-end', columnGap: space.xs + stroke.thin, rowGap: space.xs },
+  echo: { color: colors.primary, fontWeight: '700' },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Txt } from '@/components/ui/Txt';
+import { dotted } from '@/constants/strings/common';
+import { form, stepNames } from '@/constants/strings/form';
+import type { Step } from '@/data/fields';
+import { useSite } from '@/hooks/listQueries';
+import { fullName } from '@/lib/domain/names';
+
+import { useFormValue, useFormWiring } from './FormContext';
+
+/** Whose form this is, and where. With the steps' tabs out of sight it names the step too. */
+export function FormHeading({ step }: { step: Step | null }): ReactNode {
+  const { editor } = useFormWiring();
+  const name = useFormValue(({ details }) => fullName(details));
+  const site = useSite(useFormValue(({ siteId }) => siteId));
+  return (
+    <View>
+      <Txt variant="name" role="heading" numberOfLines={1}>
+        {name || form.titles[editor.subject]}
+      </Txt>
+      <Txt variant="hint" numberOfLines={1}>
+        {dotted(step && stepNames[step], site?.name)}
+      </Txt>
+    </View>
+  );
+}

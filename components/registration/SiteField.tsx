@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SiteList } from '@/components/SiteList';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Txt } from '@/components/ui/Txt';
+import { inSentence } from '@/constants/strings/common';
+import { form } from '@/constants/strings/form';
+import { useSite } from '@/hooks/listQueries';
+
+import { useFormValue, useFormWiring } from './FormContext';
+import { FormLine } from './FormLine';
+
+/** The site of this one record. The user's own site stays as it is. */
+export function SiteField(): ReactNode {
+  const { editor } = useFormWiring();
+  const siteId = useFormValue((view) => view.siteId);
+  const site = useSite(siteId);
+  const [open, setOpen] = useState(false);
+
+  function choose(chosen: string): void {
+    editor.set({ siteId: chosen });
+    setOpen(false);
+  }
+
+  return (
+    <FormLine places={['siteId']}>
+      <Row>
+        <View style={styles.words}>
+          <Txt variant="label">{form.site}</Txt>
+          <Txt>{site?.name}</Txt>
+        </View>
+        <Button
+          variant="plain"
+          label={form.changeSite}
+          accessibleName={`${form.changeSite} ${inSentence(form.site)}`}
+          onPress={() => setOpen(true)}
+        />
+      </Row>
+      {open ? (
+        <Sheet title={form.site} tall onClose={() => setOpen(false)}>
+          <SiteList chosen={siteId} onChoose={choose} />
+        </Sheet>
+      ) : null}
+    </FormLine>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+});

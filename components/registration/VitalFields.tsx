@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FLAG_ICONS, FlagPill } from '@/components/patients/FlagPill';
+import { Announced } from '@/components/ui/Announced';
+import { Row } from '@/components/ui/Row';
+import { Txt } from '@/components/ui/Txt';
+import { form } from '@/constants/strings/form';
+import { space, TOUCH_TARGET } from '@/constants/tokens';
+import type { VitalName } from '@/lib/domain/fields';
+import { bmiOf } from '@/lib/domain/vitals';
+
+import { useFormValue } from './FormContext';
+import { FormLine } from './FormLine';
+import { TypedField } from './TypedField';
+
+function LiveFlag({ name }: { name: VitalName }): ReactNode {
+  const level = useFormValue(({ flags }) => flags[name]?.level);
+  const forAge = useFormValue(({ flags }) => flags[name]?.forAge === true);
+  if (!level) return null;
+  const text = form.flag({ level, forAge });
+  return (
+    <Announced message={text} style={styles.flag}>
+      <FlagPill icon={FLAG_ICONS[level]} text={text} />
+    </Announced>
+  );
+}
+
+function LiveBmi(): ReactNode {
+  const bmi = useFormValue(({ measured }) => bmiOf(measured));
+  return (
+    <View aria-live="polite" style={styles.bmi}>
+      <Txt variant="label">{form.bmi}</Txt>
+      <Txt variant="name">{bmi === null ? '–' : bmi.toFixed(1)}</Txt>
+    </View>
+  );
+}
+
+/** A vital that has the line to itself shows its flag beside it, and each of a pair below it. */
+export function VitalFields({ names }: { names: VitalName[] }): ReactNode {
+  const [first, second] = names;
+  return (
+    <FormLine places={names}>
+      <Row style={styles.line}>
+        {names.map((name) => (
+          <View key={name} style={styles.half}>
+            <TypedField name={name} />
+            {second ? <LiveFlag name={name} /> : null}
+          </View>
+        ))}
+        {first && !second ? (
+          <View style={[styles.half, styles.beside]}>
+            <LiveFlag name={first} />
+          </View>
+        ) : null}
+        {second === 'heightCm' ? <LiveBmi /> : null}
+      </Row>
+    </FormLine>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  half: { flex: 1, gap: space.xs / 2 },
+  beside: { alignSelf: 'center', paddingTop: space.sm },
+  flag: { alignItems: 'flex-start' },
+  bmi: { minWidth: TOUCH_TARGET, paddingTop: space.sm + space.xs },
+});

@@ -1,0 +1,92 @@
+import { localDate, type CalendarDate } from '@/lib/domain/calendar';
+import { flagsOf, type Flags } from '@/lib/domain/flags';
+import { hasTypedVital, type FormText } from '@/lib/domain/formText';
+import type { Problem } from '@/lib/domain/problems';
+import { placesWith, readForm, type FormProblems, type FormReading, type ProblemPlace } from '@/lib/domain/readForm';
+import { timestamp, type Clock, type Timestamp } from '@/lib/domain/time';
+import { createSignal, type Source } from '@/utils/signal';
+
+/** All that a form holds. */
+export interface Entry {
+  text: FormText;
+  siteId: string;
+  personId: string | null;
+  /** When the first vital sign was typed. Null while there is none. */
+  takenAt: Timestamp | null;
+}
+
+/** What the form shows. A new one replaces it at each change. */
+export interface FormView extends Entry, FormReading {
+  flags: Flags;
+  /** The problems that staff have been told of. `problems` has them all. */
+  shown: FormProblems;
+}
+
+/** The one owner of an open form's text and errors. */
+export interface FormState {
+  view(): FormView;
+  changed: Source;
+  /** Replaces the text of the fields given. */
+  type(text: Partial<FormText>): void;
+  set(change: Partial<Pick<Entry, 'siteId' | 'personId'>>): void;
+  /** From now on these places show their problem, and lose it as soon as it is put right. */
+  reveal(places: readonly ProblemPlace[]): void;
+  /** Shows problems that the text alone doesn't tell, each until its value changes. */
+  mark(problems: FormProblems): void;
+}
+
+export function measuredOn({ takenAt }: Entry, now: number): CalendarDate {
+  return localDate(takenAt ?? now);
+}
+
+function valueAt({ text, siteId }: Entry, place: ProblemPlace): string {
+  return place === 'siteId' ? siteId : place === 'vitals' ? '' : text[place];
+}
+
+/** With `keepsTime`, as when a submitted reading is corrected, retyping the vitals doesn't change when they were taken. */
+export function createFormState(opening: Entry, now: Clock, keepsTime: boolean): FormState {
+  const changed = createSignal();
+  const revealed = new Set<ProblemPlace>();
+  const marks = new Map<ProblemPlace, { value: string; problem: Problem | undefined }>();
+
+  function viewOf({ text, siteId, personId, takenAt }: Entry): FormView {
+    const entry = { text, siteId, personId, takenAt };
+    const reading = readForm(text, localDate(now()));
+    const shown: FormProblems = {};
+    for (const place of revealed) {
+      const mark = marks.get(place);
+      const problem = reading.problems[place] ?? (mark?.value === valueAt(entry, place) ? mark.problem : undefined);
+      if (problem) shown[place] = problem;
+    }
+    return { ...entry, ...reading, shown, flags: flagsOf(reading.details, reading.measured, measuredOn(entry, now())) };
+  }
+
+  let view = viewOf(opening);
+
+  function update(change: Partial<Entry>): void {
+    view = viewOf({ ...view, ...change });
+    changed.emit();
+  }
+
+  function reveal(places: readonly ProblemPlace[]): void {
+    places.forEach((place) => revealed.add(place));
+    update({});
+  }
+
+  return {
+    changed,
+    reveal,
+    view: () => view,
+    set: update,
+    type(typed) {
+      const text = { ...view.text, ...typed };
+      const takenAt = hasTypedVital(text) || keepsTime ? (view.takenAt ?? timestamp(now())) : null;
+      update({ text, takenAt });
+    },
+    mark(problems) {
+      const places = placesWith(problems);
+      for (const place of places) marks.set(place, { value: valueAt(view, place), problem: problems[place] });
+      reveal(places);
+    },
+  };
+}
