@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { PassThrough, type Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
-import excel, { type CellValue } from 'exceljs';
+import excel, { type CellValue, type Style, type Worksheet } from 'exceljs';
 
 import { InputError } from '../../inputError';
 import type { CellKind, Column } from './columns';
@@ -15,14 +15,17 @@ const FIRST_DAY = '1900-03-01';
 // What XML can't hold, and text that looks like the format's own escape for it.
 const NEEDS_ESCAPE = /_(?=x[\da-f]{4}_)|[\r\uFFFE\uFFFF]/gi;
 
-const LOOKS: Record<CellKind, { width: number; numFmt?: string }> = {
-  id: { width: 38, numFmt: '@' },
-  typed: { width: 24, numFmt: '@' },
-  listed: { width: 22, numFmt: '@' },
-  number: { width: 8 },
-  day: { width: 12, numFmt: 'yyyy-mm-dd' },
+const TEXT: Partial<Style> = { numFmt: '@', alignment: { vertical: 'top' } };
+// Set to the right, a number would run into the next column's text.
+const CENTRED: Partial<Style> = { alignment: { vertical: 'top', horizontal: 'center' } };
+const LOOKS: Record<CellKind, { width: number; style: Partial<Style> }> = {
+  id: { width: 38, style: TEXT },
+  typed: { width: 24, style: TEXT },
+  listed: { width: 22, style: TEXT },
+  number: { width: 8, style: CENTRED },
+  day: { width: 12, style: { ...CENTRED, numFmt: 'yyyy-mm-dd' } },
   // A spreadsheet's times have no zone, so the cell says which.
-  time: { width: 24, numFmt: 'yyyy-mm-dd hh:mm:ss "UTC"' },
+  time: { width: 24, style: { ...CENTRED, numFmt: 'yyyy-mm-dd hh:mm:ss "UTC"' } },
 };
 const FILTER_BUTTON_WIDTH = 5;
 
@@ -37,6 +40,19 @@ function xlsxCell(cell: Cell, { kind }: Column): CellValue {
   return { richText: [{ text }] };
 }
 
+function addRow(sheet: Worksheet, columns: Column[], record: ExportRecord): void {
+  const row = sheet.addRow([]);
+  columns.forEach((column, index) => {
+    const value = cellOf(record, column.name);
+    if (value === null) return;
+    const cell = row.getCell(index + 1);
+    cell.value = xlsxCell(value, column);
+    // Left to copy its column's style, each cell has that worked out and remembered afresh.
+    cell.style = LOOKS[column.kind].style;
+  });
+  row.commit();
+}
+
 async function fill(file: PassThrough, columns: Column[], pages: AsyncIterable<ExportRecord[]>): Promise<void> {
   // The fastest compression, since the writer never waits for it and what it leaves behind piles up in memory.
   const workbook = new excel.stream.xlsx.WorkbookWriter({ stream: file, useStyles: true, zip: { zlib: { level: 1 } } });
@@ -44,9 +60,9 @@ async function fill(file: PassThrough, columns: Column[], pages: AsyncIterable<E
   sheet.columns = columns.map(({ name, kind }) => ({
     header: name,
     width: Math.max(LOOKS[kind].width, name.length + FILTER_BUTTON_WIDTH),
-    style: { numFmt: LOOKS[kind].numFmt },
+    style: LOOKS[kind].style,
   }));
-  sheet.getRow(1).font = { bold: true };
+  sheet.getRow(1).font = { name: 'Calibri', family: 2, size: 11, bold: true };
 
   let written = 0;
   for await (const page of pages) {
@@ -58,7 +74,7 @@ async function fill(file: PassThrough, columns: Column[], pages: AsyncIterable<E
     }
     for (const record of page) {
       if (file.destroyed) return;
-      sheet.addRow(columns.map((column) => xlsxCell(cellOf(record, column.name), column))).commit();
+      addRow(sheet, columns, record);
       await (file.writableNeedDrain ? once(file, 'drain') : setImmediate());
     }
   }
