@@ -11,10 +11,6 @@ import { useDeviceQuery } from './useDeviceQuery';
 // So that a name doesn't blink each time its row or step comes back.
 const KEPT_A_WHILE = { gcTime: 10 * MINUTE };
 
-export function useSites(): Site[] | undefined {
-  return useDeviceQuery(['sites'], ['master'], useServices().lists.sites);
-}
-
 export function useSite(id: string): Site | null | undefined {
   const { lists } = useServices();
   return useDeviceQuery(['site', id], ['master'], () => lists.site(id), KEPT_A_WHILE);

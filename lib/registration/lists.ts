@@ -15,7 +15,6 @@ export interface Options<Entry = MasterItem> {
 
 /** The master data as the screens read it. `site` and `item` find retired entries too, which old records show. */
 export interface Lists {
-  sites(): Promise<Site[]>;
   site(id: string): Promise<Site | null>;
   item(listType: ListType, code: string): Promise<MasterItem | null>;
   siteOptions(search: string): Promise<Options<Site>>;
@@ -37,7 +36,6 @@ async function bestMatches<Entry extends { id: string }>(
 
 export function createLists({ store }: Dependencies): Lists {
   return {
-    sites: () => store.read(({ master }) => master.sites()),
     site: (id) => store.read(({ master }) => master.site(id)),
     item: (listType, code) => store.read(({ master }) => master.item(listType, code)),
     siteOptions: (search) => store.read(({ master }) => bestMatches(search, master.siteOptions)),

@@ -9,8 +9,6 @@ import { createSignal, type Source } from '@/utils/signal';
 
 import { forgetPosition, keepPage, nextPosition, storedMasterState, type StoredState } from './masterPages';
 
-export { storedMasterState };
-
 type Scope = 'changes' | 'everything';
 
 export type MasterSyncState = StoredState & {

@@ -11,8 +11,6 @@ export interface MasterRepository {
   applyStaged(): Promise<void>;
   dropStaged(): Promise<void>;
   deactivateAll(): Promise<void>;
-  /** By name, inactive ones included. */
-  sites(): Promise<Site[]>;
   site(id: string): Promise<Site | null>;
   item(listType: ListType, code: string): Promise<MasterItem | null>;
   /** Active sites. Their own order is by name. */

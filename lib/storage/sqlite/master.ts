@@ -52,8 +52,6 @@ export function sqliteMaster(db: Database, announce: Announce): MasterRepository
       announce({ topic: 'master' });
     },
 
-    sites: () => db.select(siteColumns).from(sites).orderBy(asc(siteKey)),
-
     async site(id) {
       const [site] = await db.select(siteColumns).from(sites).where(eq(sites.id, id));
       return site ?? null;

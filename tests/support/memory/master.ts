@@ -31,7 +31,6 @@ export function memoryMaster(shared: MemoryState): MasterRepository {
       state.sites = state.sites.map((site) => ({ ...site, active: false }));
       state.items = state.items.map((item) => ({ ...item, active: false }));
     },
-    sites: async () => [...state.sites].sort(byKey),
     site: async (id) => state.sites.find((site) => site.id === id) ?? null,
     item: async (listType, code) =>
       state.items.find((item) => item.listType === listType && item.code === code) ?? null,
