@@ -69,7 +69,7 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
     uploadLog: () => store.read(({ log }) => log.latest(UPLOAD_LOG_LENGTH)),
     startAutoSync() {
       const stops = [
-        sessions.startCheckIns(),
+        sessions.startTokenChecks(),
         startAutoSync(dependencies, {
           uploader,
           masterSync,

@@ -75,7 +75,7 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
       title={compact ? null : common.tabs.Patients}
       aside={<SiteAndUser site={site?.name} />}
     >
-      <SyncBanner onSignIn={() => navigation.navigate('SignInAgain')} />
+      <SyncBanner onSignIn={() => navigation.navigate('SwitchUser')} />
       <Row style={styles.tools}>
         <View style={styles.search}>
           <SearchBox

@@ -26,7 +26,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
   const site = useCurrentSite();
   const wifiOnly = useWifiOnly();
   const { run, error } = useAction();
-  const switchUser = (): void => navigation.navigate('SignInAgain');
+  const switchUser = (): void => navigation.navigate('SwitchUser');
 
   return (
     <Screen inTab title={common.tabs.Settings}>

@@ -24,7 +24,7 @@ export function SyncScreen({ navigation }: TabProps<'Sync'>): ReactNode {
   if (!status || !focused) return null;
   return (
     <Screen inTab title={syncCenter.title}>
-      <SyncBanner onSignIn={() => navigation.navigate('SignInAgain')} />
+      <SyncBanner onSignIn={() => navigation.navigate('SwitchUser')} />
       <ScreenBody>
         <UploadNowButton online={status.online} />
         {status.elsewhere > 0 ? <OtherRegistryCard count={status.elsewhere} decided={status.keptBack} /> : null}

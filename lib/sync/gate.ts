@@ -42,7 +42,7 @@ export function createGate({ network, now }: Dependencies, sessions: Sessions, s
     obstacle,
     enter: async (mode) => (await obstacle(mode)) ?? sessions.credentials(),
     async retryToken() {
-      if ((await sessions.current())?.tokenRefused) await sessions.checkIn();
+      if ((await sessions.current())?.tokenRefused) await sessions.checkTokens();
     },
     async noteFailedReply(used, { failure, retryAfter = USUAL_WAIT }) {
       if (failure.code === 'rate_limited') {
