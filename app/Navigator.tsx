@@ -26,15 +26,15 @@ function Home({ navigation }: StackProps<'Home'>): ReactNode {
   return site?.active || noOpenSite ? (
     <Tabs />
   ) : (
-    <SitePickerScreen onSignIn={() => navigation.navigate('SignInAgain')} />
+    <SitePickerScreen onSignIn={() => navigation.navigate('SwitchUser')} />
   );
 }
 
 function ChangeSite({ navigation }: StackProps<'ChangeSite'>): ReactNode {
-  return <SitePickerScreen onDone={() => navigation.goBack()} onSignIn={() => navigation.navigate('SignInAgain')} />;
+  return <SitePickerScreen onDone={() => navigation.goBack()} onSignIn={() => navigation.navigate('SwitchUser')} />;
 }
 
-function SignInAgain({ navigation }: StackProps<'SignInAgain'>): ReactNode {
+function SwitchUser({ navigation }: StackProps<'SwitchUser'>): ReactNode {
   const session = useSession();
   const { now } = useServices();
   // With uploads paused, it is most likely the same user signing in again.
@@ -58,7 +58,7 @@ function SignedIn({ session }: { session: StaffSession }): ReactNode {
             <Stack.Screen name="Form" component={FormScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} />
             <Stack.Screen name="ChangeSite" component={ChangeSite} />
-            <Stack.Screen name="SignInAgain" component={SignInAgain} />
+            <Stack.Screen name="SwitchUser" component={SwitchUser} />
           </Stack.Navigator>
         </NavigationContainer>
       </Portal.Host>

@@ -90,6 +90,9 @@ export function SignInScreen({ email: firstEmail = '', onBack, onContinueOffline
 
   function chooseUser(chosen: string): void {
     setEmail(chosen);
+    setPassword('');
+    setTried(false);
+    setRefusal(undefined);
     passwordInput.current?.focus();
   }
 

@@ -30,15 +30,6 @@ export const signIn = {
   continueOffline: 'Continue offline',
 };
 
-export const sitePicker = {
-  title: 'Choose your site',
-  sites: 'Sites',
-  closed: (name: string): string => `The office has closed ${name}. Choose another site. Saved records keep theirs.`,
-  downloading: 'Downloading sites and lists…',
-  notDownloaded: 'The sites and lists have not been downloaded. Connect to the internet and try again.',
-  noSites: 'The office has not added any sites yet.',
-};
-
 export const settings = {
   site: 'Site',
   noSite: 'No open site is chosen',
@@ -49,7 +40,6 @@ export const settings = {
   account: 'Account',
   roles: { registrar: 'Registrar', supervisor: 'Supervisor' } satisfies Record<Role, string>,
   device: 'Device ID',
-  signInAgain: 'Sign in again',
   switchUser: 'Switch user',
   signOut: 'Sign out',
   notUploaded: (count: number): string => `${counted(count, 'record')} not uploaded`,

@@ -31,7 +31,7 @@ export interface KnownAccount {
 /** Why the phone signed someone out. */
 export type SignOutReason = 'account_disabled' | 'wrong_password';
 
-export type Pause = 'sign_in' | 'account_disabled';
+export type Pause = 'sign_in';
 
 export type Viewer = Pick<StaffSession, 'userId' | 'role'>;
 

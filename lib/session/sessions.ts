@@ -4,7 +4,7 @@ import type { Dependencies } from '@/lib/platform/dependencies';
 import type { Signal } from '@/utils/signal';
 
 import { createAccounts } from './accounts';
-import { createCheckIns, type CheckIns } from './checkIn';
+import { createTokenChecks, type TokenChecks } from './tokenChecks';
 import { offlineEmails } from './knownAccounts';
 import type { Settings } from './settings';
 import { createSignIns, type SignInFailure } from './signIn';
@@ -15,7 +15,7 @@ export interface Credentials {
   signInId: string;
 }
 
-export interface Sessions extends CheckIns {
+export interface Sessions extends TokenChecks {
   current(): Promise<StaffSession | null>;
   /** Why nobody is signed in, if that wasn't the user's choice. */
   signOutReason(): Promise<SignOutReason | null>;
@@ -39,10 +39,10 @@ export function createSessions(dependencies: Dependencies, settings: Settings): 
   const { store, now } = dependencies;
   const accounts = createAccounts(dependencies, settings);
   const signIns = createSignIns(dependencies, accounts);
-  const checkIns = createCheckIns(dependencies, accounts, signIns);
+  const tokenChecks = createTokenChecks(dependencies, accounts, signIns);
 
   return {
-    ...checkIns,
+    ...tokenChecks,
     signedIn: accounts.signedIn,
     signIn: signIns.signIn,
     current: () => store.read(({ values }) => values.get('session')),
@@ -54,7 +54,7 @@ export function createSessions(dependencies: Dependencies, settings: Settings): 
       const queued = await accounts.signOut();
       if (queued > 0) return queued;
       signIns.dropPassword();
-      void checkIns.checkIn();
+      void tokenChecks.checkTokens();
       return 0;
     },
 

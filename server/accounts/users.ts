@@ -10,6 +10,7 @@ import type { UserRow } from '../database/tables/accounts';
 import { inWriteTurn } from '../database/transactions';
 import { InputError } from '../inputError';
 import { SERVER_LIMITS } from '../limits';
+import { registryId } from '../receipts/receipts';
 import { forgetAttempts } from './attempts';
 import { hashPassword, PASSWORD_COST, type PasswordCost } from './secrets';
 import { endTokensOf } from './tokens';
@@ -17,11 +18,14 @@ import { endTokensOf } from './tokens';
 const emailSchema = z.email({ pattern: z.regexes.unicodeEmail }).max(SERVER_LIMITS.emailLength);
 
 /**
- * A version 8 UUID made from the address. An account that a restore lost gets the same ID when it is added again, so
- * the records that carry that ID still lead to it.
+ * A version 8 UUID made from the address and the registry. An account that a restore lost gets the same ID when it is
+ * added again, so the records that carry that ID still lead to it.
  */
-function userIdFor(email: string): string {
-  const hex = createHash('sha256').update(email).digest('hex');
+async function userIdFor(db: Database, email: string): Promise<string> {
+  const hex = createHash('sha256')
+    .update(await registryId(db))
+    .update(email)
+    .digest('hex');
   return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
@@ -60,7 +64,7 @@ export async function addUser(
     if (await findUser(trx, email)) throw new InputError(`${email} already has an account.`);
     await trx
       .insertInto('users')
-      .values({ id: userIdFor(email), email, role: account.role, passwordHash, enabled: 1, createdAt })
+      .values({ id: await userIdFor(trx, email), email, role: account.role, passwordHash, enabled: 1, createdAt })
       .execute();
   });
 }

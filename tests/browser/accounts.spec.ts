@@ -58,6 +58,7 @@ test('on Wi-Fi with no internet, Sign out asks first, and signing back in works'
   await askToSignOut(app);
   await expect(app.dialog()).toContainText('1 draft');
   await app.answer('Sign out');
+  await expect(app.field('E-mail')).toBeVisible();
   await app.page.reload();
   await app.signIn();
   await expect(app.row('Baraka')).toBeVisible();

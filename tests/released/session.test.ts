@@ -29,19 +29,19 @@ const upgraded = (refusal) => upgradedWith(JSON.stringify({ ...session, refusal 
 
 test('a released session goes on with its token, which a later sign-in replaces and ends', async () => {
   const { sessions, oldTokenGets } = await upgraded(null);
-  await sessions.checkIn();
+  await sessions.checkTokens();
   expect(await sessions.current()).toEqual({ ...session, tokenRefused: false });
   expect(await sessions.credentials()).toMatchObject({ token: keystore.token });
   expect([await sessions.emailOf(session.userId), await sessions.offlineEmails()]).toEqual([REGISTRAR, []]);
   await sessions.signIn(REGISTRAR, PASSWORD);
-  await sessions.checkIn();
+  await sessions.checkTokens();
   expect([await sessions.offlineEmails(), await oldTokenGets()]).toEqual([[REGISTRAR], 401]);
 });
 
 test('one that was stuck on "Sign in to upload" has its token tried again', async () => {
   const { sessions } = await upgraded('sign_in');
   expect(await sessions.credentials()).toBe('sign_in');
-  await sessions.checkIn();
+  await sessions.checkTokens();
   expect(await sessions.credentials()).toMatchObject({ token: keystore.token });
 });
 
@@ -52,6 +52,6 @@ test('one that was disabled is signed out', async () => {
 
 test('one that is cut off doesn’t stop the upgrade, and its token is ended', async () => {
   const { sessions, oldTokenGets } = await upgradedWith('{"userId":');
-  await sessions.checkIn();
+  await sessions.checkTokens();
   expect([await sessions.current(), await oldTokenGets()]).toEqual([null, 401]);
 });

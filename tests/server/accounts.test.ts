@@ -105,11 +105,14 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect((await stranger.login(COLLEAGUE)).status).toBe(200);
   });
 
-  test('an account that is added again after a restore has the same ID', async () => {
-    const [before, after] = [await startApi(engine), await startApi(engine)];
-    expect(after.phone.userId).toBe(before.phone.userId);
-    expect(z.uuid().safeParse(after.phone.userId).success).toBe(true);
-    expect((await signedIn(after.url, COLLEAGUE)).userId).not.toBe(after.phone.userId);
+  test('an account that is added again has the same ID, which is no other registry’s', async () => {
+    const { db, url, phone } = await startApi(engine);
+    await db.deleteFrom('tokens').execute();
+    await db.deleteFrom('users').where('email', '=', REGISTRAR).execute();
+    await addUser(db, { email: REGISTRAR, password: 'another password', role: 'registrar' }, CHEAP_PASSWORD_COST);
+    expect((await signedIn(url, REGISTRAR, 'another password')).userId).toBe(phone.userId);
+    expect(z.uuid().safeParse(phone.userId).success).toBe(true);
+    expect((await startApi(engine)).phone.userId).not.toBe(phone.userId);
   });
 
   test('15 right sign-ins at once all succeed, even one try short of the limit', async () => {

@@ -24,7 +24,7 @@ export function cutOff(clinic: Clinic) {
 export async function reconnect(clinic: Clinic) {
   clinic.faults.clear();
   clinic.phone.setConnection({ connected: true });
-  await clinic.app.sessions.checkIn();
+  await clinic.app.sessions.checkTokens();
 }
 
 export const whoIsIn = async (clinic: Clinic) => (await clinic.app.sessions.current())?.email ?? null;

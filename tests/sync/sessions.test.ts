@@ -99,7 +99,7 @@ describe('signing out', () => {
     await clinic.sync();
     for (const givenName of ['One', 'Two']) await clinic.register({ givenName }, 'draft');
     expect(await clinic.app.sessions.signOut()).toBe(0);
-    await clinic.app.sessions.checkIn();
+    await clinic.app.sessions.checkTokens();
     expect([await clinic.app.sessions.current(), clinic.phone.secrets.size]).toEqual([null, 0]);
     await clinic.signIn(REGISTRAR);
     expect(await rows(clinic)).toHaveLength(7);

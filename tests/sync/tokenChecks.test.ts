@@ -42,7 +42,7 @@ describe('signing out ends the token on the server', () => {
     await clinic.relaunch();
     clinic.phone.setConnection({ connected: true });
     for (const path of [LOGOUT, '/health']) clinic.faults.set(path, async () => webPage(404));
-    await clinic.app.sessions.checkIn();
+    await clinic.app.sessions.checkTokens();
     expect(await works(clinic, token)).toBe(true);
     await reconnect(clinic);
     expect([await works(clinic, token), clinic.phone.secrets.size]).toEqual([false, 0]);
@@ -52,8 +52,8 @@ describe('signing out ends the token on the server', () => {
     const clinic = await openClinic();
     clinic.faults.set(LOGOUT, async () => json(404, { error: 'No such route' }));
     await clinic.app.sessions.signOut();
-    await clinic.app.sessions.checkIn();
-    await clinic.app.sessions.checkIn();
+    await clinic.app.sessions.checkTokens();
+    await clinic.app.sessions.checkTokens();
     expect([clinic.sent(LOGOUT).length, clinic.phone.secrets.size]).toEqual([1, 0]);
   });
 });
@@ -64,7 +64,7 @@ describe('someone who signed out, and back in offline', () => {
     const token = await tokenOf(clinic);
     if (!serverHeard) cutOff(clinic);
     await clinic.app.sessions.signOut();
-    await clinic.app.sessions.checkIn();
+    await clinic.app.sessions.checkTokens();
     cutOff(clinic);
     await clinic.signIn(REGISTRAR);
     await clinic.register();
@@ -100,7 +100,7 @@ describe('a disabled account', () => {
   test.each([
     ['an upload', (clinic) => clinic.sync()],
     ['a pull', (clinic) => clinic.app.masterSync.pull('changes')],
-    ['a check-in after 40 days', (clinic) => ((clinic.phone.time += 40 * DAY), clinic.app.sessions.checkIn())],
+    ['a check after 40 days', (clinic) => ((clinic.phone.time += 40 * DAY), clinic.app.sessions.checkTokens())],
     ['a sign-in', (clinic) => clinic.app.sessions.signIn(REGISTRAR, PASSWORD)],
   ])('learned of by %s is signed out and forgotten, and a colleague sends its records', async (_how, learn) => {
     const clinic = await sharedPhone();
@@ -127,14 +127,14 @@ describe('a disabled account', () => {
   test('is forgotten while a colleague is signed in, who goes on working', async () => {
     const clinic = await sharedPhone();
     await clinic.server.setUserEnabled(SECOND_REGISTRAR, false);
-    await clinic.app.sessions.checkIn();
+    await clinic.app.sessions.checkTokens();
     expect([await whoIsIn(clinic), await clinic.app.sessions.offlineEmails()]).toEqual([REGISTRAR, [REGISTRAR]]);
   });
 
   test('isn’t believed of a proxy’s 403, or of one for a token that has been replaced', async () => {
     const clinic = await openClinic();
     clinic.faults.set(ACCOUNT, async () => webPage(403));
-    await clinic.app.sessions.checkIn();
+    await clinic.app.sessions.checkTokens();
     await clinic.register();
     const stalled = clinic.stall(BATCH);
     const pass = clinic.sync();
@@ -151,7 +151,7 @@ test('a changed role reaches the signed-in user, and a colleague who then signs 
   await clinic.signIn(REGISTRAR);
   await setRole(clinic.server.db, REGISTRAR, 'supervisor');
   await setRole(clinic.server.db, SUPERVISOR, 'registrar');
-  await clinic.app.sessions.checkIn();
+  await clinic.app.sessions.checkTokens();
   expect(await clinic.app.sessions.current()).toEqual({ ...clinic.viewer, role: 'supervisor' });
   cutOff(clinic);
   await clinic.signIn(SUPERVISOR);
@@ -167,8 +167,8 @@ test.each([
   const pass = fakeTimers();
   for (const path of [BATCH, ACCOUNT]) clinic.faults.set(path, async () => json(401, { error: 'Unknown token' }));
   await clinic.sync();
-  onTestFinished(clinic.app.sessions.startCheckIns());
-  await clinic.app.sessions.checkIn();
+  onTestFinished(clinic.app.sessions.startTokenChecks());
+  await clinic.app.sessions.checkTokens();
   expect(await clinic.queueState()).toBe('sign_in');
 
   clinic.faults.clear();

@@ -6,14 +6,14 @@ import { createSerialQueue } from '@/utils/serialQueue';
 import type { Accounts } from './accounts';
 import type { SignIns } from './signIn';
 
-export interface CheckIns {
+export interface TokenChecks {
   /**
    * Asks the server about every token on the phone. That ends those of people who have signed out, tries a refused
    * one again, and brings news of a disabled account or a changed role. Never rejects.
    */
-  checkIn(): Promise<void>;
-  /** Checks in now, on each change of network, and from time to time. Returns the function that stops it. */
-  startCheckIns(): () => void;
+  checkTokens(): Promise<void>;
+  /** Checks now, on each change of network, and from time to time. Returns the function that stops it. */
+  startTokenChecks(): () => void;
 }
 
 const TICK = 1 * MINUTE;
@@ -21,7 +21,11 @@ const TICKS_WHEN_SETTLED = 15;
 
 const codeOf = (reply: Reply<unknown>): string => (reply.ok ? 'ok' : reply.failure.code);
 
-export function createCheckIns({ api, network, report }: Dependencies, accounts: Accounts, signIns: SignIns): CheckIns {
+export function createTokenChecks(
+  { api, network, report }: Dependencies,
+  accounts: Accounts,
+  signIns: SignIns,
+): TokenChecks {
   const enqueue = createSerialQueue();
   let waiting: Promise<void> | undefined;
 
@@ -58,24 +62,24 @@ export function createCheckIns({ api, network, report }: Dependencies, accounts:
     return !signIns.isUnconfirmed() && !session?.tokenRefused && !tokens.some(({ ending }) => ending);
   }
 
-  // Calls that arrive during a check-in share the one that follows it.
-  const checkIn = (): Promise<void> =>
+  // Calls that arrive during a check share the one that follows it.
+  const checkTokens = (): Promise<void> =>
     (waiting ??= enqueue(() => {
       waiting = undefined;
       return run().catch(report);
     }));
 
   return {
-    checkIn,
-    startCheckIns() {
+    checkTokens,
+    startTokenChecks() {
       let ticks = 0;
       async function tick(): Promise<void> {
         ticks += 1;
-        if (ticks % TICKS_WHEN_SETTLED === 0 || !(await isSettled())) await checkIn();
+        if (ticks % TICKS_WHEN_SETTLED === 0 || !(await isSettled())) await checkTokens();
       }
       const timer = setInterval(() => void tick().catch(report), TICK);
-      const unsubscribe = network.subscribe(() => void checkIn());
-      void checkIn();
+      const unsubscribe = network.subscribe(() => void checkTokens());
+      void checkTokens();
       return () => {
         clearInterval(timer);
         unsubscribe();
