@@ -1,5 +1,5 @@
 // The ways in which one letter or sound gets keyed, for lib/domain/fold.ts. Everything here is lower case and
-// decomposed (NFKD). The tables were compiled by an AI model, and no reader of these scripts has checked them.
+// decomposed (NFD). The tables were compiled by an AI model, and no reader of these scripts has checked them.
 
 /** Left out of a comparison. The vowel signs of Indic and South-East Asian scripts are letters, and stay. */
 export const OPTIONAL_MARKS = [
@@ -9,26 +9,28 @@ export const OPTIONAL_MARKS = [
   '\u0730-\u074A\u07EB-\u07F5\u135D-\u135F\u{1E944}-\u{1E94B}', // Syriac, N'Ko, Ethiopic and Adlam
   '\u093C\u09BC\u0A3C\u0ABC\u0B3C\u0C3C\u0CBC\u0A71', // the nukta, and Gurmukhi's doubling mark
   '\u17B4\u17B5\u180B-\u180F\uFE00-\uFE0F\u{E0100}-\u{E01EF}', // invisible vowels and variation selectors
-  '`\u2032ʹʽʾʿʔʕꞌǀǁǂǃ\u05F4', // stand-ins for an apostrophe, glottal stops and clicks
+  '`´\u2032ʹʽʾʿʔʕꞌǀǁǂǃ\u05F4\u0F0C', // stand-ins for an apostrophe, glottal stops and clicks
 ].join('');
 
 /** Each group is the plain form, a colon, and the single letters that stand for it. */
 export const LETTER_GROUPS = [
   // Latin, with the letters of African and Turkic alphabets
-  'a:ɑɐ ae:æ b:ɓ d:đðɗɖ e:əǝɛ f:ƒ g:ɣɠǥ h:ħɦ i:ıɩɨɪ k:ƙ l:łɫ ng:ŋ ny:ɲ o:øɔɵ oe:œ p:ƥ r:ɽɍ',
+  'a:ɑɐ ae:æ b:ɓ d:đðɗɖ e:əǝɛ f:ƒ ff:ﬀ fi:ﬁ fl:ﬂ g:ɣɠǥ h:ħɦ i:ıɩɨɪ ij:ĳ k:ƙ l:łɫ ng:ŋ ny:ɲ o:øɔɵ oe:œ p:ƥ r:ɽɍ',
   'sh:ʃ ss:ß t:ŧƭʈ th:þ u:ʉʊ v:ʋ w:ⱳ y:ƴ z:ʒ σ:ς',
-  // Central Asian Cyrillic on a Russian keyboard
-  'а:ә г:ғґ ж:җ з:ҙ и:і к:қҡ н:ң о:ө с:ҫ у:ұү х:һҳ ч:ҷ',
+  // Central Asian Cyrillic on a Russian keyboard, and Armenian
+  'а:ә г:ғґ ж:җ з:ҙ и:і к:қҡ н:ң о:ө с:ҫ у:ұү х:һҳ ч:ҷ եվ:և',
   // Hebrew
   'כ:ך מ:ם נ:ן פ:ף צ:ץ וו:װ וי:ױ יי:ײ',
   // Arabic, as the Persian, Urdu, Pashto, Sindhi, Kurdish, Jawi and West African keyboards have it
-  'ا:ٱٲٳ ه:ةہۃھەۿ ي:یىےېۍ ك:کڪ گ:ګڬݢ ن:ںڽࢽ ف:ڢࢻ ق:ڧࢼ و:ۆۇۈۋۏ',
+  'ا:ٱٲٳ ه:ةہۃھەۿ ي:یىےېۍ ك:کڪ گ:ګڬݢ ن:ںڽࢽ ف:ڢࢻ ق:ڧࢼ و:ۆۇۈۋۏ الله:ﷲ محمد:ﷴ',
+  // Its joined shapes, which come with text that is copied from a PDF; the main run of them is below
+  'لا:\uFEF5\uFEF6\uFEF7\uFEF8\uFEF9\uFEFA\uFEFB\uFEFC ي:\uFBFC\uFBFD\uFBFE\uFBFF ك:\uFB8E\uFB8F\uFB90\uFB91',
   // Bengali and Assamese, Marathi, Tamil and Malayalam
   'ত্:ৎ র:ৰ ব:ৱ अॅ:ॲ ஸ:ஶ ണ്:ൺ ന്:ൻ ര്:ർ ല്:ൽ ള്:ൾ ക്:ൿ',
   // Two-part vowels, which may be keyed whole or in parts
   'अा:आ अाे:ओ अाै:औ एे:ऐ ाे:ो ाै:ौ অা:আ અા:આ ଅା:ଆ ਅਾ:ਆ',
   // Thai, Lao, Khmer and Burmese
-  'เเ:แ ข:ฃ ค:ฅ ເເ:ແ ລ:ຼ េា:ោ េី:ើ ឱ:ឲ ာ:ါ ဥ:ဉ စျ:ဈ',
+  'ํา:ำ เเ:แ ข:ฃ ค:ฅ ໍາ:ຳ ເເ:ແ ຫນ:ໜ ຫມ:ໝ ລ:ຼ េា:ោ េី:ើ ឱ:ឲ ာ:ါ ဥ:ဉ စျ:ဈ',
   // Ethiopic syllables that sound the same outside the rows below
   'ሀ:ሃሓኃኻ አ:ኣዓ ቆ:ቈ ኮ:ኰ ጎ:ጐ ሆ:ኈ ው:ዉ',
   // Traditional, simplified and Japanese forms of characters that are common in names
@@ -40,6 +42,7 @@ export const LETTER_GROUPS = [
 
 /** Runs of letters, each with as many plain ones from the second letter on. */
 export const LETTER_RUNS: [first: string, plain: string, length: number][] = [
+  ['ａ', 'a', 26],
   ['ァ', 'ぁ', 86],
   ['ሐ', 'ሀ', 7],
   ['ኀ', 'ሀ', 7],
@@ -49,9 +52,21 @@ export const LETTER_RUNS: [first: string, plain: string, length: number][] = [
   ['ፀ', 'ጸ', 7],
 ];
 
+/** Runs of half-width kana and of joined Arabic shapes, each with its plain letters in order. */
+export const SHAPED_RUNS: [first: string, plain: string][] = [
+  [
+    'ｦ',
+    'をぁぃぅぇぉゃゅょっーあいうえおかきくけこさしすせそたちつてとなにぬねのはひふへほまみむめもやゆよらりるれろわん\u3099\u309A',
+  ],
+  [
+    '\uFE81',
+    'ااااووااييييااببببههتتتتثثثثججججححححخخخخددذذررززسسسسششششصصصصضضضضططططظظظظععععغغغغففففققققككككللللممممننننههههوويييييي',
+  ],
+];
+
 /** Spellings that take more than one letter, and marks that look the same in either order. Applied last. */
 export const SEQUENCES: [typed: RegExp, plain: string][] = [
-  [/եւ/g, 'եվ'], // Armenian's և
+  [/եւ/g, 'եվ'], // Armenian yev
   [/\u0D46\u0D57/g, '\u0D57'], // Malayalam au
   [/([\u0E48-\u0E4B\u0EC8-\u0ECB])([\u0E31\u0E34-\u0E37\u0E4D\u0EB1\u0EB4-\u0EB7\u0EBB\u0ECD])/g, '$2$1'], // tone, vowel
   [/\u17D2\u178A/g, '\u17D2\u178F'], // Khmer's subscript da and ta are drawn alike

@@ -5,6 +5,8 @@
 export const WEIGHTS = {
   /** Added to a word's rarity, for none, one and two slips in it. */
   nameSlips: [0, -2.5, -4],
+  /** The most that a second agreeing word in one box adds. */
+  furtherNameWord: 1.5,
   extraNameWords: -1,
   otherFamilyName: -7,
 
@@ -24,8 +26,8 @@ export const WEIGHTS = {
   sameVillage: 5,
   samePhone: 9,
   sameId: 12,
-  otherVillage: -3,
-  otherPhone: -1.5,
+  otherVillage: -4,
+  otherPhone: -2.5,
   otherId: -8,
   idSlip: 5,
   otherSite: -0.5,
@@ -44,4 +46,4 @@ export const MOST_HOLDERS_OF_AN_ID = 3;
 export const UNSEEN_PEOPLE = 300;
 
 /** To warn, the evidence must outweigh the number of people who could match by chance, by this many bits. */
-export const MARGIN = 2.5;
+export const MARGIN = 2.25;

@@ -10,7 +10,7 @@ import {
 import type { Birth } from './age';
 import { daysBetween, type CalendarDate } from './calendar';
 import { exactKeyOf, identityOf, TRAITS, wordsIn, type Identified, type Identity } from './identity';
-import { compareNames } from './nameAgreement';
+import { compareNames, type WordPair } from './nameAgreement';
 import { editsBetween } from './spelling';
 
 /** A way in which two records agree. */
@@ -27,7 +27,7 @@ export type MatchReason =
 
 export type Registration = Identity & { siteId: string };
 
-/** How many people on the phone have each trait. One that is left out has none. */
+/** How many people on the phone have each trait. */
 export type Census = ReadonlyMap<string, number>;
 
 export interface Evidence {
@@ -49,7 +49,8 @@ export function sameIdentity(a: Identified, b: Identified): boolean {
 }
 
 const peopleIn = (census: Census): number => (census.get(TRAITS.anyone) ?? 0) + UNSEEN_PEOPLE;
-const rarity = (trait: string, census: Census): number => Math.log2(peopleIn(census) / (census.get(trait) ?? 1));
+const holders = (trait: string, census: Census): number => census.get(trait) ?? 1;
+const rarity = (trait: string, census: Census): number => Math.log2(peopleIn(census) / holders(trait, census));
 
 /** An estimate of 30 means 30 and some months. */
 function yearsOld({ bornOn, estimated }: Birth, today: CalendarDate): number {
@@ -81,16 +82,34 @@ function weighBirths(a: Birth | null, b: Birth | null, today: CalendarDate): Fin
   return [WEIGHTS.sameAge, gap * tolerance < 1 ? 'same_age' : 'near_age'];
 }
 
+function weighPair({ words, slips }: WordPair, census: Census): number {
+  const counts = words.map((word) => holders(TRAITS.name(word), census));
+  // A misspelling of a common name says no more than the name; and the more people bear it, the less it is a slip.
+  const asName = Math.log2(peopleIn(census) / Math.max(...counts));
+  return Math.max(0, slips === 0 ? asName : asName + (WEIGHTS.nameSlips[slips] ?? 0) - Math.log2(Math.min(...counts)));
+}
+
+/** Words in one box often go together, as in Abdul Rahman, so only the rarest of them counts in full. */
+function weighPairs(pairs: WordPair[], census: Census): number {
+  const weighed = pairs.map((pair) => ({
+    boxes: pair.words.map(({ given }) => given).join(),
+    bits: weighPair(pair, census),
+  }));
+  return weighed
+    .sort((a, b) => b.bits - a.bits)
+    .map(({ boxes, bits }, at) =>
+      weighed.findIndex((other) => other.boxes === boxes) === at ? bits : Math.min(bits, WEIGHTS.furtherNameWord),
+    )
+    .reduce((sum, bits) => sum + bits, 0);
+}
+
 function weighNames(a: Identity, b: Identity, census: Census, today: CalendarDate): Finding {
   const { pairs, rest } = compareNames(wordsIn(a.nameKey), wordsIn(b.nameKey));
   const isChild = [a, b].some(({ birth }) => birth && yearsOld(birth, today) < YOUNGEST_TO_CHANGE_NAME);
   if (rest === 'other_person' || (rest === 'other_family_name' && isChild)) return RULED_OUT;
-  let weight = { none: 0, extra_words: WEIGHTS.extraNameWords, other_family_name: WEIGHTS.otherFamilyName }[rest];
-  for (const { words, slips } of pairs) {
-    // A misspelling of a common name is rare, and says no more than the name.
-    const commoner = Math.min(...words.map((word) => rarity(TRAITS.name(word), census)));
-    weight += Math.max(0, commoner + (WEIGHTS.nameSlips[slips] ?? 0));
-  }
+  const weight =
+    weighPairs(pairs, census) +
+    { none: 0, extra_words: WEIGHTS.extraNameWords, other_family_name: WEIGHTS.otherFamilyName }[rest];
   const same = rest === 'none' && pairs.every(({ words }) => words[0].spelling === words[1].spelling);
   return [weight, same ? 'same_name' : 'like_name'];
 }
@@ -144,11 +163,10 @@ export function weighMatch(
   const weight = findings.reduce((sum, [bits]) => sum + bits, 0);
   const reasons = findings.flatMap(([, reason]) => reason ?? []);
   const needed = Math.log2(peopleIn(census)) + MARGIN;
-  const holders = census.get(TRAITS.id(entered.idKey ?? '')) ?? 0;
   const exactKey = exactKeyOf(entered);
   const alwaysWarns =
     (exactKey !== null && exactKey === exactKeyOf(other)) ||
-    (reasons.includes('same_id') && holders <= MOST_HOLDERS_OF_AN_ID);
+    (reasons.includes('same_id') && holders(TRAITS.id(entered.idKey ?? ''), census) <= MOST_HOLDERS_OF_AN_ID);
   if (weight < needed && !alwaysWarns) return null;
   return { weight: Math.max(weight, needed), reasons };
 }

@@ -1,11 +1,11 @@
-import { LETTER_GROUPS, LETTER_RUNS, OPTIONAL_MARKS, SEQUENCES } from '@/data/letters';
+import { LETTER_GROUPS, LETTER_RUNS, OPTIONAL_MARKS, SEQUENCES, SHAPED_RUNS } from '@/data/letters';
 
 import { APOSTROPHES, HYPHENS, JOINERS } from './names';
 import { tidyLine, withAsciiDigits } from './text';
 
 export const DASHES = `${HYPHENS}\u2012-\u2015\u2212\uFF0D`;
 const LEFT_OUT = new RegExp(`[${OPTIONAL_MARKS}]|[.${APOSTROPHES}${JOINERS}${DASHES}]`, 'gu');
-const WORD_BREAK = new RegExp(`[,./()\u060C\u3001${DASHES}]+`);
+const WORD_BREAK = new RegExp(`[,./()\u060C\u3001\uFF0C${DASHES}]+`);
 const NOT_ASCII = /[^ -~]/gu;
 
 const letterAfter = (first: string, steps: number): string => String.fromCharCode(first.charCodeAt(0) + steps);
@@ -13,6 +13,9 @@ const letterAfter = (first: string, steps: number): string => String.fromCharCod
 const PLAIN_LETTERS = new Map<string, string>();
 for (const [first, plain, length] of LETTER_RUNS) {
   for (let at = 0; at < length; at += 1) PLAIN_LETTERS.set(letterAfter(first, at), letterAfter(plain, at));
+}
+for (const [first, letters] of SHAPED_RUNS) {
+  Array.from(letters).forEach((plain, at) => PLAIN_LETTERS.set(letterAfter(first, at), plain));
 }
 for (const [plain = '', letters = ''] of LETTER_GROUPS.split(' ').map((group) => group.split(':'))) {
   for (const letter of letters) PLAIN_LETTERS.set(letter, plain);
@@ -40,10 +43,8 @@ function halfNa(nasal: string): string {
  */
 export function fold(text: string): string {
   const letters = withAsciiDigits(tidyLine(text.replace(/\u1361/g, ' ')))
-    // NFKD would make a space of an acute that stands for an apostrophe.
-    .replace(/´/g, '')
-    .normalize('NFKD')
     .toLowerCase()
+    .normalize('NFD')
     .replace(LEFT_OUT, '')
     .replace(/ŋg/g, 'ng')
     .replace(NOT_ASCII, (letter) => PLAIN_LETTERS.get(letter) ?? letter)

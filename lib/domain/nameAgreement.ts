@@ -1,6 +1,6 @@
 // Compares two names as sets of words, whichever box each word was typed in.
 import type { NameWord } from './identity';
-import { consonantsOf, slipsBetween, soundOf } from './spelling';
+import { consonantsOf, editsBetween, slipsBetween, soundOf } from './spelling';
 
 export interface WordPair {
   words: [NameWord, NameWord];
@@ -18,10 +18,12 @@ const LONGEST_RHYMING_NAME = 5;
 
 function slipsInName(a: NameWord, b: NameWord): number {
   const slips = slipsBetween(a, b);
+  if (slips !== 1) return slips;
   const short = a.given && b.given && a.sound.length === b.sound.length && a.sound.length <= LONGEST_RHYMING_NAME;
-  if (slips !== 1 || !short) return slips;
+  const letterDropped = a.spelling.length !== b.spelling.length && editsBetween(a.spelling, b.spelling, 1) === 1;
+  if (!short || letterDropped) return slips;
   const [ours, theirs] = [a, b].map(({ sound }) => Array.from(consonantsOf(sound)).sort().join(''));
-  return ours !== theirs && ours?.length === theirs?.length ? Infinity : slips;
+  return ours === theirs ? slips : Infinity;
 }
 
 /** Makes one word of each run of words that the other name has as one: Abdul Rahman, for Abdulrahman. */

@@ -1,12 +1,10 @@
 // A near search is a few exact ones: the query again, with words swapped for known names that are spelt nearly alike.
 import type { SearchTerm } from './search';
-import { slipsBetween, soundOf, UNSPACED, wordOf, type Word } from './spelling';
+import { SHORTEST_WITH_A_SLIP, slipsBetween, soundOf, UNSPACED, wordOf, type Word } from './spelling';
 
 /** For each term, the whole word that takes its place, or null where it stays as typed. */
 export type Respelling = (string | null)[];
 
-/** A shorter word is near too many names. */
-const SHORTEST_RESPELT = 3;
 /** No name is longer, and a draft's may be of any length. */
 const LONGEST_RESPELT = 30;
 const MOST_RESPELLINGS = 24;
@@ -15,16 +13,12 @@ const MOST_RESPELLINGS = 24;
 export function variantsOf(spelling: string): string[] {
   if (spelling.length > LONGEST_RESPELT || UNSPACED.test(spelling)) return [];
   const letters = Array.from(soundOf(spelling));
-  const shortened = letters.length < SHORTEST_RESPELT ? [] : letters.map((_, at) => letters.toSpliced(at, 1));
+  const shortened = letters.length < SHORTEST_WITH_A_SLIP ? [] : letters.map((_, at) => letters.toSpliced(at, 1));
   return [...new Set([letters, ...shortened].map((variant) => variant.join('')))];
 }
 
-function respellable({ word }: SearchTerm): string | null {
-  return word !== null && word.length >= SHORTEST_RESPELT && !/\d/.test(word) ? word : null;
-}
-
 export function variantsSought(terms: SearchTerm[]): string[] {
-  return terms.flatMap((term) => variantsOf(respellable(term) ?? '')).filter(Boolean);
+  return terms.flatMap(({ word }) => (word === null ? [] : variantsOf(word)));
 }
 
 /** Grows with the slips and then, among equals, with the letters that only one of the spellings has. */
@@ -40,7 +34,7 @@ export function respell(terms: SearchTerm[], spellings: string[]): Respelling[] 
   // Sorted, so that equals come in the same order whichever store they are from.
   const known = [...spellings].sort().map(wordOf);
   let best: { words: Respelling; cost: number }[] = [{ words: [], cost: 0 }];
-  for (const typed of terms.map(respellable)) {
+  for (const { word: typed } of terms) {
     const word = typed === null ? null : wordOf(typed);
     const near = known.flatMap((other) =>
       // A name that contains the word is found as typed.

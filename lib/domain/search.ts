@@ -19,7 +19,7 @@ export interface SearchKeys {
 export interface SearchTerm {
   /** The record's search text must contain one of these… */
   needles: string[];
-  /** …or one of its joined names must start with this… */
+  /** …or one of its joined names must start with this, which may also be respelt… */
   word: string | null;
   /** …or its local ID must start with this. */
   idPrefix: string | null;
@@ -47,6 +47,8 @@ const MAX_QUERY_LENGTH = 130;
 const MAX_TERMS = 12;
 
 const digitsIn = (text: string): string => withAsciiDigits(text).replace(/\D/g, '');
+/** A shorter word can hardly be two names joined, and is near too many. */
+const isLongWord = (word: string): boolean => Array.from(word).length >= 3 && !/\d/.test(word);
 /** ID numbers are kept in capitals, so that the letters of a name don't find them. */
 const inCapitals = (text: string): string => text.replace(/[a-z]+/g, (letters) => letters.toUpperCase());
 
@@ -100,7 +102,7 @@ function termsOf(token: string, queryHasDigits: boolean): SearchTerm[] {
   const mayBeId = (word: string): boolean => queryHasDigits || word.length >= SHORTEST_ID_OF_LETTERS;
   return searchWords(token).map((word) => {
     const asId = mayBeId(word) ? inCapitals(word) : word;
-    return { needles: [...new Set([word, asId])], word, idPrefix, core: word };
+    return { needles: [...new Set([word, asId])], word: isLongWord(word) ? word : null, idPrefix, core: word };
   });
 }
 

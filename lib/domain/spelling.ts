@@ -53,7 +53,7 @@ export function wordOf(spelling: string): Word {
   return { spelling, sound: soundOf(spelling) };
 }
 
-const SHORTEST_WITH_A_SLIP = 3;
+export const SHORTEST_WITH_A_SLIP = 3;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 
 /** The edits between two texts, counted only up to `most`; Infinity beyond. Two letters swapped are one edit. */
@@ -73,5 +73,8 @@ export function slipsBetween(a: Word, b: Word): number {
   const lengths = [a.sound.length, b.sound.length];
   if (Math.max(...lengths) < SHORTEST_WITH_A_SLIP || UNSPACED.test(a.spelling)) return Infinity;
   const most = Math.min(...lengths) < SHORTEST_WITH_TWO_SLIPS ? 1 : 2;
-  return Math.min(editsBetween(a.sound, b.sound, most), editsBetween(a.spelling, b.spelling, most));
+  const inSpelling = editsBetween(a.spelling, b.spelling, most);
+  // Sounds are coarse already, so they must begin alike: otherwise Mary would be one slip from Ali.
+  const beginAlike = consonantsOf(a.sound.charAt(0)) === consonantsOf(b.sound.charAt(0));
+  return beginAlike ? Math.min(inSpelling, editsBetween(a.sound, b.sound, most)) : inSpelling;
 }

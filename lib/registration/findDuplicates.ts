@@ -2,6 +2,7 @@ import type { CalendarDate } from '@/lib/domain/calendar';
 import { isPlausible, weighMatch, type MatchReason } from '@/lib/domain/duplicates';
 import { identityOf, traitsOf } from '@/lib/domain/identity';
 import type { Patient } from '@/lib/domain/patient';
+import { personIdOf } from '@/lib/domain/returnVisit';
 import type { Viewer } from '@/lib/domain/session';
 import type { Repository } from '@/lib/storage/repository';
 
@@ -25,9 +26,7 @@ export async function findDuplicates(
   const entered = { ...identityOf(patient), siteId: patient.siteId };
   const others = (await matching.candidates(entered)).filter(
     (other) =>
-      other.localId !== patient.localId &&
-      other.person !== (patient.personId ?? patient.localId) &&
-      isPlausible(entered, other, today),
+      other.localId !== patient.localId && other.person !== personIdOf(patient) && isPlausible(entered, other, today),
   );
   if (others.length === 0) return [];
 

@@ -12,7 +12,7 @@ import { each } from './each';
 import { patients } from './schema/patients';
 import { addToSearchIndex, removeFromSearchIndex, wordGram, type Indexed } from './searchIndex';
 
-const REBUILT_AT_ONCE = 256;
+const REBUILT_AT_ONCE = 2048;
 
 const { seq, localId, personId, createdBy, sexCode, villageCode, idDocTypeCode, bornOn, bornEstimated } = patients;
 const { nameKey, phoneKey, idKey, searchText, joinedNames } = patients;
@@ -43,7 +43,7 @@ export function hasSameKeys(old: KeyedRow, row: KeyedRow): boolean {
 
 function matchKeyRows(rows: KeyedRow[]): SQL {
   const entries = rows.flatMap((row) => matchKeysOf(toIdentity(row)).map((key) => [key, row.bornOn ?? '', row.seq]));
-  return sql`SELECT value ->> 0, value ->> 1, value ->> 2 FROM ${each(entries)}`;
+  return sql`SELECT value ->> 0, value ->> 1, value ->> 2 FROM ${each(entries)} ORDER BY 1`;
 }
 
 function variantRows(rows: KeyedRow[]): SQL {

@@ -6,10 +6,11 @@ import type { Announce } from '../change';
 import type { PatientRepository } from '../repository/patients';
 import type { Database } from './connection';
 import { each } from './each';
-import { addKeys, hasSameKeys, keyColumnsOf, keyedRow, rebuildPatientKeys, removeKeys } from './patientKeys';
+import { addKeys, hasSameKeys, keyColumnsOf, keyedRow, removeKeys } from './patientKeys';
 import { selectPatients } from './patientRows';
 import { patients, statusEvents, vitalSigns } from './schema/patients';
 import { exactPage, nearRecords } from './search';
+import { changeOwnerInSearchIndex } from './searchIndex';
 import { selectSummaries } from './summaries';
 
 function visibleTo(viewer: Viewer): SQL | undefined {
@@ -90,8 +91,8 @@ export function sqlitePatients(db: Database, announce: Announce): PatientReposit
         .set({ createdBy: to })
         .where(eq(patients.createdBy, from))
         .returning({ localId: patients.localId });
-      if (changed.length === 0) return;
-      await rebuildPatientKeys(db);
+      if (changed.length === 0 || from === to) return;
+      await changeOwnerInSearchIndex(db, from, to);
       announce({ topic: 'records', localIds: changed.map(({ localId }) => localId) });
     },
   };

@@ -10,8 +10,10 @@ import type { Database } from './connection';
 import { each } from './each';
 import { gramsOfTerms, ownerGram, recordsWithGrams, wordGram } from './searchIndex';
 
-const MOST_GRAMS_TRIED = 10;
-const GRAMS_PER_RESPELLING = 4;
+/** Each gram costs a look-up in every block, and after the first few it rules out little. */
+const MOST_GRAMS_TRIED = 5;
+/** A respelling has one gram for each swapped word, and these for the rest of the query. */
+const SPARE_GRAMS = 2;
 const NO_END = Number.MAX_SAFE_INTEGER;
 
 function matches({ needles, word, idPrefix }: SearchTerm): SQL | undefined {
@@ -27,6 +29,8 @@ function allOf(owner: string | null, status: Status | null, conditions: (SQL | u
   return and(ofOwner, status ? sql`status = ${status}` : undefined, ...conditions) ?? sql`true`;
 }
 
+const gramsOfOwner = (owner: string | null): string[] => (owner === null ? [] : [ownerGram(owner)]);
+
 const listedBy = (status: Status | null): string =>
   `patients INDEXED BY ${status ? 'patients_listed_by_status' : 'patients_listed'}`;
 
@@ -41,11 +45,21 @@ export function scannedPage(owner: string | null, { terms, status, before, limit
 
 export function exactPage(owner: string | null, query: PageQuery): SQL {
   const { terms, status, before, limit, localIds } = query;
-  const grams = [...(owner === null ? [] : [ownerGram(owner)]), ...gramsOfTerms(terms)].slice(0, MOST_GRAMS_TRIED);
+  const grams = [...gramsOfOwner(owner), ...gramsOfTerms(terms)].slice(0, MOST_GRAMS_TRIED);
   if (grams.length === 0 || localIds) return scannedPage(owner, query);
   const condition = allOf(owner, status, terms.map(matches));
   const bound = grams.map((gram) => sql`${gram}`);
   return sql`${recordsWithGrams(bound, listedBy(status), condition, before ?? NO_END)} LIMIT ${limit}`;
+}
+
+/** The names on the phone that have one of the variants, each with the number of blocks in which it occurs. */
+async function namesWith(db: Database, variants: string[]): Promise<Map<string, number>> {
+  if (variants.length === 0) return new Map();
+  return new Map(
+    await db.values<[string, number]>(sql`
+      SELECT word, (SELECT count(*) FROM search_grams WHERE gram = ${wordGram('')} || word)
+      FROM (SELECT DISTINCT word FROM ${each(variants)} CROSS JOIN name_variants ON variant = value)`),
+  );
 }
 
 /** Best first. */
@@ -55,36 +69,35 @@ export async function nearRecords(
   { search, status, limit }: NearQuery,
 ): Promise<number[]> {
   const terms = parseSearch(search);
-  const variants = variantsSought(terms);
-  if (variants.length === 0) return [];
-  const known = await db.values<[string]>(
-    sql`SELECT DISTINCT word FROM ${each(variants)} CROSS JOIN name_variants ON variant = value`,
-  );
-  const respellings = respell(terms, known.flat());
+  const blocks = await namesWith(db, variantsSought(terms));
+  const respellings = respell(terms, [...blocks.keys()]);
   if (respellings.length === 0) return [];
 
-  // One query serves every respelling, as a row of its grams and a bit for each term that stays as typed.
-  const width = Math.max(GRAMS_PER_RESPELLING, terms.length);
+  // One query serves every respelling, as a row: a bit for each term that stays as typed, then the grams to try.
+  const gramColumns = Array.from({ length: terms.length + SPARE_GRAMS }, (_, at) => `gram${at}`);
   const rowOf = (words: Respelling): unknown[] => {
+    const rarestFirst = words
+      .filter((word) => word !== null)
+      .sort((a, b) => (blocks.get(a) ?? 0) - (blocks.get(b) ?? 0));
+    const asTyped = terms.filter((_, at) => words[at] === null);
     const grams = [
-      ...words.flatMap((word) => (word === null ? [] : wordGram(word))),
-      ...gramsOfTerms(terms.filter((_, at) => words[at] === null)),
-      ...(owner === null ? [] : [ownerGram(owner)]),
+      ...rarestFirst.map(wordGram),
+      ...gramsOfTerms(asTyped).slice(0, SPARE_GRAMS),
+      ...gramsOfOwner(owner),
     ];
     const kept = words.reduce((bits, word, at) => (word === null ? bits | (1 << at) : bits), 0);
-    return [kept, ...Array.from({ length: width }, (_, at) => grams[at % grams.length])];
+    return [kept, ...gramColumns.map((_, at) => grams[at % grams.length])];
   };
-  const columns = ['kept', ...Array.from({ length: width }, (_, at) => `gram${at}`)];
+  const columns = ['kept', ...gramColumns].map((name, at) => `value ->> ${at} AS ${name}`);
   const condition = allOf(owner, status, [
     ...terms.map((term, at) => or(sql.raw(`NOT kept & ${1 << at}`), matches(term))),
     sql`NOT (${and(...terms.map(matches))})`,
   ]);
-  const found = recordsWithGrams(columns.slice(1).map(sql.raw), listedBy(status), condition, NO_END);
+  const found = recordsWithGrams(gramColumns.map(sql.raw), listedBy(status), condition, NO_END);
+  // CROSS JOIN takes the respellings in their order, and stops at the limit. ORDER BY would have it try them all.
   const rows = await db.values<[number]>(sql`
-    WITH respelling AS MATERIALIZED (
-      SELECT key AS rank, ${sql.raw(columns.map((name, at) => `value ->> ${at} AS ${name}`).join(', '))}
-      FROM ${each(respellings.map(rowOf))})
-    SELECT rank, hit.seq FROM respelling CROSS JOIN patients hit WHERE hit.seq IN (${found} LIMIT ${limit})
-    ORDER BY rank, hit.seq DESC`);
-  return [...new Set(rows.map((row) => row.at(-1) ?? 0))].slice(0, limit);
+    WITH respelling AS MATERIALIZED (SELECT ${sql.raw(columns.join(', '))} FROM ${each(respellings.map(rowOf))})
+    SELECT DISTINCT value FROM respelling
+    CROSS JOIN json_each((SELECT json_group_array(seq) FROM (${found} LIMIT ${limit}))) LIMIT ${limit}`);
+  return rows.flat();
 }

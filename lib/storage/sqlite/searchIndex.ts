@@ -30,11 +30,12 @@ export const ownerGram = (userId: string): string => `owner:${userId}`;
 export const wordGram = (word: string): string => `word:${word}`;
 
 function gramsOf({ localId, createdBy, nameKey, searchText, joinedNames }: Indexed): string[] {
-  const ofText = `${searchText.toLowerCase()}${joinedNames}`
+  const ofText = searchText
+    .toLowerCase()
     .split(/[ -]/)
     .flatMap((word) => [1, 2, LONGEST_GRAM].flatMap((length) => runsOf(word, length)));
-  const whole = [ownerGram(createdBy), ...spellingsIn(nameKey).map(wordGram)];
-  return [...new Set([...ofText, ...runsOf(shortId(localId), LONGEST_GRAM), ...whole])];
+  const ofLongTerms = [...spellingsIn(joinedNames), shortId(localId)].flatMap((text) => runsOf(text, LONGEST_GRAM));
+  return [...new Set([...ofText, ...ofLongTerms, ownerGram(createdBy), ...spellingsIn(nameKey).map(wordGram)])];
 }
 
 /** In SQL, because JavaScript's bit operators stop at 32. */
@@ -43,8 +44,8 @@ const bitOf = (seq: string): string => `(1 << (${seq} % ${BLOCK_SIZE}))`;
 export async function addToSearchIndex(db: Database, records: Indexed[]): Promise<void> {
   const gramsBySeq = JSON.stringify(Object.fromEntries(records.map((record) => [record.seq, gramsOf(record)])));
   await db.run(sql`
-    INSERT INTO search_grams SELECT gram.value, record.key / ${sql.raw(`${BLOCK_SIZE}, ${bitOf('record.key')}`)}
-    FROM json_each(${gramsBySeq}) record, json_each(record.value) gram WHERE true
+    INSERT INTO search_grams SELECT gram.value, record.key / ${sql.raw(`${BLOCK_SIZE}, sum(${bitOf('record.key')})`)}
+    FROM json_each(${gramsBySeq}) record, json_each(record.value) gram WHERE true GROUP BY 1, 2
     ON CONFLICT (gram, block) DO UPDATE SET bits = bits | excluded.bits`);
 }
 
@@ -52,6 +53,13 @@ export async function removeFromSearchIndex(db: Database, record: Indexed): Prom
   const its = sql`block = ${Math.floor(record.seq / BLOCK_SIZE)} AND gram IN (SELECT value FROM ${each(gramsOf(record))})`;
   await db.run(sql`UPDATE search_grams SET bits = bits & ~${sql.raw(bitOf(String(record.seq)))} WHERE ${its}`);
   await db.run(sql`DELETE FROM search_grams WHERE bits = 0 AND ${its}`);
+}
+
+export async function changeOwnerInSearchIndex(db: Database, from: string, to: string): Promise<void> {
+  await db.run(sql`
+    INSERT INTO search_grams SELECT ${ownerGram(to)}, block, bits FROM search_grams WHERE gram = ${ownerGram(from)}
+    ON CONFLICT (gram, block) DO UPDATE SET bits = bits | excluded.bits`);
+  await db.run(sql`DELETE FROM search_grams WHERE gram = ${ownerGram(from)}`);
 }
 
 /** Grams that every match has. The terms take turns, since two words rule out more than one word's halves. */

@@ -1,48 +1,53 @@
-import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 
-import { byField, VITAL_FIELDS, type VitalName } from '@/lib/domain/fields';
+import { VITAL_NAMES, type Measurements } from '@/lib/domain/fields';
 import { parseStoredForm } from '@/lib/domain/formText';
 import { countFlags, type PatientSummary, type Sequenced } from '@/lib/domain/patient';
 
-import type { Database } from './connection';
-import { birthColumns, toBirth } from './patientRows';
-import { patients, vitalSigns } from './schema/patients';
+import { StoreError } from '../storeError';
+import type { Database, SqlValue } from './connection';
+import { toBirth } from './patientRows';
+import type { patients } from './schema/patients';
 
-const summaryColumns = {
-  seq: patients.seq,
-  localId: patients.localId,
-  givenName: patients.givenName,
-  familyName: patients.familyName,
-  sexCode: patients.sexCode,
-  villageCode: patients.villageCode,
-  birth: birthColumns,
-  draftText: patients.draftText,
-  createdAt: patients.createdAt,
-  status: patients.status,
-  age: {
-    dateOfBirth: patients.dateOfBirth,
-    estimatedAgeYears: patients.estimatedAgeYears,
-    estimatedAgeMonths: patients.estimatedAgeMonths,
-  },
-  vitals: {
-    // First, since Drizzle tells a missing row by its first column.
-    takenAt: vitalSigns.takenAt,
-    ...(byField(VITAL_FIELDS, ({ name }) => vitalSigns[name]) as Pick<typeof vitalSigns, VitalName>),
-  },
-};
+// prettier-ignore
+const NAMES = [
+  'seq', 'localId', 'givenName', 'familyName', 'sexCode', 'villageCode', 'draftText', 'createdAt', 'status', 'bornOn',
+  'bornEstimated', 'dateOfBirth', 'estimatedAgeYears', 'estimatedAgeMonths', 'takenAt', ...VITAL_NAMES,
+] as const;
+const COLUMNS = sql.raw(NAMES.map(toSnakeCase).join(', '));
 
-/** The list's rows for the `seq` values that `found` selects, newest first. Flags are not stored, so none goes stale. */
+type Row = Pick<typeof patients.$inferSelect & Measurements & { takenAt: string | null }, (typeof NAMES)[number]>;
+
+function toSummary(values: SqlValue[]): Sequenced<PatientSummary> {
+  const named: Record<string, unknown> = {};
+  NAMES.forEach((name, at) => (named[name] = values[at]));
+  const row = named as Row;
+  const { seq, localId, givenName, familyName, sexCode, villageCode, createdAt, status, bornOn, takenAt } = row;
+  if (takenAt === null) throw new StoreError('damaged');
+  return {
+    seq,
+    localId,
+    givenName,
+    familyName,
+    sexCode,
+    villageCode,
+    createdAt,
+    status,
+    birth: toBirth({ bornOn, estimated: Boolean(row.bornEstimated), months: row.estimatedAgeMonths }),
+    // Flags are not stored, so none goes stale when the normal bands are edited.
+    flagCount: countFlags(row, { ...row, takenAt }),
+    draftText: row.draftText === null ? null : parseStoredForm(row.draftText),
+  };
+}
+
+/**
+ * The list's rows for the `seq` values that `found` selects, newest first. This runs on every keystroke, and Drizzle's
+ * own mapping of rows took longer than the search.
+ */
 export async function selectSummaries(db: Database, found: SQL): Promise<Sequenced<PatientSummary>[]> {
-  const rows = await db
-    .select(summaryColumns)
-    .from(patients)
-    .leftJoin(vitalSigns, eq(vitalSigns.patientSeq, patients.seq))
-    .where(inArray(patients.seq, sql`(${found})`))
-    .orderBy(desc(patients.seq));
-  return rows.map(({ age, vitals, birth, draftText, ...rest }) => ({
-    ...rest,
-    birth: toBirth(birth),
-    flagCount: vitals ? countFlags(age, vitals) : 0,
-    draftText: draftText === null ? null : parseStoredForm(draftText),
-  }));
+  const rows = await db.values<SqlValue[]>(sql`
+    SELECT ${COLUMNS} FROM patients LEFT JOIN vital_signs ON patient_seq = seq
+    WHERE seq IN (${found}) ORDER BY seq DESC`);
+  return rows.map(toSummary);
 }

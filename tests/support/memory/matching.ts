@@ -1,5 +1,6 @@
 import { identityOf, matchKeysOf, traitsOf } from '@/lib/domain/identity';
 import type { Patient } from '@/lib/domain/patient';
+import { personIdOf } from '@/lib/domain/returnVisit';
 import { searchKeysOf, type SearchKeys, type SearchTerm } from '@/lib/domain/search';
 import { NEAREST_PER_KEY, type MatchingRepository, type Visit } from '@/lib/storage/repository/matching';
 
@@ -17,7 +18,7 @@ export function matchesTerm(patient: Patient, { needles, word, idPrefix }: Searc
   );
 }
 
-const visitOf = ({ localId, personId }: Patient): Visit => ({ localId, person: personId ?? localId });
+const visitOf = (patient: Patient): Visit => ({ localId: patient.localId, person: personIdOf(patient) });
 
 export function memoryMatching(state: MemoryState): MatchingRepository {
   const records = (): Patient[] => state.rows.map(({ patient }) => patient);
