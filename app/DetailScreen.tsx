@@ -27,7 +27,7 @@ import { useToday } from '@/hooks/useToday';
 import { DETAIL_FIELDS } from '@/lib/domain/fields';
 import { fullName } from '@/lib/domain/names';
 import { summaryOf, type Patient } from '@/lib/domain/patient';
-import { identityOf, personIdOf, textOf } from '@/lib/domain/returnVisit';
+import { identityTextOf, personIdOf, textOf } from '@/lib/domain/returnVisit';
 import { isEditable } from '@/lib/domain/uploadState';
 import type { OpenedRecord } from '@/lib/registration/records';
 
@@ -94,7 +94,7 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
   }
 
   function newVisit(of: Patient, siteId: string): void {
-    open({ kind: 'new', siteId, filled: identityOf(of, today), personId: personIdOf(of) });
+    open({ kind: 'new', siteId, filled: identityTextOf(of, today), personId: personIdOf(of) });
   }
 
   return (

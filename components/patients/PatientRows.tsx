@@ -62,6 +62,7 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
   return (
     <FlatList
       ref={scroller}
+      testID="patient-list"
       data={state?.rows}
       keyExtractor={({ localId }) => localId}
       renderItem={({ item }) => <PatientRow patient={item} onOpen={onOpen} />}

@@ -37,7 +37,7 @@ export function householdOf(record: Patient): Partial<FormText> {
 }
 
 /** An estimate has grown since it was entered. */
-export function identityOf(record: Patient, today: CalendarDate): Partial<FormText> {
+export function identityTextOf(record: Patient, today: CalendarDate): Partial<FormText> {
   const identity = only(FIELDS_OF_STEP.identity, textOf(record));
   const age = ageOn(record.birth, today);
   if (!age?.estimated) return identity;

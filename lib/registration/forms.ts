@@ -4,7 +4,7 @@ import { BLANK_FORM, hasTypedVital, inputsOf, parseStoredForm, type FormText } f
 import type { Patient } from '@/lib/domain/patient';
 import type { FormProblems, ProblemPlace } from '@/lib/domain/readForm';
 import { rejectedFields } from '@/lib/domain/rejection';
-import { canContinueIn, identityOf, personIdOf, textOf, withKnownIdentity } from '@/lib/domain/returnVisit';
+import { canContinueIn, identityTextOf, personIdOf, textOf, withKnownIdentity } from '@/lib/domain/returnVisit';
 import type { Viewer } from '@/lib/domain/session';
 import type { Timestamp } from '@/lib/domain/time';
 import { isEditable } from '@/lib/domain/uploadState';
@@ -129,7 +129,7 @@ export function createForms(dependencies: Dependencies, holds: Holds): Forms {
       const mayContinue = editor.subject === 'new' && canContinueIn(match, typed, today);
       const ofMatch = mayContinue ? await open(editor.target.viewer, { kind: 'edit', localId: match.localId }) : null;
       const next = ofMatch ?? editor;
-      next.type(withKnownIdentity(typed, ofMatch?.opening ?? { ...BLANK_FORM, ...identityOf(match, today) }));
+      next.type(withKnownIdentity(typed, ofMatch?.opening ?? { ...BLANK_FORM, ...identityTextOf(match, today) }));
       next.confirm('identity');
       if (!ofMatch) {
         editor.set({ personId: personIdOf(match) });

@@ -37,6 +37,9 @@ function layoutFaults() {
     const frame = (element.closest('[role=button], [role=radio], [role=tab]') ?? root).getBoundingClientRect();
     const outside =
       box.left < frame.left - 1 || box.right > frame.right + 1 || (!scroller && box.bottom > innerHeight + 1);
+    // Rows and the form's heading shorten a name with an ellipsis.
+    const style = getComputedStyle(element);
+    if (style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none') continue;
     if (outside || element.scrollWidth > element.clientWidth + 1) faults.push(`cut off: ${name(element)}`);
     for (const other of texts.filter((text) => text.scroller === scroller && !text.element.contains(element))) {
       const across = Math.min(box.right, other.box.right) - Math.max(box.left, other.box.left);
@@ -64,6 +67,7 @@ async function check(app, screen, landmark) {
 
 for (const viewport of [
   { width: 360, height: 640 },
+  { width: 360, height: 352 },
   { width: 320, height: 568 },
 ]) {
   test.describe(`at ${viewport.width} x ${viewport.height}`, () => {
@@ -88,7 +92,7 @@ for (const viewport of [
       await check(app, 'Administrative', app.field('Notes'));
       await app.fill({ Weight: '70kg5', Temperature: '39', Systolic: '150', Diastolic: '95' });
       await check(app, 'Vitals', app.text('High – recheck'));
-      await app.tab('Identity').click();
+      await app.goToStep('Identity');
       await app.tap('Back');
       await check(app, 'Keep a draft', app.dialog());
       await app.page.waitForTimeout(500);
@@ -107,6 +111,9 @@ for (const viewport of [
       await app.fill(patient(RIGHT_TO_LEFT, { 'Family name': 'בן־דוד', ...BORN }));
       await app.submit();
       await check(app, 'List', app.row(RIGHT_TO_LEFT));
+      await app.tap('Today');
+      await check(app, 'Today', app.dialog().getByText('2 patients'));
+      await app.answer('Close');
       await app.tab('Sync').click();
       await app.tap('Upload now');
       await check(app, 'Sync Center', app.text('2 failed'));

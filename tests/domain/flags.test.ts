@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { ageOn, birthFrom } from '@/lib/domain/age';
-import { flagFor } from '@/lib/domain/flags';
+import { byField, VITAL_FIELDS } from '@/lib/domain/fields';
+import { flagFor, flagsOf } from '@/lib/domain/flags';
 
 const TODAY = '2027-01-06';
 const bornOn = (date) => ageOn({ bornOn: date, estimated: false }, TODAY);
@@ -47,3 +48,18 @@ test('with no age, only temperature and SpO₂ are flagged', () => {
   expect(flagFor('pulseBpm', 240, null)).toBeNull();
   expect(flagFor('temperatureC', 39, estimated(30))).toEqual({ level: 'high', forAge: false });
 });
+
+test.each(['2027-01-06', '2027-03-01', '2027-03-31'])(
+  'on %s, 55 breaths is normal at about 1 month and amber at 2',
+  (day) => {
+    const flags = (estimatedAgeMonths, changes) =>
+      flagsOf(
+        { dateOfBirth: null, estimatedAgeYears: 0, estimatedAgeMonths },
+        { ...byField(VITAL_FIELDS, () => null), ...changes },
+        day,
+      );
+    expect(flags(1, { respRate: 55 })).toEqual({});
+    expect(flags(2, { respRate: 55 })).toEqual({ respRate: { level: 'high', forAge: true } });
+    expect([0, 1].map((months) => flags(months, { systolic: 65 }).systolic?.level)).toEqual([undefined, 'low']);
+  },
+);

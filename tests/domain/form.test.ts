@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { formatAge } from '@/constants/strings/dates';
-import { problemMessage } from '@/constants/strings/problems';
+import { problemMessage, whatIsLacking } from '@/constants/strings/problems';
 import { ageOn, birthFrom } from '@/lib/domain/age';
 import { VITAL_NAMES } from '@/lib/domain/fields';
 import { fullName } from '@/lib/domain/names';
@@ -218,4 +218,47 @@ test('notes hold 2,000 characters and an ID number 64', () => {
     notes: 'too_long',
     idDocNumber: 'too_long',
   });
+});
+
+test.each([
+  ['O`Neill', "O'Neill"],
+  ['O´Neill', "O'Neill"],
+  ['Jean–Paul', 'Jean-Paul'],
+  ['አበበ፡በቀለ', 'አበበ በቀለ'],
+  ['—', '-'],
+])('the name %s is stored as %s', (familyName, stored) => {
+  expect(read({ familyName })).toMatchObject({ details: { familyName: stored } });
+  expect(codes({ familyName })).toEqual({});
+});
+
+test.each([
+  [born('', '', '1982'), 45, null],
+  [{ ...born('', '', '1982'), estimatedAgeYears: '40' }, 45, null],
+  [born('', '3', '1982'), 44, null],
+  [born('', '11', '2026'), 0, 2],
+])('%j offers the estimate that it gives', (text, years, months) => {
+  expect(read(text).problems).toEqual({ birthYear: { code: 'year_only', years, months } });
+});
+
+test.each([born('5', '4', '2055'), born('', '', '2055'), born('5', '4', '2540'), born('5', '4', '1403')])(
+  '%j says that the year must be Gregorian',
+  (text) => expect(problemMessage('birthYear', read(text).problems.birthYear)).toContain('must be Gregorian'),
+);
+
+test.each([
+  ['0', '11', {}],
+  ['1', '0', {}],
+  ['0', '12', { estimatedAgeMonths: 'out_of_range' }],
+  ['2', '3', { estimatedAgeMonths: 'months_not_for_age' }],
+])('an estimate of %s years and %s months gives %j', (estimatedAgeYears, estimatedAgeMonths, expected) => {
+  expect(codes({ estimatedAgeYears, estimatedAgeMonths })).toEqual(expected);
+});
+
+test('a draft says what it lacks', () => {
+  const lacking = (changes) => whatIsLacking(read(changes).problems, Infinity);
+  expect(lacking({})).toBeNull();
+  expect(lacking({ temperatureC: '' })).toBe('Needs vitals');
+  expect(lacking({ estimatedAgeYears: '', visitTypeCode: '', phone: '12' })).toBe(
+    'Needs age, visit type · Check phone',
+  );
 });
