@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
+import { useIsCovered } from '@/components/ui/overlays';
 import { STEPS, type Step } from '@/data/fields';
 import { FIELDS_OF_STEP, hasTypedVital } from '@/lib/domain/formText';
 import { placesOfStep, placesWith, stepsWith, type FormProblems, type ProblemPlace } from '@/lib/domain/readForm';
@@ -37,11 +38,17 @@ export function useFormSteps(editor: Editor, onLeaveIdentity: () => void): FormS
   const inputs = useRef(new Map<ProblemPlace, TextInput | null>());
   const { step } = position;
 
+  const covered = useIsCovered();
+  const arrivedAt = useRef<Position>(null);
+
   useEffect(() => {
+    // An input can't take the focus until the dialog over it has gone.
+    if (covered || arrivedAt.current === position) return;
+    arrivedAt.current = position;
     const input = position.place && inputs.current.get(position.place);
     if (input) input.focus();
     else Keyboard.dismiss();
-  }, [position]);
+  }, [position, covered]);
 
   function goTo(next: Step, place?: ProblemPlace): void {
     // Going back to check something is no reason to be told off for the step not yet done.

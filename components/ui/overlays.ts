@@ -19,8 +19,11 @@ export function useOverlay(): void {
   }, []);
 }
 
+export function useIsCovered(): boolean {
+  return useSyncExternalStore(changed.subscribe, () => openCount > 0);
+}
+
 /** Props that keep screen readers and the Tab key out of what a sheet or a dialog covers. */
 export function useCoveredProps(): ViewProps & { inert?: boolean } {
-  const covered = useSyncExternalStore(changed.subscribe, () => openCount > 0);
-  return covered ? { 'aria-hidden': true, inert: true } : {};
+  return useIsCovered() ? { 'aria-hidden': true, inert: true } : {};
 }

@@ -110,12 +110,7 @@ test('going back, or saving an edit, keeps the chip, the search and the place', 
   await app.rows().first().hover();
   await expect(async () => {
     await app.page.mouse.wheel(0, 56 * 10);
-    expect(
-      await app
-        .rows()
-        .first()
-        .evaluate((row) => -row.getBoundingClientRect().top),
-    ).toBeGreaterThan(56 * 26);
+    expect(await app.page.getByTestId('patient-list').evaluate((list) => list.scrollTop)).toBeGreaterThan(56 * 29);
   }).toPass();
   await app.page.waitForTimeout(500);
   const place = (await wholeRows(app)).map(({ localId }) => localId);

@@ -93,7 +93,7 @@ test.describe('taps', () => {
 function wholeLines() {
   const scrollerOf = (element) =>
     getComputedStyle(element).overflowY === 'auto' ? element : scrollerOf(element.parentElement);
-  const tops = [...document.querySelectorAll('input, textarea, [role=radio]')]
+  const tops = [...document.querySelectorAll('input, textarea, [role=radio], [aria-label="Change site"]')]
     .filter((input) => input.checkVisibility())
     .map((input) => [input.getBoundingClientRect(), scrollerOf(input.parentElement).getBoundingClientRect()])
     .filter(([input, frame]) => input.top >= frame.top - 0.5 && input.bottom <= frame.bottom + 0.5)
