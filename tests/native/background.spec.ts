@@ -1,0 +1,92 @@
+import { expect, jest, test } from '@jest/globals';
+
+import { until, freshWorld } from './support/app';
+import { PLATFORM } from './support/phone';
+
+const world = freshWorld();
+const { ReadableStream, Response, sleep } = globalThis.outside;
+
+// The numbers are each library's own.
+const { registered, results, deadline, systemLimit } = {
+  ios: {
+    registered: { taskType: 'backgroundFetch', options: { minimumInterval: 900 } },
+    results: { uploaded: 2, idle: 1, failed: 3 },
+    deadline: 25_000,
+    systemLimit: 30_000,
+  },
+  android: {
+    registered: { taskType: 'expo-background-task', options: { minimumInterval: 15 } },
+    results: { uploaded: 1, idle: 1, failed: 2 },
+    deadline: 8 * 60_000,
+    systemLimit: 10 * 60_000,
+  },
+}[PLATFORM];
+
+test('the task is scheduled with this system’s library, also on a phone that has the first release’s task', async () => {
+  const { app, phone } = world;
+  const taskName = 'upload-patients';
+  phone.scheduler.tasks.set(taskName, { taskName, taskType: 'backgroundFetch', options: { startOnBoot: true } });
+  app.open();
+  await until(() => expect([...phone.scheduler.tasks.values()]).toEqual([{ taskName, ...registered }]));
+});
+
+test('with the app closed and the screen locked, the task uploads once there is a network', async () => {
+  const { app, phone, uploaded } = world;
+  await app.startWithPending('Amina');
+  phone.keystore.state = 'locked';
+  expect([await phone.wake(), await uploaded()]).toEqual([results.idle, []]);
+  phone.radio.type = 'CELLULAR';
+  expect([await phone.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
+});
+
+test('at its deadline the task aborts its request, and ends only once the record is Pending again', async () => {
+  const { app, phone, uploaded } = world;
+  await app.startWithPending('Amina');
+  phone.radio.type = 'WIFI';
+  let batch, reply;
+  phone.radio.intercept = async (request) => {
+    if (!request.url.endsWith('/patients/batch')) return null;
+    batch = request;
+    return new Response(new ReadableStream({ start: (controller) => void (reply = controller) }));
+  };
+  const result = phone.wake();
+  const started = Date.now();
+  await until(() => expect(batch).toBeDefined());
+  // The reply drips in, so that nothing but the deadline can end it.
+  while (!batch.signal.aborted && Date.now() - started < systemLimit) {
+    reply.enqueue(Buffer.from(' '));
+    await sleep(1);
+    jest.advanceTimersByTime(1000);
+  }
+  expect(Date.now() - started).toBeGreaterThanOrEqual(deadline - 1000);
+  expect(batch.signal.aborted).toBe(true);
+
+  expect(await result).toBe(results.idle);
+  const [database] = phone.disk.connections;
+  expect(database.inTransaction).toBe(false);
+  expect(database.prepare('SELECT status, attempt_count FROM patients').raw().all()).toEqual([['pending', 0]]);
+
+  phone.radio.intercept = async () => null;
+  expect([await phone.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
+});
+
+test('the task and the screens share one connection, and send a record once', async () => {
+  const { app, phone } = world;
+  await app.startWithPending('Amina');
+  phone.setAppState('background');
+  phone.setNetwork('WIFI');
+  await phone.scheduler.run();
+  await app.seesRow('Amina', 'Uploaded');
+  expect(phone.disk.connections).toHaveLength(1);
+  expect(phone.radio.requests.filter(({ url }) => url.endsWith('/patients/batch'))).toHaveLength(1);
+});
+
+test('a task that meets a broken keystore fails, and the next one works', async () => {
+  const { app, phone, uploaded, logged } = world;
+  await app.startWithPending('Amina');
+  phone.radio.type = 'WIFI';
+  phone.keystore.state = 'broken';
+  expect([await phone.wake(), logged.splice(0)]).toEqual([results.failed, ['key_unavailable']]);
+  phone.keystore.state = 'working';
+  expect([await phone.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
+});

@@ -1,0 +1,66 @@
+import { expect, jest, test } from '@jest/globals';
+
+import { until, freshWorld } from './support/app';
+
+const world = freshWorld();
+
+test('the screen stays on in the form, and may sleep after it', async () => {
+  const { app, phone } = world;
+  await app.start();
+  expect(phone.awake.size).toBe(0);
+  await app.begin('Amina');
+  await until(() => expect(phone.awake.size).toBe(1));
+  await app.tap('Save draft');
+  await until(() => expect(phone.awake.size).toBe(0));
+});
+
+test('typing is kept as the app goes behind, though its timers stop and it is then killed', async () => {
+  const { app, phone } = world;
+  await app.start();
+  await app.begin('Nalwoga');
+  jest.clearAllTimers();
+  phone.setAppState('background');
+  const [database] = phone.disk.connections;
+  await until(() => expect(database.prepare('SELECT count(*) FROM unsaved_forms').pluck().get()).toBe(1));
+  await until(() => expect(database.inTransaction).toBe(false));
+  app.open();
+  await app.tap('Resume');
+  expect((await app.field('Given name')).props.value).toBe('Nalwoga');
+});
+
+test('a screen reader hears a field’s error, and that a record is saved', async () => {
+  const { app, phone } = world;
+  await app.start();
+  await app.register('Amina');
+  await until(() => expect(phone.spoken).toContainEqual('Amina Testperson is saved'));
+
+  await app.begin('Ruma2');
+  await app.tap('Submit');
+  await until(() => expect(phone.spoken).toContainEqual(expect.stringContaining('“2”')));
+});
+
+test('a dialog’s height is limited in dp, since iOS would measure a percentage against the dialog itself', async () => {
+  const { app, phone } = world;
+  await app.start();
+  await app.begin('Amina');
+  await app.tap('Back');
+  const limits = [];
+  for (let view = await app.find('button', 'Discard'); view; view = view.parent) {
+    if (typeof view.type === 'string') limits.push(phone.native.StyleSheet.flatten(view.props.style)?.maxHeight);
+  }
+  expect(limits.filter(Boolean)).toEqual([expect.any(Number)]);
+});
+
+test('the second half of a double tap presses nothing, and a later or farther tap does', async () => {
+  const { app } = world;
+  await app.start();
+  await app.touch('Register patient', { pageX: 300, pageY: 600, timestamp: 1000 });
+  await app.type('Given name', 'Amina');
+  await app.touch('Next', { pageX: 305, pageY: 598, timestamp: 1200 });
+  await app.field('Given name');
+  await app.goTo('Vitals');
+  await app.touch('Next', { pageX: 305, pageY: 598, timestamp: 1700 });
+  await app.field('Notes');
+  await app.touch('Back', { pageX: 40, pageY: 598, timestamp: 1800 });
+  await app.field('Temperature');
+});
