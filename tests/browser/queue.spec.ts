@@ -1,3 +1,4 @@
+import { SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { BATCH_ROUTE, patient } from './support/app';
 import { expect, test } from './support/fixtures';
 
@@ -12,11 +13,57 @@ test('a clock reset to 2010 is pointed out, and a draft still saves', async ({ a
   await expect(app.row('Amina')).toContainText('Draft');
 });
 
+test('a clock that jumps 10 years ahead, offline, is pointed out until the user vouches for it', async ({ app }) => {
+  await app.start();
+  await app.cutApi();
+  await app.context.clock.setSystemTime(Date.now() + 3652 * 86_400_000);
+  await app.page.reload();
+  await app.tap('Continue offline');
+  await expect(app.banner()).toContainText('clock looks wrong');
+  await app.tap('The clock is right');
+  await expect(app.banner()).not.toContainText('clock looks wrong');
+});
+
+test('the banner is one line of 32 px with a colleague’s records and a draft, also on a narrow phone', async ({ app }) => {
+  await app.start();
+  await app.context.route(BATCH_ROUTE, (route) => route.abort());
+  await app.register(patient('Amina'));
+  await app.switchUser(SECOND_REGISTRAR);
+  await app.pickSite();
+  await app.goOffline();
+  await app.begin({ 'Given name': 'Baraka' });
+  await app.tap('Save draft');
+  await expect(app.banner()).toContainText(/Offline · 1 pending \(a colleague’s\) · 1 draft.*Lists \d\d:\d\d/);
+  for (const width of [360, 320]) {
+    await app.page.setViewportSize({ width, height: 568 });
+    await expect.poll(() => app.banner().boundingBox()).toMatchObject({ x: 0, width, height: 32 });
+  }
+});
+
+test('a different registry gets old records only when a supervisor sends everything again', async ({ app, server }) => {
+  await app.start(SUPERVISOR);
+  await app.register(patient('Amina'));
+  await app.leaveAndReturn();
+  await expect(app.row('Amina')).toContainText('Uploaded');
+  await server.db.deleteFrom('patients').execute();
+  await server.db.updateTable('registryIdentity').set({ id: 'another' }).execute();
+  await app.tab('Sync').click();
+  await app.tap('Upload now');
+  await expect(app.banner()).toContainText('1 record went to a different registry');
+  expect(await server.exportPatients()).toEqual([]);
+  await app.tap('Send everything again');
+  await app.answer('Send');
+  await expect.poll(server.exportPatients).toMatchObject([{ givenName: 'Amina' }]);
+  await expect(app.banner()).not.toContainText('different registry');
+  await expect(app.text('Sent again')).toBeVisible();
+});
+
 test.describe('the server stores a record and its reply is lost', () => {
   test.beforeEach(async ({ app, server }) => {
     await app.start();
     await app.context.route(BATCH_ROUTE, (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await app.register(patient('Amina', { Pulse: '72' }));
+    await app.leaveAndReturn();
     await expect(app.row('Amina')).toContainText('Failed');
     expect(await server.exportPatients()).toMatchObject([{ vitals: { pulseBpm: 72 } }]);
   });
@@ -24,9 +71,10 @@ test.describe('the server stores a record and its reply is lost', () => {
   test('then an edit: one row, with the edit', async ({ app, server }) => {
     await app.edit('Amina', { Pulse: '92' });
     await expect(app.button('Save draft')).toHaveCount(0);
-    await app.submit();
-    await expect(app.row('Amina')).toContainText('Uploaded');
-    expect(await server.exportPatients()).toMatchObject([{ vitals: { pulseBpm: 92 } }]);
+    await app.tap('Submit');
+    await expect(app.button('Submit')).toHaveCount(0);
+    await app.leaveAndReturn();
+    await expect.poll(server.exportPatients).toMatchObject([{ vitals: { pulseBpm: 92 } }]);
   });
 
   test('then a delete: it leaves the export', async ({ app, server }) => {

@@ -32,6 +32,17 @@ const CLOCK_JUMPS = [
   10 * YEAR,
 ];
 
+let migrated: Buffer | undefined;
+
+/** Migrating, and preparing the same statements again, would take a third of a run's time. */
+function quickDatabase() {
+  const database = new Sqlite(migrated ?? ':memory:');
+  const prepare = database.prepare.bind(database);
+  const statements = new Map();
+  database.prepare = (sql) => statements.get(sql) ?? statements.set(sql, prepare(sql)).get(sql);
+  return database;
+}
+
 /** What the user was told is saved. It is kept apart from the app, and is the measure of both databases. */
 export interface Saved {
   text: FormText;
@@ -59,12 +70,13 @@ export class World {
     readonly random: Random,
     readonly server: InProcessServer,
   ) {
-    this.phone = new Phone(new Sqlite(':memory:'), this.random.uuid);
+    this.phone = new Phone(quickDatabase(), this.random.uuid);
     this.network = new UnreliableNetwork(this.random);
   }
 
   async begin() {
     await this.launch();
+    migrated ??= this.phone.database.serialize();
     await this.signIn();
     await this.app.masterSync.pull('changes');
     this.siteId = (await this.app.lists.siteOptions('')).items[0]!.id;
