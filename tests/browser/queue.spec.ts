@@ -24,7 +24,9 @@ test('a clock that jumps 10 years ahead, offline, is pointed out until the user 
   await expect(app.banner()).not.toContainText('clock looks wrong');
 });
 
-test('the banner is one line of 32 px with a colleague’s records and a draft, also on a narrow phone', async ({ app }) => {
+test('the banner is one line of 32 px with a colleague’s records and a draft, also on a narrow phone', async ({
+  app,
+}) => {
   await app.start();
   await app.context.route(BATCH_ROUTE, (route) => route.abort());
   await app.register(patient('Amina'));
@@ -42,8 +44,7 @@ test('the banner is one line of 32 px with a colleague’s records and a draft, 
 
 test('a different registry gets old records only when a supervisor sends everything again', async ({ app, server }) => {
   await app.start(SUPERVISOR);
-  await app.register(patient('Amina'));
-  await app.leaveAndReturn();
+  await app.registerAndSend(patient('Amina'));
   await expect(app.row('Amina')).toContainText('Uploaded');
   await server.db.deleteFrom('patients').execute();
   await server.db.updateTable('registryIdentity').set({ id: 'another' }).execute();
@@ -62,8 +63,7 @@ test.describe('the server stores a record and its reply is lost', () => {
   test.beforeEach(async ({ app, server }) => {
     await app.start();
     await app.context.route(BATCH_ROUTE, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-    await app.register(patient('Amina', { Pulse: '72' }));
-    await app.leaveAndReturn();
+    await app.registerAndSend(patient('Amina', { Pulse: '72' }));
     await expect(app.row('Amina')).toContainText('Failed');
     expect(await server.exportPatients()).toMatchObject([{ vitals: { pulseBpm: 72 } }]);
   });

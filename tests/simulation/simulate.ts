@@ -1,5 +1,6 @@
 import { setImmediate as idle } from 'node:timers/promises';
 
+import { pauseOf } from '@/lib/domain/session';
 import { DAY } from '@/lib/domain/time';
 
 import { seededRandom } from '../support/random';
@@ -7,7 +8,8 @@ import { startInProcessServer } from '../support/server';
 import { checkEnd, checkStep } from './checks';
 import { World } from './world';
 
-const STEPS = 80;
+const STEPS = 70;
+const BATCH = '/patients/batch';
 const SECOND_PHONES_SHARE = 0.3;
 const SERVER_CLOCK_JUMP = 3650 * DAY;
 
@@ -28,7 +30,10 @@ const WEIGHTS = {
   backgroundDeadline: 1,
   moveRequest: 35,
   goodSignal: 4,
-  restore: 2.5,
+  deleteAfterLostReply: 1.5,
+  restoreUnderBatch: 1.5,
+  killWhileEditing: 1.5,
+  restore: 1.5,
   jumpServerClock: 0.3,
   lateArrival: 3,
   kill: 2,
@@ -53,7 +58,33 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
   const register = () => world.openNew().then(() => world.save());
   const editAndSave = () => world.openEdit().then(() => world.save());
   const upload = () => world.app.uploader.run(random.pick(['automatic', 'background', 'manual']));
+  const restore = () => server.restore(random.pick(office.backups.slice(random.chance(0.6) ? -12 : 0)));
+  const letRun = () => world.act(async () => undefined);
   let deadline: AbortController | null = null;
+
+  /** "Upload now", by someone who first sees to the signal and the sign-in. */
+  async function startUpload() {
+    phone.setConnection({ connected: true });
+    world.life.calm();
+    if (pauseOf(await world.app.sessions.current(), phone.time)) await world.signIn();
+    await world.act(() => world.app.uploader.run('manual'));
+  }
+
+  async function deliver(count: number, until?: string) {
+    await letRun();
+    for (let left = count; left > 0 && network.inFlight[0] && network.inFlight[0].request.path !== until; left -= 1) {
+      const { request, reply } = network.inFlight.shift()!;
+      reply(await request.deliver());
+      await letRun();
+    }
+  }
+
+  /** Takes a pass as far as its batch, and leaves that one's fate to the caller. */
+  async function nextBatch() {
+    await startUpload();
+    await deliver(4, BATCH);
+    return network.inFlight[0]?.request.path === BATCH ? network.inFlight.shift() : undefined;
+  }
 
   return {
     register: () => world.act(register),
@@ -98,20 +129,38 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
       if (network.inFlight.length === 0) await world.act(upload);
       const [next] = network.inFlight.splice(random.between(0, network.inFlight.length - 1), 1);
       const fate = next && (await network.decide(next));
-      await world.act(async () => undefined);
+      await letRun();
       return next && `${next.request.path} ${fate}`;
     },
     async goodSignal() {
-      await world.act(upload);
-      for (let left = random.between(2, 8); left > 0 && network.inFlight.length > 0; left -= 1) {
-        const { request, reply } = network.inFlight.shift()!;
-        reply(await request.deliver());
-        await world.act(async () => undefined);
-      }
+      await startUpload();
+      await deliver(random.between(2, 8));
+    },
+    async deleteAfterLostReply() {
+      await world.act(register);
+      const batch = await nextBatch();
+      await batch?.request.deliver();
+      batch?.reply(null);
+      office.backups.push(server.backUp());
+      await deliver(2);
+      await world.act(() => world.remove([...world.saved.keys()].at(-1)));
+      await startUpload();
+      await deliver(3);
+    },
+    async restoreUnderBatch() {
+      await world.act(register);
+      const batch = await nextBatch();
+      await restore();
+      batch?.reply(await batch.request.deliver());
+      await deliver(random.between(0, 3));
+    },
+    async killWhileEditing() {
+      await world.act(() => world.openEdit().then(() => world.editor && world.type(world.editor)));
+      await world.act(async () => world.life.kill());
     },
     lateArrival: () => network.deliverOneLate(),
 
-    restore: () => server.restore(random.pick(office.backups)),
+    restore,
     jumpServerClock: () => void (office.clockAhead = office.clockAhead ? 0 : SERVER_CLOCK_JUMP),
 
     kill: () => world.act(async () => world.life.kill()),

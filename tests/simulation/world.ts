@@ -187,8 +187,7 @@ export class World {
       await this.act(() => (this.random.chance(0.5) ? editor.discard().finally(editor.close) : editor.close()));
   }
 
-  async remove() {
-    const localId = this.anyRecord();
+  async remove(localId = this.anyRecord()) {
     if (this.editor?.target.localId === localId) return;
     if (await this.app.records.remove(this.viewer, localId)) this.saved.delete(localId);
   }

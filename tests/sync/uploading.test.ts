@@ -123,7 +123,7 @@ describe('retries', () => {
     expect((await clinic.uploadNow()).uploaded).toBe(1);
   });
 
-  test('an edit makes a Failed record Pending and due at once, and the count stays', async () => {
+  test('an edit makes a Failed record Pending with no backoff, and the count stays', async () => {
     const clinic = await openClinic();
     const localId = await clinic.register();
     clinic.faults.set(BATCH, serverError);
@@ -207,7 +207,7 @@ test('the log outlives a restart, and holds short IDs and codes only', async () 
   ]);
 });
 
-test('Submit, an edit, launch, a network change, sign-in and the timer each start an upload', async ({
+test('launch, a network change, the end of a hold, sign-in and the timer each start an upload', async ({
   onTestFinished,
 }) => {
   const clinic = await openClinic();
@@ -220,23 +220,29 @@ test('Submit, an edit, launch, a network change, sign-in and the timer each star
     await clinic.sync();
     expect((await clinic.app.syncStatus()).queued).toBe(0);
   }
-  async function stuck() {
+  async function submitted() {
     const localId = await clinic.register();
+    clinic.phone.time += 30 * SECOND;
+    return localId;
+  }
+  async function stuck() {
+    const localId = await submitted();
     await clinic.sync();
     return localId;
   }
 
-  await clinic.register();
+  await submitted();
   await expectUploadAfter(() => onTestFinished(clinic.app.startAutoSync()));
-  await expectUploadAfter(() => clinic.register());
 
   clinic.phone.setConnection({ connected: false });
   await stuck();
   await expectUploadAfter(() => clinic.phone.setConnection({ connected: true }));
 
-  clinic.faults.set(BATCH, serverError);
-  const failed = await stuck();
-  await expectUploadAfter(() => clinic.edit(failed, {}));
+  clinic.phone.setConnection({ connected: false });
+  const editor = await clinic.openEdit(await stuck());
+  clinic.phone.setConnection({ connected: true });
+  await clinic.sync();
+  await expectUploadAfter(() => editor.discard());
 
   clinic.faults.set(BATCH, serverError);
   await stuck();

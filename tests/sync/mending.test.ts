@@ -1,0 +1,75 @@
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { statusLine } from '@/components/sync/statusWords';
+import { DAY, SECOND } from '@/lib/domain/time';
+
+import { openClinic } from '../support/clinic';
+import { fakeTimers } from '../support/fakeTimers';
+
+describe('the 30 seconds to mend a slip', () => {
+  async function running() {
+    const clinic = await openClinic();
+    const advance = fakeTimers();
+    onTestFinished(clinic.app.startAutoSync());
+    async function wait(seconds) {
+      for (let left = seconds; left > 0; left -= 1) {
+        clinic.phone.time += SECOND;
+        clinic.phone.uptime += SECOND;
+        await advance(SECOND);
+      }
+    }
+    // Off the beat of the 20 s timer.
+    await wait(3);
+    const localId = await clinic.register();
+    return { clinic, localId, wait, sent: async () => (await clinic.upload(localId)).everClaimed };
+  }
+
+  test('are said in the banner, and end with the upload', async () => {
+    const { clinic, wait, sent } = await running();
+    await wait(29);
+    expect(await sent()).toBe(false);
+    expect(statusLine(await clinic.app.syncStatus())).toBe('Online · 1 pending · Uploads within 30 s');
+    await wait(1);
+    expect(await sent()).toBe(true);
+  });
+
+  test('start again after an edit', async () => {
+    const { clinic, localId, wait, sent } = await running();
+    await wait(25);
+    await clinic.edit(localId, { weightKg: '64' });
+    await wait(29);
+    expect(await sent()).toBe(false);
+    await wait(1);
+    expect(await sent()).toBe(true);
+  });
+
+  test.each([10 * SECOND, 25 * SECOND, DAY])('are not stretched by a clock set back %i ms', async (jump) => {
+    const { clinic, wait, sent } = await running();
+    await wait(28);
+    expect(await sent()).toBe(false);
+    clinic.phone.time -= jump;
+    await wait(2);
+    expect(await sent()).toBe(true);
+  });
+
+  test('are cut short by "Upload now"', async () => {
+    const { clinic } = await running();
+    expect((await clinic.uploadNow()).uploaded).toBe(1);
+  });
+
+  test('are cut short by the app leaving the front', async () => {
+    const { clinic, wait, sent } = await running();
+    clinic.phone.leftFront.emit();
+    await wait(1);
+    expect(await sent()).toBe(true);
+  });
+
+  test('outlast a restart', async () => {
+    const clinic = await openClinic();
+    await clinic.register();
+    await clinic.relaunch();
+    expect((await clinic.app.uploader.run('automatic')).end).toBe('nothing_due');
+    clinic.phone.time += 30 * SECOND;
+    expect((await clinic.app.uploader.run('automatic')).uploaded).toBe(1);
+  });
+});
