@@ -3,6 +3,7 @@ import type { CalendarDate } from '@/lib/domain/calendar';
 import { valueProblems } from '@/lib/domain/fieldRules';
 import { detailsIn, isCodedField, LIST_OF_FIELD, measurementsIn } from '@/lib/domain/fields';
 import { formTextOf, inputsOf, type FormText } from '@/lib/domain/formText';
+import { LIMITS } from '@/lib/domain/limits';
 import type { Problem } from '@/lib/domain/problems';
 import { readForm, type ProblemPlace } from '@/lib/domain/readForm';
 import { tidyLine, withAsciiDigits } from '@/lib/domain/text';
@@ -15,6 +16,9 @@ import { looseName } from '../master/lists';
 import { unmarkedText } from '../spreadsheet';
 import { quoted } from '../terminal';
 import { CORRECTABLE, valuesOf, type Correctable, type CorrectableValues } from './corrections';
+
+// The form's own words for a date speak of its three inputs and of the phone's clock.
+const BAD_BIRTH_DATE = `Give a day of the Gregorian calendar, within the last ${LIMITS.ageYears} years`;
 
 /** "villageCode", "Village" and "village_label" are one field. */
 function fieldNamed(typed: string): Correctable {
@@ -66,12 +70,15 @@ function birthText(typed: string): Partial<FormText> {
 }
 
 function refuse(problems: [string, Problem | undefined][]): void {
-  const lines = problems.flatMap(([field, problem]) => {
-    if (!problem) return [];
-    const message = problemMessage(field === 'dateOfBirth' ? 'birthYear' : (field as ProblemPlace), problem);
-    return [`${field}: ${message}.`];
-  });
-  if (lines.length > 0) {
+  const lines = new Set(
+    problems.flatMap(([field, problem]) => {
+      if (!problem) return [];
+      return [
+        `${field}: ${field === 'dateOfBirth' ? BAD_BIRTH_DATE : problemMessage(field as ProblemPlace, problem)}.`,
+      ];
+    }),
+  );
+  if (lines.size > 0) {
     throw new InputError(['Nothing was changed.', ...lines, 'To clear a field, give FIELD= with no value.'].join('\n'));
   }
 }

@@ -46,7 +46,7 @@ describe.each(ENGINES)('patient-registry on %s', (engine) => {
     const retire = await run(['master', 'import', csvFile('list,code,label,active,Why\nsex,F,Woman,no,Asked')]);
     expect(retire.stdout).toContain('Changed sex F: label "Female" -> "Woman", active yes -> no');
     expect(retire.stdout).toContain('Columns not imported: "Why"');
-    expect((await run(['master', 'export'])).stdout).toContain('sex,F,Woman,1,no,\r\nsite,01,Clinic,1,yes,\r\n');
+    expect((await run(['master', 'export'])).stdout).toContain("sex,F,Woman,1,no,\r\nsite,'01,Clinic,1,yes,\r\n");
 
     await run(['user', 'disable', email]);
     expect((await phone.pull()).status).toBe(403);

@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { listUsers } from '@/server/accounts/users';
+import { masterCsv } from '@/server/master/read';
 import { exportPatients } from '@/server/patients/export';
 import { receiveBatch, withdraw } from '@/server/patients/receive';
 import { escapeFormula, listText, literalText, unmarkedText } from '@/server/spreadsheet';
@@ -209,6 +210,10 @@ describe.each(ENGINES)('the export on %s', (engine) => {
     const marked = [...codes.map((code) => `'${code}`), '12'];
     expect(await csvRows(db)).toMatchObject(marked.map((code) => ({ villageCode: code, villageLabel: code })));
     expect((await xlsxRows(db)).map(({ villageCode }) => villageCode)).toEqual([...codes, '12']);
+
+    const lists = await masterCsv(db);
+    for (const code of marked) expect(lists).toContain(`village,${code},${code},`);
+    expect((await importMaster(lists)).differences).toEqual([]);
   });
 
   test('xlsx has real dates and numbers, and text that stays text', async () => {

@@ -123,7 +123,7 @@ export function edited(patient: WirePatient, pulseBpm: number, laterByMs = 1): W
 /** Stores records as a phone's batches would, with no server running. */
 export async function store(db: Database, ...records: WirePatient[]) {
   for (let start = 0; start < records.length; start += 20) {
-    const { results } = await receiveBatch(db, records.slice(start, start + 20), 'user');
-    expect(results.filter(({ ok }) => !ok)).toEqual([]);
+    const results = await receiveBatch(db, records.slice(start, start + 20), 'user');
+    expect(results?.filter(({ ok }) => !ok)).toEqual([]);
   }
 }

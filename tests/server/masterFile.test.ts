@@ -51,6 +51,7 @@ describe('an ambiguous row is refused with its number and the cause', () => {
     ['village,V2', 'label is empty'],
     ['village,v1,Again', 'village "v1" is also in row 3'],
     ['village,V2,Name,1.000', 'sortOrder "1.000" must be a whole number'],
+    ['village,V2,Name,1.5E+00', 'sortOrder "1.5E+00" must be a whole number'],
     ['village,V2,Name,1,maybe', 'active "maybe" must be yes or no'],
     ['village,V2,Name,1,yes,North,extra', '"extra" is under no heading'],
     ['village,1.23457E+11,Name', 'code "1.23457E+11" is a number that a spreadsheet shortened'],
@@ -75,6 +76,7 @@ describe('a file that cannot be read says what to do', () => {
     ['an entry above the header', 'village,V1,Lost\nlist,code,label', /Row 1: .*above the header/],
     ['too many bytes', Buffer.alloc(SERVER_LIMITS.importBytes + 1), /over 10 MiB. Split it/],
     ['too many rows', `list,code,label\n${'sex,F,F\n'.repeat(100_001)}`, /over 100000 rows. Split it/],
+    ['too many cells', `list,code,label${'\n'.repeat(2_000_000)}`, /over 2000000 cells/],
     ['many faults', `list,code,label\n${'x,y,z\n'.repeat(25)}`, /Row 21: .*\n… and 5 more/],
   ])('%s', (_name, file, message) => {
     expect(() => read(file)).toThrow(message);
