@@ -44,6 +44,19 @@ test('records between several bad pages are sent, and the old file is kept as it
   expect(clinic.phone.database.pragma('foreign_key_check')).toEqual([]);
 });
 
+test.each([
+  ['a long dead stretch', (leaves) => leaves.slice(0, -2)],
+  ['a dead first and last page', (leaves) => [leaves[0], leaves.at(-1)]],
+])('no record is missed beyond %s', async (_, choose) => {
+  const clinic = await phoneWithHundred();
+  spoilPages(clinic.phone, choose(leavesOf(clinic.phone, 'patients')));
+  const readable = stillReadable(clinic.file, clinic.rows).map((row) => row.local_id);
+  await clinic.relaunch();
+  await clinic.uploadNow();
+  expect(readable).not.toEqual([]);
+  expect(await idsOnServer(clinic)).toEqual(readable.sort());
+});
+
 test('lost records are named only to those who may see them, and counted until one of those notes them', async () => {
   const clinic = await spoilt('patients');
   await clinic.uploadNow();

@@ -5,7 +5,7 @@ import { tryRead } from './tryRead';
 const ROWS_AT_ONCE = 256;
 /** A search for the end of a dead stretch tries each of this many rows, then lengthens its steps as it goes. */
 const ROWS_TRIED_SINGLY = 64;
-const LONGEST_DEAD_STRETCH = 2 ** 24;
+const MOST_ROWS = 2 ** 24;
 
 export interface CopiedTable {
   intact: boolean;
@@ -51,12 +51,21 @@ export async function copyTable(from: DatabaseFile, to: SqlConnection, table: st
     return { ended: false, last };
   }
 
+  /** If the table's last page is dead too, the number of the newest record will do for all that matters. */
+  async function highestRowid(): Promise<number> {
+    const rows =
+      (await tryRead<[number]>(from, `SELECT max(rowid) FROM ${source}`)) ??
+      (await tryRead<[number]>(from, `SELECT seq FROM sqlite_sequence WHERE name = 'patients'`));
+    return rows?.[0]?.[0] ?? MOST_ROWS;
+  }
+
   /** The first rowid after `after` that lies on a good page. */
-  async function nextRowid(after: number): Promise<number | null> {
-    for (let tried = 0, ahead = 1; ahead < LONGEST_DEAD_STRETCH; ahead += Math.ceil(ahead / ROWS_TRIED_SINGLY)) {
-      const rows = await tryRead<[number]>(from, `SELECT rowid FROM ${source} WHERE rowid >= ${after + ahead} LIMIT 1`);
-      if (rows) return ahead === tried + 1 ? (rows[0]?.[0] ?? null) : nextRowid(after + tried);
-      tried = ahead;
+  async function nextRowid(after: number, highest: number): Promise<number | null> {
+    for (let dead = after; dead < highest;) {
+      const next = Math.min(dead + 1 + Math.floor((dead - after) / ROWS_TRIED_SINGLY), highest);
+      const rows = await tryRead<[number]>(from, `SELECT rowid FROM ${source} WHERE rowid >= ${next} LIMIT 1`);
+      if (rows) return next === dead + 1 ? (rows[0]?.[0] ?? null) : nextRowid(dead, next);
+      dead = next;
     }
     return null;
   }
@@ -77,7 +86,7 @@ export async function copyTable(from: DatabaseFile, to: SqlConnection, table: st
   // There is no counting past a key that is text, so such a table is read from its other end.
   if (withoutRowid && !run.ended) await copyRun('DESC', null);
   while (!withoutRowid && !run.ended) {
-    const rowid = await nextRowid(Number(run.last));
+    const rowid = await nextRowid(Number(run.last), await highestRowid());
     if (rowid === null) break;
     if (!(await copyByColumn(rowid)).whole) copied.partlyRead.push(rowid);
     run = await copyRun('ASC', String(rowid));
