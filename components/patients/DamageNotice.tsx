@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -6,6 +7,7 @@ import { Prompt } from '@/components/ui/Prompt';
 import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
 import { damage as words } from '@/constants/strings/trouble';
+import { space } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useAction } from '@/hooks/useAction';
@@ -33,7 +35,7 @@ function Losses({ lost, parts }: DamageReport): ReactNode {
   const notUploaded = lost.filter(({ uploaded }) => !uploaded);
   const close = (): void => setViewing(false);
   return (
-    <Notice tone={notUploaded.length > 0 ? 'error' : 'warning'} message={words.headline(lost.length)}>
+    <Notice tone={notUploaded.length > 0 ? 'error' : 'warning'} message={words.headline(notUploaded.length)}>
       <Button variant="outline" label={words.view} onPress={() => setViewing(true)} />
       {viewing ? (
         <Prompt
@@ -65,9 +67,11 @@ export function DamageNotice({ onOpen }: { onOpen(localId: string): void }): Rea
   );
   if (!report) return null;
   const [next] = report.toRepair;
+  const anyLoss = report.lost.length + report.parts.length > 0;
+  if (!anyLoss && !next) return null;
   return (
-    <>
-      {report.lost.length + report.parts.length > 0 ? <Losses {...report} /> : null}
+    <View style={styles.notices}>
+      {anyLoss ? <Losses {...report} /> : null}
       {next ? (
         <Notice tone="warning" message={words.toRepair(report.toRepair.length)}>
           <Button
@@ -77,6 +81,10 @@ export function DamageNotice({ onOpen }: { onOpen(localId: string): void }): Rea
           />
         </Notice>
       ) : null}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { gap: space.xs, paddingHorizontal: space.sm, paddingBottom: space.xs },
+});

@@ -51,6 +51,7 @@ test('records on a bad page are named until that is noted, and work goes on', as
   await app.register(patient('Baraka'));
   await app.restoreApi();
   await app.killAndReopen();
+  await expect(app.row('Baraka')).toBeVisible();
   await app.leaveAndReturn();
   await expect(app.row('Baraka')).toContainText('Uploaded');
   expect(await server.exportPatients()).toMatchObject([{ givenName: 'Baraka' }]);
@@ -69,7 +70,6 @@ for (const [what, damage] of [
     await app.cutApi();
     await app.register(patient('Amina'));
     await app.reopenAfterChanging(damage);
-    await app.leaveAndReturn();
     await expect(app.text('1 record needs repair: some')).toBeVisible();
     await app.picker('Open Amina').click();
     await app.tap('Edit');
