@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
@@ -38,6 +38,23 @@ function NoRows({
   );
 }
 
+/** Under another screen the list is measured as 0 high and scrolled to its top. Believing that would leave it blank. */
+function scrollerThatIgnoresHiding({
+  onScroll,
+  onLayout,
+  onContentSizeChange,
+  ...props
+}: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return (
+    <ScrollView
+      {...props}
+      onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)}
+      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
+      onContentSizeChange={(width, height) => height > 0 && onContentSizeChange?.(width, height)}
+    />
+  );
+}
+
 /** The rows that pass the filter, then any near spellings. */
 export function PatientRows({ filter, saved, header, onOpen, onRegister }: PatientRowsProps): ReactNode {
   const { state, loadMore } = usePatientList(filter, saved && saved.subject !== 'new' ? saved.localId : undefined);
@@ -71,6 +88,7 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
         length: rowHeight,
         offset: scroll.current.headerHeight + index * rowHeight,
       })}
+      renderScrollComponent={scrollerThatIgnoresHiding}
       initialNumToRender={8}
       windowSize={5}
       onEndReached={loadMore}

@@ -26,8 +26,10 @@ function Match({ patient, reasons, onSame }: { patient: Patient; reasons: MatchR
   const more = dotted(dateOfBirth && formatDate(dateOfBirth), phone);
   return (
     <View style={styles.match}>
-      <Row spread>
-        <Txt variant="name">{fullName(patient.details) || common.noName}</Txt>
+      <Row>
+        <Txt variant="name" style={styles.name}>
+          {fullName(patient.details) || common.noName}
+        </Txt>
         <Badge status={patient.upload.status} />
       </Row>
       <PersonLine patient={summaryOf(patient)} />
@@ -78,5 +80,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     borderRadius: radius.control,
   },
+  name: { flex: 1 },
   reasons: { fontWeight: '700', marginBottom: space.xs },
 });

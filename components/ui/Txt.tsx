@@ -12,7 +12,7 @@ export function Txt({ variant = 'body', style, ...props }: TextProps & { variant
 
 const styles = StyleSheet.create({
   // Left, so that a right-to-left name lines up with its neighbours.
-  base: { color: colors.text, textAlign: 'left', flexShrink: 1 },
+  base: { color: colors.text, textAlign: 'left', flexShrink: 1, minWidth: 0 },
 });
 
 const variants = StyleSheet.create({

@@ -181,8 +181,8 @@ test('on every control, a double tap at 80, 200 or 300 ms does what one tap does
     Phone: '0700000001',
   });
   await tap('Next', answer('Keep editing'), 'Next', answer('No, continue'), 'Back');
-  await fill({ Village: 'Acacia Hill' });
   await tap(
+    radio('Acacia Hill'),
     'Next',
     answer('Same person'),
     'Submit',
