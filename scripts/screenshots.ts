@@ -6,6 +6,16 @@ import { startTestServer } from '@/tests/support/server';
 
 import { findChromium } from './chromium.mjs';
 
+const PETER = {
+  'Given name': 'Peter',
+  'Family name': 'Example',
+  Sex: 'Male',
+  Day: '14',
+  Month: '3',
+  Year: '1968',
+  Village: 'Cedar Hill',
+};
+
 async function main(): Promise<void> {
   const server = await startTestServer();
   const browser = await chromium.launch({ executablePath: findChromium() });
@@ -13,42 +23,41 @@ async function main(): Promise<void> {
   const app = new App(await context.newPage(), server.url);
 
   async function shoot(name: string): Promise<void> {
-    // Long enough for a dialog to fade in.
     await app.page.waitForTimeout(600);
     await app.page.screenshot({ path: `docs/images/${name}.png` });
   }
 
   await app.start();
-  await app.register(patient('Baraka', { 'Family name': 'Example', Sex: 'Male', 'Estimated age': '62' }));
-  await app.row('Baraka').filter({ hasText: 'Uploaded' }).waitFor();
+  await app.registerAndSend(
+    patient('Joseph', { 'Family name': 'Specimen', Sex: 'Male', 'Estimated age': '41', Village: 'Cedar Hill' }),
+  );
+  await app.row('Joseph').filter({ hasText: 'Uploaded' }).waitFor();
   await app.goOffline();
-  await app.begin({
-    'Given name': 'Amina',
-    'Family name': 'Testperson',
-    Sex: 'Female',
-    Day: '1',
-    Month: '3',
-    Year: '1988',
-  });
+  await app.register(patient('Amina', { 'Estimated age': '24', Village: 'Acacia Bridge' }));
+  await app.begin(patient('Baraka', { Sex: 'Male', 'Estimated age': '0', 'Plus months': '5', Temperature: '' }));
+  await app.tap('Save draft');
+
+  await app.begin(PETER);
   await shoot('identity');
-  await app.fill({ Weight: '70', Height: '175', Temperature: '38.4' });
+  await app.fill({ Weight: '61', Height: '170', Temperature: '38.4', Systolic: '165', Diastolic: '85', Pulse: '88' });
   await shoot('vitals');
+  await app.fill({ 'Visit type': 'New visit' });
+  await shoot('summary');
   await app.submit();
   await shoot('list');
-  await app.row('Amina').click();
+  await app.row('Peter').click();
   await shoot('detail');
   await app.tap('Back');
-  await app.begin({ 'Given name': 'Chipo', 'Family name': 'Sample' });
-  await app.page.waitForTimeout(1000);
-  await app.cutApi();
-  await app.goOnline();
-  await app.killAndReopen();
-  await app.button('Resume').waitFor();
-  await shoot('resume');
-  await app.restoreApi();
-  await app.tab('Sync').click();
-  await app.tap('Upload now');
-  await shoot('sync');
+  await app.begin({
+    'Given name': 'Josef',
+    'Family name': 'Specimen',
+    Sex: 'Male',
+    'Estimated age': '40',
+    Village: 'Cedar Hill',
+  });
+  await app.tap('Next');
+  await app.dialog().waitFor();
+  await shoot('duplicate');
 
   await browser.close();
   await server.close();
