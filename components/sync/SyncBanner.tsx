@@ -11,6 +11,7 @@ import { colors, fontSize, space, stroke } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSyncStatus } from '@/hooks/syncQueries';
 import { useAction } from '@/hooks/useAction';
+import { useCompact } from '@/hooks/useCompact';
 import { useToday } from '@/hooks/useToday';
 
 import { listsLine, statusLine, statusNotes, type Note } from './statusWords';
@@ -53,19 +54,26 @@ function Notes({ notes, onSignIn }: { notes: Note[]; onSignIn(): void }): ReactN
 export function SyncBanner({ onSignIn }: { onSignIn(): void }): ReactNode {
   const status = useSyncStatus();
   const today = useToday();
+  const compact = useCompact();
   if (!status) return <View style={styles.line} />;
   const line = statusLine(status);
   const notes = statusNotes(status, today);
+  // Above the keyboard there is room only for a sign that there are notes.
+  const folded = compact && notes.length > 0;
   const type = [styles.type, line.length > ROOMY_LENGTH && styles.smallType];
 
   return (
     <View testID="banner">
       <View style={styles.line}>
-        <Icon name={status.online ? 'cloud-queue' : 'cloud-off'} size={18} color={colors.textOnFill} />
+        <Icon
+          name={folded ? 'warning' : status.online ? 'cloud-queue' : 'cloud-off'}
+          size={18}
+          color={colors.textOnFill}
+        />
         <Txt style={[type, styles.bold, styles.state]}>{line}</Txt>
         <Txt style={[type, styles.lists]}>{listsLine(status, today)}</Txt>
       </View>
-      {notes.length > 0 ? <Notes notes={notes} onSignIn={onSignIn} /> : null}
+      {notes.length > 0 && !folded ? <Notes notes={notes} onSignIn={onSignIn} /> : null}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { FailedReply } from '@/lib/api/reply';
 import { toWire } from '@/lib/domain/patient';
 import type { Dependencies } from '@/lib/platform/dependencies';
 import type { Credentials } from '@/lib/session/sessions';
+import type { Repository } from '@/lib/storage/repository';
 
 import type { Batch, BatchSource, Mode } from './batches';
 import { checkIn, type CheckIn } from './checkIn';
@@ -40,6 +41,11 @@ export interface PassRequest {
 
 /** A pass checks in again after sending, and goes round again if the server has changed meanwhile. */
 const MOST_ROUNDS = 4;
+
+/** Until a server has said which fields it stores, a record with an added one isn't due. */
+async function waitsOnFirstCheckIn({ values, queue }: Repository): Promise<boolean> {
+  return !(await values.get('server')) && (await queue.counts()).pending > 0;
+}
 
 /** Walks the queue once, oldest first, so no record uses more than one attempt. */
 export async function runUploadPass(
@@ -140,7 +146,8 @@ export async function runUploadPass(
   await claims.endWaits(now());
   if (mode === 'manual') await gate.retryToken();
   if (!alwaysCheckIn) {
-    const reasonNotTo = (await anyDue()) ? await gate.obstacle(mode) : 'nothing_due';
+    const reasonNotTo =
+      (await anyDue()) || (await store.read(waitsOnFirstCheckIn)) ? await gate.obstacle(mode) : 'nothing_due';
     if (reasonNotTo) return reasonNotTo;
   }
 

@@ -63,3 +63,12 @@ test('a backend that says nothing of itself gets the spec’s body and no more',
   expect(body).not.toMatch(/personId|estimatedAgeMonths/);
   expect(clinic.requests.map(({ path }) => path).slice(-2)).toEqual(['/health', BATCH]);
 });
+
+test('the timer sends such a record though the first check-in failed', async () => {
+  const clinic = await openClinic();
+  await clinic.register(INFANT);
+  clinic.faults.set('/health', async () => null);
+  await clinic.sync();
+  clinic.faults.clear();
+  expect((await clinic.app.uploader.run('background', { onlyIfDue: true })).uploaded).toBe(1);
+});

@@ -1,7 +1,7 @@
 import { and, eq, gt, inArray, isNotNull, isNull, lt, max, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Announce } from '../change';
-import type { ReceiptRepository } from '../repository/receipts';
+import type { ReceiptCounts, ReceiptRepository } from '../repository/receipts';
 import type { Database } from './connection';
 import { selectPatients } from './patientRows';
 import { hasValueIn, isRetryDue } from './queue';
@@ -83,15 +83,18 @@ export function sqliteReceipts(db: Database, announce: Announce): ReceiptReposit
       announce({ topic: 'server' });
     },
 
-    async counts(registryId) {
-      const total = (where: SQL | undefined): Promise<number> => db.$count(receipts, where);
+    counts(registryId) {
+      const total = (where: SQL | undefined): SQL<number> => db.$count(receipts, where);
       // Two ranges, since "not equal" would read this registry's rows too.
-      const [before, after] = [lt, gt].map((side) => and(side(receipts.registryId, registryId), isRecord));
-      return {
-        owed: await total(and(owedTo(registryId), isRecord)),
-        refused: await total(sql`registry_id = ${registryId} AND refused`),
-        elsewhere: (await total(before)) + (await total(after)),
-      };
+      const [before, after] = [lt, gt].map((side) => total(and(side(receipts.registryId, registryId), isRecord)));
+      return db
+        .select({
+          owed: total(and(owedTo(registryId), isRecord)),
+          refused: total(sql`registry_id = ${registryId} AND refused`),
+          elsewhere: sql<number>`${before} + ${after}`,
+        })
+        .from(sql`(SELECT 1)`)
+        .get() as Promise<ReceiptCounts>;
     },
   };
 }
