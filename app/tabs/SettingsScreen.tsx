@@ -31,6 +31,12 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
   return (
     <Screen inTab title={common.tabs.Settings}>
       <ScreenBody>
+        <Card title={words.account}>
+          <LabelledValue label={words.roles[role]} value={email} />
+          <LabelledValue label={words.device} value={shortId(deviceId)} />
+          <Button variant="outline" label={words.switchUser} onPress={switchUser} />
+          <SignOutButton onSwitchUser={switchUser} />
+        </Card>
         <Card title={words.site}>
           <Txt variant="strong">{site?.active ? site.name : words.noSite}</Txt>
           <Button variant="outline" label={words.changeSite} onPress={() => navigation.navigate('ChangeSite')} />
@@ -49,12 +55,6 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
             />
           </View>
           <Notice tone="error" message={error} />
-        </Card>
-        <Card title={words.account}>
-          <LabelledValue label={words.roles[role]} value={email} />
-          <LabelledValue label={words.device} value={shortId(deviceId)} />
-          <Button variant="outline" label={words.switchUser} onPress={switchUser} />
-          <SignOutButton onSwitchUser={switchUser} />
         </Card>
       </ScreenBody>
     </Screen>

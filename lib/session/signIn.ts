@@ -30,6 +30,13 @@ interface Attempt {
   hashed: Promise<PasswordHash>;
 }
 
+/** An offline sign-in whose password the server hasn't judged. */
+interface Unconfirmed {
+  attempt: Attempt;
+  /** Set while a request is under way, so that callers share it. */
+  asking?: Promise<void>;
+}
+
 /** How long a known user waits for the server. A password that the phone refuses may be a new one, and gets longer. */
 const PATIENCE = { right: 3 * SECOND, wrong: 10 * SECOND };
 const SALT_BYTES = 16;
@@ -52,7 +59,7 @@ export function createSignIns(dependencies: Dependencies, accounts: Accounts): S
   const launchedAt = uptime();
   const lastTryAt = new Map<string, number>();
   // In memory only. Someone who has signed out has no token, and gets a new one with this at the next connection.
-  let unconfirmed: { attempt: Attempt; asking?: Promise<void> } | null = null;
+  let unconfirmed: Unconfirmed | null = null;
 
   /** Counts the try as wrong before it is checked, so that killing the app doesn't undo it. */
   function beginOfflineCheck(email: string): Promise<{ password?: PasswordHash; usable: boolean; wait: number }> {
@@ -69,6 +76,7 @@ export function createSignIns(dependencies: Dependencies, accounts: Accounts): S
     });
   }
 
+  /** Acts on the server's answer. `signInId` names an offline sign-in that a refusal takes back. */
   async function obey(
     reply: Reply<LoginReply>,
     attempt: Attempt,
@@ -104,15 +112,15 @@ export function createSignIns(dependencies: Dependencies, accounts: Accounts): S
     const signInId = right && stillWanted() ? await accounts.signInOffline(email) : null;
     // An answer that comes late still counts, and a refusal takes the sign-in back.
     const late = asked.then((answer) => obey(answer, attempt, never, signInId ?? undefined)).catch(report);
-    if (signInId === null)
-      return check.wait > 0 ? { code: 'rate_limited', wait: check.wait } : { code: 'unauthorized' };
+    if (check.wait > 0) return { code: 'rate_limited', wait: check.wait };
+    if (signInId === null) return { code: 'unauthorized' };
     unconfirmed = { attempt };
     follow(unconfirmed, late);
     accounts.signedIn.emit();
     return null;
   }
 
-  function follow(pending: NonNullable<typeof unconfirmed>, asking: Promise<void>): Promise<void> {
+  function follow(pending: Unconfirmed, asking: Promise<void>): Promise<void> {
     pending.asking = asking.finally(() => delete pending.asking);
     return pending.asking;
   }

@@ -48,6 +48,11 @@ export function endToken(db: Database, token: string): Promise<void> {
   });
 }
 
+/** They are kept, as expired, so that their phones can still be told if the account is disabled. */
 export async function endTokensOf(trx: Database, userId: string): Promise<void> {
-  await trx.deleteFrom('tokens').where('userId', '=', userId).execute();
+  await trx
+    .updateTable('tokens')
+    .set({ expiresAt: timestamp(0) })
+    .where('userId', '=', userId)
+    .execute();
 }

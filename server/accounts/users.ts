@@ -73,14 +73,11 @@ export function listUsers(db: Database): Promise<Pick<UserRow, 'id' | 'email' | 
   return db.selectFrom('users').select(['id', 'email', 'role', 'enabled']).orderBy('email').execute();
 }
 
-/**
- * A disabled account's tokens stay, useless, so that their phones are told "disabled" and not only "sign in". They go
- * when the account is enabled, before they could work again.
- */
+/** Disabling also ends the account's tokens. */
 export function setUserEnabled(db: Database, email: string, enabled: boolean): Promise<void> {
   return inWriteTurn(db, 'accounts', async (trx) => {
     const user = await requireUser(trx, email);
-    if (enabled && !user.enabled) await endTokensOf(trx, user.id);
+    if (!enabled) await endTokensOf(trx, user.id);
     await trx
       .updateTable('users')
       .set({ enabled: enabled ? 1 : 0 })
@@ -102,7 +99,7 @@ export async function setPassword(db: Database, email: string, password: string,
   await inWriteTurn(db, 'accounts', async (trx) => {
     const user = await requireUser(trx, email);
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
-    if (user.enabled) await endTokensOf(trx, user.id);
+    await endTokensOf(trx, user.id);
     await forgetAttempts(trx, user.email);
   });
 }

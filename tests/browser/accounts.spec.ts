@@ -1,3 +1,4 @@
+import { sitePicker } from '@/constants/strings/sites';
 import { setRole } from '@/server/accounts/users';
 
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
@@ -178,6 +179,7 @@ test('with every site closed, the list, Sync and Sign out can be reached', async
   await app.open();
   await app.signIn();
   await expect(app.field('Search patients')).toBeVisible();
+  await expect(app.text(/site/i)).toHaveText([sitePicker.noOpenSite]);
   await app.tab('Sync').click();
   await expect(app.button('Upload now')).toBeVisible();
   await askToSignOut(app);
@@ -206,11 +208,12 @@ test('settings outlive a reload, and Wi-Fi-only holds records back until "Upload
 test('after a 401 a colleague signs in and sends the queue, without seeing it', async ({ app, server }) => {
   await app.start();
   await server.revokeTokens();
-  await app.register(patient('Amina'));
+  await app.registerAndSend(patient('Amina'));
   await expect(app.banner()).toContainText('Sign in to upload');
   await app.tap('Sign in');
   await app.signIn(SECOND_REGISTRAR);
   await app.pickSite();
+  await app.leaveAndReturn();
   await expect.poll(server.exportPatients).toHaveLength(1);
   await expect(app.text('No patients registered yet')).toBeVisible();
   await app.switchUser(SUPERVISOR);

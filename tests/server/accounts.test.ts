@@ -5,6 +5,7 @@ import { DAY, MINUTE } from '@/lib/domain/time';
 import { loginReplySchema } from '@/lib/domain/wire/accounts';
 import { hashPassword, PASSWORD_COST, passwordMatches } from '@/server/accounts/secrets';
 import { addUser, setPassword, setRole } from '@/server/accounts/users';
+import { up as upgradeAccounts } from '@/server/database/migrations/0005_accounts';
 import { SIGN_IN_LIMITS } from '@/server/limits';
 
 import { CHEAP_PASSWORD_COST } from '../support/server';
@@ -63,12 +64,11 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
   });
 
   test('disabling ends tokens for good, and says "disabled" to them until the account is enabled', async () => {
-    const { db, phone, stranger, setUserEnabled } = await startApi(engine);
+    const { phone, stranger, setUserEnabled } = await startApi(engine);
     await setUserEnabled(REGISTRAR, true);
     expect((await phone.pull()).status).toBe(200);
 
     await setUserEnabled(REGISTRAR, false);
-    await setPassword(db, REGISTRAR, 'another password', CHEAP_PASSWORD_COST);
     expect(await phone.upload(aPatient())).toMatchObject({ status: 403, body: { error: 'Account disabled' } });
     moveClock(90 * DAY);
     expect((await phone.send('/auth/me')).status).toBe(403);
@@ -76,7 +76,23 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
 
     await setUserEnabled(REGISTRAR, true);
     expect(await statusesOf(phone)).toEqual([401, 401, 401, 401]);
-    expect((await stranger.login(REGISTRAR, 'another password')).status).toBe(200);
+    expect((await stranger.login(REGISTRAR)).status).toBe(200);
+  });
+
+  test('a phone is told "disabled" even if the office changed the password first', async () => {
+    const { db, phone, setUserEnabled } = await startApi(engine);
+    await setPassword(db, REGISTRAR, 'another password', CHEAP_PASSWORD_COST);
+    await setUserEnabled(REGISTRAR, false);
+    expect(await statusesOf(phone)).toEqual([403, 403, 403, 403]);
+  });
+
+  test('the upgrade ends the tokens of an account that was disabled already', async () => {
+    const { db, url, phone, setUserEnabled } = await startApi(engine);
+    const colleague = await signedIn(url, COLLEAGUE);
+    await db.updateTable('users').set({ enabled: 0 }).where('email', '=', REGISTRAR).execute();
+    await upgradeAccounts(db.withoutPlugins());
+    await setUserEnabled(REGISTRAR, true);
+    expect([(await phone.pull()).status, (await colleague.pull()).status]).toEqual([401, 200]);
   });
 
   test('signing out ends that token, and not the same user’s on another phone', async () => {

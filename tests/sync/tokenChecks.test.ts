@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { DAY, MINUTE } from '@/lib/domain/time';
-import { setRole } from '@/server/accounts/users';
+import { addUser, setRole } from '@/server/accounts/users';
 
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { BATCH, openClinic } from '../support/clinic';
 import { fakeTimers } from '../support/fakeTimers';
 import { json, webPage } from '../support/link';
 import { formText } from '../support/phone';
+import { CHEAP_PASSWORD_COST, exportText } from '../support/server';
 import { ACCOUNT, cutOff, LOGOUT, reconnect, sharedPhone, whoIsIn } from '../support/sharedPhone';
 
 const tokenOf = async (clinic) => (await clinic.app.sessions.credentials()).token;
@@ -205,4 +206,23 @@ test('an account that comes back under a new ID has its records, drafts, typing 
   await clinic.uploadNow();
   expect(await clinic.server.exportPatients()).toMatchObject([{ localId: failed, createdBy: id }]);
   expect(await clinic.app.sessions.signOut()).toBe(0);
+});
+
+test('after a real restore, the export names her even for a record that a colleague sent first', async () => {
+  const clinic = await openClinic();
+  const { server } = clinic;
+  const account = { email: 'new@example.org', password: PASSWORD, role: 'registrar' } as const;
+  const backup = server.backUp();
+  await addUser(server.db, account, CHEAP_PASSWORD_COST);
+  await clinic.signIn(account.email);
+  const localId = await clinic.register();
+  await clinic.sync();
+
+  await server.restore(backup);
+  await clinic.signIn(REGISTRAR);
+  await clinic.uploadNow();
+  await addUser(server.db, account, CHEAP_PASSWORD_COST);
+  expect(await exportText(server.db, { format: 'csv' })).toContain(account.email);
+  await clinic.signIn(account.email);
+  expect(await rows(clinic)).toMatchObject([{ localId }]);
 });
