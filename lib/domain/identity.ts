@@ -33,6 +33,12 @@ const PHONE_KEY_DIGITS = 7;
 const SHORTEST_ID = 4;
 /** Bounds the pairs that a very long name makes. */
 const MOST_WORDS_KEYED = 5;
+/** More than a valid name or ID number has. A draft's may be of any length. */
+const MOST_CHARACTERS_READ = 240;
+const MOST_WORDS_READ = 32;
+
+const wordsOfField = (text: string): string[] =>
+  foldedWords(text.slice(0, MOST_CHARACTERS_READ)).slice(0, MOST_WORDS_READ);
 
 /** What gets typed to fill a box: no digits, one digit over and over, or a run along the keys. */
 function isPlaceholder(text: string): boolean {
@@ -41,7 +47,7 @@ function isPlaceholder(text: string): boolean {
 
 /** An ID number without its case, spaces and punctuation. */
 export function plainIdNumber(idDocNumber: string | null): string {
-  return foldedWords(idDocNumber ?? '')
+  return wordsOfField(idDocNumber ?? '')
     .join('')
     .replace(/[^\p{L}\p{M}\d]/gu, '');
 }
@@ -52,7 +58,7 @@ export function identityOf({ details, birth }: Identified): Identity {
   const phoneKey = phone.slice(-PHONE_KEY_DIGITS);
   const id = plainIdNumber(details.idDocNumber);
   return {
-    nameKey: [givenName, familyName].map((name) => foldedWords(name).join(' ')).join('/'),
+    nameKey: [givenName, familyName].map((name) => wordsOfField(name).join(' ')).join('/'),
     sexCode,
     birth: birth && { bornOn: birth.bornOn, estimated: birth.estimated },
     villageCode,
@@ -89,7 +95,7 @@ export const TRAITS = {
   id: (key: string): string => `id:${key}`,
 };
 
-const present = (keys: (string | null | false)[]): string[] => [...new Set(keys.filter((key) => key))] as string[];
+const present = (keys: (string | null | false)[]): string[] => [...new Set(keys.flatMap((key) => key || []))];
 
 export function traitsOf({ nameKey, villageCode, phoneKey, idKey }: Identity): string[] {
   return present([

@@ -5,7 +5,7 @@ import { SHORTEST_WITH_A_SLIP, slipsBetween, soundOf, UNSPACED, wordOf, type Wor
 /** For each term, the whole word that takes its place, or null where it stays as typed. */
 export type Respelling = (string | null)[];
 
-/** No name is longer, and a draft's may be of any length. */
+/** A word has as many variants as letters, so a longer one is left out. */
 const LONGEST_RESPELT = 30;
 const MOST_RESPELLINGS = 24;
 

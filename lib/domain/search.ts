@@ -87,7 +87,10 @@ function numberTerm(token: string): Pick<SearchTerm, 'needles' | 'core'> {
   if (national.length < shortest || (digits.startsWith('0') && !international)) {
     return { needles, core: typed.slice(-TELLING_DIGITS) };
   }
-  needles.push(...['', '0', code].map((prefix) => `${EDGE}${prefix}${national}`));
+  // A few digits must come first in the saved number. More may follow any prefix.
+  const prefixes =
+    international && national.length >= SHORTEST_SUBSCRIBER_NUMBER ? [''] : [EDGE, `${EDGE}0`, EDGE + code];
+  needles.push(...prefixes.map((prefix) => prefix + national));
   return { needles, core: national.slice(-TELLING_DIGITS) };
 }
 
