@@ -38,5 +38,10 @@ module.exports = {
     ...METHODS.map((property) => ({ property, message })),
     { object: 'Intl', allowProperties: INTL, message },
   ],
-  'no-restricted-syntax': ['error', ...SYNTAX.map((selector) => ({ selector, message }))],
+  'no-restricted-syntax': [
+    'error',
+    ...SYNTAX.map((selector) => ({ selector, message })),
+    // Hermes hands these to the system, and search text is stored, so it must not depend on what was never tried there.
+    { selector: 'Literal[value=/^NFK[CD]$/]', message: 'Use only NFC and NFD on a phone.' },
+  ],
 };

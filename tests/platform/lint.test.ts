@@ -15,6 +15,7 @@ test.each([
   'new Map().values().map(String)',
   "'a'.matchAll(/a/g).find(Boolean)",
   'new Set().keys().toArray()',
+  "'a'.normalize('NFKD')",
   'crypto.randomUUID()',
   'globalThis.crypto',
   "Buffer.from('a')",
