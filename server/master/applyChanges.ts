@@ -5,9 +5,10 @@ import type { Timestamp } from '@/lib/domain/time';
 import type { Database } from '../database/tables';
 import type { MasterList, MasterRow } from '../database/tables/master';
 import { inWriteTurn } from '../database/transactions';
+import { quoted } from '../terminal';
 import { entryId, type MasterChange } from './lists';
 import { masterVersion } from './read';
-import { importError, quoted } from './rowFaults';
+import { importError } from './rowFaults';
 
 const EDITABLE_FIELDS = ['label', 'sortOrder', 'active', 'region'] as const;
 const ROWS_PER_STATEMENT = 500;
@@ -25,16 +26,20 @@ export interface ImportResult {
   unchanged: number;
 }
 
-/** A spreadsheet turns 007 into 7. Importing that would add a second entry and split its patients between the two. */
+/** A spreadsheet turns 007 into 7, and 1.10 into 1.1. Importing that would add a second entry and split its patients between the two. */
 function refuseMangledCodes(changes: MasterChange[], stored: Map<string, MasterRow>): void {
   const looseId = (list: MasterList, code: string): string => entryId(list, code.toLowerCase().replace(/^0+/, ''));
   const named = new Set(changes.map(({ list, code }) => entryId(list, code)));
   const leftOut = [...stored.values()].filter(({ id }) => !named.has(id));
-  const lookalikes = new Map(leftOut.map(({ list, code }) => [looseId(list, code), code]));
+  const lookalikes = new Map<string, string>();
+  for (const { list, code } of leftOut) {
+    lookalikes.set(looseId(list, code), code);
+    if (Number.isFinite(Number(code))) lookalikes.set(looseId(list, String(Number(code))), code);
+  }
   const faults = changes.flatMap(({ row, list, code }) => {
     const existing = stored.has(entryId(list, code)) ? undefined : lookalikes.get(looseId(list, code));
     if (existing === undefined) return [];
-    const cause = `${list} ${quoted(code)} differs from the existing ${quoted(existing)} only in case or leading zeros. Write the existing code, in a column formatted as text.`;
+    const cause = `${list} ${quoted(code)} may be the existing ${quoted(existing)}, in another case or as a spreadsheet rewrote it. Write the existing code, in a column formatted as text.`;
     return [{ row, cause }];
   });
   if (faults.length > 0) throw importError(faults);

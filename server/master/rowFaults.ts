@@ -12,5 +12,3 @@ export function importError(faults: RowFault[]): InputError {
   if (faults.length > FAULTS_SHOWN) lines.push(`… and ${faults.length - FAULTS_SHOWN} more.`);
   return new InputError(['Nothing was imported.', ...lines].join('\n'));
 }
-
-export { quoted } from '../terminal';

@@ -79,9 +79,10 @@ describe.each(ENGINES)('master data on %s', (engine) => {
     expect(await importMaster(exported)).toMatchObject({ version: 2, differences: [] });
   });
 
-  test('a code that lost its leading zeros is refused, unless the file names both', async () => {
+  test('a code that a spreadsheet rewrote as a number is refused, unless the file names both', async () => {
     const { importMaster } = await demoRegistry(engine);
-    await importMaster('list,code,label\nvillage,007,Seven');
+    await importMaster('list,code,label\nvillage,007,Seven\nvillage,1.10,Ten');
+    await expect(importMaster('list,code,label\nvillage,1.1,Ten')).rejects.toThrow(/Row 2: .*existing "1.10"/);
     await expect(importMaster('list,code,label\nvillage,7,Seven')).rejects.toThrow(/Row 2: .*existing "007"/);
     expect((await importMaster('list,code,label\nvillage,7,Other\nvillage,007,Seven')).differences).toHaveLength(1);
   });
