@@ -10,8 +10,15 @@ import { holdBatches, reopenWith, wholeRows } from './support/records';
 
 const MOVES = { chip: 18, search: 14, scroll: 30, openAndBack: 10, edit: 6, remove: 6, upload: 10, uploadWhileOpen: 6 };
 const CHIPS = ['All', 'All', 'Draft', 'Pending', 'Pending', 'Uploading', 'Failed', 'Uploaded'];
-// Too unlike each other to be near spellings or duplicates.
+// Too unlike each other to be near spellings.
 const NAMES = ['Amina', 'Chipo', 'Joseph', 'Wekesu', 'Lindiwe'];
+/** So that no draft is taken for a duplicate when it is submitted. */
+const unlikeAnyOther = (at) => ({
+  sexCode: 'X',
+  birthDay: String(2 + (at % 27)),
+  birthMonth: String(1 + (at % 11)),
+  birthYear: String(1920 + Math.floor(at / 4)),
+});
 /** A batch that is held longer than this would count as stalled. */
 const LONGEST_HOLD = 15_000;
 
@@ -21,7 +28,7 @@ test('through 500 random moves over 400 records that upload slowly, the rows on 
   test.setTimeout(20 * 60_000);
   const random = seededRandom(2027);
   const records = Array.from({ length: 400 }, (_, at) => {
-    const text = formText({ givenName: random.pick(NAMES), familyName: '-' });
+    const text = formText({ givenName: random.pick(NAMES), familyName: '-', ...(at % 20 === 7 && unlikeAnyOther(at)) });
     // A record with three attempts goes alone, which keeps the queue going to the end.
     const upload = { ...DRAFT_STATE, status: 'pending', attemptCount: at % 4 === 0 ? 3 : 0 };
     return storedPatient(text, {
@@ -82,8 +89,6 @@ test('through 500 random moves over 400 records that upload slowly, the rows on 
         await app.tap('Edit');
         record.fever = !record.fever;
         await app.goToStep('Vitals');
-        // The records are all alike, so a draft is asked about.
-        if (record.status === 'draft') await app.answer('No, continue');
         await app.field('Temperature').fill(record.fever ? '39' : '37');
         await app.submit();
         record.status = 'pending';
