@@ -72,8 +72,8 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
       throw error;
     }
     await file.close();
-    await folder.setAside(number);
-    number += 1;
+    // The next launch goes by the folder, so this one must too, even if the call fails.
+    await folder.setAside(number).finally(async () => (number = await numberInUse(folder)));
   }
 
   async function repair(changes: Signal<StoreChange>): Promise<void> {

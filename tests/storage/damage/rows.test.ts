@@ -42,18 +42,22 @@ test('with no vitals for the oldest record the rest upload, and it needs repair 
   expect(await damageCounts(clinic)).toEqual({ lost: 0, toRepair: 0 });
 });
 
-test('a record that needs repair can be deleted, and is withdrawn if the server may have it', async () => {
-  const clinic = await openClinic();
-  const localId = await clinic.register();
-  clinic.loseBatchReplies();
-  await clinic.uploadNow();
-  clinic.faults.clear();
-  clinic.phone.database.exec(NO_VITALS);
-  expect(await clinic.app.records.remove(clinic.viewer, localId)).toBe(true);
-  await clinic.uploadNow();
-  expect(await idsOnServer(clinic)).toEqual([]);
-  expect(await damageCounts(clinic)).toEqual({ lost: 0, toRepair: 0 });
-});
+test.each([false, true])(
+  'a record that needs repair can be deleted, and is withdrawn (saved first: %s)',
+  async (saved) => {
+    const clinic = await openClinic();
+    const localId = await clinic.register();
+    clinic.loseBatchReplies();
+    await clinic.uploadNow();
+    clinic.faults.clear();
+    clinic.phone.database.exec(NO_VITALS);
+    if (saved) expect(await (await clinic.openEdit(localId)).save('draft')).toMatchObject({ kind: 'saved' });
+    expect(await clinic.app.records.remove(clinic.viewer, localId)).toBe(true);
+    await clinic.uploadNow();
+    expect(await idsOnServer(clinic)).toEqual([]);
+    expect(await damageCounts(clinic)).toEqual({ lost: 0, toRepair: 0 });
+  },
+);
 
 test('a cut last error stops no upload', async () => {
   const { clinic } = await threePending(`UPDATE patients SET last_error = '{"code":"time' WHERE seq = 1`);
