@@ -66,6 +66,7 @@ test('database, HTTP and render errors reach Sentry with no patient field or tok
   await expect(app.text('What you typed is still here')).toBeVisible();
   await app.fill({ 'Given name': 'Secretgiven' });
   await app.submit();
+  await app.leaveAndReturn();
   await expect(app.row('Secretgiven')).toContainText('Failed');
   await crashWhileShowing(app, 'Secretgiven');
   await app.page.evaluate(() => void setTimeout(() => Promise.reject(new SyntaxError('Secretnotes'))));
@@ -85,10 +86,10 @@ test('an unreachable Sentry changes nothing', async ({ app }) => {
   let tries = 0;
   await app.context.route(SENTRY, (route) => ((tries += 1), route.abort()));
   await app.start();
-  await app.register(patient('Amina'));
+  await app.registerAndSend(patient('Amina'));
   await expect(app.row('Amina')).toContainText('Uploaded');
   await crashWhileShowing(app, 'Amina');
-  await app.register(patient('Baraka'));
+  await app.registerAndSend(patient('Baraka'));
   await expect(app.row('Baraka')).toContainText('Uploaded');
   expect(tries).toBe(1);
 });
