@@ -39,6 +39,16 @@ test('with the app closed and the screen locked, the task uploads once there is 
   expect([await phone.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
 });
 
+test('with Wi-Fi only, the task leaves mobile data alone', async () => {
+  const { app, phone, uploaded } = world;
+  await app.startWithPending('Amina');
+  await app.chooseWifiOnly();
+  phone.radio.type = 'CELLULAR';
+  expect([await phone.wake(), await uploaded()]).toEqual([results.idle, []]);
+  phone.radio.type = 'WIFI';
+  expect([await phone.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
+});
+
 test('at its deadline the task aborts its request, and ends only once the record is Pending again', async () => {
   const { app, phone, uploaded } = world;
   await app.startWithPending('Amina');

@@ -17,9 +17,7 @@ test('from sign-in to upload', async () => {
 test('with Wi-Fi only, a record waits on mobile data and goes on Wi-Fi', async () => {
   const { app, phone, uploaded } = world;
   await app.start();
-  await app.goTo('Settings');
-  await app.tap('On Wi-Fi only', 'radio');
-  await app.goTo('Patients');
+  await app.chooseWifiOnly();
   phone.setNetwork('CELLULAR');
   await app.register('Amina');
   jest.advanceTimersByTime(60_000);

@@ -109,6 +109,12 @@ class App {
     await this.register(name);
   }
 
+  async chooseWifiOnly() {
+    await this.goTo('Settings');
+    await this.tap('On Wi-Fi only', 'radio');
+    await this.goTo('Patients');
+  }
+
   async begin(name) {
     await this.tap('Register patient');
     await this.type('Given name', name);
