@@ -1,7 +1,7 @@
 // The queries behind the list and its search. Each gives records' `seq`.
 import { and, or, sql, type SQL } from 'drizzle-orm';
 
-import { respell, variantsSought, type Respelling } from '@/lib/domain/nearSearch';
+import { respell, variantsSought } from '@/lib/domain/nearSearch';
 import { parseSearch, type SearchTerm } from '@/lib/domain/search';
 import type { Status } from '@/lib/domain/uploadState';
 
@@ -20,7 +20,9 @@ function matches({ needles, word, idPrefix }: SearchTerm): SQL | undefined {
   return or(
     ...needles.map((needle) => sql`instr(search_text, ${needle})`),
     word ? sql`instr(joined_names, ${` ${word}`})` : undefined,
-    idPrefix ? sql`substr(local_id, 1, ${idPrefix.length}) = ${idPrefix}` : undefined,
+    idPrefix
+      ? sql`+seq IN (SELECT seq FROM patients WHERE local_id BETWEEN ${idPrefix} AND ${`${idPrefix}~`})`
+      : undefined,
   );
 }
 
@@ -46,7 +48,9 @@ export function scannedPage(owner: string | null, { terms, status, before, limit
 export function exactPage(owner: string | null, query: PageQuery): SQL {
   const { terms, status, before, limit, localIds } = query;
   const grams = [...gramsOfOwner(owner), ...gramsOfTerms(terms)].slice(0, MOST_GRAMS_TRIED);
-  if (grams.length === 0 || localIds) return scannedPage(owner, query);
+  // Only uploaded records pile up. Under the other chips there are so few that reading them all is quicker.
+  const few = localIds !== undefined || (status !== null && status !== 'uploaded');
+  if (grams.length === 0 || few) return scannedPage(owner, query);
   const condition = allOf(owner, status, terms.map(matches));
   const bound = grams.map((gram) => sql`${gram}`);
   return sql`${recordsWithGrams(bound, listedBy(status), condition, before ?? NO_END)} LIMIT ${limit}`;
@@ -74,20 +78,21 @@ export async function nearRecords(
   if (respellings.length === 0) return [];
 
   // One query serves every respelling, as a row: a bit for each term that stays as typed, then the grams to try.
-  const gramColumns = Array.from({ length: terms.length + SPARE_GRAMS }, (_, at) => `gram${at}`);
-  const rowOf = (words: Respelling): unknown[] => {
+  const tries = respellings.map((words) => {
     const rarestFirst = words
       .filter((word) => word !== null)
       .sort((a, b) => (blocks.get(a) ?? 0) - (blocks.get(b) ?? 0));
-    const asTyped = terms.filter((_, at) => words[at] === null);
-    const grams = [
-      ...rarestFirst.map(wordGram),
-      ...gramsOfTerms(asTyped).slice(0, SPARE_GRAMS),
-      ...gramsOfOwner(owner),
-    ];
-    const kept = words.reduce((bits, word, at) => (word === null ? bits | (1 << at) : bits), 0);
-    return [kept, ...gramColumns.map((_, at) => grams[at % grams.length])];
-  };
+    const asTyped = gramsOfTerms(terms.filter((_, at) => words[at] === null)).slice(0, SPARE_GRAMS);
+    return {
+      kept: words.reduce((bits, word, at) => (word === null ? bits | (1 << at) : bits), 0),
+      grams: [...rarestFirst.map(wordGram), ...asTyped, ...gramsOfOwner(owner)],
+    };
+  });
+  const gramColumns = Array.from(
+    { length: Math.max(...tries.map(({ grams }) => grams.length)) },
+    (_, at) => `gram${at}`,
+  );
+  const table = tries.map(({ kept, grams }) => [kept, ...gramColumns.map((_, at) => grams[at % grams.length])]);
   const columns = ['kept', ...gramColumns].map((name, at) => `value ->> ${at} AS ${name}`);
   const condition = allOf(owner, status, [
     ...terms.map((term, at) => or(sql.raw(`NOT kept & ${1 << at}`), matches(term))),
@@ -96,7 +101,7 @@ export async function nearRecords(
   const found = recordsWithGrams(gramColumns.map(sql.raw), listedBy(status), condition, NO_END);
   // CROSS JOIN takes the respellings in their order, and stops at the limit. ORDER BY would have it try them all.
   const rows = await db.values<[number]>(sql`
-    WITH respelling AS MATERIALIZED (SELECT ${sql.raw(columns.join(', '))} FROM ${each(respellings.map(rowOf))})
+    WITH respelling AS MATERIALIZED (SELECT ${sql.raw(columns.join(', '))} FROM ${each(table)})
     SELECT DISTINCT value FROM respelling
     CROSS JOIN json_each((SELECT json_group_array(seq) FROM (${found} LIMIT ${limit}))) LIMIT ${limit}`);
   return rows.flat();
