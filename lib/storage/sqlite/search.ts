@@ -56,14 +56,16 @@ export function exactPage(owner: string | null, query: PageQuery): SQL {
   return sql`${recordsWithGrams(bound, listedBy(status), condition, before ?? NO_END)} LIMIT ${limit}`;
 }
 
-/** The names on the phone that have one of the variants, each with the number of blocks in which it occurs. */
-async function namesWith(db: Database, variants: string[]): Promise<Map<string, number>> {
-  if (variants.length === 0) return new Map();
-  return new Map(
-    await db.values<[string, number]>(sql`
-      SELECT word, (SELECT count(*) FROM search_grams WHERE gram = ${wordGram('')} || word)
-      FROM (SELECT DISTINCT word FROM ${each(variants)} CROSS JOIN name_variants ON variant = value)`),
-  );
+type Spread = [gram: string, word: string | null, blocks: number];
+
+/** In how many blocks each of the terms' grams occurs, and each name on the phone that may be near one of them. */
+async function spreadsFor(db: Database, terms: SearchTerm[]): Promise<Spread[]> {
+  const variants = variantsSought(terms);
+  if (variants.length === 0) return [];
+  return db.values<Spread>(sql`
+    SELECT sought, word, (SELECT count(*) FROM search_grams WHERE gram = sought) FROM (
+      SELECT ${wordGram('')} || word AS sought, word FROM ${each(variants)} CROSS JOIN name_variants ON variant = value
+      UNION SELECT value, NULL FROM ${each(gramsOfTerms(terms))})`);
 }
 
 /** Best first. */
@@ -73,19 +75,22 @@ export async function nearRecords(
   { search, status, limit }: NearQuery,
 ): Promise<number[]> {
   const terms = parseSearch(search);
-  const blocks = await namesWith(db, variantsSought(terms));
-  const respellings = respell(terms, [...blocks.keys()]);
+  const spreads = await spreadsFor(db, terms);
+  const respellings = respell(
+    terms,
+    spreads.flatMap(([, word]) => word ?? []),
+  );
   if (respellings.length === 0) return [];
 
+  const blocks = new Map(spreads.map(([gram, , count]) => [gram, count]));
+  const rarestFirst = (grams: string[]): string[] => grams.sort((a, b) => (blocks.get(a) ?? 0) - (blocks.get(b) ?? 0));
   // One query serves every respelling, as a row: a bit for each term that stays as typed, then the grams to try.
   const tries = respellings.map((words) => {
-    const rarestFirst = words
-      .filter((word) => word !== null)
-      .sort((a, b) => (blocks.get(a) ?? 0) - (blocks.get(b) ?? 0));
-    const asTyped = gramsOfTerms(terms.filter((_, at) => words[at] === null)).slice(0, SPARE_GRAMS);
+    const swapped = words.flatMap((word) => (word === null ? [] : wordGram(word)));
+    const asTyped = rarestFirst(gramsOfTerms(terms.filter((_, at) => words[at] === null))).slice(0, SPARE_GRAMS);
     return {
       kept: words.reduce((bits, word, at) => (word === null ? bits | (1 << at) : bits), 0),
-      grams: [...rarestFirst.map(wordGram), ...asTyped, ...gramsOfOwner(owner)],
+      grams: [...rarestFirst([...swapped, ...asTyped]), ...gramsOfOwner(owner)],
     };
   });
   const gramColumns = Array.from(

@@ -83,10 +83,14 @@ export function recordsWithGrams(grams: SQL[], source: string, condition: SQL, b
   );
   // CROSS JOIN fixes the order of the loops, and the + keeps SQLite to the block's own bounds.
   const tables = [...grams.map((_, at) => `search_grams g${at}`), source].join(' CROSS JOIN ');
-  const inBlock = `seq >= g0.block * ${BLOCK_SIZE} AND seq < (g0.block + 1) * ${BLOCK_SIZE}`;
+  const bits = `(${bitsUpTo(grams.length - 1)})`;
+  // Most blocks that are left hold one record, so the empty quarters at each end are skipped.
+  const skipped = (shift: string): string =>
+    `16 * (${[16, 32, 48].map((by) => `(${bits} ${shift} ${by} = 0)`).join(' + ')})`;
+  const inBlock = `seq >= g0.block * ${BLOCK_SIZE} + ${skipped('<<')} AND seq < (g0.block + 1) * ${BLOCK_SIZE} - ${skipped('>>')}`;
   return sql`
     SELECT seq FROM ${sql.raw(tables)}
     WHERE g0.block <= ${Math.floor(before / BLOCK_SIZE)} AND ${sql.join(words, sql` AND `)}
-    AND ${sql.raw(`${inBlock} AND ${bitsUpTo(grams.length - 1)} & ${bitOf('seq')}`)} AND +seq < ${before} AND ${condition}
+    AND ${sql.raw(`${inBlock} AND ${bits} & ${bitOf('seq')}`)} AND +seq < ${before} AND ${condition}
     ORDER BY g0.block DESC, seq DESC`;
 }
