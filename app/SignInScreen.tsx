@@ -30,12 +30,12 @@ interface SignInScreenProps {
   onContinueOffline?(): void;
 }
 
-interface Refusal {
+interface SignInMessage {
   message: string;
   help?: string;
 }
 
-const SIGNED_OUT: Record<SignOutReason, Refusal> = {
+const SIGNED_OUT: Record<SignOutReason, SignInMessage> = {
   account_disabled: { message: signIn.disabled, help: signIn.disabledHelp },
   wrong_password: { message: signIn.wrongCredentials, help: signIn.oldPasswordHelp },
 };
@@ -43,7 +43,7 @@ const SIGNED_OUT: Record<SignOutReason, Refusal> = {
 /** Brings the progress into view, as each refusal brings itself. */
 const UNDER_WAY = {};
 
-function refusalFor(failure: SignInFailure): Refusal {
+function messageFor(failure: SignInFailure): SignInMessage {
   switch (failure.code) {
     case 'unauthorized':
     case 'bad_request':
@@ -71,7 +71,7 @@ export function SignInScreen({ email: firstEmail = '', onBack, onContinueOffline
   const [password, setPassword] = useState('');
   const [passwordShown, setPasswordShown] = useState(false);
   const [tried, setTried] = useState(false);
-  const [refusal, setRefusal] = useState<Refusal>();
+  const [message, setMessage] = useState<SignInMessage>();
   const passwordInput = useRef<TextInput>(null);
   const attempt = useRef<AbortController>(null);
   const { run, busy, error } = useAction();
@@ -81,22 +81,22 @@ export function SignInScreen({ email: firstEmail = '', onBack, onContinueOffline
 
   async function submit(): Promise<void> {
     setTried(true);
-    setRefusal(undefined);
+    setMessage(undefined);
     if (!email.trim() || !password) return;
     attempt.current = new AbortController();
     const failure = await sessions.signIn(email, password, attempt.current.signal);
-    if (failure) setRefusal(refusalFor(failure));
+    if (failure) setMessage(messageFor(failure));
   }
 
   function chooseUser(chosen: string): void {
     setEmail(chosen);
     setPassword('');
     setTried(false);
-    setRefusal(undefined);
+    setMessage(undefined);
     passwordInput.current?.focus();
   }
 
-  const shown = !tried && signOutReason ? SIGNED_OUT[signOutReason] : refusal;
+  const shown = !tried && signOutReason ? SIGNED_OUT[signOutReason] : message;
   const noEmail = tried && !email.trim();
   const noPassword = tried && !password;
 

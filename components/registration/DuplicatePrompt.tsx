@@ -58,7 +58,7 @@ export function DuplicatePrompt({ matches, onSame, onSomeoneElse, onDismiss }: D
       onDismiss={onDismiss}
       actions={[
         { label: questions.keepEditing, onPress: onDismiss, variant: canCompare ? 'plain' : 'primary' },
-        { label: questions.someoneElse, onPress: onSomeoneElse },
+        { label: canCompare ? questions.someoneElse : questions.carryOn, onPress: onSomeoneElse },
       ]}
     >
       {matches.map((match, index) =>

@@ -21,7 +21,7 @@ export function FormHeading({ step }: { step: Step | null }): ReactNode {
         {name || form.titles[editor.subject]}
       </Txt>
       <Txt variant="hint" numberOfLines={1}>
-        {dotted(step && stepNames[step], site?.name)}
+        {dotted(name && editor.subject === 'submitted' && form.editing, step && stepNames[step], site?.name)}
       </Txt>
     </View>
   );

@@ -46,6 +46,7 @@ export const stepNames: Record<Step, string> = {
 
 export const form = {
   titles: { new: 'New patient', draft: 'Draft', submitted: 'Edit patient' },
+  editing: 'Editing',
   next: 'Next',
   submit: 'Submit',
   saveDraft: 'Save draft',
@@ -118,9 +119,10 @@ export const questions = {
 
   duplicate: 'Possible duplicate',
   colleagueMatch: 'A colleague’s record on this phone matches. Ask the patient if they have been registered.',
-  seen: (when: string, site: string): string => `Seen ${when} at ${site}`,
+  seen: (when: string, site: string): string => `Seen at ${site} · ${when}`,
   samePerson: 'Same person',
   someoneElse: 'No, continue',
+  carryOn: 'Continue',
 
   size: 'Is this right?',
   sizeBody: ({ weightKg, heightCm, bmi, age }: UnlikelySize): string => {

@@ -25,7 +25,7 @@ export interface FormTarget {
   editedVersion: Timestamp | null;
 }
 
-export type SaveIntent = 'draft' | 'submit' | 'submit_despite_duplicate';
+export type SaveIntent = 'draft' | 'submit' | 'submit_confirmed';
 
 export type SaveResult =
   | { kind: 'saved'; patient: Patient }

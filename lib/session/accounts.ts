@@ -45,7 +45,7 @@ export interface Accounts {
 export function createAccounts(dependencies: Dependencies, settings: Settings): Accounts {
   const { store, now, newId, report } = dependencies;
   const tokens = createTokens(dependencies);
-  const inTurn = createSerialQueue();
+  const enqueue = createSerialQueue();
   const signedIn = createSignal();
 
   async function startSession({ values, unsaved }: Repository, account: KnownAccount['account']): Promise<string> {
@@ -138,19 +138,19 @@ export function createAccounts(dependencies: Dependencies, settings: Settings): 
     if (resumed) signedIn.emit();
   }
 
-  const write = (work: (repository: Repository) => Promise<void>): Promise<void> => inTurn(() => store.write(work));
+  const write = (work: (repository: Repository) => Promise<void>): Promise<void> => enqueue(() => store.write(work));
 
   return {
     signedIn,
     state: () =>
-      inTurn(async () => ({
+      enqueue(async () => ({
         tokens: await tokens.all(),
         session: await store.read(({ values }) => values.get('session')),
         offlineEmails: await store.read((repository) => offlineEmails(repository, now())),
       })),
-    keep: (...args) => inTurn(() => keep(...args)),
-    signInOffline: (email) => inTurn(() => signInOffline(email)),
-    signOut: () => inTurn(signOut),
+    keep: (...args) => enqueue(() => keep(...args)),
+    signInOffline: (email) => enqueue(() => signInOffline(email)),
+    signOut: () => enqueue(signOut),
     disable: (email) => write((repository) => disable(repository, email)),
     forgetPassword: (email, { hash }, signInId) =>
       write(async (repository) => {
@@ -159,12 +159,12 @@ export function createAccounts(dependencies: Dependencies, settings: Settings): 
         const session = await sessionOf(repository, email);
         if (session && session.signInId === signInId) await endSession(repository, 'wrong_password');
       }),
-    noteToken: (token, news) => inTurn(() => noteToken(token, news)),
+    noteToken: (token, news) => enqueue(() => noteToken(token, news)),
     noteNoToken: (signInId) =>
       write(async ({ values }) => {
         const session = await values.get('session');
         if (session?.signInId === signInId) await values.set('session', { ...session, tokenRefused: true });
       }),
-    dropToken: (token) => inTurn(() => tokens.change((kept) => kept.filter((each) => each.token !== token))),
+    dropToken: (token) => enqueue(() => tokens.change((kept) => kept.filter((each) => each.token !== token))),
   };
 }

@@ -29,7 +29,7 @@ interface Attempt {
 // Few passwords are checked at once, so that a flood of guesses meets the limit before it has cost many hashes.
 const lanes: Promise<unknown>[] = Array(3).fill(Promise.resolve());
 
-function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+function inFreeLane<Result>(job: () => Promise<Result>): Promise<Result> {
   const result = Promise.resolve(lanes.shift()).then(job);
   lanes.push(result.catch(() => undefined));
   return result;
@@ -73,5 +73,5 @@ async function judge(db: Database, attempt: Attempt, { limits, passwordCost }: S
 }
 
 export function signIn(db: Database, attempt: Attempt, policy: SignInPolicy): Promise<SignInResult> {
-  return inTurn(() => judge(db, { ...attempt, email: tidyEmail(attempt.email) }, policy));
+  return inFreeLane(() => judge(db, { ...attempt, email: tidyEmail(attempt.email) }, policy));
 }

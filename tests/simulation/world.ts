@@ -169,7 +169,7 @@ export class World {
     if (!editor) return;
     const text = this.type(editor);
     const draft = editor.subject !== 'submitted' && this.random.chance(0.15);
-    const result = await editor.save(draft ? 'draft' : 'submit_despite_duplicate');
+    const result = await editor.save(draft ? 'draft' : 'submit_confirmed');
     assert.equal(result.kind, 'saved', 'An open editor must be able to save');
     const { localId } = editor.target;
     this.saved.set(localId, {

@@ -57,7 +57,7 @@ export class Clinic {
   }
 
   /** Resolves to the new record's local ID. */
-  async register(changes: Partial<FormText> = {}, intent: SaveIntent = 'submit_despite_duplicate') {
+  async register(changes: Partial<FormText> = {}, intent: SaveIntent = 'submit_confirmed') {
     const result = await this.trySave(changes, intent);
     if (result.kind !== 'saved') throw new Error(`Not saved: ${JSON.stringify(result)}`);
     return result.patient.localId;
@@ -72,7 +72,7 @@ export class Clinic {
   async edit(localId: string, changes: Partial<FormText>) {
     const editor = await this.openEdit(localId);
     editor.type({ ...editor.opening, ...changes });
-    const result = await editor.save('submit_despite_duplicate');
+    const result = await editor.save('submit_confirmed');
     if (result.kind !== 'saved') throw new Error(`Not saved: ${JSON.stringify(result)}`);
   }
 
