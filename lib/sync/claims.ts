@@ -98,12 +98,15 @@ export function createClaims({ store, now, newId }: Dependencies, holds: Holds):
       }),
 
     async endWaits(moment) {
-      // A wait that ends later than any can was begun before the clock went back.
-      const span = { from: moment, to: now() + TIME_TO_MEND };
-      if ((await store.read(({ queue }) => queue.mended(span))).length === 0) return;
-      await store.write(async ({ queue }) =>
-        queue.update((await queue.mended(span)).map(({ localId, upload }) => ({ localId, upload: asPending(upload) }))),
-      );
+      // A wait that ends later than any can was begun before the clock went back. The clock is read inside the job,
+      // or a record that is saved meanwhile would look like one.
+      const mended = ({ queue }: Repository): Promise<QueueEntry[]> =>
+        queue.mended({ from: moment, to: now() + TIME_TO_MEND });
+      if ((await store.read(mended)).length === 0) return;
+      await store.write(async (repository) => {
+        const entries = await mended(repository);
+        await repository.queue.update(entries.map(({ localId, upload }) => ({ localId, upload: asPending(upload) })));
+      });
     },
 
     async requeueInterrupted() {

@@ -3,7 +3,6 @@ import { describe, expect, test } from 'vitest';
 import { formatAge } from '@/constants/strings/dates';
 import { problemMessage, whatIsLacking } from '@/constants/strings/problems';
 import { ageOn, birthFrom } from '@/lib/domain/age';
-import { VITAL_NAMES } from '@/lib/domain/fields';
 import { fullName } from '@/lib/domain/names';
 import { readForm } from '@/lib/domain/readForm';
 import { bmiOf } from '@/lib/domain/vitals';
@@ -121,10 +120,16 @@ describe('numbers', () => {
 });
 
 describe('vitals', () => {
-  // prettier-ignore
-  const RANGES = [[0.5, 300], [30, 250], [30, 45], [50, 260], [30, 160], [20, 250], [50, 100], [5, 80]];
-
-  test.each(VITAL_NAMES.map((name, at) => [name, ...RANGES[at]]))('%s runs from %d to %d', (name, min, max) => {
+  test.each([
+    ['weightKg', 0.5, 300],
+    ['heightCm', 30, 250],
+    ['temperatureC', 30, 45],
+    ['systolic', 50, 260],
+    ['diastolic', 30, 160],
+    ['pulseBpm', 20, 250],
+    ['spo2Pct', 50, 100],
+    ['respRate', 5, 80],
+  ])('%s runs from %d to %d', (name, min, max) => {
     for (const value of [min, max]) expect(codes({ [name]: String(value) })).toEqual({});
     for (const value of [min - 0.1, max + 0.1])
       expect(codes({ [name]: value.toFixed(1) })).toEqual({ [name]: 'out_of_range' });

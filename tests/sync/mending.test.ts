@@ -5,6 +5,7 @@ import { DAY, SECOND } from '@/lib/domain/time';
 
 import { openClinic } from '../support/clinic';
 import { fakeTimers } from '../support/fakeTimers';
+import { formText } from '../support/phone';
 
 describe('the 30 seconds to mend a slip', () => {
   async function running() {
@@ -50,6 +51,25 @@ describe('the 30 seconds to mend a slip', () => {
     clinic.phone.time -= jump;
     await wait(2);
     expect(await sent()).toBe(true);
+  });
+
+  test('hold for a record that is saved at any point of a pass', async () => {
+    const clinic = await openClinic();
+    for (let point = 1; point <= 12; point += 1) {
+      await clinic.register();
+      clinic.phone.time += 30 * SECOND;
+      const editor = await clinic.openNew();
+      editor.type(formText());
+      let [statements, saving] = [0, undefined];
+      clinic.beforeStatement = () => {
+        clinic.phone.time += 1;
+        if ((statements += 1) === point) saving = editor.save('submit_confirmed');
+      };
+      await clinic.app.uploader.run('automatic');
+      const { patient } = await saving;
+      await clinic.app.uploader.run('automatic');
+      expect((await clinic.upload(patient.localId)).everClaimed, `statement ${point}`).toBe(false);
+    }
   });
 
   test('are cut short by "Upload now"', async () => {
