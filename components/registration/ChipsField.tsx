@@ -51,34 +51,44 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
       />
     ) : null;
   const alone = items.length === 0 && !chosenWithoutChip;
+  const chips = items.map(({ code, label: text, region }) => (
+    <Choice
+      key={code}
+      variant="chip"
+      label={text}
+      note={items.some((other) => other.label === text && other.code !== code) ? region || code : undefined}
+      chosen={code === value}
+      // A second tap takes back a choice that isn't needed.
+      onChoose={() => choose(code === value && !FIELD[name].required ? '' : code)}
+      style={whole ? screenStyles.grow : styles.recentChip}
+    />
+  ));
+  const more = isObvious ? null : (
+    <Button
+      variant="outline"
+      icon={whole ? 'more-horiz' : 'search'}
+      iconOnly={!alone}
+      label={pickList.choose}
+      accessibleName={label}
+      onPress={() => setOpen(true)}
+      style={[styles.more, alone && screenStyles.grow]}
+    />
+  );
 
   return (
     <FormLine places={[name]} label={isObvious ? undefined : label} after={<FieldError message={retired} />}>
       <View role="radiogroup" aria-label={fieldLabels[name]} style={[styles.lines, isObvious && styles.unlabelled]}>
         <Row wrap={whole} style={styles.chips}>
-          {items.map(({ code, label: text, region }) => (
-            <Choice
-              key={code}
-              variant="chip"
-              label={text}
-              note={items.some((other) => other.label === text && other.code !== code) ? region || code : undefined}
-              chosen={code === value}
-              // A second tap takes back a choice that isn't needed.
-              onChoose={() => choose(code === value && !FIELD[name].required ? '' : code)}
-              style={whole ? screenStyles.grow : styles.recentChip}
-            />
-          ))}
+          {whole && more ? chips.slice(0, -1) : chips}
           {items.length === 0 ? chosenWithoutChip : null}
-          {isObvious ? null : (
-            <Button
-              variant="outline"
-              icon={whole ? 'more-horiz' : 'search'}
-              iconOnly={!alone}
-              label={pickList.choose}
-              accessibleName={label}
-              onPress={() => setOpen(true)}
-              style={[styles.more, alone && screenStyles.grow]}
-            />
+          {whole && more ? (
+            // The button takes the last chip with it, rather than stand alone on a line.
+            <Row style={[styles.chips, screenStyles.grow]}>
+              {chips.at(-1)}
+              {more}
+            </Row>
+          ) : (
+            more
           )}
         </Row>
         {items.length > 0 ? chosenWithoutChip : null}
