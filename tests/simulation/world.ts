@@ -62,6 +62,7 @@ export class World {
   viewer!: StaffSession;
   editor: Editor | null = null;
   healthy = true;
+  private deleting: string | null = null;
   private siteId = '';
   private versions = 0;
   private failure: unknown;
@@ -96,6 +97,11 @@ export class World {
     this.editor = null;
     this.app = await this.phone.launch(apiOver(link, this.server), life.beforeStatement);
     assert.ok(!this.statuses().some(({ status }) => status === 'uploading'), 'Launch leaves nothing Uploading');
+    // A kill can come after a deletion has committed and before the user is told, while the -wal file is emptied.
+    if (this.deleting && !this.statuses().some(({ localId }) => localId === this.deleting)) {
+      this.saved.delete(this.deleting);
+    }
+    this.deleting = null;
   }
 
   statuses() {
@@ -189,6 +195,8 @@ export class World {
 
   async remove(localId = this.anyRecord()) {
     if (this.editor?.target.localId === localId) return;
-    if (await this.app.records.remove(this.viewer, localId)) this.saved.delete(localId);
+    this.deleting = localId;
+    const removed = await this.app.records.remove(this.viewer, localId).finally(() => (this.deleting = null));
+    if (removed) this.saved.delete(localId);
   }
 }
