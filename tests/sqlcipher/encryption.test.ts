@@ -4,13 +4,11 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
-
 import { scratchFolder } from '../server/harness';
 import { saveAll } from '../storage/support';
 import { storedPatient } from '../support/patients';
 import { openPhoneDatabase, openUnkeyed } from '../support/phoneDatabase';
-import { nodeConnection } from '../support/sqlite';
+import { nodeConnection, openSqliteStore } from '../support/sqlite';
 
 const NAME = 'Secretgiven';
 

@@ -3,12 +3,13 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { DRAFT_STATE } from '@/lib/domain/uploadState';
 import { findDuplicates } from '@/lib/registration/findDuplicates';
-import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
+import { databaseOver } from '@/lib/storage/sqlite/connection';
+import { rebuildPatientKeys } from '@/lib/storage/sqlite/patientKeys';
 
 import { storedPatient, TODAY } from '../support/patients';
 import { inventPatients, STAFF } from '../support/people';
 import { formText } from '../support/phone';
-import { nodeConnection } from '../support/sqlite';
+import { nodeConnection, openSqliteStore } from '../support/sqlite';
 import { A, ids, near, page, saveAll } from './support';
 
 const DERIVED = ['search_grams', 'name_variants', 'match_keys', 'trait_counts'];
@@ -37,7 +38,7 @@ test('saves, edits, deletions and a change of owner leave just what a rebuild ma
 
   database.exec(`UPDATE patients SET name_key = '', search_text = '', joined_names = '', id_key = NULL, phone_key = NULL;
     DELETE FROM match_keys; UPDATE trait_counts SET people = 9; UPDATE search_grams SET bits = -1`);
-  await store.write(({ matching }) => matching.rebuild());
+  await rebuildPatientKeys(databaseOver(nodeConnection(database)));
   expect(contents(['patients', ...DERIVED])).toEqual(kept);
 });
 

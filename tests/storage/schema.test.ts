@@ -4,9 +4,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { expect, test } from 'vitest';
 
-import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
-
-import { nodeConnection } from '../support/sqlite';
+import { nodeConnection, openSqliteStore } from '../support/sqlite';
 
 const tables = Object.values(import.meta.glob('../../lib/storage/sqlite/schema/*.ts', { eager: true }))
   .flatMap((module) => Object.values(module))

@@ -8,10 +8,9 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { migrate } from '@/lib/storage/sqlite/migrate';
 import { MIGRATIONS } from '@/lib/storage/sqlite/migrations';
-import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
 
 import { storedPatient } from '../support/patients';
-import { nodeConnection, openNodeStore } from '../support/sqlite';
+import { nodeConnection, openNodeStore, openSqliteStore } from '../support/sqlite';
 
 function scratchFile() {
   const folder = mkdtempSync(path.join(tmpdir(), 'device-'));

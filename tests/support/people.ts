@@ -80,7 +80,7 @@ export function inventForm(random: Random): FormText {
 }
 
 /** The same seed gives the same patients. `mainUser` registers most of them. */
-export function patientSource(seed: number, mainUser: string = STAFF[0]): () => Patient {
+function patientSource(seed: number, mainUser: string = STAFF[0]): () => Patient {
   const random = seededRandom(seed);
   let count = 0;
   return () => {

@@ -5,12 +5,12 @@ import type { Api } from '@/lib/api/api';
 import { BLANK_FORM, type FormText } from '@/lib/domain/formText';
 import type { Connection, Dependencies } from '@/lib/platform/dependencies';
 import { launchServices } from '@/lib/services';
-import { openSqliteStore, openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
+import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import { createSignal } from '@/utils/signal';
 
 import { DatabaseFiles } from './databaseFolder';
 import { openPhoneDatabase } from './phoneDatabase';
-import { nodeConnection, type BeforeStatement } from './sqlite';
+import { nodeConnection, openSqliteStore, type BeforeStatement } from './sqlite';
 
 export const NOON = new Date(2027, 0, 6, 12).getTime();
 

@@ -1,7 +1,9 @@
 import type Sqlite from 'better-sqlite3';
 
 import type { SqlConnection, SqlValue } from '@/lib/storage/sqlite/connection';
-import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
+import { openedOnDemand } from '@/lib/storage/sqlite/files';
+import { mendRows } from '@/lib/storage/sqlite/repair/mendRows';
+import { openStore } from '@/lib/storage/sqlite/sqliteStore';
 
 import { openPhoneDatabase } from './phoneDatabase';
 
@@ -22,6 +24,12 @@ export function nodeConnection(database: Sqlite.Database, before?: BeforeStateme
       return [];
     },
   };
+}
+
+/** A store on one open connection. Damaged rows are mended; damaged pages need `openStoreIn`. */
+export function openSqliteStore(driver: SqlConnection) {
+  const connection = openedOnDemand(async () => ({ ...driver, close: async () => undefined }));
+  return openStore(connection, () => mendRows(connection));
 }
 
 export function openNodeStore(file = ':memory:') {

@@ -21,6 +21,4 @@ export interface MatchingRepository {
   census(traits: string[]): Promise<Census>;
   /** Every visit by the people whose records these are: drafts first, then newest first. */
   visitsOf(localIds: string[]): Promise<Visit[]>;
-  /** Makes every record's keys, and the indexes of them, anew from the records. */
-  rebuild(): Promise<void>;
 }

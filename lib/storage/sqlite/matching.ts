@@ -5,7 +5,7 @@ import { matchKeysOf } from '@/lib/domain/identity';
 import { NEAREST_PER_KEY, type MatchingRepository } from '../repository/matching';
 import type { Database } from './connection';
 import { each } from './each';
-import { identityColumns, rebuildPatientKeys, toIdentity } from './patientKeys';
+import { identityColumns, toIdentity } from './patientKeys';
 import { patients } from './schema/patients';
 
 const person = sql<string>`coalesce(${patients.personId}, ${patients.localId})`;
@@ -39,7 +39,5 @@ export function sqliteMatching(db: Database): MatchingRepository {
         .where(or(inArray(patients.localId, persons), inArray(patients.personId, persons)))
         .orderBy(desc(eq(patients.status, 'draft')), desc(patients.seq));
     },
-
-    rebuild: () => rebuildPatientKeys(db),
   };
 }

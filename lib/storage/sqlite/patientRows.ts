@@ -9,7 +9,7 @@ import { StoreError } from '../storeError';
 import type { Database } from './connection';
 import { patients, vitalSigns } from './schema/patients';
 
-export const birthColumns = {
+const birthColumns = {
   bornOn: patients.bornOn,
   estimated: patients.bornEstimated,
   months: patients.estimatedAgeMonths,

@@ -8,13 +8,16 @@ import type { Status } from '@/lib/domain/uploadState';
 import type { NearQuery, PageQuery } from '../repository/patients';
 import type { Database } from './connection';
 import { each } from './each';
-import { gramsOfTerms, ownerGram, recordsWithGrams, wordGram } from './searchIndex';
+import { gramsOfTerms, ownerGram, recentBlocksWith, recordsWithGrams, wordGram } from './searchIndex';
 
 /** Each gram costs a look-up in every block, and after the first few it rules out little. */
 const MOST_GRAMS_TRIED = 5;
 /** A respelling has one gram for each swapped word, and these for the rest of the query. */
 const SPARE_GRAMS = 2;
 const NO_END = Number.MAX_SAFE_INTEGER;
+
+/** SQLite plans a statement again when a bare LIMIT is bound, which would take a tenth of a search's time. */
+const limitTo = (limit: number): SQL => sql`LIMIT +${limit}`;
 
 function matches({ needles, word, idPrefix }: SearchTerm): SQL | undefined {
   return or(
@@ -42,7 +45,7 @@ export function scannedPage(owner: string | null, { terms, status, before, limit
   return sql`
     SELECT seq FROM ${sql.raw(listedBy(status))}
     WHERE seq < ${before ?? NO_END} AND ${allOf(owner, status, [chosen, ...terms.map(matches)])}
-    ORDER BY seq DESC LIMIT ${limit}`;
+    ORDER BY seq DESC ${limitTo(limit)}`;
 }
 
 export function exactPage(owner: string | null, query: PageQuery): SQL {
@@ -53,17 +56,17 @@ export function exactPage(owner: string | null, query: PageQuery): SQL {
   if (grams.length === 0 || few) return scannedPage(owner, query);
   const condition = allOf(owner, status, terms.map(matches));
   const bound = grams.map((gram) => sql`${gram}`);
-  return sql`${recordsWithGrams(bound, listedBy(status), condition, before ?? NO_END)} LIMIT ${limit}`;
+  return sql`${recordsWithGrams(bound, listedBy(status), condition, before ?? NO_END)} ${limitTo(limit)}`;
 }
 
 type Spread = [gram: string, word: string | null, blocks: number];
 
-/** In how many blocks each of the terms' grams occurs, and each name on the phone that may be near one of them. */
+/** In how many recent blocks each of the terms' grams occurs, and each name on the phone that may be near one of them. */
 async function spreadsFor(db: Database, terms: SearchTerm[]): Promise<Spread[]> {
   const variants = variantsSought(terms);
   if (variants.length === 0) return [];
   return db.values<Spread>(sql`
-    SELECT sought, word, (SELECT count(*) FROM search_grams WHERE gram = sought) FROM (
+    SELECT sought, word, ${recentBlocksWith(sql`sought`)} FROM (
       SELECT ${wordGram('')} || word AS sought, word FROM ${each(variants)} CROSS JOIN name_variants ON variant = value
       UNION SELECT value, NULL FROM ${each(gramsOfTerms(terms))})`);
 }
@@ -84,13 +87,14 @@ export async function nearRecords(
 
   const blocks = new Map(spreads.map(([gram, , count]) => [gram, count]));
   const rarestFirst = (grams: string[]): string[] => grams.sort((a, b) => (blocks.get(a) ?? 0) - (blocks.get(b) ?? 0));
+  const termGrams = terms.map((term) => gramsOfTerms([term]));
   // One query serves every respelling, as a row: a bit for each term that stays as typed, then the grams to try.
   const tries = respellings.map((words) => {
     const swapped = words.flatMap((word) => (word === null ? [] : wordGram(word)));
-    const asTyped = rarestFirst(gramsOfTerms(terms.filter((_, at) => words[at] === null))).slice(0, SPARE_GRAMS);
+    const asTyped = rarestFirst(termGrams.flatMap((grams, at) => (words[at] === null ? grams : [])));
     return {
       kept: words.reduce((bits, word, at) => (word === null ? bits | (1 << at) : bits), 0),
-      grams: [...rarestFirst([...swapped, ...asTyped]), ...gramsOfOwner(owner)],
+      grams: [...rarestFirst([...swapped, ...asTyped.slice(0, SPARE_GRAMS)]), ...gramsOfOwner(owner)],
     };
   });
   const gramColumns = Array.from(
@@ -108,6 +112,6 @@ export async function nearRecords(
   const rows = await db.values<[number]>(sql`
     WITH respelling AS MATERIALIZED (SELECT ${sql.raw(columns.join(', '))} FROM ${each(table)})
     SELECT DISTINCT value FROM respelling
-    CROSS JOIN json_each((SELECT json_group_array(seq) FROM (${found} LIMIT ${limit}))) LIMIT ${limit}`);
+    CROSS JOIN json_each((SELECT json_group_array(seq) FROM (${found} ${limitTo(limit)}))) ${limitTo(limit)}`);
   return rows.flat();
 }

@@ -11,6 +11,7 @@ import { each } from './each';
 
 const LONGEST_GRAM = 3;
 const BLOCK_SIZE = 64;
+const SAMPLED_BLOCKS = 64;
 
 export interface Indexed extends SearchKeys {
   seq: number;
@@ -69,6 +70,12 @@ export function gramsOfTerms(terms: SearchTerm[]): string[] {
     runs.flatMap((ofTerm) => ofTerm[Math.floor(along * (ofTerm.length - 1))] ?? []),
   );
   return [...new Set(spread)];
+}
+
+/** How common a gram is, judged by a sample so that the cost doesn't grow. */
+export function recentBlocksWith(gram: SQL): SQL {
+  const first = sql.raw(`(SELECT max(seq) FROM patients) / ${BLOCK_SIZE} - ${SAMPLED_BLOCKS}`);
+  return sql`(SELECT count(*) FROM search_grams WHERE gram = ${gram} AND block > ${first})`;
 }
 
 /** A query for the `seq` of each record in `source` that has all the grams and meets the condition, newest first. */

@@ -13,7 +13,7 @@ import { tryRead } from './repair/tryRead';
 import { sqliteRepository } from './repository';
 
 /** Nothing is checked at launch. A job that meets damage has it repaired, and runs once more. */
-async function openStore(
+export async function openStore(
   connection: SqlConnection,
   repair: (changes: Signal<StoreChange>) => Promise<void>,
 ): Promise<Store> {
@@ -45,15 +45,6 @@ async function openStore(
     { read: despiteDamage, write: (job) => despiteDamage(() => inTransaction(connection, job)), erase: emptyWal },
     changes,
   );
-}
-
-/**
- * Takes an open connection, already keyed if it is encrypted. Every failure is a `StoreError`. Damaged rows are
- * mended; damaged pages need `openStoreIn`.
- */
-export function openSqliteStore(driver: SqlConnection): Promise<Store> {
-  const connection = openedOnDemand(async () => ({ ...driver, close: async () => undefined }));
-  return openStore(connection, () => mendRows(connection));
 }
 
 /** Opens the file in use. If its pages prove damaged, it is set aside for a copy of all that can be read. */

@@ -3,9 +3,8 @@ import { gunzipSync } from 'node:zlib';
 import Sqlite from 'better-sqlite3';
 
 import type { Patient } from '@/lib/domain/patient';
-import { openSqliteStore } from '@/lib/storage/sqlite/sqliteStore';
 
-import { nodeConnection } from '../../support/sqlite';
+import { nodeConnection, openSqliteStore } from '../../support/sqlite';
 import { BATCH_ROUTE, type App } from './app';
 
 /** Closes the app, puts records of the signed-in user on the phone, oldest first, and opens it again. */

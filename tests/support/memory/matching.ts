@@ -54,8 +54,5 @@ export function memoryMatching(state: MemoryState): MatchingRepository {
         .map(visitOf)
         .filter(({ person }) => persons.includes(person));
     },
-
-    // This store derives its keys as it reads.
-    rebuild: async () => undefined,
   };
 }
