@@ -1,3 +1,5 @@
+import { setImmediate as idle } from 'node:timers/promises';
+
 import type { Phone } from '../support/phone';
 
 const never = () => new Promise<never>(() => undefined);
@@ -31,6 +33,8 @@ export class Life {
 
   beforeStatement = (sql: string) => {
     if (this.dead) return never();
+    // Both runs share one connection here, so this stands for waiting on the other's lock.
+    if (this.lastCommitOnly && sql.startsWith('BEGIN')) return idle();
     if (this.lastCommitOnly && sql === 'COMMIT') this.dead = true;
     if (!this.trouble || (this.trouble.in -= 1) > 0) return;
     if (this.trouble.kind === 'kill') {
