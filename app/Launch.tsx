@@ -1,13 +1,17 @@
 import { loadAsync } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { RepairingPrompt } from '@/components/RepairingPrompt';
 import { ICON_FONT } from '@/components/ui/Icon';
+import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
+import { damage } from '@/constants/strings/trouble';
+import { space } from '@/constants/tokens';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { getServices } from '@/lib/deviceServices';
+import { SECOND } from '@/lib/domain/time';
 import { scheduleBackgroundTask } from '@/lib/platform/backgroundTask';
 import { reportError } from '@/lib/platform/crashReports';
 import type { Services } from '@/lib/services';
@@ -29,6 +33,23 @@ async function launch(): Promise<Outcome> {
   }
 }
 
+const SLOW_LAUNCH = 3 * SECOND;
+
+/** An upgrade or a repair can take minutes, and starts over if someone takes it for a hang and closes the app. */
+function Opening(): ReactNode {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_LAUNCH);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View style={styles.opening}>
+      <ActivityIndicator aria-label={common.loading} size="large" />
+      {slow ? <Txt style={styles.words}>{damage.keepOpen}</Txt> : null}
+    </View>
+  );
+}
+
 export function Launch(): ReactNode {
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
@@ -36,7 +57,7 @@ export function Launch(): ReactNode {
     if (!outcome) void launch().then(setOutcome);
   }, [outcome]);
 
-  if (!outcome) return <ActivityIndicator aria-label={common.loading} size="large" style={styles.loading} />;
+  if (!outcome) return <Opening />;
   if ('trouble' in outcome) return <LaunchTroubleScreen code={outcome.trouble} onRetry={() => setOutcome(null)} />;
   return (
     <ServicesProvider services={outcome.services}>
@@ -47,5 +68,6 @@ export function Launch(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  loading: { flex: 1 },
+  opening: { flex: 1, justifyContent: 'center', gap: space.md, padding: space.md },
+  words: { textAlign: 'center' },
 });

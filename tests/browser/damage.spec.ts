@@ -16,6 +16,16 @@ test('a second tab says why it can’t open, and opens once the first is closed'
   await expect(second.button('Register patient')).toBeVisible();
 });
 
+test('a slow launch asks for the app to be kept open', async ({ app }) => {
+  let goOn;
+  const waiting = new Promise((resolve) => (goOn = resolve));
+  await app.context.route('**/*.wasm', (route) => waiting.then(() => route.continue()));
+  await app.open();
+  await expect(app.text('Keep the app open')).toBeVisible();
+  goOn();
+  await expect(app.button('Sign in')).toBeVisible();
+});
+
 test('a store that won’t open is explained, and never recreated', async ({ app }) => {
   await app.start();
   await app.cutApi();
