@@ -92,6 +92,7 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
       initialNumToRender={8}
       windowSize={5}
       onEndReached={loadMore}
+      onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => void (scroll.current.offset = nativeEvent.contentOffset.y)}
