@@ -32,16 +32,16 @@ const VITAL_PAIRS: VitalName[][] = [
   ['pulseBpm', 'spo2Pct'],
 ];
 
-function LineFrom({ name }: { name: FormField }): ReactNode {
-  if (isCodedField(name)) return <ChipsField name={name} />;
-  if (isVitalName(name)) {
-    const names = VITAL_PAIRS.find((pair) => pair.includes(name)) ?? [name];
-    return names[0] === name ? <VitalFields names={names} /> : null;
+function LineFrom({ field }: { field: FormField }): ReactNode {
+  if (isCodedField(field)) return <ChipsField name={field} />;
+  if (isVitalName(field)) {
+    const names = VITAL_PAIRS.find((pair) => pair.includes(field)) ?? [field];
+    return names[0] === field ? <VitalFields names={names} /> : null;
   }
-  if (AGE_FIELDS.includes(name)) return name === AGE_FIELDS[0] ? <AgeFields /> : null;
+  if (AGE_FIELDS.includes(field)) return field === AGE_FIELDS[0] ? <AgeFields /> : null;
   return (
-    <FormLine places={[name]}>
-      <TypedField name={name} />
+    <FormLine places={[field]}>
+      <TypedField name={field} />
     </FormLine>
   );
 }
@@ -75,7 +75,7 @@ export function StepBody({ step, notice }: { step: Step; notice: string | null }
       {step === 'vitals' ? <NoVitalsError /> : null}
       {isLast && !compact ? <Summary /> : null}
       {FIELDS_OF_STEP[step].map((name) => (
-        <LineFrom key={name} name={name} />
+        <LineFrom key={name} field={name} />
       ))}
       {isLast ? <SiteField /> : null}
       {isLast && compact ? <Summary /> : null}
