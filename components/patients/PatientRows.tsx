@@ -13,6 +13,8 @@ import type { ListFilter, ListRow } from '@/lib/registration/records';
 import { PatientRow, useRowHeight } from './PatientRow';
 import type { SavedForm } from './SavedBar';
 
+const SCREENS_AHEAD = 2;
+
 interface PatientRowsProps {
   filter: ListFilter;
   saved: SavedForm | undefined;
@@ -72,6 +74,12 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
     if (wanted !== offset) scroller.current?.scrollToOffset({ offset: wanted, animated: false });
   }
 
+  /** Not by `onEndReached`, which a fling that outruns the drawing of the last row can miss. */
+  function loadMoreNearEnd(): void {
+    const { offset, height, headerHeight } = scroll.current;
+    if (state && offset + (1 + SCREENS_AHEAD) * height >= headerHeight + state.rows.length * rowHeight) loadMore();
+  }
+
   const showSaved = useEffectEvent(showSavedRow);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [state?.filter]);
   useEffect(() => showSaved(), [saved, savedAt]);
@@ -91,11 +99,12 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
       renderScrollComponent={scrollerThatIgnoresHiding}
       initialNumToRender={8}
       windowSize={5}
-      onEndReached={loadMore}
-      onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => void (scroll.current.offset = nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => {
+        scroll.current.offset = nativeEvent.contentOffset.y;
+        loadMoreNearEnd();
+      }}
       onLayout={({ nativeEvent }) => {
         scroll.current.height = nativeEvent.layout.height;
         showSavedRow();
