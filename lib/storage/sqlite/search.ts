@@ -12,8 +12,6 @@ import { gramsOfTerms, ownerGram, recentBlocksWith, recordsWithGrams, wordGram }
 
 /** Each gram costs a look-up in every block, and after the first few it rules out little. */
 const MOST_GRAMS_TRIED = 5;
-/** A respelling has one gram for each swapped word, and these for the rest of the query. */
-const SPARE_GRAMS = 2;
 const NO_END = Number.MAX_SAFE_INTEGER;
 
 /** SQLite plans a statement again when a bare LIMIT is bound, which would take a tenth of a search's time. */
@@ -91,10 +89,11 @@ export async function nearRecords(
   // One query serves every respelling, as a row: a bit for each term that stays as typed, then the grams to try.
   const tries = respellings.map((words) => {
     const swapped = words.flatMap((word) => (word === null ? [] : wordGram(word)));
+    // One gram for each swapped word, and the rarest of the rest of the query.
     const asTyped = rarestFirst(termGrams.flatMap((grams, at) => (words[at] === null ? grams : [])));
     return {
       kept: words.reduce((bits, word, at) => (word === null ? bits | (1 << at) : bits), 0),
-      grams: [...rarestFirst([...swapped, ...asTyped.slice(0, SPARE_GRAMS)]), ...gramsOfOwner(owner)],
+      grams: [...rarestFirst([...swapped, ...asTyped.slice(0, 1)]), ...gramsOfOwner(owner)],
     };
   });
   const gramColumns = Array.from(
