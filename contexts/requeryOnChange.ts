@@ -9,6 +9,10 @@ declare module '@tanstack/react-query' {
   }
 }
 
+const REST_IN_A_BURST = 250;
+
+const isBatch = (change: Change): boolean => change.topic === 'records' && change.localIds.length > 1;
+
 /** Re-reads the queries that a change affects. A burst, as in a long upload, is answered by one round at a time. */
 export function requeryOnChange(changes: Source<Change>, client: QueryClient): () => void {
   let unanswered: Change[] = [];
@@ -27,6 +31,8 @@ export function requeryOnChange(changes: Source<Change>, client: QueryClient): (
       // A query under way may have read before the change, and invalidating doesn't restart a first load.
       await client.refetchQueries({ predicate, fetchStatus: 'fetching' }, { cancelRefetch: false });
       await client.invalidateQueries({ predicate });
+      // An upload changes the counts faster than anyone reads them, and each round keeps a search or a save waiting.
+      if (unanswered.some(isBatch)) await new Promise((resolve) => setTimeout(resolve, REST_IN_A_BURST));
     }
     running = false;
   });
