@@ -36,6 +36,7 @@ class App {
     this.#library = jest.requireActual('@testing-library/react-native/pure');
     jest.setSystemTime(now);
     this.screen = this.#library.render(jest.requireActual('react').createElement(jest.requireActual('@/app/App').App));
+    this.phone.screen = this.screen;
     // SQLite and the server answer in their own time, outside any `act`.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   }

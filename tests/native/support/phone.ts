@@ -98,10 +98,13 @@ export class Phone {
 
   /** Ends the process with no warning. */
   kill() {
+    this.disk.closeAll();
+    // Screens left mounted would wake in a later run, among its modules. With the disk closed, they can save nothing.
+    this.screen?.unmount();
+    this.screen = undefined;
     jest.clearAllTimers();
     // Twice, because the first looks at each global, and so loads the modules behind the lazy ones.
     jest.resetModules().resetModules();
-    this.disk.closeAll();
     this.#appStateListeners.clear();
     this.awake.clear();
     this.window = { secure: false, blurred: false };
