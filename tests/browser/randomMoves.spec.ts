@@ -59,11 +59,16 @@ test('through 500 random moves over 400 records that upload slowly, the rows on 
   }
 
   async function withOneOpen(wanted, job) {
-    const shown = (await wholeRows(app)).map(({ localId }) => model.find((record) => record.localId === localId));
-    const record = random.pick(shown.filter(wanted));
-    if (!record) return;
-    await app.page.getByTestId(`row-${record.localId}`).click();
-    await job(record);
+    const along = random.next();
+    let record;
+    // The last move's scrolling may still be carrying rows out of view.
+    await expect(async () => {
+      const shown = (await wholeRows(app)).map(({ localId }) => model.find((other) => other.localId === localId));
+      const choices = shown.filter(wanted);
+      record = choices[Math.floor(along * choices.length)];
+      if (record) await app.page.getByTestId(`row-${record.localId}`).click({ timeout: 5000 });
+    }).toPass({ timeout: 30_000 });
+    if (record) await job(record);
   }
 
   const editable = ({ status }) => status === 'draft' || status === 'pending';
