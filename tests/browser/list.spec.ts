@@ -107,8 +107,9 @@ test('going back, or saving an edit, keeps the chip, the search and the place', 
   await reopenWith(app, many(90, { upload: FAILED }));
   await app.radio('Failed').click();
   await app.field('Search patients').fill('other');
-  await app.rows().first().hover();
   await expect(async () => {
+    // The banner's note moves the list down when it appears.
+    await app.page.getByTestId('patient-list').hover();
     await app.page.mouse.wheel(0, 56 * 10);
     expect(await app.page.getByTestId('patient-list').evaluate((list) => list.scrollTop)).toBeGreaterThan(56 * 29);
   }).toPass();
