@@ -77,7 +77,7 @@ test('five whole rows are in view, and three while searching above the keyboard'
 test('a long list pages to its end, and draws only a few rows at a time', async ({ app }) => {
   await app.cutApi();
   await reopenWith(app, [storedPatient({ givenName: 'Oldest' }), ...many(199)]);
-  await app.rows().first().hover();
+  await app.page.getByTestId('patient-list').hover();
   await expect(async () => {
     await app.page.mouse.wheel(0, 3000);
     await expect(app.row('Oldest')).toBeInViewport({ timeout: 300 });
