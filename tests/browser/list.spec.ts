@@ -92,7 +92,9 @@ test('a list that empties while Detail hides it shows the current rows on return
   await app.radio('Uploading').click();
   await expect(app.rows().first()).toContainText('Uploading');
   await app.rows().first().click();
+  await expect.poll(() => batch.ids).toHaveLength(20);
   await batch.next();
+  await expect.poll(() => batch.ids).toHaveLength(20);
   await expect(app.text('It is read-only')).toBeVisible();
   await app.tap('Back');
   await expect
