@@ -11,7 +11,9 @@ const LAYERS = [
   ['contexts', 'hooks'],
   ['lib/services.ts', 'lib/deviceServices.ts', 'lib/changes.ts'],
   ['lib/registration', 'lib/sync', 'lib/session'],
-  ['lib/storage', 'lib/api', 'lib/platform'],
+  ['lib/platform'],
+  ['lib/dependencies.ts'],
+  ['lib/storage', 'lib/api'],
   ['constants', 'utils'],
   ['lib/domain'],
   ['data'],
@@ -24,6 +26,8 @@ const zones = [
   ...LAYERS.slice(1).map((layer, above) => ({ target: layer, from: LAYERS.slice(0, above + 1).flat() })),
   // Uploads and pulls need the session, so it can't need them.
   { target: 'lib/session', from: 'lib/sync' },
+  // Use cases get native services only as `Dependencies`.
+  { target: ['lib/registration', 'lib/sync', 'lib/session'], from: 'lib/platform' },
   { target: APP, from: ['server', 'tests', 'bench', 'scripts'] },
   { target: 'server', from: [...APP.filter((path) => !SHARED_WITH_SERVER.includes(path)), 'tests', 'bench'] },
 ];
@@ -49,7 +53,7 @@ module.exports = defineConfig([
   },
   { files: APP_FILES, ignores: ['**/*.web.ts', '**/*.web.tsx'], rules: hermesRules },
   {
-    files: ['data/**', 'lib/{domain,storage,api,registration,sync,session}/**', 'lib/services.ts'],
+    files: ['data/**', 'lib/{domain,storage,api,registration,sync,session}/**', 'lib/{services,dependencies}.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [...FRAMEWORKS, 'node:*'] }] },
   },
   {

@@ -10,7 +10,7 @@ function project(platform) {
     testEnvironment: '<rootDir>/tests/native/support/environment.js',
     // The app's timers keep pace with the real clock, and a test can move them on.
     fakeTimers: { advanceTimers: true, doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] },
-    resolver: '<rootDir>/tests/native/support/resolver.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     // These come as TypeScript or ES modules.

@@ -24,11 +24,11 @@ import { useCurrentSite } from '@/hooks/accountQueries';
 import { useRecord } from '@/hooks/recordQueries';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
-import { DETAIL_FIELDS } from '@/lib/domain/fields';
-import { fullName } from '@/lib/domain/names';
-import { summaryOf, type Patient } from '@/lib/domain/patient';
-import { identityTextOf, personIdOf, textOf } from '@/lib/domain/returnVisit';
-import { isEditable } from '@/lib/domain/uploadState';
+import { DETAIL_FIELDS } from '@/lib/domain/form/fields';
+import { fullName } from '@/lib/domain/form/names';
+import { summaryOf, type Patient } from '@/lib/domain/people/patient';
+import { identityTextOf, personIdOf, textOf } from '@/lib/domain/people/returnVisit';
+import { isEditable } from '@/lib/domain/queue/uploadState';
 import type { OpenedRecord } from '@/lib/registration/records';
 
 import type { StackProps } from './routes';

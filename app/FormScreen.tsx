@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { form } from '@/constants/strings/form';
 import { useEditor } from '@/hooks/useEditor';
-import type { Patient } from '@/lib/domain/patient';
+import type { Patient } from '@/lib/domain/people/patient';
 import { lightBuzz } from '@/lib/platform/haptics';
 import { keepScreenAwake } from '@/lib/platform/screenAwake';
 

@@ -11,7 +11,7 @@ import { damage } from '@/constants/strings/trouble';
 import { space } from '@/constants/tokens';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { getServices } from '@/lib/deviceServices';
-import { SECOND } from '@/lib/domain/time';
+import { SECOND } from '@/lib/domain/time/moments';
 import { scheduleBackgroundTask } from '@/lib/platform/backgroundTask';
 import { reportError } from '@/lib/platform/crashReports';
 import type { Services } from '@/lib/services';

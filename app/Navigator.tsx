@@ -7,7 +7,7 @@ import { navigationTheme } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { SessionContext, useSession } from '@/contexts/SessionContext';
 import { useCurrentSite, useNoOpenSite, useStoredSession } from '@/hooks/accountQueries';
-import { hasExpired, pauseOf, type StaffSession } from '@/lib/domain/session';
+import { hasExpired, pauseOf, type StaffSession } from '@/lib/domain/accounts/session';
 
 import { DetailScreen } from './DetailScreen';
 import { FormScreen } from './FormScreen';

@@ -19,7 +19,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSignOutReason } from '@/hooks/accountQueries';
 import { useAction } from '@/hooks/useAction';
 import { useCompact } from '@/hooks/useCompact';
-import type { SignOutReason } from '@/lib/domain/session';
+import type { SignOutReason } from '@/lib/domain/accounts/session';
 import type { SignInFailure } from '@/lib/session/signIn';
 
 interface SignInScreenProps {

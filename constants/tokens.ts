@@ -1,4 +1,4 @@
-import type { Status } from '@/lib/domain/uploadState';
+import type { Status } from '@/lib/domain/queue/uploadState';
 
 export const colors = {
   ground: '#FFFFFF',

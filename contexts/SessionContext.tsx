@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { StaffSession } from '@/lib/domain/session';
+import type { StaffSession } from '@/lib/domain/accounts/session';
 
 export const SessionContext = createContext<StaffSession | null>(null);
 

@@ -1,4 +1,4 @@
-// The ways in which one letter or sound gets keyed, for lib/domain/fold.ts. Everything here is lower case and
+// The ways in which one letter or sound gets keyed, for lib/domain/text/fold.ts. Everything here is lower case and
 // decomposed (NFD). The tables were compiled by an AI model, and no reader of these scripts has checked them.
 
 /** Left out of a comparison. The vowel signs of Indic and South-East Asian scripts are letters, and stay. */

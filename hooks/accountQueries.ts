@@ -1,43 +1,57 @@
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import type { SignOutReason, StaffSession } from '@/lib/domain/session';
+import type { SignOutReason, StaffSession } from '@/lib/domain/accounts/session';
 import type { Site } from '@/lib/domain/wire/master';
 
-import { useDeviceQuery } from './useDeviceQuery';
+import { newQueryKey, useDeviceQuery } from './useDeviceQuery';
+
+const sessionKey = newQueryKey();
 
 export function useStoredSession(): StaffSession | null | undefined {
-  return useDeviceQuery(['session'], ['session'], useServices().sessions.current);
+  return useDeviceQuery(sessionKey(), ['session'], useServices().sessions.current);
 }
 
+const signOutReasonKey = newQueryKey();
+
 export function useSignOutReason(): SignOutReason | null | undefined {
-  return useDeviceQuery(['signOutReason'], ['signOutReason'], useServices().sessions.signOutReason);
+  return useDeviceQuery(signOutReasonKey(), ['signOutReason'], useServices().sessions.signOutReason);
 }
+
+const offlineEmailsKey = newQueryKey();
 
 /** Of those who can sign in with no connection. */
 export function useOfflineEmails(): string[] | undefined {
-  return useDeviceQuery(['offlineEmails'], ['knownAccounts', 'network'], useServices().sessions.offlineEmails);
+  return useDeviceQuery(offlineEmailsKey(), ['knownAccounts', 'network'], useServices().sessions.offlineEmails);
 }
+
+const staffEmailKey = newQueryKey();
 
 /** Null for someone whom this phone doesn't know. */
 export function useStaffEmail(userId: string): string | null | undefined {
   const { sessions } = useServices();
-  return useDeviceQuery(['staffEmail', userId], ['staffEmails'], () => sessions.emailOf(userId));
+  return useDeviceQuery(staffEmailKey(userId), ['staffEmails'], () => sessions.emailOf(userId));
 }
 
+const wifiOnlyKey = newQueryKey();
+
 export function useWifiOnly(): boolean | undefined {
-  return useDeviceQuery(['wifiOnly'], ['settings'], useServices().settings.wifiOnly);
+  return useDeviceQuery(wifiOnlyKey(), ['settings'], useServices().settings.wifiOnly);
 }
+
+const currentSiteKey = newQueryKey();
 
 export function useCurrentSite(): Site | null | undefined {
   const { settings } = useServices();
   const { userId } = useSession();
-  return useDeviceQuery(['site', userId], ['settings', 'master'], () => settings.site(userId));
+  return useDeviceQuery(currentSiteKey(userId), ['settings', 'master'], () => settings.site(userId));
 }
+
+const noOpenSiteKey = newQueryKey();
 
 /** True once the lists have come and hold no site to choose. */
 export function useNoOpenSite(): boolean | undefined {
   const { lists, masterSync } = useServices();
-  return useDeviceQuery(['noOpenSite'], ['master', 'masterState'], async () => {
+  return useDeviceQuery(noOpenSiteKey(), ['master', 'masterState'], async () => {
     const { lastSyncedAt } = await masterSync.state();
     return lastSyncedAt !== null && (await lists.siteOptions('')).items.length === 0;
   });

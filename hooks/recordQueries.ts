@@ -1,44 +1,54 @@
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import type { CalendarDate } from '@/lib/domain/calendar';
-import type { DayTally } from '@/lib/domain/dayTally';
-import type { Status } from '@/lib/domain/uploadState';
+import type { DayTally } from '@/lib/domain/people/dayTally';
+import type { Status } from '@/lib/domain/queue/uploadState';
+import type { CalendarDate } from '@/lib/domain/time/calendar';
 import type { UnsavedForm } from '@/lib/registration/forms';
 import type { OpenedRecord } from '@/lib/registration/records';
 
-import { useDeviceQuery } from './useDeviceQuery';
+import { newQueryKey, useDeviceQuery } from './useDeviceQuery';
+
+const recordKey = newQueryKey();
 
 export function useRecord(localId: string): OpenedRecord | null | undefined {
   const { records } = useServices();
   const viewer = useSession();
   // Any record may be another visit of this person.
-  return useDeviceQuery(['record', viewer.userId, viewer.role, localId], ['records'], () =>
+  return useDeviceQuery(recordKey(viewer.userId, viewer.role, localId), ['records'], () =>
     records.open(viewer, localId),
   );
 }
 
+const countsKey = newQueryKey();
+
 export function useOwnCounts(): Record<Status, number> | undefined {
   const { records } = useServices();
   const viewer = useSession();
-  return useDeviceQuery(['counts', viewer.userId, viewer.role], ['records'], () => records.counts(viewer));
+  return useDeviceQuery(countsKey(viewer.userId, viewer.role), ['records'], () => records.counts(viewer));
 }
+
+const submittedOnKey = newQueryKey();
 
 export function useSubmittedOn(day: CalendarDate): number | undefined {
   const { records } = useServices();
   const viewer = useSession();
-  return useDeviceQuery(['submittedOn', viewer.userId, viewer.role, day], ['records'], () =>
+  return useDeviceQuery(submittedOnKey(viewer.userId, viewer.role, day), ['records'], () =>
     records.submittedOn(viewer, day),
   );
 }
 
+const tallyKey = newQueryKey();
+
 export function useTally(day: CalendarDate): DayTally | undefined {
   const { records } = useServices();
   const viewer = useSession();
-  return useDeviceQuery(['tally', viewer.userId, viewer.role, day], ['records'], () => records.tally(viewer, day));
+  return useDeviceQuery(tallyKey(viewer.userId, viewer.role, day), ['records'], () => records.tally(viewer, day));
 }
+
+const unsavedKey = newQueryKey();
 
 export function useUnsavedForms(): UnsavedForm[] | undefined {
   const { forms } = useServices();
   const viewer = useSession();
-  return useDeviceQuery(['unsaved', viewer.userId], ['unsaved', 'holds', 'records'], () => forms.unsaved(viewer));
+  return useDeviceQuery(unsavedKey(viewer.userId), ['unsaved', 'holds', 'records'], () => forms.unsaved(viewer));
 }

@@ -1,12 +1,12 @@
 import { useServices } from '@/contexts/ServicesContext';
 import type { Topic } from '@/lib/changes';
-import { addedFieldsIn } from '@/lib/domain/addedFields';
-import { toWire, type Patient } from '@/lib/domain/patient';
-import { isQueued } from '@/lib/domain/uploadState';
+import { toWire, type Patient } from '@/lib/domain/people/patient';
+import { isQueued } from '@/lib/domain/queue/uploadState';
+import { addedFieldsIn } from '@/lib/domain/wire/addedFields';
 import type { UploadLogEntry } from '@/lib/storage/repository/uploadLog';
 import type { SyncStatus } from '@/lib/sync/syncStatus';
 
-import { useDeviceQuery } from './useDeviceQuery';
+import { newQueryKey, useDeviceQuery } from './useDeviceQuery';
 
 const STATUS_TOPICS: Topic[] = [
   'records',
@@ -24,13 +24,15 @@ const STATUS_TOPICS: Topic[] = [
   'network',
 ];
 
+const syncStatusKey = newQueryKey();
+
 export function useSyncStatus(): SyncStatus | undefined {
-  return useDeviceQuery(['syncStatus'], STATUS_TOPICS, useServices().syncStatus);
+  return useDeviceQuery(syncStatusKey(), STATUS_TOPICS, useServices().syncStatus);
 }
 
 export function useClockWrong(): boolean {
   const select = (status: SyncStatus): boolean => status.clockWrong;
-  return useDeviceQuery(['syncStatus'], STATUS_TOPICS, useServices().syncStatus, { select }) ?? false;
+  return useDeviceQuery(syncStatusKey(), STATUS_TOPICS, useServices().syncStatus, { select }) ?? false;
 }
 
 /** Whether the record waits because the server would drop one of its values. */
@@ -39,6 +41,8 @@ export function useAwaitsUpgrade(patient: Patient): boolean {
   return isQueued(patient.upload.status) && addedFieldsIn(toWire(patient), dropped).length > 0;
 }
 
+const uploadLogKey = newQueryKey();
+
 export function useUploadLog(): UploadLogEntry[] | undefined {
-  return useDeviceQuery(['uploadLog'], ['log'], useServices().uploadLog);
+  return useDeviceQuery(uploadLogKey(), ['log'], useServices().uploadLog);
 }

@@ -3,7 +3,7 @@ import { useSession } from '@/contexts/SessionContext';
 import type { ListType } from '@/data/fields';
 import type { MasterItem } from '@/lib/domain/wire/master';
 
-import { useDeviceQuery } from './useDeviceQuery';
+import { newQueryKey, useDeviceQuery } from './useDeviceQuery';
 
 /** A list this short is all chips. */
 const SHORT_LIST = 6;
@@ -13,6 +13,8 @@ export interface Chips {
   whole: boolean;
   items: MasterItem[];
 }
+
+const chipsKey = newQueryKey();
 
 export function useChips(list: ListType): Chips | undefined {
   const { lists, forms } = useServices();
@@ -24,5 +26,5 @@ export function useChips(list: ListType): Chips | undefined {
       : { whole: false, items: await forms.recentItems(userId, list) };
   }
   // Kept between patients, so that the chips are there as the step is drawn.
-  return useDeviceQuery(['chips', userId, list], ['master', `recents:${userId}`], read, { gcTime: Infinity });
+  return useDeviceQuery(chipsKey(userId, list), ['master', `recents:${userId}`], read, { gcTime: Infinity });
 }

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { localDate, type CalendarDate } from '@/lib/domain/calendar';
-import { SECOND } from '@/lib/domain/time';
+import { localDate, type CalendarDate } from '@/lib/domain/time/calendar';
+import { SECOND } from '@/lib/domain/time/moments';
 import { createSignal } from '@/utils/signal';
 
 /** Often enough for midnight, and for a clock that someone has just set. */

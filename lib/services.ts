@@ -1,6 +1,6 @@
 import { mergeChanges, type Change } from '@/lib/changes';
-import type { Clock } from '@/lib/domain/time';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import type { Clock } from '@/lib/domain/time/moments';
 import { createDamage, type Damage } from '@/lib/registration/damage';
 import { createForms, type Forms } from '@/lib/registration/forms';
 import { createLists, type Lists } from '@/lib/registration/lists';

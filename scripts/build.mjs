@@ -10,7 +10,7 @@ const COMMON_SOURCES = ['package-lock.json', 'scripts/build.mjs', 'constants', '
 // prettier-ignore
 const APP_SOURCES = [
   ...COMMON_SOURCES, 'index.ts', 'app.json', 'app.config.js', 'babel.config.js', 'metro.config.js',
-  'metro.unused.js', 'app', 'assets', 'components', 'contexts', 'hooks', 'utils',
+  'app', 'assets', 'components', 'contexts', 'hooks', 'utils',
 ];
 
 function filesUnder(source) {

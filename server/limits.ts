@@ -1,7 +1,10 @@
-import { DAY, MINUTE } from '@/lib/domain/time';
+import { DAY, MINUTE } from '@/lib/domain/time/moments';
 
 const KIB = 1024;
 export const MIB = 1024 * KIB;
+
+/** A clock that is less wrong than this does no harm that outlasts it. */
+export const CLOCK_SLACK = DAY;
 
 export const SERVER_LIMITS = {
   /** A full batch at every field's limit, with each character escaped, is about 700 KiB. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { toCalendarDate, type CalendarDate } from '@/lib/domain/calendar';
-import { timestamp, type Timestamp } from '@/lib/domain/time';
+import { toCalendarDate, type CalendarDate } from '@/lib/domain/time/calendar';
+import { timestamp, type Timestamp } from '@/lib/domain/time/moments';
 import { timestampSchema } from '@/lib/domain/wire/common';
 
 /** A UTC day, or an ISO time with its zone, as a timestamp that compares with the stored ones. */

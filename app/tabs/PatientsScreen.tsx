@@ -20,7 +20,7 @@ import { fontSize, space } from '@/constants/tokens';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite } from '@/hooks/accountQueries';
 import { useCompact } from '@/hooks/useCompact';
-import type { FormText } from '@/lib/domain/formText';
+import type { FormText } from '@/lib/domain/form/formText';
 import { EVERYONE } from '@/lib/registration/patientList';
 import type { ListFilter } from '@/lib/registration/records';
 

@@ -16,7 +16,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite, useWifiOnly } from '@/hooks/accountQueries';
 import { useAction } from '@/hooks/useAction';
-import { shortId } from '@/lib/domain/patient';
+import { shortId } from '@/lib/domain/people/patient';
 
 import type { TabProps } from '../routes';
 

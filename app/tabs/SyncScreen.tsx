@@ -13,7 +13,7 @@ import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
 import { syncCenter } from '@/constants/strings/sync';
 import { useSyncStatus } from '@/hooks/syncQueries';
-import { STATUSES } from '@/lib/domain/uploadState';
+import { STATUSES } from '@/lib/domain/queue/uploadState';
 
 import type { TabProps } from '../routes';
 

@@ -11,8 +11,8 @@ import { space } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useAction } from '@/hooks/useAction';
-import { useDeviceQuery } from '@/hooks/useDeviceQuery';
-import { fullName } from '@/lib/domain/names';
+import { newQueryKey, useDeviceQuery } from '@/hooks/useDeviceQuery';
+import { fullName } from '@/lib/domain/form/names';
 import type { DamageReport, LostRecord } from '@/lib/storage/repository/damage';
 
 function Names({ records, heading }: { records: LostRecord[]; heading(count: number): string }): ReactNode {
@@ -58,11 +58,13 @@ function Losses({ lost, parts }: DamageReport): ReactNode {
   );
 }
 
+const damageKey = newQueryKey();
+
 /** What damage to the file cost, until it is noted, and the records that need repair, one at a time. */
 export function DamageNotice({ onOpen }: { onOpen(localId: string): void }): ReactNode {
   const { damage } = useServices();
   const viewer = useSession();
-  const report = useDeviceQuery(['damage', viewer.userId, viewer.role], ['damage', 'records'], () =>
+  const report = useDeviceQuery(damageKey(viewer.userId, viewer.role), ['damage', 'records'], () =>
     damage.report(viewer),
   );
   if (!report) return null;

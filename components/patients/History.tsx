@@ -10,9 +10,9 @@ import { eventNames } from '@/constants/strings/sync';
 import { useStaffEmail } from '@/hooks/accountQueries';
 import { useSite } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
-import { hasTypedVital } from '@/lib/domain/formText';
-import { shortId, type StatusEvent } from '@/lib/domain/patient';
-import { textOf } from '@/lib/domain/returnVisit';
+import { hasTypedVital } from '@/lib/domain/form/formText';
+import { shortId, type StatusEvent } from '@/lib/domain/people/patient';
+import { textOf } from '@/lib/domain/people/returnVisit';
 import type { OpenedRecord } from '@/lib/registration/records';
 
 function useStaffName(userId: string | null): string {

@@ -10,9 +10,9 @@ import { list } from '@/constants/strings/patients';
 import { whatIsLacking } from '@/constants/strings/problems';
 import { colors, fontSize, space } from '@/constants/tokens';
 import { useToday } from '@/hooks/useToday';
-import { fullName } from '@/lib/domain/names';
-import type { PatientSummary } from '@/lib/domain/patient';
-import { readForm } from '@/lib/domain/readForm';
+import { fullName } from '@/lib/domain/form/names';
+import { readForm } from '@/lib/domain/form/readForm';
+import type { PatientSummary } from '@/lib/domain/people/patient';
 
 import { FlagPill } from './FlagPill';
 import { PersonLine } from './PersonLine';

@@ -6,8 +6,8 @@ import { Txt } from '@/components/ui/Txt';
 import { list } from '@/constants/strings/patients';
 import { colors, space } from '@/constants/tokens';
 import { usePatientList } from '@/hooks/usePatientList';
-import type { FormText } from '@/lib/domain/formText';
-import { nameIn } from '@/lib/domain/names';
+import type { FormText } from '@/lib/domain/form/formText';
+import { nameIn } from '@/lib/domain/form/names';
 import type { ListFilter, ListRow } from '@/lib/registration/records';
 
 import { PatientRow, useRowHeight } from './PatientRow';

@@ -6,8 +6,8 @@ import { dotted } from '@/constants/strings/common';
 import { formatAge } from '@/constants/strings/dates';
 import { useMasterItem } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
-import { ageOn } from '@/lib/domain/age';
-import type { PatientSummary } from '@/lib/domain/patient';
+import { ageOn } from '@/lib/domain/people/age';
+import type { PatientSummary } from '@/lib/domain/people/patient';
 
 /** Sex, age and village. `instead` takes the village's place. */
 export function PersonLine({

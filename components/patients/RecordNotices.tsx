@@ -7,13 +7,13 @@ import { detail } from '@/constants/strings/patients';
 import { whatIsLacking } from '@/constants/strings/problems';
 import { awaitsUpgradeMessage, failureMessage } from '@/constants/strings/sync';
 import { useAwaitsUpgrade } from '@/hooks/syncQueries';
+import { useInGracePeriod } from '@/hooks/useInGracePeriod';
 import { useToday } from '@/hooks/useToday';
-import { useWaitsToUpload } from '@/hooks/useWaitsToUpload';
-import type { Patient } from '@/lib/domain/patient';
-import { readForm } from '@/lib/domain/readForm';
-import { rejectedFields } from '@/lib/domain/rejection';
-import { timestamp } from '@/lib/domain/time';
-import type { UploadState } from '@/lib/domain/uploadState';
+import { readForm } from '@/lib/domain/form/readForm';
+import type { Patient } from '@/lib/domain/people/patient';
+import { rejectedFields } from '@/lib/domain/queue/rejection';
+import type { UploadState } from '@/lib/domain/queue/uploadState';
+import { timestamp } from '@/lib/domain/time/moments';
 
 function LastError({ upload: { lastError, attemptCount, retryAt, status } }: { upload: UploadState }): ReactNode {
   const today = useToday();
@@ -34,7 +34,7 @@ export function RecordNotices({ patient }: { patient: Patient }): ReactNode {
   const { draftText, upload } = patient;
   const awaitsUpgrade = useAwaitsUpgrade(patient);
   const today = useToday();
-  const waits = useWaitsToUpload(upload);
+  const waits = useInGracePeriod(upload);
   return (
     <>
       <Notice tone="warning" message={draftText && whatIsLacking(readForm(draftText, today).problems, Infinity)} />

@@ -8,9 +8,9 @@ import { fieldLabels, fieldUnits, form } from '@/constants/strings/form';
 import { detail } from '@/constants/strings/patients';
 import { useMasterItem } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
-import { readBirthDate } from '@/lib/domain/birthDate';
-import { isCodedField, LIST_OF_FIELD, type CodedField, type Field, type FieldName } from '@/lib/domain/fields';
-import { AGE_FIELDS, BIRTH_FIELDS, FORM_FIELDS, inputsOf, isTyped, type FormText } from '@/lib/domain/formText';
+import { readBirthDate } from '@/lib/domain/form/birthDate';
+import { isCodedField, LIST_OF_FIELD, type CodedField, type Field, type FieldName } from '@/lib/domain/form/fields';
+import { AGE_FIELDS, BIRTH_FIELDS, FORM_FIELDS, inputsOf, isTyped, type FormText } from '@/lib/domain/form/formText';
 
 function CodedValue({ field, code }: { field: CodedField; code: string }): ReactNode {
   const item = useMasterItem(LIST_OF_FIELD[field], code);

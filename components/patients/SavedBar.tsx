@@ -10,12 +10,12 @@ import { common } from '@/constants/strings/common';
 import { detail, saved as words } from '@/constants/strings/patients';
 import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { useRecord } from '@/hooks/recordQueries';
-import { useWaitsToUpload } from '@/hooks/useWaitsToUpload';
-import type { FormText } from '@/lib/domain/formText';
-import { fullName } from '@/lib/domain/names';
-import type { Patient } from '@/lib/domain/patient';
-import { householdOf } from '@/lib/domain/returnVisit';
-import { isEditable } from '@/lib/domain/uploadState';
+import { useInGracePeriod } from '@/hooks/useInGracePeriod';
+import type { FormText } from '@/lib/domain/form/formText';
+import { fullName } from '@/lib/domain/form/names';
+import type { Patient } from '@/lib/domain/people/patient';
+import { householdOf } from '@/lib/domain/people/returnVisit';
+import { isEditable } from '@/lib/domain/queue/uploadState';
 import type { Editor } from '@/lib/registration/editor';
 
 /** The form that has just closed. */
@@ -37,7 +37,7 @@ function SavedRecord({
   onRegister,
 }: SavedBarProps & { patient: Patient }): ReactNode {
   const { upload } = patient;
-  const waits = useWaitsToUpload(upload);
+  const waits = useInGracePeriod(upload);
   const headline = words.headlines[upload.status === 'draft' ? 'draft' : subject === 'submitted' ? 'edited' : 'new'];
   const message = headline(fullName(patient.details) || common.noName);
   return (

@@ -7,7 +7,7 @@ import { statusNames } from '@/constants/strings/common';
 import { list } from '@/constants/strings/patients';
 import { space } from '@/constants/tokens';
 import { useOwnCounts } from '@/hooks/recordQueries';
-import { STATUSES, type Status } from '@/lib/domain/uploadState';
+import { STATUSES, type Status } from '@/lib/domain/queue/uploadState';
 
 interface StatusChipsProps {
   chosen: Status | null;

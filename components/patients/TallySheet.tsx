@@ -15,9 +15,9 @@ import { useSession } from '@/contexts/SessionContext';
 import { useMasterItem } from '@/hooks/listQueries';
 import { useTally } from '@/hooks/recordQueries';
 import { useToday } from '@/hooks/useToday';
-import { localDate, localMidnight, type CalendarDate } from '@/lib/domain/calendar';
-import { LIST_OF_FIELD, type CodedField } from '@/lib/domain/fields';
-import { ownerShownTo } from '@/lib/domain/session';
+import { ownerShownTo } from '@/lib/domain/accounts/session';
+import { LIST_OF_FIELD, type CodedField } from '@/lib/domain/form/fields';
+import { localDate, localMidnight, type CalendarDate } from '@/lib/domain/time/calendar';
 
 import { PatientRow } from './PatientRow';
 

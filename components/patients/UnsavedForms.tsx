@@ -11,8 +11,8 @@ import { common } from '@/constants/strings/common';
 import { formatMoment } from '@/constants/strings/dates';
 import { recovery } from '@/constants/strings/form';
 import { useToday } from '@/hooks/useToday';
-import { ALL_FIELDS } from '@/lib/domain/fields';
-import { fullName } from '@/lib/domain/names';
+import { ALL_FIELDS } from '@/lib/domain/form/fields';
+import { fullName } from '@/lib/domain/form/names';
 import type { UnsavedForm } from '@/lib/registration/forms';
 
 import { RecordValues } from './RecordValues';

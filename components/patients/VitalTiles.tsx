@@ -6,12 +6,12 @@ import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
 import { fieldLabels, fieldUnits, form } from '@/constants/strings/form';
 import { colors, fontSize, radius, space } from '@/constants/tokens';
-import { localDate } from '@/lib/domain/calendar';
-import { VITAL_NAMES } from '@/lib/domain/fields';
-import { flagsOf, type Flag } from '@/lib/domain/flags';
-import { hasTypedVital, isTyped } from '@/lib/domain/formText';
-import type { Patient } from '@/lib/domain/patient';
-import { textOf } from '@/lib/domain/returnVisit';
+import { VITAL_NAMES } from '@/lib/domain/form/fields';
+import { hasTypedVital, isTyped } from '@/lib/domain/form/formText';
+import type { Patient } from '@/lib/domain/people/patient';
+import { textOf } from '@/lib/domain/people/returnVisit';
+import { localDate } from '@/lib/domain/time/calendar';
+import { flagsOf, type Flag } from '@/lib/domain/vitals/flags';
 
 function Tile({ label, value, unit, flag }: { label: string; value: string; unit?: string; flag?: Flag }): ReactNode {
   const { fontScale } = useWindowDimensions();

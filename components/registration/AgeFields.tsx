@@ -10,10 +10,10 @@ import { formatAge, formatDate } from '@/constants/strings/dates';
 import { form } from '@/constants/strings/form';
 import { colors, space, stroke } from '@/constants/tokens';
 import { useToday } from '@/hooks/useToday';
-import { ageAtMeasurement } from '@/lib/domain/age';
-import { takesMonths } from '@/lib/domain/fieldRules';
-import { BIRTH_FIELDS, type FormField } from '@/lib/domain/formText';
-import { withAsciiDigits } from '@/lib/domain/text';
+import { takesMonths } from '@/lib/domain/form/fieldRules';
+import { BIRTH_FIELDS, type FormField } from '@/lib/domain/form/formText';
+import { ageAtMeasurement } from '@/lib/domain/people/age';
+import { withAsciiDigits } from '@/lib/domain/text/tidy';
 
 import { useFormValue, useFormWiring } from './FormContext';
 import { FormLine } from './FormLine';

@@ -11,7 +11,7 @@ import { problemMessage } from '@/constants/strings/problems';
 import { space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { useMasterItem } from '@/hooks/listQueries';
 import { useChips } from '@/hooks/useChips';
-import { FIELD, LIST_OF_FIELD, type CodedField } from '@/lib/domain/fields';
+import { FIELD, LIST_OF_FIELD, type CodedField } from '@/lib/domain/form/fields';
 
 import { useFormValue, useFormWiring } from './FormContext';
 import { FormLine } from './FormLine';

@@ -14,9 +14,9 @@ import { describeMatch } from '@/constants/strings/matching';
 import { colors, radius, space } from '@/constants/tokens';
 import { useSite } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
-import type { MatchReason } from '@/lib/domain/duplicates';
-import { fullName } from '@/lib/domain/names';
-import { summaryOf, type Patient } from '@/lib/domain/patient';
+import { fullName } from '@/lib/domain/form/names';
+import type { MatchReason } from '@/lib/domain/matching/duplicates';
+import { summaryOf, type Patient } from '@/lib/domain/people/patient';
 import type { ShownMatch } from '@/lib/registration/findDuplicates';
 
 function Match({ patient, reasons, onSame }: { patient: Patient; reasons: MatchReason[]; onSame(): void }): ReactNode {

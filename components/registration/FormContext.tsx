@@ -1,8 +1,8 @@
 import { createContext, use, useSyncExternalStore } from 'react';
 import type { TextInput } from 'react-native';
 
-import type { FormField } from '@/lib/domain/formText';
-import type { ProblemPlace } from '@/lib/domain/readForm';
+import type { FormField } from '@/lib/domain/form/formText';
+import type { ProblemPlace } from '@/lib/domain/form/readForm';
 import type { Editor } from '@/lib/registration/editor';
 import type { FormView } from '@/lib/registration/formState';
 

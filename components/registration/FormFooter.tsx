@@ -7,7 +7,7 @@ import { ScreenFooter, screenStyles } from '@/components/ui/Screen';
 import { common } from '@/constants/strings/common';
 import { form } from '@/constants/strings/form';
 import { placeLabel } from '@/constants/strings/problems';
-import { placesWith } from '@/lib/domain/readForm';
+import { placesWith } from '@/lib/domain/form/readForm';
 
 import { useFormValue } from './FormContext';
 

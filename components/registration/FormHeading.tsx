@@ -6,7 +6,7 @@ import { dotted } from '@/constants/strings/common';
 import { form, stepNames } from '@/constants/strings/form';
 import type { Step } from '@/data/fields';
 import { useSite } from '@/hooks/listQueries';
-import { fullName } from '@/lib/domain/names';
+import { fullName } from '@/lib/domain/form/names';
 
 import { useFormValue, useFormWiring } from './FormContext';
 

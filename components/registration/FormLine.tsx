@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Field, FieldError } from '@/components/ui/Field';
 import { problemMessage } from '@/constants/strings/problems';
-import type { ProblemPlace } from '@/lib/domain/readForm';
+import type { ProblemPlace } from '@/lib/domain/form/readForm';
 
 import { useFormValue, useFormWiring } from './FormContext';
 

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { fieldLabels, pickList } from '@/constants/strings/form';
 import { useOptions } from '@/hooks/listQueries';
-import { FIELD, LIST_OF_FIELD, type CodedField } from '@/lib/domain/fields';
+import { FIELD, LIST_OF_FIELD, type CodedField } from '@/lib/domain/form/fields';
 
 interface OptionSheetProps {
   name: CodedField;

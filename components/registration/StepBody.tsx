@@ -13,8 +13,8 @@ import { colors, radius, space } from '@/constants/tokens';
 import type { Step } from '@/data/fields';
 import { useClockWrong } from '@/hooks/syncQueries';
 import { useCompact } from '@/hooks/useCompact';
-import { isCodedField, isVitalName, type VitalName } from '@/lib/domain/fields';
-import { AGE_FIELDS, FIELDS_OF_STEP, type FormField } from '@/lib/domain/formText';
+import { isCodedField, isVitalName, type VitalName } from '@/lib/domain/form/fields';
+import { AGE_FIELDS, FIELDS_OF_STEP, type FormField } from '@/lib/domain/form/formText';
 
 import { AgeFields } from './AgeFields';
 import { ChipsField } from './ChipsField';

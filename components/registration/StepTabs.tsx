@@ -6,7 +6,7 @@ import { Txt } from '@/components/ui/Txt';
 import { form, stepNames } from '@/constants/strings/form';
 import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { STEPS, type Step } from '@/data/fields';
-import { stepsWith } from '@/lib/domain/readForm';
+import { stepsWith } from '@/lib/domain/form/readForm';
 
 import { useFormValue } from './FormContext';
 

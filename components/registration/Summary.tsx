@@ -11,9 +11,9 @@ import { fieldLabels, fieldUnits, form } from '@/constants/strings/form';
 import { space } from '@/constants/tokens';
 import { useMasterItem } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
-import { ageAtMeasurement } from '@/lib/domain/age';
-import { VITAL_NAMES, type VitalName } from '@/lib/domain/fields';
-import { bmiOf } from '@/lib/domain/vitals';
+import { VITAL_NAMES, type VitalName } from '@/lib/domain/form/fields';
+import { ageAtMeasurement } from '@/lib/domain/people/age';
+import { bmiOf } from '@/lib/domain/vitals/bmi';
 import type { FormView } from '@/lib/registration/formState';
 
 import { useFormValue } from './FormContext';

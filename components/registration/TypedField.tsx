@@ -6,7 +6,7 @@ import { Txt } from '@/components/ui/Txt';
 import { fieldUnits, form, labelWithOptional } from '@/constants/strings/form';
 import { space } from '@/constants/tokens';
 import type { FieldRow } from '@/data/fields';
-import { fieldOfInput, type FormField } from '@/lib/domain/formText';
+import { fieldOfInput, type FormField } from '@/lib/domain/form/formText';
 
 import { useFormValue, useFormWiring } from './FormContext';
 

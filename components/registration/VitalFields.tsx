@@ -7,8 +7,8 @@ import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
 import { form } from '@/constants/strings/form';
 import { space, TOUCH_TARGET } from '@/constants/tokens';
-import type { VitalName } from '@/lib/domain/fields';
-import { bmiOf } from '@/lib/domain/vitals';
+import type { VitalName } from '@/lib/domain/form/fields';
+import { bmiOf } from '@/lib/domain/vitals/bmi';
 
 import { useFormValue } from './FormContext';
 import { FormLine } from './FormLine';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Prompt } from '@/components/ui/Prompt';
 import { questions } from '@/constants/strings/form';
-import type { UnlikelySize } from '@/lib/domain/unlikelySize';
+import type { UnlikelySize } from '@/lib/domain/vitals/unlikelySize';
 import type { Editor } from '@/lib/registration/editor';
 
 interface LeavePromptProps {

@@ -3,8 +3,8 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { useIsCovered } from '@/components/ui/overlays';
 import { STEPS, type Step } from '@/data/fields';
-import { FIELDS_OF_STEP, hasTypedVital } from '@/lib/domain/formText';
-import { placesOfStep, placesWith, stepsWith, type FormProblems, type ProblemPlace } from '@/lib/domain/readForm';
+import { FIELDS_OF_STEP, hasTypedVital } from '@/lib/domain/form/formText';
+import { placesOfStep, placesWith, stepsWith, type FormProblems, type ProblemPlace } from '@/lib/domain/form/readForm';
 import type { Editor } from '@/lib/registration/editor';
 
 import type { FormWiring } from './FormContext';

@@ -9,7 +9,7 @@ import { formatMoment } from '@/constants/strings/dates';
 import { eventNames, syncCenter } from '@/constants/strings/sync';
 import { useUploadLog } from '@/hooks/syncQueries';
 import { useToday } from '@/hooks/useToday';
-import { MINUTE } from '@/lib/domain/time';
+import { MINUTE } from '@/lib/domain/time/moments';
 import type { UploadLogEntry } from '@/lib/storage/repository/uploadLog';
 
 const SHOWN_AT_FIRST = 10;

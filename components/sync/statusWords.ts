@@ -1,7 +1,7 @@
 import { formatDate, formatMoment } from '@/constants/strings/dates';
 import { banner, notes, syncCenter } from '@/constants/strings/sync';
-import { localDate, type CalendarDate } from '@/lib/domain/calendar';
-import { timestamp, type Timestamp } from '@/lib/domain/time';
+import { localDate, type CalendarDate } from '@/lib/domain/time/calendar';
+import { timestamp, type Timestamp } from '@/lib/domain/time/moments';
 import type { QueueState, SyncStatus } from '@/lib/sync/syncStatus';
 import type { PassResult } from '@/lib/sync/uploader';
 
@@ -35,14 +35,14 @@ function isMoving({ queueState }: SyncStatus): boolean {
 export function statusLine(status: SyncStatus): string {
   const { online, queued, colleagues, drafts, withdrawals, progress, nextRetryAt, counts, queueState } = status;
   const whose = colleagues === queued ? banner.allAColleagues : banner.someAColleagues(colleagues);
-  const mending = counts.mending > status.held + status.awaitingUpgrade;
+  const inGrace = counts.inGrace > status.held + status.awaitingUpgrade;
   return present([
     online ? banner.online : banner.offline,
     present([banner.pending(queued), colleagues > 0 && whose]).join(' '),
     drafts > 0 && banner.drafts(drafts),
     withdrawals > 0 && banner.deletions(withdrawals),
     STATE_IN_BRIEF[queueState],
-    isMoving(status) && (progress ? banner.progress(progress.done, progress.total) : mending && banner.mending),
+    isMoving(status) && (progress ? banner.progress(progress.done, progress.total) : inGrace && banner.inGrace),
     isMoving(status) && nextRetryAt !== null && banner.nextTry(timeOf(timestamp(nextRetryAt))),
   ]).join(' · ');
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { statusNames } from '@/constants/strings/common';
 import { colors, radius, space, statusColors, stroke } from '@/constants/tokens';
-import type { Status } from '@/lib/domain/uploadState';
+import type { Status } from '@/lib/domain/queue/uploadState';
 
 import { Txt } from './Txt';
 

@@ -1,5 +1,5 @@
-import { OFFLINE_DAYS } from '@/lib/domain/session';
-import { MINUTE, SECOND } from '@/lib/domain/time';
+import { OFFLINE_DAYS } from '@/lib/domain/accounts/session';
+import { MINUTE, SECOND } from '@/lib/domain/time/moments';
 import type { Role } from '@/lib/domain/wire/accounts';
 
 import { counted } from './common';

@@ -1,4 +1,4 @@
-import type { Status } from '@/lib/domain/uploadState';
+import type { Status } from '@/lib/domain/queue/uploadState';
 
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,6 +1,6 @@
-import type { Age } from '@/lib/domain/age';
-import { dateParts, localDate, type CalendarDate } from '@/lib/domain/calendar';
-import type { Timestamp } from '@/lib/domain/time';
+import type { Age } from '@/lib/domain/people/age';
+import { dateParts, localDate, type CalendarDate } from '@/lib/domain/time/calendar';
+import type { Timestamp } from '@/lib/domain/time/moments';
 
 // prettier-ignore
 const MONTHS = [

@@ -1,8 +1,8 @@
 import type { Step } from '@/data/fields';
-import { ALL_FIELDS } from '@/lib/domain/fields';
-import type { Flag } from '@/lib/domain/flags';
-import { fieldOfInput, type FormField } from '@/lib/domain/formText';
-import type { UnlikelySize } from '@/lib/domain/unlikelySize';
+import { ALL_FIELDS } from '@/lib/domain/form/fields';
+import { fieldOfInput, type FormField } from '@/lib/domain/form/formText';
+import type { Flag } from '@/lib/domain/vitals/flags';
+import type { UnlikelySize } from '@/lib/domain/vitals/unlikelySize';
 
 import { firstFew } from './common';
 import { formatAge } from './dates';

@@ -1,4 +1,4 @@
-import type { MatchReason } from '@/lib/domain/duplicates';
+import type { MatchReason } from '@/lib/domain/matching/duplicates';
 
 const WORDS: Record<MatchReason, [degree: string, what: string]> = {
   same_name: ['same', 'name'],

@@ -1,5 +1,5 @@
-import { SECOND } from '@/lib/domain/time';
-import { MAX_AUTOMATIC_ATTEMPTS, TIME_TO_MEND } from '@/lib/domain/uploadState';
+import { MAX_AUTOMATIC_ATTEMPTS, GRACE_PERIOD } from '@/lib/domain/queue/uploadState';
+import { SECOND } from '@/lib/domain/time/moments';
 
 import { counted, inSentence } from './common';
 
@@ -25,7 +25,7 @@ export const saved = {
     edited: (name: string): string => `Changes to ${name} are saved`,
     draft: (name: string): string => `Draft saved: ${name}`,
   },
-  waits: `Upload waits ${TIME_TO_MEND / SECOND} seconds`,
+  waits: `Upload waits ${GRACE_PERIOD / SECOND} seconds`,
   registerNext: 'Register next',
   sameHousehold: 'Same household',
 };
@@ -57,7 +57,7 @@ export const detail = {
     uploading: 'Uploading now, so it can’t be changed.',
     uploaded: 'The office has this record. It is read-only.',
   },
-  waits: `Upload waits ${TIME_TO_MEND / SECOND} seconds after saving, so that a slip can be mended.`,
+  waits: `Upload waits ${GRACE_PERIOD / SECOND} seconds after saving, so that a slip can be mended.`,
   lastError: 'Last upload error',
   attempts: (count: number): string => `Attempts: ${count}`,
   nextTry: (when: string): string => `Next try: ${when}`,

@@ -1,8 +1,8 @@
-import { isCodedField } from '@/lib/domain/fields';
-import { AGE_FIELDS } from '@/lib/domain/formText';
+import { isCodedField } from '@/lib/domain/form/fields';
+import { AGE_FIELDS } from '@/lib/domain/form/formText';
+import type { Problem } from '@/lib/domain/form/problems';
+import { placesWith, type FormProblems, type ProblemPlace } from '@/lib/domain/form/readForm';
 import { LIMITS } from '@/lib/domain/limits';
-import type { Problem } from '@/lib/domain/problems';
-import { placesWith, type FormProblems, type ProblemPlace } from '@/lib/domain/readForm';
 
 import { dotted, firstFew, inSentence } from './common';
 import { fieldLabels, fieldUnits, form, stepNames } from './form';

@@ -1,8 +1,8 @@
-import { isCodedField } from '@/lib/domain/fields';
-import type { StatusEvent } from '@/lib/domain/patient';
-import { rejectedFields, type RejectedField } from '@/lib/domain/rejection';
-import { SECOND } from '@/lib/domain/time';
-import { TIME_TO_MEND, type Failure } from '@/lib/domain/uploadState';
+import { isCodedField } from '@/lib/domain/form/fields';
+import type { StatusEvent } from '@/lib/domain/people/patient';
+import { rejectedFields, type RejectedField } from '@/lib/domain/queue/rejection';
+import { GRACE_PERIOD, type Failure } from '@/lib/domain/queue/uploadState';
+import { SECOND } from '@/lib/domain/time/moments';
 
 import { common, counted } from './common';
 import { fieldLabels } from './form';
@@ -69,7 +69,7 @@ export const banner = {
   drafts: (count: number): string => counted(count, 'draft'),
   deletions: (count: number): string => `${counted(count, 'deletion')} to send`,
   progress: (done: number, total: number): string => `Uploading… ${done} of ${total}`,
-  mending: `Uploads within ${TIME_TO_MEND / SECOND} s`,
+  inGrace: `Uploads within ${GRACE_PERIOD / SECOND} s`,
   needsWifi: 'Waiting for Wi-Fi',
   unreachable: 'Server not available',
   serverBusy: 'Server busy',

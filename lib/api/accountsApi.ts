@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { SECOND } from '@/lib/domain/time';
+import { SECOND } from '@/lib/domain/time/moments';
 import { accountSchema, loginReplySchema, type Account, type LoginReply } from '@/lib/domain/wire/accounts';
 
 import type { Reply } from './reply';

@@ -1,4 +1,4 @@
-import { SECOND, type Timestamp } from '@/lib/domain/time';
+import { SECOND, type Timestamp } from '@/lib/domain/time/moments';
 import { masterReplySchema, type MasterReply } from '@/lib/domain/wire/master';
 
 import type { Reply } from './reply';

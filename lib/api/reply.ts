@@ -1,4 +1,4 @@
-import type { Failure } from '@/lib/domain/uploadState';
+import type { Failure } from '@/lib/domain/queue/uploadState';
 
 export interface Answer<Body> {
   ok: true;

@@ -8,8 +8,8 @@ import {
 import { gzipSync } from 'fflate';
 import type { ZodType } from 'zod';
 
-import { SECOND } from '@/lib/domain/time';
-import type { Failure } from '@/lib/domain/uploadState';
+import type { Failure } from '@/lib/domain/queue/uploadState';
+import { SECOND } from '@/lib/domain/time/moments';
 import { errorReplySchema } from '@/lib/domain/wire/common';
 
 import { fetchAdapter } from './fetchAdapter';

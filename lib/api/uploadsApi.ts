@@ -1,5 +1,6 @@
-import { addedFieldsIn } from '@/lib/domain/addedFields';
-import { SECOND } from '@/lib/domain/time';
+import type { Links } from '@/lib/domain/people/links';
+import { SECOND } from '@/lib/domain/time/moments';
+import { addedFieldsIn } from '@/lib/domain/wire/addedFields';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 import {
   authorsReplySchema,
@@ -31,7 +32,11 @@ export interface WriteOptions extends CallOptions {
 export interface UploadsApi {
   health(token: string, options?: CallOptions & { checkIn?: CheckInHeaders }): Promise<Reply<HealthReply>>;
   uploadBatch(token: string, patients: WirePatient[], options?: WriteOptions): Promise<Reply<BatchReply>>;
-  withdraw(token: string, localIds: string[], options?: WriteOptions): Promise<Reply<WithdrawalReply>>;
+  withdraw(
+    token: string,
+    localIds: string[],
+    options?: WriteOptions & { links?: Links },
+  ): Promise<Reply<WithdrawalReply>>;
   knownAuthors(token: string, userIds: string[], options?: CallOptions): Promise<Reply<AuthorsReply>>;
 }
 
@@ -68,13 +73,13 @@ export function uploadsApi(send: Transport): UploadsApi {
         replySchema: batchReplySchema,
       }),
 
-    withdraw: (token, localIds, { receipt, signal } = {}) =>
+    withdraw: (token, localIds, { receipt, signal, links } = {}) =>
       send({
         method: 'POST',
         signal,
         token,
         url: '/patients/withdraw',
-        data: { localIds, receipt },
+        data: { localIds, receipt, links: links?.size ? Object.fromEntries(links) : undefined },
         replySchema: withdrawalReplySchema,
       }),
 

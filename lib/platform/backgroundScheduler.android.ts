@@ -2,7 +2,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { getRegisteredTasksAsync, unregisterTaskAsync } from 'expo-task-manager';
 
-import { MINUTE } from '@/lib/domain/time';
+import { MINUTE } from '@/lib/domain/time/moments';
 
 /** WorkManager stops a job at 10 minutes. */
 export const TIME_ALLOWED = 8 * MINUTE;

@@ -1,7 +1,7 @@
 // For iOS. Android has a twin.
 import { BackgroundFetchResult, registerTaskAsync } from 'expo-background-fetch';
 
-import { SECOND } from '@/lib/domain/time';
+import { SECOND } from '@/lib/domain/time/moments';
 
 /** iOS ends an app that takes 30 s. */
 export const TIME_ALLOWED = 25 * SECOND;

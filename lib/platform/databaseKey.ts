@@ -2,7 +2,7 @@ import { getRandomValues } from 'expo-crypto';
 
 import { StoreError } from '@/lib/storage/storeError';
 
-import type { Secret } from './dependencies';
+import type { Secret } from '@/lib/dependencies';
 import { secret } from './secrets';
 
 const KEY_BYTES = 32;

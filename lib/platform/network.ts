@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
-import type { Connection, Network } from './dependencies';
+import type { Connection, Network } from '@/lib/dependencies';
 
 // Not `isInternetReachable`: it is true behind an iOS login page, and false on an Android clinic LAN.
 function toConnection({ isConnected, type }: NetworkState): Connection {

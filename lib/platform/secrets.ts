@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { Secret } from './dependencies';
+import type { Secret } from '@/lib/dependencies';
 
 // Readable while the phone is locked, so that background uploads work, and never copied to another phone.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -1,6 +1,6 @@
 import { SQLiteStorage } from 'expo-sqlite/kv-store';
 
-import type { Secret } from './dependencies';
+import type { Secret } from '@/lib/dependencies';
 
 // A browser has no keystore, and its localStorage can lose the last write on a kill.
 const storage = new SQLiteStorage('preview-secrets.db');

@@ -1,5 +1,5 @@
-import type { Viewer } from '@/lib/domain/session';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import type { Viewer } from '@/lib/domain/accounts/session';
 import type { DamageReport } from '@/lib/storage/repository/damage';
 
 export interface Damage {

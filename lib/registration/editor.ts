@@ -1,7 +1,7 @@
-import { FORM_FIELDS, isTyped, sameText, type FormField, type FormText } from '@/lib/domain/formText';
-import { PROBLEM_PLACES, type FormProblems } from '@/lib/domain/readForm';
-import { timestamp } from '@/lib/domain/time';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import { FORM_FIELDS, isTyped, sameText, type FormField, type FormText } from '@/lib/domain/form/formText';
+import { PROBLEM_PLACES, type FormProblems } from '@/lib/domain/form/readForm';
+import { timestamp } from '@/lib/domain/time/moments';
 import { createSerialQueue } from '@/utils/serialQueue';
 
 import type { ShownMatch } from './findDuplicates';

@@ -1,9 +1,9 @@
-import type { CalendarDate } from '@/lib/domain/calendar';
-import { isPlausible, weighMatch, type MatchReason } from '@/lib/domain/duplicates';
-import { identityOf, traitsOf } from '@/lib/domain/identity';
-import type { Patient } from '@/lib/domain/patient';
-import { personIdOf } from '@/lib/domain/returnVisit';
-import type { Viewer } from '@/lib/domain/session';
+import type { Viewer } from '@/lib/domain/accounts/session';
+import { isPlausible, weighMatch, type MatchReason } from '@/lib/domain/matching/duplicates';
+import { identityOf, traitsOf } from '@/lib/domain/matching/identity';
+import type { Patient } from '@/lib/domain/people/patient';
+import { personIdOf } from '@/lib/domain/people/returnVisit';
+import type { CalendarDate } from '@/lib/domain/time/calendar';
 import type { Repository } from '@/lib/storage/repository';
 
 export interface DuplicateMatch {

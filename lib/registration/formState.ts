@@ -1,9 +1,15 @@
-import { localDate, type CalendarDate } from '@/lib/domain/calendar';
-import { flagsOf, type Flags } from '@/lib/domain/flags';
-import { hasTypedVital, type FormText } from '@/lib/domain/formText';
-import type { Problem } from '@/lib/domain/problems';
-import { placesWith, readForm, type FormProblems, type FormReading, type ProblemPlace } from '@/lib/domain/readForm';
-import { timestamp, type Clock, type Timestamp } from '@/lib/domain/time';
+import { hasTypedVital, type FormText } from '@/lib/domain/form/formText';
+import type { Problem } from '@/lib/domain/form/problems';
+import {
+  placesWith,
+  readForm,
+  type FormProblems,
+  type FormReading,
+  type ProblemPlace,
+} from '@/lib/domain/form/readForm';
+import { localDate, type CalendarDate } from '@/lib/domain/time/calendar';
+import { timestamp, type Clock, type Timestamp } from '@/lib/domain/time/moments';
+import { flagsOf, type Flags } from '@/lib/domain/vitals/flags';
 import { createSignal, type Source } from '@/utils/signal';
 
 /** All that a form holds. */

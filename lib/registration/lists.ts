@@ -1,7 +1,7 @@
 import type { ListType } from '@/data/fields';
-import { keyMatches, type KeyMatch } from '@/lib/domain/listSearch';
+import type { Dependencies } from '@/lib/dependencies';
+import { keyMatches, type KeyMatch } from '@/lib/domain/search/listSearch';
 import type { MasterItem, Site } from '@/lib/domain/wire/master';
-import type { Dependencies } from '@/lib/platform/dependencies';
 
 /** A longer list is narrowed by typing. */
 const OPTIONS_SHOWN = 100;

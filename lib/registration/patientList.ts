@@ -1,4 +1,4 @@
-import type { Viewer } from '@/lib/domain/session';
+import type { Viewer } from '@/lib/domain/accounts/session';
 import { createSerialQueue } from '@/utils/serialQueue';
 import { createSignal, type Source } from '@/utils/signal';
 

@@ -1,12 +1,12 @@
 // What a form asks before it saves. No question blocks, and none is asked twice about the same values.
-import { birthFrom } from '@/lib/domain/age';
-import { localDate, type CalendarDate } from '@/lib/domain/calendar';
-import { sameIdentity } from '@/lib/domain/duplicates';
-import type { PatientDetails } from '@/lib/domain/fields';
-import type { Patient } from '@/lib/domain/patient';
-import type { FormReading } from '@/lib/domain/readForm';
-import type { Viewer } from '@/lib/domain/session';
-import { unlikelySize, type UnlikelySize } from '@/lib/domain/unlikelySize';
+import type { Viewer } from '@/lib/domain/accounts/session';
+import type { PatientDetails } from '@/lib/domain/form/fields';
+import type { FormReading } from '@/lib/domain/form/readForm';
+import { sameIdentity } from '@/lib/domain/matching/duplicates';
+import { birthFrom } from '@/lib/domain/people/age';
+import type { Patient } from '@/lib/domain/people/patient';
+import { localDate, type CalendarDate } from '@/lib/domain/time/calendar';
+import { unlikelySize, type UnlikelySize } from '@/lib/domain/vitals/unlikelySize';
 import type { Repository } from '@/lib/storage/repository';
 
 import { findDuplicates, showMatches, type ShownMatch } from './findDuplicates';

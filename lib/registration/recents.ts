@@ -1,5 +1,5 @@
 import type { ListType } from '@/data/fields';
-import { CODED_FIELDS, type PatientDetails } from '@/lib/domain/fields';
+import { CODED_FIELDS, type PatientDetails } from '@/lib/domain/form/fields';
 import type { Repository } from '@/lib/storage/repository';
 
 /** As many as fit on one line. */

@@ -1,12 +1,18 @@
-import { localMidnight, type CalendarDate } from '@/lib/domain/calendar';
-import { tallyOf, type DayTally } from '@/lib/domain/dayTally';
-import { summaryOf, type Patient, type PatientSummary, type Sequenced, type StatusEvent } from '@/lib/domain/patient';
-import { personIdOf } from '@/lib/domain/returnVisit';
-import { parseSearch } from '@/lib/domain/search';
-import type { Viewer } from '@/lib/domain/session';
-import { timestamp } from '@/lib/domain/time';
-import { isEditable, type Status } from '@/lib/domain/uploadState';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import type { Viewer } from '@/lib/domain/accounts/session';
+import { tallyOf, type DayTally } from '@/lib/domain/people/dayTally';
+import {
+  summaryOf,
+  type Patient,
+  type PatientSummary,
+  type Sequenced,
+  type StatusEvent,
+} from '@/lib/domain/people/patient';
+import { personIdOf } from '@/lib/domain/people/returnVisit';
+import { isEditable, type Status } from '@/lib/domain/queue/uploadState';
+import { parseSearch } from '@/lib/domain/search/search';
+import { localMidnight, type CalendarDate } from '@/lib/domain/time/calendar';
+import { timestamp } from '@/lib/domain/time/moments';
 import type { TimeSpan } from '@/lib/storage/repository/overview';
 import type { PageQuery } from '@/lib/storage/repository/patients';
 import type { Holds } from '@/lib/sync/holds';
@@ -77,13 +83,15 @@ export function createRecords({ store }: Dependencies, holds: Holds): Records {
       }),
 
     async remove(viewer, localId) {
-      const removed = await store.write(async ({ patients, unsaved, values, withdrawals }) => {
+      const removed = await store.write(async ({ patients, links, unsaved, values, withdrawals }) => {
         const patient = await patients.get(viewer, localId);
         if (!patient || !isEditable(patient.upload.status)) return false;
         await patients.remove(localId);
         await unsaved.remove(localId, null);
         await values.set(`notDuplicate:${localId}`, null);
-        if (patient.upload.everClaimed) await withdrawals.add(localId);
+        // The office must hear of a link that other visits are joined through, though it never had the record.
+        const joinsOthers = patient.personId !== null && (await links.keepIfNeeded(localId, patient.personId));
+        if (patient.upload.everClaimed || joinsOthers) await withdrawals.add(localId);
         return true;
       });
       if (removed) holds.released.emit();

@@ -1,14 +1,14 @@
-import { birthFrom } from '@/lib/domain/age';
-import { localDate } from '@/lib/domain/calendar';
-import { CODED_FIELDS } from '@/lib/domain/fields';
-import { nextVersionTime, type Patient } from '@/lib/domain/patient';
-import { readForm, type FormProblems, type FormReading } from '@/lib/domain/readForm';
-import type { Viewer } from '@/lib/domain/session';
-import { timestamp, type Timestamp } from '@/lib/domain/time';
-import type { UnlikelySize } from '@/lib/domain/unlikelySize';
-import { asSubmitted, DRAFT_STATE, isEditable } from '@/lib/domain/uploadState';
-import { bmiOf } from '@/lib/domain/vitals';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import type { Viewer } from '@/lib/domain/accounts/session';
+import { CODED_FIELDS } from '@/lib/domain/form/fields';
+import { readForm, type FormProblems, type FormReading } from '@/lib/domain/form/readForm';
+import { birthFrom } from '@/lib/domain/people/age';
+import { nextVersionTime, type Patient } from '@/lib/domain/people/patient';
+import { asSubmitted, DRAFT_STATE, isEditable } from '@/lib/domain/queue/uploadState';
+import { localDate } from '@/lib/domain/time/calendar';
+import { timestamp, type Timestamp } from '@/lib/domain/time/moments';
+import { bmiOf } from '@/lib/domain/vitals/bmi';
+import type { UnlikelySize } from '@/lib/domain/vitals/unlikelySize';
 import type { Repository } from '@/lib/storage/repository';
 import { storedMasterState } from '@/lib/sync/masterPages';
 

@@ -1,9 +1,9 @@
 import type { Answer } from '@/lib/api/reply';
-import type { KnownAccount, PasswordHash, SignOutReason, StaffSession } from '@/lib/domain/session';
-import { timestamp } from '@/lib/domain/time';
-import { queuedCount } from '@/lib/domain/uploadState';
+import type { Dependencies } from '@/lib/dependencies';
+import type { KnownAccount, PasswordHash, SignOutReason, StaffSession } from '@/lib/domain/accounts/session';
+import { queuedCount } from '@/lib/domain/queue/uploadState';
+import { timestamp } from '@/lib/domain/time/moments';
 import type { LoginReply, Role } from '@/lib/domain/wire/accounts';
-import type { Dependencies } from '@/lib/platform/dependencies';
 import type { Repository } from '@/lib/storage/repository';
 import { createSerialQueue } from '@/utils/serialQueue';
 import { createSignal, type Signal } from '@/utils/signal';

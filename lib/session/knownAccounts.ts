@@ -1,4 +1,4 @@
-import { hasExpired, type KnownAccount } from '@/lib/domain/session';
+import { hasExpired, type KnownAccount } from '@/lib/domain/accounts/session';
 import { tidyEmail } from '@/lib/domain/wire/accounts';
 import type { Repository } from '@/lib/storage/repository';
 

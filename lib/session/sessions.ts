@@ -1,13 +1,13 @@
-import { pauseOf, type Pause, type SignOutReason, type StaffSession } from '@/lib/domain/session';
-import type { Failure } from '@/lib/domain/uploadState';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import { pauseOf, type Pause, type SignOutReason, type StaffSession } from '@/lib/domain/accounts/session';
+import type { Failure } from '@/lib/domain/queue/uploadState';
 import type { Signal } from '@/utils/signal';
 
 import { createAccounts } from './accounts';
-import { createTokenChecks, type TokenChecks } from './tokenChecks';
 import { offlineEmails } from './knownAccounts';
 import type { Settings } from './settings';
 import { createSignIns, type SignInFailure } from './signIn';
+import { createTokenChecks, type TokenChecks } from './tokenChecks';
 import { newestOf } from './tokens';
 
 export interface Credentials {

@@ -1,5 +1,5 @@
+import type { Dependencies } from '@/lib/dependencies';
 import type { Site } from '@/lib/domain/wire/master';
-import type { Dependencies } from '@/lib/platform/dependencies';
 import { createSignal, type Source } from '@/utils/signal';
 
 export interface Settings {

@@ -1,11 +1,11 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import type { Reply } from '@/lib/api/reply';
-import { hasExpired, waitAfter, type PasswordHash } from '@/lib/domain/session';
-import { SECOND } from '@/lib/domain/time';
-import type { Failure } from '@/lib/domain/uploadState';
+import type { Dependencies } from '@/lib/dependencies';
+import { hasExpired, waitAfter, type PasswordHash } from '@/lib/domain/accounts/session';
+import type { Failure } from '@/lib/domain/queue/uploadState';
+import { SECOND } from '@/lib/domain/time/moments';
 import type { LoginReply } from '@/lib/domain/wire/accounts';
-import type { Dependencies } from '@/lib/platform/dependencies';
 
 import type { Accounts } from './accounts';
 import { knownAccount, putKnownAccount } from './knownAccounts';

@@ -1,6 +1,6 @@
 import { wasAnswered, type Reply } from '@/lib/api/reply';
-import { MINUTE } from '@/lib/domain/time';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import { MINUTE } from '@/lib/domain/time/moments';
 import { createSerialQueue } from '@/utils/serialQueue';
 
 import type { Accounts } from './accounts';

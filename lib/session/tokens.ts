@@ -1,4 +1,4 @@
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
 
 export interface KeptToken {
   email: string;

@@ -1,6 +1,6 @@
-import { MINUTE, SECOND } from '@/lib/domain/time';
-import { TIME_TO_MEND } from '@/lib/domain/uploadState';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import { GRACE_PERIOD } from '@/lib/domain/queue/uploadState';
+import { MINUTE, SECOND } from '@/lib/domain/time/moments';
 import type { Source } from '@/utils/signal';
 
 import type { Claims } from './claims';
@@ -34,11 +34,11 @@ export function startAutoSync(
 
   /** The timer ends the wait and not the clock, which may be set back meanwhile. */
   function uploadAfterWait(): void {
-    const end = now() + TIME_TO_MEND;
+    const end = now() + GRACE_PERIOD;
     const wait = setTimeout(() => {
       waits.delete(wait);
-      claims.endWaits(end).then(upload, report);
-    }, TIME_TO_MEND);
+      claims.endGracePeriods(end).then(upload, report);
+    }, GRACE_PERIOD);
     waits.add(wait);
   }
 

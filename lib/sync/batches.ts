@@ -1,7 +1,7 @@
-import { fieldsDroppedBy } from '@/lib/domain/addedFields';
 import { LIMITS } from '@/lib/domain/limits';
-import type { Patient, Sequenced } from '@/lib/domain/patient';
-import { LONGEST_BACKOFF } from '@/lib/domain/uploadState';
+import type { Patient, Sequenced } from '@/lib/domain/people/patient';
+import { LONGEST_BACKOFF } from '@/lib/domain/queue/uploadState';
+import { fieldsDroppedBy } from '@/lib/domain/wire/addedFields';
 import type { ReceiptRequest } from '@/lib/domain/wire/uploads';
 import type { Repository } from '@/lib/storage/repository';
 import type { WaitingQuery } from '@/lib/storage/repository/queue';
@@ -9,7 +9,7 @@ import type { WaitingQuery } from '@/lib/storage/repository/queue';
 import { knownRegistry } from './receipts';
 import type { Verdict } from './verdicts';
 
-/** A background pass is an automatic one that can't wait for a slip to be mended: the app may not run again soon. */
+/** A background pass is an automatic one that can't wait for a grace period to end: the app may not run again soon. */
 export type Mode = 'automatic' | 'background' | 'manual';
 
 export interface Batch {

@@ -1,8 +1,8 @@
 import { wasAnswered } from '@/lib/api/reply';
+import type { Dependencies } from '@/lib/dependencies';
 import { LIMITS } from '@/lib/domain/limits';
-import { queuedCount } from '@/lib/domain/uploadState';
+import { queuedCount } from '@/lib/domain/queue/uploadState';
 import type { CheckInHeaders, HealthReply } from '@/lib/domain/wire/uploads';
-import type { Dependencies } from '@/lib/platform/dependencies';
 import { noteServerTime } from '@/lib/session/clockReading';
 import type { Repository } from '@/lib/storage/repository';
 

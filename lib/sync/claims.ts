@@ -1,7 +1,14 @@
-import type { StatusEvent } from '@/lib/domain/patient';
-import { timestamp } from '@/lib/domain/time';
-import { asFailed, asPending, asUploaded, asUploading, TIME_TO_MEND, type UploadState } from '@/lib/domain/uploadState';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import type { StatusEvent } from '@/lib/domain/people/patient';
+import {
+  asFailed,
+  asPending,
+  asUploaded,
+  asUploading,
+  GRACE_PERIOD,
+  type UploadState,
+} from '@/lib/domain/queue/uploadState';
+import { timestamp } from '@/lib/domain/time/moments';
 import type { Repository } from '@/lib/storage/repository';
 import type { DueQuery, QueueEntry } from '@/lib/storage/repository/queue';
 
@@ -14,8 +21,8 @@ import { uploadedIds, type Verdict } from './verdicts';
 /** Every change that uploading makes to the queued records. Each call is one transaction. */
 export interface Claims extends BatchSource {
   countDue(mode: Mode, afterSeq: number): Promise<number>;
-  /** Makes due the records whose time to mend ends by `moment`. */
-  endWaits(moment: number): Promise<void>;
+  /** Makes due the records whose grace period ends by `moment`. */
+  endGracePeriods(moment: number): Promise<void>;
   /** Call only while no pass is running. */
   requeueInterrupted(): Promise<void>;
 }
@@ -54,7 +61,7 @@ export function createClaims({ store, now, newId }: Dependencies, holds: Holds):
     return {
       ...(await waitingQuery(repository, mode, afterSeq, now())),
       excluding: await holds.heldIds(repository),
-      mending: mode !== 'automatic',
+      takesInGrace: mode !== 'automatic',
     };
   }
 
@@ -97,14 +104,14 @@ export function createClaims({ store, now, newId }: Dependencies, holds: Holds):
         };
       }),
 
-    async endWaits(moment) {
-      // A wait that ends later than any can was begun before the clock went back. The clock is read inside the job,
+    async endGracePeriods(moment) {
+      // A grace period that ends later than any can was begun before the clock went back. The clock is read inside the job,
       // or a record that is saved meanwhile would look like one.
-      const mended = ({ queue }: Repository): Promise<QueueEntry[]> =>
-        queue.mended({ from: moment, to: now() + TIME_TO_MEND });
-      if ((await store.read(mended)).length === 0) return;
+      const ended = ({ queue }: Repository): Promise<QueueEntry[]> =>
+        queue.pastGrace({ from: moment, to: now() + GRACE_PERIOD });
+      if ((await store.read(ended)).length === 0) return;
       await store.write(async (repository) => {
-        const entries = await mended(repository);
+        const entries = await ended(repository);
         await repository.queue.update(entries.map(({ localId, upload }) => ({ localId, upload: asPending(upload) })));
       });
     },

@@ -1,6 +1,6 @@
-import { clockLooksWrong, watchedAgain, type ClockWatch } from '@/lib/domain/clockCheck';
-import { DAY } from '@/lib/domain/time';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import { clockLooksWrong, watchedAgain, type ClockWatch } from '@/lib/domain/time/clockCheck';
+import { DAY } from '@/lib/domain/time/moments';
 import { createSerialQueue } from '@/utils/serialQueue';
 
 /** Notices jumps of the phone's clock with no server to ask. */
@@ -25,7 +25,7 @@ export function createClockWatcher({ store, now, uptime, inFront, leftFront }: D
     );
     // Contact with the server starts the watch afresh.
     const seen = JSON.stringify(last?.follows) === JSON.stringify(stored) ? last?.watch : undefined;
-    const before = seen ?? stored ?? { seenAt: reading?.phoneTime ?? now(), aheadBy: 0 };
+    const before = seen ?? stored ?? { seenAt: reading?.deviceTime ?? now(), aheadBy: 0 };
     const watch = watchedAgain(before, now(), seen && awakeSince !== null ? uptime() - awakeSince : null);
     awakeSince = inFront() ? uptime() : null;
     last = { watch, follows: stored };

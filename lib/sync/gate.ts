@@ -1,7 +1,7 @@
 import type { FailedReply } from '@/lib/api/reply';
-import { pauseOf, type Pause } from '@/lib/domain/session';
-import { MINUTE } from '@/lib/domain/time';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import { pauseOf, type Pause } from '@/lib/domain/accounts/session';
+import { MINUTE } from '@/lib/domain/time/moments';
 import type { Credentials, Sessions } from '@/lib/session/sessions';
 import type { Settings } from '@/lib/session/settings';
 

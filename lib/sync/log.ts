@@ -1,9 +1,9 @@
-import { shortId } from '@/lib/domain/patient';
-import { citesUnknownCode } from '@/lib/domain/rejection';
-import { timestamp } from '@/lib/domain/time';
+import { shortId } from '@/lib/domain/people/patient';
+import { citesUnknownCode } from '@/lib/domain/queue/rejection';
+import { timestamp } from '@/lib/domain/time/moments';
 import type { Repository } from '@/lib/storage/repository';
-import type { Store } from '@/lib/storage/store';
 import type { UploadLogEntry } from '@/lib/storage/repository/uploadLog';
+import type { Store } from '@/lib/storage/store';
 
 import type { Verdict } from './verdicts';
 

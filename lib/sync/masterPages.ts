@@ -1,4 +1,4 @@
-import { timestamp, type Timestamp } from '@/lib/domain/time';
+import { timestamp, type Timestamp } from '@/lib/domain/time/moments';
 import type { MasterReply } from '@/lib/domain/wire/master';
 import type { Repository } from '@/lib/storage/repository';
 import type { StoredValues } from '@/lib/storage/repository/values';

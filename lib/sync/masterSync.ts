@@ -1,6 +1,6 @@
-import { SECOND } from '@/lib/domain/time';
-import type { Failure } from '@/lib/domain/uploadState';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import type { Failure } from '@/lib/domain/queue/uploadState';
+import { SECOND } from '@/lib/domain/time/moments';
 import { noteServerTime } from '@/lib/session/clockReading';
 import type { Sessions } from '@/lib/session/sessions';
 import type { Repository } from '@/lib/storage/repository';

@@ -1,6 +1,6 @@
-import type { Viewer } from '@/lib/domain/session';
-import { backoffAfter, LONGEST_BACKOFF } from '@/lib/domain/uploadState';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import type { Viewer } from '@/lib/domain/accounts/session';
+import { backoffAfter, LONGEST_BACKOFF } from '@/lib/domain/queue/uploadState';
 import type { Repository } from '@/lib/storage/repository';
 import type { ReceiptRepository } from '@/lib/storage/repository/receipts';
 
@@ -33,7 +33,7 @@ export function createResends({ store, now }: Dependencies): BatchSource & Other
         if (verdict?.kind === 'uploaded' && verdict.serverId !== upload.serverId) {
           await repository.queue.update([{ localId, upload: { ...upload, serverId: verdict.serverId } }]);
         } else if (verdict?.kind === 'failed') {
-          // Only the office can mend a refusal. The record is not what broke its batch, so it goes on sharing one.
+          // Only the office can end a refusal. The record is not what broke its batch, so it goes on sharing one.
           const refused = verdict.failure.code === 'rejected';
           const attempts = refused ? 0 : attemptCount + 1;
           const retryAt = now() + (refused ? LONGEST_BACKOFF : backoffAfter(attempts));

@@ -1,8 +1,8 @@
-import { fieldsDroppedBy, type AddedField } from '@/lib/domain/addedFields';
-import { OFFLINE_DAYS } from '@/lib/domain/session';
-import { DAY, timestamp } from '@/lib/domain/time';
-import { isQueued, queuedCount } from '@/lib/domain/uploadState';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import { OFFLINE_DAYS } from '@/lib/domain/accounts/session';
+import { isQueued, queuedCount } from '@/lib/domain/queue/uploadState';
+import { DAY, timestamp } from '@/lib/domain/time/moments';
+import { fieldsDroppedBy, type AddedField } from '@/lib/domain/wire/addedFields';
 import type { Repository } from '@/lib/storage/repository';
 import type { DamageCounts } from '@/lib/storage/repository/damage';
 import type { QueueCounts } from '@/lib/storage/repository/queue';

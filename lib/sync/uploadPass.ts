@@ -1,6 +1,6 @@
 import type { FailedReply } from '@/lib/api/reply';
-import { toWire } from '@/lib/domain/patient';
-import type { Dependencies } from '@/lib/platform/dependencies';
+import type { Dependencies } from '@/lib/dependencies';
+import { toWire } from '@/lib/domain/people/patient';
 import type { Credentials } from '@/lib/session/sessions';
 import type { Repository } from '@/lib/storage/repository';
 
@@ -143,7 +143,7 @@ export async function runUploadPass(
 
   if (signal.aborted) return 'interrupted';
   await claims.requeueInterrupted();
-  await claims.endWaits(now());
+  await claims.endGracePeriods(now());
   if (mode === 'manual') await gate.retryToken();
   if (!alwaysCheckIn) {
     const reasonNotTo =

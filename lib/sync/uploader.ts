@@ -1,4 +1,4 @@
-import type { Failure } from '@/lib/domain/uploadState';
+import type { Failure } from '@/lib/domain/queue/uploadState';
 import { isDiskFull } from '@/lib/storage/storeError';
 import { CodedError } from '@/utils/codedError';
 import { createSerialQueue } from '@/utils/serialQueue';

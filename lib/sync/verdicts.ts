@@ -1,5 +1,5 @@
 import type { Reply } from '@/lib/api/reply';
-import type { Failure } from '@/lib/domain/uploadState';
+import type { Failure } from '@/lib/domain/queue/uploadState';
 import type { BatchReply } from '@/lib/domain/wire/uploads';
 
 /** What became of one record in a batch. */

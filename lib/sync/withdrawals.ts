@@ -1,6 +1,6 @@
 import type { FailedReply } from '@/lib/api/reply';
+import type { Dependencies } from '@/lib/dependencies';
 import { LIMITS } from '@/lib/domain/limits';
-import type { Dependencies } from '@/lib/platform/dependencies';
 
 import { logRecords, logTrouble } from './log';
 import { keepReceipts, prepareWrite, receiptGiven } from './receipts';
@@ -19,7 +19,8 @@ export async function sendWithdrawals(
   for (let start = 0; start < queued.length; start += LIMITS.batchSize) {
     const sent = queued.slice(start, start + LIMITS.batchSize);
     const options = await prepareWrite(store, signal);
-    const reply = await api.withdraw(token, sent, options);
+    const links = await store.read((repository) => repository.links.ofDeleted(sent));
+    const reply = await api.withdraw(token, sent, { ...options, links });
     if (!reply.ok && !(healthy && reply.failure.code === 'not_found')) {
       if (!signal.aborted) await logTrouble(store, now(), reply.failure.code);
       return reply;

@@ -1,4 +1,4 @@
-import { SECOND, timestamp } from '@/lib/domain/time';
+import { SECOND, timestamp } from '@/lib/domain/time/moments';
 
 import type { Database } from '../database/tables';
 import type { SignInLimits } from '../limits';

@@ -1,14 +1,11 @@
-import { DAY, timestamp } from '@/lib/domain/time';
+import { timestamp } from '@/lib/domain/time/moments';
 import type { Account, LoginReply } from '@/lib/domain/wire/accounts';
 
 import type { Database } from '../database/tables';
 import type { UserRow } from '../database/tables/accounts';
 import { inWriteTurn } from '../database/transactions';
-import { SERVER_LIMITS } from '../limits';
+import { CLOCK_SLACK, SERVER_LIMITS } from '../limits';
 import { fingerprint, randomSecret } from './secrets';
-
-/** How far the clock may step back without the newest tokens looking as if they came from the future. */
-const CLOCK_SLACK = DAY;
 
 export interface TokenHolder {
   account: Account;

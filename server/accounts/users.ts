@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import * as z from 'zod';
 
-import { characterCount, firstControlCharacter } from '@/lib/domain/text';
+import { characterCount, firstControlCharacter } from '@/lib/domain/text/tidy';
 import { tidyEmail, type Role } from '@/lib/domain/wire/accounts';
 
 import type { Database } from '../database/tables';

@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 
-import { localDate } from '@/lib/domain/calendar';
-import { DAY, type Timestamp } from '@/lib/domain/time';
+import { localDate } from '@/lib/domain/time/calendar';
+import { DAY, type Timestamp } from '@/lib/domain/time/moments';
 
 import { listDevices } from '../devices/contacts';
 import { table } from '../terminal';

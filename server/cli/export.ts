@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { InvalidArgumentError, Option, type Command } from 'commander';
 
-import { isRealDate, type CalendarDate } from '@/lib/domain/calendar';
-import { SECOND, type Timestamp } from '@/lib/domain/time';
+import { isRealDate, type CalendarDate } from '@/lib/domain/time/calendar';
+import { SECOND, type Timestamp } from '@/lib/domain/time/moments';
 
 import { sqliteFileIn } from '../database/sqlite';
 import { InputError } from '../inputError';

@@ -2,7 +2,7 @@ import { createInterface } from 'node:readline';
 
 import type { Command } from 'commander';
 
-import { localDate } from '@/lib/domain/calendar';
+import { localDate } from '@/lib/domain/time/calendar';
 
 import type { Database } from '../database/tables';
 import { InputError } from '../inputError';

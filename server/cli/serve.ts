@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import type { Command } from 'commander';
 
-import { SECOND, timestamp } from '@/lib/domain/time';
+import { SECOND, timestamp } from '@/lib/domain/time/moments';
 
 import { noRegistryAt } from '../database/open';
 import { claimDatabaseFor, isSetUp } from '../database/purpose';

@@ -1,9 +1,7 @@
-import { DAY, timestamp, type Timestamp } from '@/lib/domain/time';
+import { timestamp, type Timestamp } from '@/lib/domain/time/moments';
 
+import { CLOCK_SLACK } from '../limits';
 import type { Database } from './tables';
-
-/** A clock that is less wrong than this does no harm that outlasts it. */
-export const CLOCK_SLACK = DAY;
 
 const WITNESSES = 100;
 

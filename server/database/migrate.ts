@@ -7,6 +7,9 @@ import * as master from './migrations/0003_master';
 import * as receipts from './migrations/0004_receipts';
 import * as accounts from './migrations/0005_accounts';
 import * as office from './migrations/0006_office';
+import * as signedTokens from './migrations/0007_signed_tokens';
+import * as deviceCounts from './migrations/0008_device_counts';
+import * as withdrawnLinks from './migrations/0009_withdrawn_links';
 import type { Database } from './tables';
 
 /** Add to the end. A migration that has been released is never edited. */
@@ -17,6 +20,9 @@ const MIGRATIONS: Record<string, Migration> = {
   '0004_receipts': receipts,
   '0005_accounts': accounts,
   '0006_office': office,
+  '0007_signed_tokens': signedTokens,
+  '0008_device_counts': deviceCounts,
+  '0009_withdrawn_links': withdrawnLinks,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { PostgresDialect, type Dialect } from 'kysely';
 import { Pool } from 'pg';
 
-import { MINUTE, SECOND } from '@/lib/domain/time';
+import { MINUTE, SECOND } from '@/lib/domain/time/moments';
 
 import { InputError } from '../inputError';
 

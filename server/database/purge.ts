@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { PostgresAdapter, sql } from 'kysely';
 
-import { SECOND } from '@/lib/domain/time';
+import { SECOND } from '@/lib/domain/time/moments';
 
 import type { Database } from './tables';
 

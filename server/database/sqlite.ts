@@ -5,7 +5,7 @@ import Sqlite from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, type Dialect, type DialectAdapter, type SqliteDatabase } from 'kysely';
 import { LruMap } from 'toad-cache';
 
-import { SECOND } from '@/lib/domain/time';
+import { SECOND } from '@/lib/domain/time/moments';
 
 const OWNER_ONLY_FOLDER = 0o700;
 export const OWNER_ONLY_FILE = 0o600;

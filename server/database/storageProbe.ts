@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { SECOND } from '@/lib/domain/time';
+import { SECOND } from '@/lib/domain/time/moments';
 
 import type { Database } from './tables';
 

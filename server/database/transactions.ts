@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { timestamp, type Timestamp } from '@/lib/domain/time';
+import { timestamp, type Timestamp } from '@/lib/domain/time/moments';
 
 import { undoClockJump } from './clockReturns';
 import type { Database } from './tables';

@@ -1,4 +1,4 @@
-import { timestamp } from '@/lib/domain/time';
+import { timestamp } from '@/lib/domain/time/moments';
 
 import type { Database } from '../database/tables';
 import type { DeviceRow } from '../database/tables/devices';

@@ -1,10 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 
-import { MINUTE } from '@/lib/domain/time';
+import { MINUTE } from '@/lib/domain/time/moments';
 
-import { CLOCK_SLACK } from '../database/clockReturns';
 import type { Database } from '../database/tables';
 import { lastStampMs } from '../database/transactions';
+import { CLOCK_SLACK } from '../limits';
 
 const NOTABLE_JUMP = 10 * MINUTE;
 

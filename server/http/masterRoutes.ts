@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
-import { firstControlCharacter } from '@/lib/domain/text';
+import { firstControlCharacter } from '@/lib/domain/text/tidy';
 
 import type { Database } from '../database/tables';
 import { SERVER_LIMITS } from '../limits';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Timestamp } from '@/lib/domain/time';
+import type { Timestamp } from '@/lib/domain/time/moments';
 import type { WireMasterReply } from '@/lib/domain/wire/master';
 
 import type { Database } from '../database/tables';

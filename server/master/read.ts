@@ -1,12 +1,12 @@
 import { stringify } from 'csv-stringify/sync';
 
-import type { Timestamp } from '@/lib/domain/time';
+import type { Timestamp } from '@/lib/domain/time/moments';
 import type { WireMasterReply } from '@/lib/domain/wire/master';
 
-import { CLOCK_SLACK } from '../database/clockReturns';
 import type { Database } from '../database/tables';
 import type { MasterRow } from '../database/tables/master';
 import { inSnapshot, lastStampMs } from '../database/transactions';
+import { CLOCK_SLACK } from '../limits';
 import { CSV_FOR_SPREADSHEETS, listText } from '../spreadsheet';
 import { MASTER_COLUMNS } from './lists';
 

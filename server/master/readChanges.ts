@@ -1,5 +1,5 @@
 import { LIMITS } from '@/lib/domain/limits';
-import { tidyLine, withAsciiDigits } from '@/lib/domain/text';
+import { tidyLine, withAsciiDigits } from '@/lib/domain/text/tidy';
 
 import type { MasterList } from '../database/tables/master';
 import { InputError } from '../inputError';

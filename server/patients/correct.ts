@@ -1,5 +1,5 @@
-import { localDate } from '@/lib/domain/calendar';
-import { timestamp } from '@/lib/domain/time';
+import { localDate } from '@/lib/domain/time/calendar';
+import { timestamp } from '@/lib/domain/time/moments';
 
 import type { Database } from '../database/tables';
 import type { PatientRow } from '../database/tables/patients';

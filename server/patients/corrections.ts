@@ -1,7 +1,7 @@
-import { valueProblems } from '@/lib/domain/fieldRules';
-import { ALL_FIELDS, type FieldName } from '@/lib/domain/fields';
-import type { Timestamp } from '@/lib/domain/time';
-import { bmiOf } from '@/lib/domain/vitals';
+import { valueProblems } from '@/lib/domain/form/fieldRules';
+import { ALL_FIELDS, type FieldName } from '@/lib/domain/form/fields';
+import type { Timestamp } from '@/lib/domain/time/moments';
+import { bmiOf } from '@/lib/domain/vitals/bmi';
 
 import type { PatientRow } from '../database/tables/patients';
 

@@ -1,4 +1,4 @@
-import { CODED_FIELDS } from '@/lib/domain/fields';
+import { CODED_FIELDS } from '@/lib/domain/form/fields';
 import { LIMITS } from '@/lib/domain/limits';
 import { checkWirePatient, type WirePatient } from '@/lib/domain/wire/patient';
 import type { BatchReply, ReceiptRequest } from '@/lib/domain/wire/uploads';

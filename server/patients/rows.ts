@@ -1,5 +1,5 @@
-import { detailsIn, measurementsIn } from '@/lib/domain/fields';
-import { bmiOf } from '@/lib/domain/vitals';
+import { detailsIn, measurementsIn } from '@/lib/domain/form/fields';
+import { bmiOf } from '@/lib/domain/vitals/bmi';
 import { fieldValuesOf, type WirePatient } from '@/lib/domain/wire/patient';
 
 import type { PatientRow } from '../database/tables/patients';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Timestamp } from '@/lib/domain/time';
+import type { Timestamp } from '@/lib/domain/time/moments';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 
 import type { Database } from '../database/tables';

@@ -1,12 +1,12 @@
 import { problemMessage } from '@/constants/strings/problems';
-import type { CalendarDate } from '@/lib/domain/calendar';
-import { valueProblems } from '@/lib/domain/fieldRules';
-import { detailsIn, isCodedField, LIST_OF_FIELD, measurementsIn } from '@/lib/domain/fields';
-import { formTextOf, inputsOf, type FormText } from '@/lib/domain/formText';
+import { valueProblems } from '@/lib/domain/form/fieldRules';
+import { detailsIn, isCodedField, LIST_OF_FIELD, measurementsIn } from '@/lib/domain/form/fields';
+import { formTextOf, inputsOf, type FormText } from '@/lib/domain/form/formText';
+import type { Problem } from '@/lib/domain/form/problems';
+import { readForm, type ProblemPlace } from '@/lib/domain/form/readForm';
 import { LIMITS } from '@/lib/domain/limits';
-import type { Problem } from '@/lib/domain/problems';
-import { readForm, type ProblemPlace } from '@/lib/domain/readForm';
-import { tidyLine, withAsciiDigits } from '@/lib/domain/text';
+import { tidyLine, withAsciiDigits } from '@/lib/domain/text/tidy';
+import type { CalendarDate } from '@/lib/domain/time/calendar';
 
 import type { Database } from '../database/tables';
 import type { MasterList } from '../database/tables/master';

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createHttpApi } from '@/lib/api/api';
-import { toWire } from '@/lib/domain/patient';
+import { toWire } from '@/lib/domain/people/patient';
 import { createStandInApi } from '@/tests/support/standInApi';
 
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR } from '../support/accounts';

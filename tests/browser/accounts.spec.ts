@@ -13,7 +13,7 @@ async function askToSignOut(app: App) {
 }
 
 /** The registrar is signed in, and the second registrar has worked at another site before her. */
-async function shareThePhone(app: App) {
+async function shareTheDevice(app: App) {
   await app.open();
   await app.signIn(SECOND_REGISTRAR);
   await app.pickSite('Lakeside Mobile Unit');
@@ -71,7 +71,7 @@ test('on Wi-Fi with no internet, Sign out asks first, and signing back in works'
 });
 
 test('a colleague takes the phone with no signal, and her patients are hers', async ({ app, server }) => {
-  await shareThePhone(app);
+  await shareTheDevice(app);
   await app.goOffline();
   await app.register(patient('Amina'));
   await askToSignOut(app);
@@ -94,7 +94,7 @@ test('a colleague takes the phone with no signal, and her patients are hers', as
 });
 
 test('five wrong passwords offline bring a wait that a reload doesn’t end', async ({ app }) => {
-  await shareThePhone(app);
+  await shareTheDevice(app);
   await app.cutApi();
   await app.switchUser(SECOND_REGISTRAR);
   await expect(app.text('Lakeside Mobile Unit')).toBeVisible();

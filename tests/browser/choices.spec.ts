@@ -1,6 +1,6 @@
 import { fieldLabels, stepNames } from '@/constants/strings/form';
-import { ALL_FIELDS } from '@/lib/domain/fields';
-import { BIRTH_FIELDS } from '@/lib/domain/formText';
+import { ALL_FIELDS } from '@/lib/domain/form/fields';
+import { BIRTH_FIELDS } from '@/lib/domain/form/formText';
 import { DEMO_LISTS } from '@/server/demo/lists';
 
 import { patient } from './support/app';

@@ -1,4 +1,4 @@
-import { DRAFT_STATE } from '@/lib/domain/uploadState';
+import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
 
 import { SUPERVISOR } from '../support/accounts';
 import { storedPatient } from '../support/patients';

@@ -1,9 +1,9 @@
 import Sqlite from 'better-sqlite3';
 
-import { DRAFT_STATE } from '@/lib/domain/uploadState';
+import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
 
+import { formText } from '../support/device';
 import { storedPatient } from '../support/patients';
-import { formText } from '../support/phone';
 import { seededRandom } from '../support/random';
 import { expect, test } from './support/fixtures';
 import { holdBatches, reopenWith, wholeRows } from './support/records';

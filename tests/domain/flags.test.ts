@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { ageOn, birthFrom } from '@/lib/domain/age';
-import { byField, VITAL_FIELDS } from '@/lib/domain/fields';
-import { flagFor, flagsOf } from '@/lib/domain/flags';
+import { byField, VITAL_FIELDS } from '@/lib/domain/form/fields';
+import { ageOn, birthFrom } from '@/lib/domain/people/age';
+import { flagFor, flagsOf } from '@/lib/domain/vitals/flags';
 
 const TODAY = '2027-01-06';
 const bornOn = (date) => ageOn({ bornOn: date, estimated: false }, TODAY);

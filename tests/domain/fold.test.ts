@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { LETTER_GROUPS } from '@/data/letters';
-import { fold } from '@/lib/domain/fold';
-import { searchWords } from '@/lib/domain/search';
+import { searchWords } from '@/lib/domain/search/search';
+import { fold } from '@/lib/domain/text/fold';
 
 import { SEEDED } from '../support/arbitraries';
 

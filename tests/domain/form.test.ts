@@ -2,12 +2,12 @@ import { describe, expect, test } from 'vitest';
 
 import { formatAge } from '@/constants/strings/dates';
 import { problemMessage, whatIsLacking } from '@/constants/strings/problems';
-import { ageOn, birthFrom } from '@/lib/domain/age';
-import { fullName } from '@/lib/domain/names';
-import { readForm } from '@/lib/domain/readForm';
-import { bmiOf } from '@/lib/domain/vitals';
+import { fullName } from '@/lib/domain/form/names';
+import { readForm } from '@/lib/domain/form/readForm';
+import { ageOn, birthFrom } from '@/lib/domain/people/age';
+import { bmiOf } from '@/lib/domain/vitals/bmi';
 
-import { formText } from '../support/phone';
+import { formText } from '../support/device';
 
 const TODAY = '2027-01-06';
 const read = (changes) => readForm(formText(changes), TODAY);

@@ -2,17 +2,17 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { problemMessage } from '@/constants/strings/problems';
-import { readBirthDate } from '@/lib/domain/birthDate';
-import { valueProblems } from '@/lib/domain/fieldRules';
-import { VITAL_NAMES } from '@/lib/domain/fields';
-import { FORM_FIELDS, formTextOf } from '@/lib/domain/formText';
-import { parseNumber } from '@/lib/domain/numbers';
-import { readForm } from '@/lib/domain/readForm';
-import { parseSearch } from '@/lib/domain/search';
-import { bmiOf } from '@/lib/domain/vitals';
+import { readBirthDate } from '@/lib/domain/form/birthDate';
+import { valueProblems } from '@/lib/domain/form/fieldRules';
+import { VITAL_NAMES } from '@/lib/domain/form/fields';
+import { FORM_FIELDS, formTextOf } from '@/lib/domain/form/formText';
+import { parseNumber } from '@/lib/domain/form/numbers';
+import { readForm } from '@/lib/domain/form/readForm';
+import { parseSearch } from '@/lib/domain/search/search';
+import { bmiOf } from '@/lib/domain/vitals/bmi';
 
 import { anyForm, anyText, SEEDED } from '../support/arbitraries';
-import { formText } from '../support/phone';
+import { formText } from '../support/device';
 
 const TODAY = '2027-01-06';
 const holds = (property, numRuns = 1000) => fc.assert(property, { ...SEEDED, numRuns });

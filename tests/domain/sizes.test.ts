@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { questions } from '@/constants/strings/form';
-import { readForm } from '@/lib/domain/readForm';
-import { unlikelySize } from '@/lib/domain/unlikelySize';
+import { readForm } from '@/lib/domain/form/readForm';
+import { unlikelySize } from '@/lib/domain/vitals/unlikelySize';
 
-import { formText } from '../support/phone';
+import { formText } from '../support/device';
 
 const TODAY = '2027-01-06';
 

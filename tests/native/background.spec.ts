@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 
 import { until, freshWorld } from './support/app';
-import { PLATFORM } from './support/phone';
+import { PLATFORM } from './support/device';
 
 const world = freshWorld();
 const { ReadableStream, Response, sleep } = globalThis.outside;
@@ -23,43 +23,43 @@ const { registered, results, deadline, systemLimit } = {
 }[PLATFORM];
 
 test('the task is scheduled with this system’s library, also on a phone that has the first release’s task', async () => {
-  const { app, phone } = world;
+  const { app, device } = world;
   const taskName = 'upload-patients';
-  phone.scheduler.tasks.set(taskName, { taskName, taskType: 'backgroundFetch', options: { startOnBoot: true } });
+  device.scheduler.tasks.set(taskName, { taskName, taskType: 'backgroundFetch', options: { startOnBoot: true } });
   app.open();
-  await until(() => expect([...phone.scheduler.tasks.values()]).toEqual([{ taskName, ...registered }]));
+  await until(() => expect([...device.scheduler.tasks.values()]).toEqual([{ taskName, ...registered }]));
 });
 
 test('with the app closed and the screen locked, the task uploads once there is a network', async () => {
-  const { app, phone, uploaded } = world;
+  const { app, device, uploaded } = world;
   await app.startWithPending('Amina');
-  phone.keystore.state = 'locked';
-  expect([await phone.wake(), await uploaded()]).toEqual([results.idle, []]);
-  phone.radio.type = 'CELLULAR';
-  expect([await phone.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
+  device.keystore.state = 'locked';
+  expect([await device.wake(), await uploaded()]).toEqual([results.idle, []]);
+  device.radio.type = 'CELLULAR';
+  expect([await device.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
 });
 
 test('with Wi-Fi only, the task leaves mobile data alone', async () => {
-  const { app, phone, uploaded } = world;
+  const { app, device, uploaded } = world;
   await app.startWithPending('Amina');
   await app.chooseWifiOnly();
-  phone.radio.type = 'CELLULAR';
-  expect([await phone.wake(), await uploaded()]).toEqual([results.idle, []]);
-  phone.radio.type = 'WIFI';
-  expect([await phone.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
+  device.radio.type = 'CELLULAR';
+  expect([await device.wake(), await uploaded()]).toEqual([results.idle, []]);
+  device.radio.type = 'WIFI';
+  expect([await device.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
 });
 
 test('at its deadline the task aborts its request, and ends only once the record is Pending again', async () => {
-  const { app, phone, uploaded } = world;
+  const { app, device, uploaded } = world;
   await app.startWithPending('Amina');
-  phone.radio.type = 'WIFI';
+  device.radio.type = 'WIFI';
   let batch, reply;
-  phone.radio.intercept = async (request) => {
+  device.radio.intercept = async (request) => {
     if (!request.url.endsWith('/patients/batch')) return null;
     batch = request;
     return new Response(new ReadableStream({ start: (controller) => void (reply = controller) }));
   };
-  const result = phone.wake();
+  const result = device.wake();
   const started = Date.now();
   await until(() => expect(batch).toBeDefined());
   // The reply drips in, so that nothing but the deadline can end it.
@@ -72,31 +72,31 @@ test('at its deadline the task aborts its request, and ends only once the record
   expect(batch.signal.aborted).toBe(true);
 
   expect(await result).toBe(results.idle);
-  const [database] = phone.disk.connections;
+  const [database] = device.disk.connections;
   expect(database.inTransaction).toBe(false);
   expect(database.prepare('SELECT status, attempt_count FROM patients').raw().all()).toEqual([['pending', 0]]);
 
-  phone.radio.intercept = async () => null;
-  expect([await phone.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
+  device.radio.intercept = async () => null;
+  expect([await device.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
 });
 
 test('the task and the screens share one connection, and send a record once', async () => {
-  const { app, phone } = world;
+  const { app, device } = world;
   await app.startWithPending('Amina');
-  phone.setAppState('background');
-  phone.setNetwork('WIFI');
-  await phone.scheduler.run();
+  device.setAppState('background');
+  device.setNetwork('WIFI');
+  await device.scheduler.run();
   await app.seesRow('Amina', 'Uploaded');
-  expect(phone.disk.connections).toHaveLength(1);
-  expect(phone.radio.requests.filter(({ url }) => url.endsWith('/patients/batch'))).toHaveLength(1);
+  expect(device.disk.connections).toHaveLength(1);
+  expect(device.radio.requests.filter(({ url }) => url.endsWith('/patients/batch'))).toHaveLength(1);
 });
 
 test('a task that meets a broken keystore fails, and the next one works', async () => {
-  const { app, phone, uploaded, logged } = world;
+  const { app, device, uploaded, logged } = world;
   await app.startWithPending('Amina');
-  phone.radio.type = 'WIFI';
-  phone.keystore.state = 'broken';
-  expect([await phone.wake(), logged.splice(0)]).toEqual([results.failed, ['key_unavailable']]);
-  phone.keystore.state = 'working';
-  expect([await phone.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
+  device.radio.type = 'WIFI';
+  device.keystore.state = 'broken';
+  expect([await device.wake(), logged.splice(0)]).toEqual([results.failed, ['key_unavailable']]);
+  device.keystore.state = 'working';
+  expect([await device.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
 });

@@ -14,33 +14,33 @@ test.each([
   ['refuses', 'broken'],
   ['deletes the key as it fails to read it, as Android’s can', 'glitch'],
 ])('a keystore that %s costs no record', async (_fault, state) => {
-  const { app, phone, logged } = world;
+  const { app, device, logged } = world;
   await app.startWithPending('Amina');
-  phone.keystore.state = state;
+  device.keystore.state = state;
   app.open();
   await app.sees(NOT_JUST_NOW);
   // The user tries again while the fault lasts, and so does the background task.
   await app.tap('Try again');
   await until(() => expect(logged).toHaveLength(2));
-  await phone.wake();
+  await device.wake();
   app.open();
   await app.sees(NOT_JUST_NOW);
   await app.seesNo('Start again');
 
-  phone.keystore.state = 'working';
+  device.keystore.state = 'working';
   await app.tap('Try again');
   await app.seesRow('Amina', 'Pending');
   expect(new Set(logged.splice(0))).toEqual(new Set(['key_unavailable']));
 });
 
 test('a phone from before there was a spare key gets one at its next launch', async () => {
-  const { app, phone, logged } = world;
+  const { app, device, logged } = world;
   await app.startWithPending('Amina');
-  expect(phone.keystore.entries.delete('spare/databaseKey')).toBe(true);
+  expect(device.keystore.entries.delete('spare/databaseKey')).toBe(true);
   app.open();
   await app.seesRow('Amina', 'Pending');
 
-  phone.keystore.entries.delete('app/databaseKey');
+  device.keystore.entries.delete('app/databaseKey');
   app.open();
   await app.tap('Try again');
   await app.seesRow('Amina', 'Pending');
@@ -48,12 +48,12 @@ test('a phone from before there was a spare key gets one at its next launch', as
 });
 
 test('with both keys gone, as after a restore to another phone, the user may start again and the old file stays', async () => {
-  const { app, phone, logged } = world;
+  const { app, device, logged } = world;
   await app.startWithPending('Amina');
-  phone.kill();
-  const file = path.join(phone.disk.folder, 'patients.db');
+  device.kill();
+  const file = path.join(device.disk.folder, 'patients.db');
   const before = readFileSync(file);
-  phone.keystore.entries.clear();
+  device.keystore.entries.clear();
 
   app.open();
   await app.tap('Try again');
@@ -66,22 +66,22 @@ test('with both keys gone, as after a restore to another phone, the user may sta
 });
 
 test('a keystore that refuses the first key leaves no database, and a second try works', async () => {
-  const { app, phone, logged } = world;
-  phone.keystore.state = 'broken';
+  const { app, device, logged } = world;
+  device.keystore.state = 'broken';
   app.open();
   await app.sees(NOT_JUST_NOW);
-  expect(files(phone).filter((file) => file.endsWith('.db'))).toEqual([]);
-  phone.keystore.state = 'working';
+  expect(files(device).filter((file) => file.endsWith('.db'))).toEqual([]);
+  device.keystore.state = 'working';
   await app.tap('Try again');
   await app.field('E-mail');
   expect(logged.splice(0)).toEqual(['key_unavailable']);
 });
 
 test('a lost token pauses uploads, and keeps the user at work', async () => {
-  const { app, phone } = world;
+  const { app, device } = world;
   await app.startWithPending('Amina');
-  expect(phone.keystore.entries.delete('app/token')).toBe(true);
-  phone.radio.type = 'WIFI';
+  expect(device.keystore.entries.delete('app/token')).toBe(true);
+  device.radio.type = 'WIFI';
   jest.advanceTimersByTime(30_000);
   app.open();
   await app.sees(/Sign in to upload/);
@@ -89,21 +89,21 @@ test('a lost token pauses uploads, and keeps the user at work', async () => {
 });
 
 test('a keystore that outlives a reinstall, as iOS’s does, keeps no token', async () => {
-  const { app, phone } = world;
+  const { app, device } = world;
   await app.start();
-  phone.kill();
-  for (const file of files(phone)) rmSync(file);
+  device.kill();
+  for (const file of files(device)) rmSync(file);
   app.open();
   await app.field('E-mail');
-  expect(phone.keystore.entries.has('app/token')).toBe(false);
+  expect(device.keystore.entries.has('app/token')).toBe(false);
 });
 
 test('a development build makes its key from the system’s random bytes too', async () => {
-  const { app, phone } = world;
+  const { app, device } = world;
   const random = Math.random;
   // expo-crypto's getRandomBytes falls back to Math.random there.
   jest.spyOn(Math, 'random').mockImplementation(() => (/expo-crypto/.test(new Error().stack) ? 0 : random()));
   app.open({ development: true });
   await app.field('E-mail');
-  expect(phone.keystore.entries.get('app/databaseKey')).toMatch(/^(?!0+$)[\da-f]{64}$/);
+  expect(device.keystore.entries.get('app/databaseKey')).toMatch(/^(?!0+$)[\da-f]{64}$/);
 });

@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 
 import appJson from '../../app.json';
 import { until, freshWorld } from './support/app';
-import { PLATFORM } from './support/phone';
+import { PLATFORM } from './support/device';
 
 const world = freshWorld();
 const { Response } = globalThis.outside;
@@ -10,32 +10,32 @@ const { Response } = globalThis.outside;
 const HIDDEN = { secure: true, blurred: PLATFORM === 'ios' };
 
 test('a release build is kept out of screenshots and the app switcher, and a development build is not', async () => {
-  const { phone } = world;
-  phone.start();
-  await until(() => expect(phone.window).toEqual(HIDDEN));
-  phone.start({ development: true });
-  expect(phone.window).toEqual({ secure: false, blurred: false });
+  const { device } = world;
+  device.start();
+  await until(() => expect(device.window).toEqual(HIDDEN));
+  device.start({ development: true });
+  expect(device.window).toEqual({ secure: false, blurred: false });
 });
 
 test('so is a window that comes after a background launch, and one that replaces another', async () => {
-  const { phone } = world;
-  phone.start({ appState: 'background' });
+  const { device } = world;
+  device.start({ appState: 'background' });
   for (let windows = 0; windows < 2; windows++) {
-    phone.window.secure = false;
-    phone.setAppState('active');
-    await until(() => expect(phone.window).toEqual(HIDDEN));
-    phone.setAppState('background');
+    device.window.secure = false;
+    device.setAppState('active');
+    await until(() => expect(device.window).toEqual(HIDDEN));
+    device.setAppState('background');
   }
 });
 
 test('a crash report has the release, dist and columns of the build’s source maps, and no patient', async () => {
-  const { phone, logged } = world;
+  const { device, logged } = world;
   const sent = [];
-  phone.radio.intercept = async ({ body }) => {
+  device.radio.intercept = async ({ body }) => {
     sent.push(Buffer.from(body).toString());
     return Response.json({});
   };
-  phone.start({ dsn: 'https://public@sentry.test/1' });
+  device.start({ dsn: 'https://public@sentry.test/1' });
 
   const { version, android, ios } = appJson.expo;
   const [id, build, bundle, folder] = {

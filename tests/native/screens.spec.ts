@@ -5,22 +5,22 @@ import { until, freshWorld } from './support/app';
 const world = freshWorld();
 
 test('the screen stays on in the form, and may sleep after it', async () => {
-  const { app, phone } = world;
+  const { app, device } = world;
   await app.start();
-  expect(phone.awake.size).toBe(0);
+  expect(device.awake.size).toBe(0);
   await app.begin('Amina');
-  await until(() => expect(phone.awake.size).toBe(1));
+  await until(() => expect(device.awake.size).toBe(1));
   await app.tap('Save draft');
-  await until(() => expect(phone.awake.size).toBe(0));
+  await until(() => expect(device.awake.size).toBe(0));
 });
 
 test('typing is kept as the app goes behind, though its timers stop and it is then killed', async () => {
-  const { app, phone } = world;
+  const { app, device } = world;
   await app.start();
   await app.begin('Nalwoga');
   jest.clearAllTimers();
-  phone.setAppState('background');
-  const [database] = phone.disk.connections;
+  device.setAppState('background');
+  const [database] = device.disk.connections;
   await until(() => expect(database.prepare('SELECT count(*) FROM unsaved_forms').pluck().get()).toBe(1));
   await until(() => expect(database.inTransaction).toBe(false));
   app.open();
@@ -29,24 +29,24 @@ test('typing is kept as the app goes behind, though its timers stop and it is th
 });
 
 test('a screen reader hears a field’s error, and that a record is saved', async () => {
-  const { app, phone } = world;
+  const { app, device } = world;
   await app.start();
   await app.register('Amina');
-  await until(() => expect(phone.spoken).toContainEqual('Amina Testperson is saved'));
+  await until(() => expect(device.spoken).toContainEqual('Amina Testperson is saved'));
 
   await app.begin('Ruma2');
   await app.tap('Submit');
-  await until(() => expect(phone.spoken).toContainEqual(expect.stringContaining('“2”')));
+  await until(() => expect(device.spoken).toContainEqual(expect.stringContaining('“2”')));
 });
 
 test('a dialog’s height is limited in dp, since iOS would measure a percentage against the dialog itself', async () => {
-  const { app, phone } = world;
+  const { app, device } = world;
   await app.start();
   await app.begin('Amina');
   await app.tap('Back');
   const limits = [];
   for (let view = await app.find('button', 'Discard'); view; view = view.parent) {
-    if (typeof view.type === 'string') limits.push(phone.native.StyleSheet.flatten(view.props.style)?.maxHeight);
+    if (typeof view.type === 'string') limits.push(device.native.StyleSheet.flatten(view.props.style)?.maxHeight);
   }
   expect(limits.filter(Boolean)).toEqual([expect.any(Number)]);
 });

@@ -15,22 +15,22 @@ test('from sign-in to upload', async () => {
 });
 
 test('with Wi-Fi only, a record waits on mobile data and goes on Wi-Fi', async () => {
-  const { app, phone, uploaded } = world;
+  const { app, device, uploaded } = world;
   await app.start();
   await app.chooseWifiOnly();
-  phone.setNetwork('CELLULAR');
+  device.setNetwork('CELLULAR');
   await app.register('Amina');
   jest.advanceTimersByTime(60_000);
   await app.sees(/Wi-Fi/);
   await app.seesRow('Amina', 'Pending');
   expect(await uploaded()).toEqual([]);
 
-  phone.setNetwork('WIFI');
+  device.setNetwork('WIFI');
   await app.seesRow('Amina', 'Uploaded');
 });
 
 test('a cold start with no network shows the records and registers more, and mobile data sends them', async () => {
-  const { app, phone, uploaded } = world;
+  const { app, device, uploaded } = world;
   await app.startWithPending('Amina');
   app.open();
   await app.seesRow('Amina', 'Pending');
@@ -38,28 +38,28 @@ test('a cold start with no network shows the records and registers more, and mob
   await app.register('Baraka');
 
   jest.advanceTimersByTime(30_000);
-  phone.setNetwork('CELLULAR');
+  device.setNetwork('CELLULAR');
   await app.seesRow('Baraka', 'Uploaded');
   expect(await uploaded()).toEqual(['Amina', 'Baraka']);
 });
 
 test('a network that came back while the app was behind is noticed on its return', async () => {
-  const { app, phone } = world;
+  const { app, device } = world;
   await app.startWithPending('Amina');
-  phone.setAppState('background');
-  phone.radio.type = 'WIFI';
-  phone.setAppState('active');
+  device.setAppState('background');
+  device.radio.type = 'WIFI';
+  device.setAppState('active');
   await app.seesRow('Amina', 'Uploaded');
 });
 
 test('a redirect is not followed, so the password goes to nobody else', async () => {
-  const { app, phone } = world;
-  phone.radio.intercept = async ({ url }) =>
+  const { app, device } = world;
+  device.radio.intercept = async ({ url }) =>
     url.includes('registry.test') ? Response.redirect('https://elsewhere.test/login', 307) : null;
   app.open();
   await app.signIn();
   await app.sees(/307|No connection/);
-  expect(phone.radio.requests.map(({ url }) => url)).toEqual(['https://registry.test/auth/login']);
+  expect(device.radio.requests.map(({ url }) => url)).toEqual(['https://registry.test/auth/login']);
 });
 
 test.each(['http://registry.test', 'registry.test', ''])(

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { BLANK_FORM } from '@/lib/domain/formText';
-import { DAY } from '@/lib/domain/time';
+import { BLANK_FORM } from '@/lib/domain/form/formText';
+import { DAY } from '@/lib/domain/time/moments';
 
 import { REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { anyForm, SEEDED } from '../support/arbitraries';
 import { openClinic } from '../support/clinic';
+import { formText } from '../support/device';
 import { fakeTimers } from '../support/fakeTimers';
-import { formText } from '../support/phone';
 
 const EVERYONE = { search: '', status: null };
 const BORN = { birthDay: '1', birthMonth: '3', birthYear: '1988' };
@@ -86,7 +86,7 @@ describe('recovery', () => {
     const clinic = await openClinic();
     await clinic.register();
     await typeThenKill(clinic, await clinic.openNew(), { givenName: 'Nalwoga' });
-    clinic.phone.database.exec('UPDATE unsaved_forms SET json = substr(json, 1, 20)');
+    clinic.device.database.exec('UPDATE unsaved_forms SET json = substr(json, 1, 20)');
     expect(await unsaved(clinic)).toMatchObject([{ state: 'unreadable' }]);
     expect((await clinic.openNew()).opening.givenName).toBe('');
     await clinic.register({ givenName: 'Baraka' });
@@ -157,7 +157,7 @@ describe('saving', () => {
     const clinic = await openClinic();
     const localId = await clinic.register({ estimatedAgeYears: '55' });
     const { birth, vitals } = await clinic.record(localId);
-    clinic.phone.time += 20 * DAY;
+    clinic.device.time += 20 * DAY;
     await clinic.edit(localId, { temperatureC: '36,8' });
     await clinic.sync();
     expect((await clinic.record(localId)).birth).toEqual(birth);
@@ -172,7 +172,7 @@ describe('saving', () => {
 
   test('a full disk says so, saves no part, and the same form saves once there is room', async () => {
     const clinic = await openClinic();
-    const { database } = clinic.phone;
+    const { database } = clinic.device;
     const editor = await clinic.openNew();
     database.exec('VACUUM');
     database.pragma(`max_page_count = ${database.pragma('page_count', { simple: true })}`);
@@ -192,10 +192,10 @@ describe('saving', () => {
     const editor = await clinic.openNew();
     editor.type(formText());
     await editor.flush();
-    const before = clinic.phone.database.serialize();
+    const before = clinic.device.database.serialize();
     let failAt = 0;
     for (let saved = null; !saved; failAt += 1) {
-      expect(clinic.phone.database.serialize().equals(before)).toBe(true);
+      expect(clinic.device.database.serialize().equals(before)).toBe(true);
       let count = 0;
       clinic.beforeStatement = () => {
         if (count++ === failAt) throw new Error('disk I/O error');

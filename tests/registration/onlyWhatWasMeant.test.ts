@@ -1,12 +1,12 @@
 import { describe, expect, test } from 'vitest';
 
-import { BLANK_FORM } from '@/lib/domain/formText';
-import { DAY, timestamp } from '@/lib/domain/time';
+import { BLANK_FORM } from '@/lib/domain/form/formText';
+import { DAY, timestamp } from '@/lib/domain/time/moments';
 import { EVERYONE } from '@/lib/registration/patientList';
 
 import { SECOND_REGISTRAR } from '../support/accounts';
 import { openClinic } from '../support/clinic';
-import { formText } from '../support/phone';
+import { formText } from '../support/device';
 
 const rows = (clinic) => clinic.app.records.page(clinic.viewer, EVERYONE);
 
@@ -93,7 +93,7 @@ describe('vitals count as taken when they were typed', () => {
   test('a draft’s vitals are flagged alike everywhere once an estimate comes, a day later', async () => {
     const clinic = await openClinic();
     const localId = await clinic.register({ estimatedAgeYears: '', pulseBpm: '190', respRate: '70' }, 'draft');
-    clinic.phone.time += DAY;
+    clinic.device.time += DAY;
     const editor = await clinic.openEdit(localId);
     editor.type({ estimatedAgeYears: '0' });
     expect(Object.keys(editor.view().flags)).toEqual(['pulseBpm', 'respRate']);
@@ -104,11 +104,11 @@ describe('vitals count as taken when they were typed', () => {
 
   test('55 breaths typed a day short of two months are not flagged after a kill and two days', async () => {
     const clinic = await openClinic();
-    const typedAt = timestamp(clinic.phone.time);
+    const typedAt = timestamp(clinic.device.time);
     const editor = await clinic.openNew();
     editor.type(formText({ birthDay: '7', birthMonth: '11', birthYear: '2026', respRate: '55' }));
     await editor.flush();
-    clinic.phone.time += 2 * DAY;
+    clinic.device.time += 2 * DAY;
     await clinic.relaunch();
     const resumed = await clinic.app.forms.open(clinic.viewer, { kind: 'resume', localId: editor.target.localId });
     resumed.type({ notes: 'Two days later' });
@@ -121,8 +121,8 @@ describe('vitals count as taken when they were typed', () => {
   test('vitals added to yesterday’s draft are today’s', async () => {
     const clinic = await openClinic();
     const localId = await clinic.register({ temperatureC: '' }, 'draft');
-    clinic.phone.time += DAY;
+    clinic.device.time += DAY;
     await clinic.edit(localId, { pulseBpm: '70' });
-    expect((await clinic.record(localId)).vitals.takenAt).toBe(timestamp(clinic.phone.time));
+    expect((await clinic.record(localId)).vitals.takenAt).toBe(timestamp(clinic.device.time));
   });
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DAY } from '@/lib/domain/time';
+import { DAY } from '@/lib/domain/time/moments';
 import { createPatientList, EVERYONE } from '@/lib/registration/patientList';
 import { PAGE_SIZE } from '@/lib/registration/records';
 
@@ -49,7 +49,7 @@ test('rows that leave a chip are replaced from further down, and an edited row s
 test('the day’s tally counts the user’s own records, everyone’s for a supervisor, and no draft', async () => {
   const clinic = await openClinic(SECOND_REGISTRAR);
   await clinic.register({ givenName: 'Yesterday' });
-  clinic.phone.time += DAY;
+  clinic.device.time += DAY;
   await clinic.register({ estimatedAgeYears: '4', programCode: 'MCH' });
   const flagged = await clinic.register({
     sexCode: 'M',

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { identityTextOf, personIdOf } from '@/lib/domain/returnVisit';
-import { DAY } from '@/lib/domain/time';
+import { identityTextOf, personIdOf } from '@/lib/domain/people/returnVisit';
+import { DAY } from '@/lib/domain/time/moments';
 
 import { openClinic } from '../support/clinic';
-import { formText } from '../support/phone';
+import { formText } from '../support/device';
 
 const HALIMA = { givenName: 'Halima', familyName: 'Abdi', birthDay: '1', birthMonth: '3', birthYear: '1988' };
 const NO_VISIT = { temperatureC: '', visitTypeCode: '' };
@@ -62,7 +62,7 @@ test.each(['draft', 'submit'])(
 
 test.each([
   ['was uploaded', (clinic) => clinic.sync(), {}],
-  ['is yesterday’s', (clinic) => (clinic.phone.time += DAY), {}],
+  ['is yesterday’s', (clinic) => (clinic.device.time += DAY), {}],
   ['has another reading than the one typed', () => undefined, { temperatureC: '39' }],
 ])('if the match %s, the form goes on as a new visit', async (_, meanwhile, typed) => {
   const clinic = await openClinic();

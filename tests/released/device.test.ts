@@ -2,33 +2,33 @@ import path from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { BLANK_FORM } from '@/lib/domain/formText';
+import { BLANK_FORM } from '@/lib/domain/form/formText';
 
 import { scratchFolder } from '../server/harness';
+import { Device } from '../support/device';
+import { openDeviceCopy } from '../support/deviceDatabase';
 import { apiOver } from '../support/link';
-import { Phone } from '../support/phone';
-import { openPhoneCopy } from '../support/phoneDatabase';
 import { frozenFile, frozenJson } from './frozen';
 import { frozenServer } from './frozenServer';
 
 const { time, keystore, preferences, shown } = frozenJson('device.json');
 const registrar = shown.users[1];
 
-async function upgradedPhone() {
+async function upgradedDevice() {
   const file = path.join(scratchFolder(), 'patients.db');
-  const phone = new Phone(openPhoneCopy(frozenFile('device.db'), file));
-  onTestFinished(() => void phone.database.close());
-  phone.time = time;
-  phone.secrets.set('token', keystore.token);
-  for (const [key, value] of Object.entries(preferences)) phone.preferences.set(key, value);
+  const device = new Device(openDeviceCopy(frozenFile('device.db'), file));
+  onTestFinished(() => void device.database.close());
+  device.time = time;
+  device.secrets.set('token', keystore.token);
+  for (const [key, value] of Object.entries(preferences)) device.preferences.set(key, value);
   const server = await frozenServer('SQLite');
-  return { phone, server, app: await phone.launch(apiOver((request) => request.deliver(), server)) };
+  return { device, server, app: await device.launch(apiOver((request) => request.deliver(), server)) };
 }
 
 const named = (name) => registrar.records.find(({ patient }) => patient.details.givenName === name).patient;
 
 test('every record, history, recovered form and setting is as the release showed it', async () => {
-  const { app } = await upgradedPhone();
+  const { app } = await upgradedDevice();
   for (const { viewer, siteId, records, unsaved } of shown.users) {
     const rows = await app.records.page(viewer, { search: '', status: null });
     const opened = await Promise.all(rows.map(({ localId }) => app.records.open(viewer, localId)));
@@ -45,7 +45,7 @@ test('every record, history, recovered form and setting is as the release showed
 });
 
 test('so are the counts, the log and the lists', async () => {
-  const { app } = await upgradedPhone();
+  const { app } = await upgradedDevice();
   const { counts, held, withdrawals, master } = shown;
   expect(await app.syncStatus()).toMatchObject({ counts, held, withdrawals, master });
   expect(await app.uploadLog()).toMatchObject(shown.log);
@@ -58,7 +58,7 @@ test('so are the counts, the log and the lists', async () => {
 });
 
 test('its records are found by search', async () => {
-  const { app } = await upgradedPhone();
+  const { app } = await upgradedDevice();
   const found = async (search) =>
     (await app.records.page(registrar.viewer, { search, status: null })).map(({ localId }) => localId);
   expect(await found("ng'example")).toEqual([named('Amina').localId]);
@@ -66,7 +66,7 @@ test('its records are found by search', async () => {
 });
 
 test('a draft and recovered typing from before a field existed open with that field blank', async () => {
-  const { app } = await upgradedPhone();
+  const { app } = await upgradedDevice();
   const draft = named('Ruma2');
   expect(draft.draftText).not.toHaveProperty('estimatedAgeMonths');
   const editor = await app.forms.open(registrar.viewer, { kind: 'edit', localId: draft.localId });
@@ -78,7 +78,7 @@ test('a draft and recovered typing from before a field existed open with that fi
 });
 
 test('with its old token it sends its queue and its withdrawal to the upgraded server', async () => {
-  const { app, server } = await upgradedPhone();
+  const { app, server } = await upgradedDevice();
   const edit = await app.forms.open(registrar.viewer, { kind: 'resume', localId: named('Dalia').localId });
   expect(await edit.save('submit')).toMatchObject({ kind: 'saved' });
   expect(await app.uploader.run('manual')).toMatchObject({ uploaded: 4, failed: 0 });

@@ -4,9 +4,9 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { scratchFolder } from '../server/harness';
 import { PASSWORD, REGISTRAR } from '../support/accounts';
+import { Device } from '../support/device';
+import { openDeviceCopy } from '../support/deviceDatabase';
 import { apiOver } from '../support/link';
-import { Phone } from '../support/phone';
-import { openPhoneCopy } from '../support/phoneDatabase';
 import { frozenFile, frozenJson } from './frozen';
 import { frozenServer } from './frozenServer';
 
@@ -14,13 +14,13 @@ const { time, keystore, shown } = frozenJson('device.json');
 const { refusal: _refusal, ...session } = shown.session;
 
 async function upgradedWith(storedSession: string) {
-  const phone = new Phone(openPhoneCopy(frozenFile('device.db'), path.join(scratchFolder(), 'patients.db')));
-  onTestFinished(() => void phone.database.close());
-  phone.database.prepare(`UPDATE stored_values SET value = ? WHERE key = 'session'`).run(storedSession);
-  phone.time = time;
-  phone.secrets.set('token', keystore.token);
+  const device = new Device(openDeviceCopy(frozenFile('device.db'), path.join(scratchFolder(), 'patients.db')));
+  onTestFinished(() => void device.database.close());
+  device.database.prepare(`UPDATE stored_values SET value = ? WHERE key = 'session'`).run(storedSession);
+  device.time = time;
+  device.secrets.set('token', keystore.token);
   const server = await frozenServer('SQLite');
-  const { sessions } = await phone.launch(apiOver((request) => request.deliver(), server));
+  const { sessions } = await device.launch(apiOver((request) => request.deliver(), server));
   const headers = { authorization: `Bearer ${keystore.token}` };
   return { sessions, oldTokenGets: async () => (await server.app.inject({ url: '/master', headers })).statusCode };
 }

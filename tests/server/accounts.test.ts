@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import * as z from 'zod';
 
-import { DAY, MINUTE } from '@/lib/domain/time';
+import { DAY, MINUTE } from '@/lib/domain/time/moments';
 import { loginReplySchema } from '@/lib/domain/wire/accounts';
 import { hashPassword, PASSWORD_COST, passwordMatches } from '@/server/accounts/secrets';
 import { addUser, setPassword, setRole } from '@/server/accounts/users';
@@ -64,71 +64,75 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
   });
 
   test('disabling ends tokens for good, and says "disabled" to them until the account is enabled', async () => {
-    const { phone, stranger, setUserEnabled } = await startApi(engine);
+    const { device, stranger, setUserEnabled } = await startApi(engine);
     await setUserEnabled(REGISTRAR, true);
-    expect((await phone.pull()).status).toBe(200);
+    expect((await device.pull()).status).toBe(200);
 
     await setUserEnabled(REGISTRAR, false);
-    expect(await phone.upload(aPatient())).toMatchObject({ status: 403, body: { error: 'Account disabled' } });
+    expect(await device.upload(aPatient())).toMatchObject({ status: 403, body: { error: 'Account disabled' } });
     moveClock(90 * DAY);
-    expect((await phone.send('/auth/me')).status).toBe(403);
+    expect((await device.send('/auth/me')).status).toBe(403);
     moveClock(-90 * DAY);
 
     await setUserEnabled(REGISTRAR, true);
-    expect(await statusesOf(phone)).toEqual([401, 401, 401, 401]);
+    expect(await statusesOf(device)).toEqual([401, 401, 401, 401]);
     expect((await stranger.login(REGISTRAR)).status).toBe(200);
   });
 
   test('a phone is told "disabled" even if the office changed the password first', async () => {
-    const { db, phone, setUserEnabled } = await startApi(engine);
+    const { db, device, setUserEnabled } = await startApi(engine);
     await setPassword(db, REGISTRAR, 'another password', CHEAP_PASSWORD_COST);
     await setUserEnabled(REGISTRAR, false);
-    expect(await statusesOf(phone)).toEqual([403, 403, 403, 403]);
+    expect(await statusesOf(device)).toEqual([403, 403, 403, 403]);
   });
 
   test('the upgrade ends the tokens of an account that was disabled already', async () => {
-    const { db, url, phone, setUserEnabled } = await startApi(engine);
+    const { db, url, device, setUserEnabled } = await startApi(engine);
     const colleague = await signedIn(url, COLLEAGUE);
     await db.updateTable('users').set({ enabled: 0 }).where('email', '=', REGISTRAR).execute();
     await upgradeAccounts(db.withoutPlugins());
     await setUserEnabled(REGISTRAR, true);
-    expect([(await phone.pull()).status, (await colleague.pull()).status]).toEqual([401, 200]);
+    expect([(await device.pull()).status, (await colleague.pull()).status]).toEqual([401, 200]);
   });
 
   test('signing out ends that token, and not the same user’s on another phone', async () => {
-    const { url, phone } = await startApi(engine);
-    const otherPhone = await signedIn(url);
-    expect(await phone.post('/auth/logout', {})).toMatchObject({ status: 200, body: { ok: true } });
-    expect(await statusesOf(phone)).toEqual([401, 401, 401, 401]);
-    expect((await phone.post('/auth/logout', {})).status).toBe(401);
-    expect(await statusesOf(otherPhone)).toEqual([200, 200, 200, 200]);
+    const { url, device } = await startApi(engine);
+    const otherDevice = await signedIn(url);
+    expect(await device.post('/auth/logout', {})).toMatchObject({ status: 200, body: { ok: true } });
+    expect(await statusesOf(device)).toEqual([401, 401, 401, 401]);
+    expect((await device.post('/auth/logout', {})).status).toBe(401);
+    expect(await statusesOf(otherDevice)).toEqual([200, 200, 200, 200]);
   });
 
   test('a token’s holder is told of a new role', async () => {
-    const { db, phone } = await startApi(engine);
+    const { db, device } = await startApi(engine);
     await setRole(db, REGISTRAR, 'supervisor');
-    expect((await phone.send('/auth/me')).body).toEqual({ userId: phone.userId, email: REGISTRAR, role: 'supervisor' });
+    expect((await device.send('/auth/me')).body).toEqual({
+      userId: device.userId,
+      email: REGISTRAR,
+      role: 'supervisor',
+    });
   });
 
   test('a clock 10 years ahead for one sign-in ends no other token, and leaves no lasting one', async () => {
-    const { url, phone, stranger } = await startApi(engine);
+    const { url, device, stranger } = await startApi(engine);
     moveClock(3650 * DAY);
     const duringJump = await signedIn(url);
     for (let count = 0; count < 10; count += 1) await stranger.login(COLLEAGUE, 'guess');
     moveClock(-3650 * DAY);
-    expect((await phone.pull()).status).toBe(200);
+    expect((await device.pull()).status).toBe(200);
     expect((await duringJump.pull()).status).toBe(401);
     expect((await stranger.login(COLLEAGUE)).status).toBe(200);
   });
 
   test('an account that is added again has the same ID, which is no other registry’s', async () => {
-    const { db, url, phone } = await startApi(engine);
+    const { db, url, device } = await startApi(engine);
     await db.deleteFrom('tokens').execute();
     await db.deleteFrom('users').where('email', '=', REGISTRAR).execute();
     await addUser(db, { email: REGISTRAR, password: 'another password', role: 'registrar' }, CHEAP_PASSWORD_COST);
-    expect((await signedIn(url, REGISTRAR, 'another password')).userId).toBe(phone.userId);
-    expect(z.uuid().safeParse(phone.userId).success).toBe(true);
-    expect((await startApi(engine)).phone.userId).not.toBe(phone.userId);
+    expect((await signedIn(url, REGISTRAR, 'another password')).userId).toBe(device.userId);
+    expect(z.uuid().safeParse(device.userId).success).toBe(true);
+    expect((await startApi(engine)).device.userId).not.toBe(device.userId);
   });
 
   test('15 right sign-ins at once all succeed, even one try short of the limit', async () => {
@@ -139,22 +143,22 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
   });
 
   test("a new password ends that account's tokens, and no one else's", async () => {
-    const { url, db, phone, stranger } = await startApi(engine);
+    const { url, db, device, stranger } = await startApi(engine);
     const colleague = await signedIn(url, COLLEAGUE);
     await setPassword(db, REGISTRAR, 'another password', CHEAP_PASSWORD_COST);
-    expect((await phone.pull()).status).toBe(401);
+    expect((await device.pull()).status).toBe(401);
     expect((await colleague.pull()).status).toBe(200);
     expect((await stranger.login(REGISTRAR)).status).toBe(401);
     expect((await stranger.login(REGISTRAR, 'another password')).status).toBe(200);
   });
 
   test('a token works on day 34, beside a newer one, and not on day 36', async () => {
-    const { url, phone } = await startApi(engine);
+    const { url, device } = await startApi(engine);
     moveClock(34 * DAY);
     await signedIn(url);
-    expect((await phone.pull()).status).toBe(200);
+    expect((await device.pull()).status).toBe(200);
     moveClock(2 * DAY);
-    expect((await phone.pull()).status).toBe(401);
+    expect((await device.pull()).status).toBe(401);
   });
 
   test('a bad new account is refused with the cause', async () => {
@@ -167,7 +171,7 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
   });
 
   test('ten guesses, even at once, pause one account for 15 minutes and leave the clinic working', async () => {
-    const { stranger, phone } = await startApi(engine, { signInLimits: { ...SIGN_IN_LIMITS, perAddress: 15 } });
+    const { stranger, device } = await startApi(engine, { signInLimits: { ...SIGN_IN_LIMITS, perAddress: 15 } });
     const replies = await Promise.all(Array.from({ length: 30 }, () => stranger.login(REGISTRAR, 'guess')));
     expect(replies.filter(({ status }) => status === 401)).toHaveLength(10);
     expect(replies.filter(({ status }) => status === 429)).toHaveLength(20);
@@ -177,7 +181,7 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
     expect(Number(refused.headers.get('retry-after'))).toBeLessThanOrEqual(15 * 60);
     expect((await stranger.login(COLLEAGUE)).status).toBe(200);
-    expect((await phone.pull()).status).toBe(200);
+    expect((await device.pull()).status).toBe(200);
 
     moveClock(15 * MINUTE);
     expect((await stranger.login(REGISTRAR)).status).toBe(200);

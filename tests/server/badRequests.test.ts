@@ -26,9 +26,9 @@ function expectRefusal(reply: Reply, status: number) {
 
 describe.each(ENGINES)('bad requests on %s', (engine) => {
   test('a malformed, mistyped or oversized body gets a 4xx with {error}', async () => {
-    const { phone } = await startApi(engine);
+    const { device } = await startApi(engine);
     for (const route of POST_ROUTES) {
-      const post = (body: BodyInit, headers = {}) => phone.send(route, { method: 'POST', body, headers });
+      const post = (body: BodyInit, headers = {}) => device.send(route, { method: 'POST', body, headers });
       for (const body of ['', '{"patients": [{"givenName": "Cut', 'null', '[]', '{}', '<html>', '['.repeat(8000)]) {
         expectRefusal(await post(body), 400);
       }
@@ -40,20 +40,20 @@ describe.each(ENGINES)('bad requests on %s', (engine) => {
   });
 
   test('more than 20, a bad time and an unknown route are refused', async () => {
-    const { phone, exportPatients } = await startApi(engine);
-    expectRefusal(await phone.upload(...patients(21)), 400);
-    expectRefusal(await phone.withdraw(...patients(21).map(({ localId }) => localId)), 400);
-    expectRefusal(await phone.withdraw('not-a-uuid'), 400);
+    const { device, exportPatients } = await startApi(engine);
+    expectRefusal(await device.upload(...patients(21)), 400);
+    expectRefusal(await device.withdraw(...patients(21).map(({ localId }) => localId)), 400);
+    expectRefusal(await device.withdraw('not-a-uuid'), 400);
     for (const query of ['yesterday', '%00', '2027-02-30T00:00:00.000Z', 'a&since=b', '9999-12-31T23:59:59-23:00']) {
-      expectRefusal(await phone.send(`/master?since=${query}`), 400);
+      expectRefusal(await device.send(`/master?since=${query}`), 400);
     }
-    expectRefusal(await phone.send('/%zz'), 400);
-    for (const route of ['/', '/health/', '/patients/batch']) expectRefusal(await phone.send(route), 404);
+    expectRefusal(await device.send('/%zz'), 400);
+    for (const route of ['/', '/health/', '/patients/batch']) expectRefusal(await device.send(route), 404);
     expect(await exportPatients()).toEqual([]);
   });
 
   test('20 records at every limit, with every character escaped, fit in one body', async () => {
-    const { phone, importMaster } = await startApi(engine);
+    const { device, importMaster } = await startApi(engine);
     const code = 'é'.repeat(64);
     const lists = ['site', 'sex', 'village', 'id_doc_type', 'visit_type', 'program', 'payer'];
     await importMaster(['list,code,label', ...lists.map((list) => `${list},${code},Long`)].join('\n'));
@@ -66,12 +66,12 @@ describe.each(ENGINES)('bad requests on %s', (engine) => {
       (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
     );
     expect(body.length).toBeGreaterThan(650_000);
-    const { results } = (await phone.send('/patients/batch', { method: 'POST', body })).body;
+    const { results } = (await device.send('/patients/batch', { method: 'POST', body })).body;
     expect(results).toEqual(Array(20).fill(expect.objectContaining({ ok: true })));
   });
 
   test('each bad record is refused alone, naming the field and never the value', async () => {
-    const { phone, exportPatients } = await startApi(engine);
+    const { device, exportPatients } = await startApi(engine);
     const { vitals } = aPatient();
     const faults: [object, string][] = [
       [{ givenName: 'Ruma2' }, 'givenName: bad_character'],
@@ -85,7 +85,7 @@ describe.each(ENGINES)('bad requests on %s', (engine) => {
     ];
     const bad = faults.map(([fields]) => aPatient(fields));
     const good = { ...aPatient(), ...JSON.parse('{"__proto__": {"a": 1}, "constructor": {"prototype": {}}}') };
-    expect((await phone.upload(null, ...bad, good)).body.results).toEqual([
+    expect((await device.upload(null, ...bad, good)).body.results).toEqual([
       { localId: null, serverId: null, ok: false, error: 'record: invalid_type' },
       ...bad.map(({ localId }, index) => ({ localId, serverId: null, ok: false, error: faults[index]![1] })),
       { localId: good.localId, serverId: expect.any(String), ok: true },
@@ -94,7 +94,7 @@ describe.each(ENGINES)('bad requests on %s', (engine) => {
   });
 
   test('any value in any field is refused or stored unchanged, and never fails its batch', async () => {
-    const { phone, exportPatients } = await startApi(engine);
+    const { device, exportPatients } = await startApi(engine);
     const { vitals, ...fields } = aPatient();
     const spoilt = fc.oneof(
       fc.tuple(fc.constantFrom('vitals', ...Object.keys(fields)), oddValue).map(([key, value]) => ({ [key]: value })),
@@ -105,7 +105,7 @@ describe.each(ENGINES)('bad requests on %s', (engine) => {
     const accepted = new Map<string, any>();
     const property = fc.asyncProperty(fc.array(spoilt, { minLength: 19, maxLength: 19 }), async (changes) => {
       const sent = [aPatient(), ...changes.map((change) => JSON.parse(JSON.stringify(aPatient(change))))];
-      const { status, body } = await phone.upload(...sent);
+      const { status, body } = await device.upload(...sent);
       expect(status).toBe(200);
       expect(body.results).toHaveLength(20);
       expect(body.results[0].ok).toBe(true);
@@ -122,11 +122,11 @@ describe.each(ENGINES)('bad requests on %s', (engine) => {
   });
 
   test('no body of any shape gets a 5xx', async () => {
-    const { phone } = await startApi(engine);
+    const { device } = await startApi(engine);
     const field = fc.oneof(oddValue, fc.array(oddValue, { maxLength: 3 }));
     const body = fc.oneof(oddValue, fc.record({ email: field, password: field, patients: field, localIds: field }));
     const property = fc.asyncProperty(fc.constantFrom(...POST_ROUTES), body, async (route, sent) => {
-      expect((await phone.post(route, sent)).status).toBeLessThan(500);
+      expect((await device.post(route, sent)).status).toBeLessThan(500);
     });
     await fc.assert(property, { numRuns: 500 });
   });

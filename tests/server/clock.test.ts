@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { DAY, timestamp } from '@/lib/domain/time';
+import { DAY, timestamp } from '@/lib/domain/time/moments';
 import { reliableSince } from '@/server/database/clockReturns';
 import { buildApp } from '@/server/http/app';
 import { pullMaster } from '@/server/master/read';

@@ -34,12 +34,12 @@ describe.each(ENGINES)('patient-registry on %s', (engine) => {
 
     const server = await start('serve');
     await expect(signedIn(server.url)).rejects.toThrow('401');
-    const phone = await signedIn(server.url, email, password);
+    const device = await signedIn(server.url, email, password);
     const noCodes = { villageCode: null, idDocTypeCode: null, programCode: null, payerCode: null };
     const patient = aPatient({ givenName: 'Secretname', siteId: '01', sexCode: 'F', visitTypeCode: 'NEW', ...noCodes });
-    await phone.upload(patient, { ...patient, phone: 'Secretname' });
-    await phone.send('/patients/batch', { method: 'POST', body: '{"Secretname' });
-    await phone.send('/Secretname?since=Secretname');
+    await device.upload(patient, { ...patient, phone: 'Secretname' });
+    await device.send('/patients/batch', { method: 'POST', body: '{"Secretname' });
+    await device.send('/Secretname?since=Secretname');
     const exported = await run(['patients', 'export', '--format', 'json', '--site', '01', '--since', '2020-01-01']);
     expect(JSON.parse(exported.stdout)).toMatchObject([patient]);
 
@@ -49,8 +49,8 @@ describe.each(ENGINES)('patient-registry on %s', (engine) => {
     expect((await run(['master', 'export'])).stdout).toContain("sex,F,Woman,1,no,\r\nsite,'01,Clinic,1,yes,\r\n");
 
     await run(['user', 'disable', email]);
-    expect((await phone.pull()).status).toBe(403);
-    expect((await run(['user', 'list'])).stdout).toBe(`${phone.userId}  registrar   disabled  ${email}\n`);
+    expect((await device.pull()).status).toBe(403);
+    expect((await run(['user', 'list'])).stdout).toBe(`${device.userId}  registrar   disabled  ${email}\n`);
     await run(['user', 'enable', email]);
     const enabled = await signedIn(server.url, email, password);
     await run(['user', 'password', email], 'another password');
@@ -59,7 +59,7 @@ describe.each(ENGINES)('patient-registry on %s', (engine) => {
 
     expect(await server.stop('SIGTERM')).toBe(0);
     expect(server.output()).toContain('"route":"/patients/batch","status":200');
-    for (const secret of ['Secretname', 'correct horse', phone.token]) expect(server.output()).not.toContain(secret);
+    for (const secret of ['Secretname', 'correct horse', device.token]) expect(server.output()).not.toContain(secret);
   });
 
   test("serve refuses a demo's data, and the demo refuses real data", async () => {

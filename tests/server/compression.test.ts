@@ -6,28 +6,28 @@ import { SERVER_LIMITS } from '@/server/limits';
 
 import { patients, startApi } from './harness';
 
-const post = (phone, body, encoding = 'gzip') =>
-  phone.send('/patients/batch', { method: 'POST', body, headers: { 'content-encoding': encoding } });
+const post = (device, body, encoding = 'gzip') =>
+  device.send('/patients/batch', { method: 'POST', body, headers: { 'content-encoding': encoding } });
 
 test('a reply is compressed only for a client that asks', async () => {
-  const { phone } = await startApi('SQLite');
-  const asking = (encoding) => phone.send('/master', { headers: { 'accept-encoding': encoding } });
+  const { device } = await startApi('SQLite');
+  const asking = (encoding) => device.send('/master', { headers: { 'accept-encoding': encoding } });
   const [packed, plain] = [await asking('gzip'), await asking('identity')];
   expect([packed, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null]);
   expect(packed.body).toEqual(plain.body);
 });
 
 test('a compressed batch is stored, and a cut, oversized or unknown one is refused', async () => {
-  const { phone, exportPatients } = await startApi('SQLite');
+  const { device, exportPatients } = await startApi('SQLite');
   const batch = JSON.stringify({ patients: patients(20) });
   const refusals = [
-    await post(phone, gzipSync(batch).subarray(0, -20)),
-    await post(phone, batch),
-    await post(phone, gzipSync(batch + ' '.repeat(SERVER_LIMITS.batchBytes))),
-    await post(phone, batch, 'br'),
+    await post(device, gzipSync(batch).subarray(0, -20)),
+    await post(device, batch),
+    await post(device, gzipSync(batch + ' '.repeat(SERVER_LIMITS.batchBytes))),
+    await post(device, batch, 'br'),
   ];
   expect(refusals.map(({ status }) => status)).toEqual([400, 400, 413, 415]);
   expect(await exportPatients()).toEqual([]);
-  expect((await post(phone, gzipSync(batch))).status).toBe(200);
+  expect((await post(device, gzipSync(batch))).status).toBe(200);
   expect(await exportPatients()).toHaveLength(20);
 });

@@ -26,12 +26,12 @@ describe.each(ENGINES)('durability on %s', (engine) => {
     for (let kill = 0; kill < 20; kill += 1) {
       const server = await commandFor(location).start('demo');
       token ??= (await signedIn(server.url)).token;
-      const phone = clientOf(server.url, token);
+      const device = clientOf(server.url, token);
       let answered = 0;
 
       const uploadUntilCutOff = async () => {
         for (let batch = unanswered.pop() ?? patients(20); ;) {
-          const reply = await phone.upload(...batch).catch(() => undefined);
+          const reply = await device.upload(...batch).catch(() => undefined);
           if (!reply) return unanswered.push(batch);
           batch.forEach((patient, index) => {
             const { ok, serverId } = reply.body.results[index];
@@ -74,14 +74,14 @@ describe.each(ENGINES)('durability on %s', (engine) => {
 
     await Promise.all(
       Array.from({ length: 8 }, async (_, client) => {
-        const phone = clientOf(servers[client % 2]!.url, token);
+        const device = clientOf(servers[client % 2]!.url, token);
         for (const group of groups) {
           // Each client sends its own version of the same records, in its own order.
           const rotated = [...group.slice(client * 2), ...group.slice(0, client * 2)];
           const batch = (client % 2 ? rotated.reverse() : rotated).map((patient) =>
             edited(patient, 100 + client, client),
           );
-          const { status, body } = await phone.upload(...batch);
+          const { status, body } = await device.upload(...batch);
           expect(status).toBe(200);
           for (const { ok, localId, serverId } of body.results) serverIds.add(`${ok} ${localId} ${serverId}`);
         }

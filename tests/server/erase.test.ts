@@ -44,10 +44,10 @@ describe.each(ENGINES)('patients erase on %s', (engine) => {
     const registry = await demoRegistry(engine);
     const { db, location } = registry;
     const { run, start } = commandFor(location);
-    const phone = await signedIn((await start('demo')).url);
+    const device = await signedIn((await start('demo')).url);
     const patient = secretPatient();
     const renamed = { ...edited(patient, 90), givenName: 'Aalatername' };
-    const [{ serverId }] = (await phone.upload(patient)).body.results;
+    const [{ serverId }] = (await device.upload(patient)).body.results;
     await store(db, ...patients(200), renamed, ...patients(200));
     await correctPatient(db, patient.localId, ['givenName=Aaofficename']);
     // Statistics keep sample values.
@@ -59,12 +59,12 @@ describe.each(ENGINES)('patients erase on %s', (engine) => {
     let finished = false;
     let uploaded = 400;
     const erasure = run(['patients', 'erase', patient.localId, '--yes']).finally(() => (finished = true));
-    for (; !finished; uploaded += 1) expect((await phone.upload(aPatient())).status).toBe(200);
+    for (; !finished; uploaded += 1) expect((await device.upload(aPatient())).status).toBe(200);
     expect(await erasure).toEqual({ code: 0, stdout: `Erased ${patient.localId}\n`, stderr: '' });
     expect(await secretsInFiles(registry)).toEqual([]);
 
     const acknowledged = { localId: patient.localId, serverId, ok: true };
-    expect((await phone.upload(renamed, edited(renamed, 99))).body.results).toEqual([acknowledged, acknowledged]);
+    expect((await device.upload(renamed, edited(renamed, 99))).body.results).toEqual([acknowledged, acknowledged]);
     expect(await secretsInFiles(registry)).toEqual([]);
     const [report, ...others] = JSON.parse(
       (await run(['patients', 'export', '--format', 'json', '--since', '2020-01-01'])).stdout,

@@ -68,14 +68,14 @@ describe.each(ENGINES)('files that the commands write, on %s', (engine) => {
 
   test('a backup under upload load is for its owner only, and restores all that was acknowledged before it', async () => {
     const { run, start, folder, inFolder } = await registryOf(engine, 0);
-    const phone = await signedIn((await start('demo')).url);
+    const device = await signedIn((await start('demo')).url);
     const before = patients(20);
-    await phone.upload(...before);
+    await device.upload(...before);
 
     const file = inFolder('backup');
     let finished = false;
     const backup = run(['backup', file]).finally(() => (finished = true));
-    while (!finished) expect((await phone.upload(...patients(20))).status).toBe(200);
+    while (!finished) expect((await device.upload(...patients(20))).status).toBe(200);
     expect(await backup).toMatchObject({ code: 0, stderr: '' });
     expect(permissionsOf(file)).toBe('600');
     expect(readdirSync(folder)).toEqual(['backup']);

@@ -101,7 +101,7 @@ export async function startApi(engine: Engine, options: AppOptions = {}) {
     app.server.closeAllConnections();
     await app.close();
   });
-  return { ...registry, app, url, stranger: clientOf(url), phone: await signedIn(url) };
+  return { ...registry, app, url, stranger: clientOf(url), device: await signedIn(url) };
 }
 
 const nextPatient = wireSource(7);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { LIST_TYPES } from '@/data/fields';
-import { DAY } from '@/lib/domain/time';
+import { DAY } from '@/lib/domain/time/moments';
 import { masterReplySchema, type MasterReply } from '@/lib/domain/wire/master';
 import { seedDemo } from '@/server/demo/seed';
 import { masterCsv, pullMaster } from '@/server/master/read';
@@ -18,17 +18,17 @@ function latestStamp({ sites, items }: MasterReply, since = '') {
 
 describe.each(ENGINES)('master data on %s', (engine) => {
   test('a first pull has everything, and later pulls only what changed, retired rows included', async () => {
-    const { phone, importMaster } = await startApi(engine);
-    const first = masterReplySchema.parse((await phone.send('/master')).body);
+    const { device, importMaster } = await startApi(engine);
+    const first = masterReplySchema.parse((await device.send('/master')).body);
     expect(first.version).toBe(1);
     expect(first.sites).toHaveLength(3);
     expect(new Set(first.items.map(({ listType }) => listType))).toEqual(new Set(LIST_TYPES));
-    expect((await phone.pull(latestStamp(first))).body).toEqual({ version: 1, sites: [], items: [] });
+    expect((await device.pull(latestStamp(first))).body).toEqual({ version: 1, sites: [], items: [] });
 
     // The server's clock steps back, and the change must still sort after the first pull.
     vi.setSystemTime(Date.now() - DAY);
     await importMaster('list,code,label,active\nvillage,V12,Cedar Crossing,no\nsex,F,Female,\nsite,004,New site,');
-    expect((await phone.pull(latestStamp(first))).body).toMatchObject({
+    expect((await device.pull(latestStamp(first))).body).toMatchObject({
       version: 2,
       sites: [{ id: '004', code: '004', name: 'New site', region: '', active: true }],
       items: [{ listType: 'village', code: 'V12', sortOrder: 12, active: false }],
@@ -36,24 +36,24 @@ describe.each(ENGINES)('master data on %s', (engine) => {
   });
 
   test('pages hold each entry once, with its region if it has one, and the plain reply holds none', async () => {
-    const { phone, importMaster } = await startApi(engine);
+    const { device, importMaster } = await startApi(engine);
     await importMaster('list,code,label,region\nvillage,a_b +&,One,North\nvillage,A-b,Two,\nvillage,গ্রাম,Three,');
     const entries = [];
     let page = { cursor: 'from another registry', remaining: 1 };
     while (page.remaining > 0) {
-      const { body } = await phone.send(`/master?limit=1&cursor=${encodeURIComponent(page.cursor)}`);
+      const { body } = await device.send(`/master?limit=1&cursor=${encodeURIComponent(page.cursor)}`);
       expect(body.page.fromStart).toBe(entries.length === 0);
       entries.push(...body.sites, ...body.items);
       page = body.page;
     }
-    const { sites, items } = (await phone.send('/master')).body;
+    const { sites, items } = (await device.send('/master')).body;
     expect(entries.map(({ id }) => id).sort()).toEqual([...sites, ...items].map(({ id }) => id).sort());
     expect(entries.filter((entry) => entry.listType && 'region' in entry)).toMatchObject([{ region: 'North' }]);
     expect(items.filter((item) => 'region' in item)).toEqual([]);
-    const after = await phone.send(`/master?limit=1&cursor=${encodeURIComponent(page.cursor)}`);
+    const after = await device.send(`/master?limit=1&cursor=${encodeURIComponent(page.cursor)}`);
     expect(after.body).toEqual({ version: 2, sites: [], items: [], page });
     for (const query of ['limit=0', 'limit=5001', 'limit=many', 'limit=1&cursor=%00', 'limit=1&cursor=a&cursor=b'])
-      expect((await phone.send(`/master?${query}`)).status, query).toBe(400);
+      expect((await device.send(`/master?${query}`)).status, query).toBe(400);
   });
 
   test('what a file leaves out stays, and a new entry goes last in its list', async () => {

@@ -20,12 +20,12 @@ describe.skipIf(!POSTGRES_URL)('only on PostgreSQL', () => {
 
   test('the server outlives the loss of its connections', async () => {
     const { location } = await demoRegistry('PostgreSQL');
-    const phone = await signedIn((await commandFor(location).start('demo')).url);
+    const device = await signedIn((await commandFor(location).start('demo')).url);
     const name = new URL(location.databaseUrl!).pathname.slice(1);
     const { rowCount } = await asPostgresAdmin(
       `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
     );
     expect(rowCount).toBeGreaterThan(1);
-    await vi.waitFor(async () => expect((await phone.upload(aPatient())).status).toBe(200), { timeout: 30_000 });
+    await vi.waitFor(async () => expect((await device.upload(aPatient())).status).toBe(200), { timeout: 30_000 });
   });
 });

@@ -6,9 +6,9 @@ import { ENGINES, REGISTRAR, startApi } from './harness';
 const commandOn = bundledCommand();
 
 test.each(ENGINES)('"user role" changes a role on %s, and refuses an unknown role or account', async (engine) => {
-  const { location, phone } = await startApi(engine);
+  const { location, device } = await startApi(engine);
   const changeRole = (...args) => commandOn(location).run(['user', 'role', ...args]);
-  const role = async () => (await phone.send('/auth/me')).body.role;
+  const role = async () => (await device.send('/auth/me')).body.role;
 
   expect(await changeRole(REGISTRAR, 'admin')).toMatchObject({
     code: 1,

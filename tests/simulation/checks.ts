@@ -30,7 +30,7 @@ function checkOneUploader({ network, life }: World) {
 
 /** Typing that waits for Resume or Discard can still be saved. */
 function checkEditsHeld(world: World) {
-  const typed = world.phone.database.prepare('SELECT local_id FROM unsaved_forms WHERE user_id = ?').pluck();
+  const typed = world.device.database.prepare('SELECT local_id FROM unsaved_forms WHERE user_id = ?').pluck();
   const waiting = typed.all(world.viewer.userId);
   for (const { localId, status } of world.statuses()) {
     if (!world.edited.has(localId) || !waiting.includes(localId)) continue;

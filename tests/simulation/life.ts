@@ -1,6 +1,6 @@
 import { setImmediate as idle } from 'node:timers/promises';
 
-import type { Phone } from '../support/phone';
+import type { Device } from '../support/device';
 
 const never = () => new Promise<never>(() => undefined);
 
@@ -10,7 +10,7 @@ export class Life {
   private trouble: { in: number; kind: 'kill' | 'disk_full' } | null = null;
   private lastCommitOnly = false;
 
-  constructor(private readonly phone: Phone) {}
+  constructor(private readonly device: Device) {}
 
   plan(kind: 'kill' | 'disk_full', statementsFromNow: number) {
     this.trouble = { kind, in: statementsFromNow };
@@ -22,7 +22,7 @@ export class Life {
 
   kill() {
     this.dead = true;
-    if (this.phone.database.inTransaction) this.phone.database.exec('ROLLBACK');
+    if (this.device.database.inTransaction) this.device.database.exec('ROLLBACK');
   }
 
   /** As when the system froze a background run: it may still store one result after the next launch. */

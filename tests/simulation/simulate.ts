@@ -1,7 +1,7 @@
 import { setImmediate as idle } from 'node:timers/promises';
 
-import { pauseOf } from '@/lib/domain/session';
-import { DAY } from '@/lib/domain/time';
+import { pauseOf } from '@/lib/domain/accounts/session';
+import { DAY } from '@/lib/domain/time/moments';
 
 import { seededRandom } from '../support/random';
 import { startInProcessServer } from '../support/server';
@@ -10,7 +10,7 @@ import { World } from './world';
 
 const STEPS = 70;
 const BATCH = '/patients/batch';
-const SECOND_PHONES_SHARE = 0.3;
+const SECOND_DEVICES_SHARE = 0.3;
 const SERVER_CLOCK_JUMP = 3650 * DAY;
 
 const WEIGHTS = {
@@ -54,7 +54,7 @@ interface Office {
 }
 
 function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, () => Promise<unknown> | void> {
-  const { random, network, phone, server } = world;
+  const { random, network, device, server } = world;
   const register = () => world.openNew().then(() => world.save());
   const editAndSave = () => world.openEdit().then(() => world.save());
   const upload = () => world.app.uploader.run(random.pick(['automatic', 'background', 'manual']));
@@ -64,9 +64,9 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
 
   /** "Upload now", by someone who first sees to the signal and the sign-in. */
   async function startUpload() {
-    phone.setConnection({ connected: true });
+    device.setConnection({ connected: true });
     world.life.calm();
-    if (pauseOf(await world.app.sessions.current(), phone.time)) await world.signIn();
+    if (pauseOf(await world.app.sessions.current(), device.time)) await world.signIn();
     await world.act(() => world.app.uploader.run('manual'));
   }
 
@@ -174,15 +174,15 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
     signIn: () => world.signIn(),
     revokeTokens: () => server.revokeTokens(),
     jumpClock: () => world.act(() => world.jumpClock()),
-    changeNetwork: () => phone.setConnection({ connected: random.chance(0.8), wifi: random.chance(0.5) }),
+    changeNetwork: () => device.setConnection({ connected: random.chance(0.8), wifi: random.chance(0.5) }),
   };
 }
 
 /** The network heals, editors close, someone signs in and presses "Upload now", once. */
 async function heal(world: World) {
-  const { network, phone } = world;
+  const { network, device } = world;
   world.life.calm();
-  phone.setConnection({ connected: true });
+  device.setConnection({ connected: true });
   while (network.inFlight.length > 0) {
     const { request, reply } = network.inFlight.shift()!;
     network.late.push(request);
@@ -213,7 +213,7 @@ export async function simulate(seed: number, onStep?: (line: string) => void) {
     for (const world of worlds) await world.begin();
     for (let step = 0; step < STEPS; step += 1) {
       office.backups.push(server.backUp());
-      const at = random.chance(SECOND_PHONES_SHARE) ? 1 : 0;
+      const at = random.chance(SECOND_DEVICES_SHARE) ? 1 : 0;
       const name = random.weighted(WEIGHTS);
       const outcome = await actions[at]![name]();
       story.push(`Phone ${at + 1}: ${typeof outcome === 'string' ? outcome : name}`);
@@ -225,7 +225,7 @@ export async function simulate(seed: number, onStep?: (line: string) => void) {
     return story;
   } finally {
     Date.now = trueNow;
-    for (const { phone } of worlds) phone.database.close();
+    for (const { device } of worlds) device.database.close();
     await server.close();
   }
 }

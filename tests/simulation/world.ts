@@ -3,15 +3,15 @@ import { setImmediate as idle } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
 
-import type { FormText } from '@/lib/domain/formText';
-import type { StaffSession } from '@/lib/domain/session';
-import { DAY, MINUTE } from '@/lib/domain/time';
+import type { StaffSession } from '@/lib/domain/accounts/session';
+import type { FormText } from '@/lib/domain/form/formText';
+import { DAY, MINUTE } from '@/lib/domain/time/moments';
 import type { Editor } from '@/lib/registration/editor';
 import { StoreError } from '@/lib/storage/storeError';
 
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
+import { formText, NOON, Device, type Launched } from '../support/device';
 import { apiOver, type Link } from '../support/link';
-import { formText, NOON, Phone, type Launched } from '../support/phone';
 import type { Random } from '../support/random';
 import type { InProcessServer } from '../support/server';
 import { Life } from './life';
@@ -52,7 +52,7 @@ export interface Saved {
 
 /** One phone, its users and its link to the server, and all that can happen to them. */
 export class World {
-  readonly phone: Phone;
+  readonly device: Device;
   readonly network: UnreliableNetwork;
   readonly saved = new Map<string, Saved>();
   /** Submitted records that the current user has typed changes to. */
@@ -71,13 +71,13 @@ export class World {
     readonly random: Random,
     readonly server: InProcessServer,
   ) {
-    this.phone = new Phone(quickDatabase(), this.random.uuid);
+    this.device = new Device(quickDatabase(), this.random.uuid);
     this.network = new UnreliableNetwork(this.random);
   }
 
   async begin() {
     await this.launch();
-    migrated ??= this.phone.database.serialize();
+    migrated ??= this.device.database.serialize();
     await this.signIn();
     await this.app.masterSync.pull('changes');
     this.siteId = (await this.app.lists.siteOptions('')).items[0]!.id;
@@ -86,7 +86,7 @@ export class World {
   }
 
   async launch() {
-    const life = new Life(this.phone);
+    const life = new Life(this.device);
     const link: Link = (request) => {
       if (life.dead) return Promise.resolve(null);
       return this.healthy
@@ -95,7 +95,7 @@ export class World {
     };
     this.life = life;
     this.editor = null;
-    this.app = await this.phone.launch(apiOver(link, this.server), life.beforeStatement);
+    this.app = await this.device.launch(apiOver(link, this.server), life.beforeStatement);
     assert.ok(!this.statuses().some(({ status }) => status === 'uploading'), 'Launch leaves nothing Uploading');
     // A kill can come after a deletion has committed and before the user is told, while the -wal file is emptied.
     if (this.deleting && !this.statuses().some(({ localId }) => localId === this.deleting)) {
@@ -106,7 +106,7 @@ export class World {
 
   statuses() {
     const query = 'SELECT local_id AS localId, status, server_id AS serverId FROM patients';
-    return this.phone.database.prepare(query).all() as { localId: string; status: string; serverId: string }[];
+    return this.device.database.prepare(query).all() as { localId: string; status: string; serverId: string }[];
   }
 
   /** Lets a job run as far as it can. It may never end, since the app can die under it. */
@@ -134,8 +134,8 @@ export class World {
   }
 
   async jumpClock() {
-    this.phone.time += this.random.pick(CLOCK_JUMPS);
-    if (this.phone.time < NOON + 2 * YEAR) return;
+    this.device.time += this.random.pick(CLOCK_JUMPS);
+    if (this.device.time < NOON + 2 * YEAR) return;
     assert.ok((await this.app.syncStatus()).clockWrong, 'A clock that is years ahead is noticed');
   }
 

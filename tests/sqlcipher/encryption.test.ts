@@ -6,8 +6,8 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { scratchFolder } from '../server/harness';
 import { saveAll } from '../storage/support';
+import { openDeviceDatabase, openUnkeyed } from '../support/deviceDatabase';
 import { storedPatient } from '../support/patients';
-import { openPhoneDatabase, openUnkeyed } from '../support/phoneDatabase';
 import { nodeConnection, openSqliteStore } from '../support/sqlite';
 
 const NAME = 'Secretgiven';
@@ -27,12 +27,12 @@ async function used(open) {
 const readable = (file) => ['', '-wal'].map((end) => RegExp(NAME, 'i').test(readFileSync(file + end, 'latin1')));
 
 test('neither the file nor its log holds a readable name, as both do without the key', async () => {
-  expect(readable(await used(openPhoneDatabase))).toEqual([false, false]);
+  expect(readable(await used(openDeviceDatabase))).toEqual([false, false]);
   expect(readable(await used(openUnkeyed))).toEqual([true, true]);
 });
 
 test('plain SQLite and another key can’t open it', async () => {
-  const file = await used(openPhoneDatabase);
+  const file = await used(openDeviceDatabase);
   const wronglyKeyed = openUnkeyed(file).exec(`PRAGMA key = "x'${'00'.repeat(32)}'"`);
   for (const database of [new Sqlite(file), wronglyKeyed]) {
     onTestFinished(() => void database.close());
@@ -41,5 +41,5 @@ test('plain SQLite and another key can’t open it', async () => {
 });
 
 test('a test that asks for a database in memory gets an encrypted one too', () => {
-  expect(openPhoneDatabase().pragma('cipher_salt', { simple: true })).toMatch(/^[\da-f]{32}$/);
+  expect(openDeviceDatabase().pragma('cipher_salt', { simple: true })).toMatch(/^[\da-f]{32}$/);
 });

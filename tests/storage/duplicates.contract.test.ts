@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { describeMatch } from '@/constants/strings/matching';
-import { sameIdentity } from '@/lib/domain/duplicates';
-import { DRAFT_STATE } from '@/lib/domain/uploadState';
+import { sameIdentity } from '@/lib/domain/matching/duplicates';
+import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
 import { findDuplicates, showMatches } from '@/lib/registration/findDuplicates';
 
 import { storedPatient, TODAY } from '../support/patients';

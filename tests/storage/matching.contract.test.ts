@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { fullName } from '@/lib/domain/names';
-import { DRAFT_STATE } from '@/lib/domain/uploadState';
+import { fullName } from '@/lib/domain/form/names';
+import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
 
 import { anyText, SEEDED } from '../support/arbitraries';
+import { formText } from '../support/device';
 import { createMemoryStore } from '../support/memory/memoryStore';
 import { storedPatient } from '../support/patients';
-import { formText } from '../support/phone';
 import { seededRandom } from '../support/random';
 import { openNodeStore } from '../support/sqlite';
 import { A, B, ids, near, page, saveAll, STORES, SUPERVISOR } from './support';

@@ -1,14 +1,14 @@
 import Sqlite from 'better-sqlite3';
 import { beforeEach, expect, test } from 'vitest';
 
-import { DRAFT_STATE } from '@/lib/domain/uploadState';
+import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
 import { findDuplicates } from '@/lib/registration/findDuplicates';
 import { databaseOver } from '@/lib/storage/sqlite/connection';
 import { rebuildPatientKeys } from '@/lib/storage/sqlite/patientKeys';
 
+import { formText } from '../support/device';
 import { storedPatient, TODAY } from '../support/patients';
 import { inventPatients, STAFF } from '../support/people';
-import { formText } from '../support/phone';
 import { nodeConnection, openSqliteStore } from '../support/sqlite';
 import { A, ids, near, page, saveAll } from './support';
 

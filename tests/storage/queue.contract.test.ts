@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { DRAFT_STATE } from '@/lib/domain/uploadState';
+import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
 
 import { AT } from '../support/patients';
 import { A, ids, inState, page, saveAll, STORES } from './support';
@@ -30,7 +30,7 @@ describe.each(STORES)('the %s store', (_, open) => {
           afterSeq: 0,
           excluding: [held.localId],
           backingOff: null,
-          mending: false,
+          takesInGrace: false,
           dropped: [],
           limit: 20,
           ...query,
@@ -61,27 +61,27 @@ describe.each(STORES)('the %s store', (_, open) => {
       failed: 3,
       uploaded: 1,
       stalled: 1,
-      mending: 0,
+      inGrace: 0,
     });
   });
 
   test('tells what delays the queue', async () => {
-    const [mending, mended, visit] = await save(
-      inState({ status: 'pending', retryAt: 150 }),
-      inState({ status: 'pending', retryAt: 100 }),
+    const [inGrace, pastGrace, visit] = await save(
+      inState({ status: 'pending', graceEndsAt: 150 }),
+      inState({ status: 'pending', graceEndsAt: 100 }),
       { ...inState({ status: 'pending' }), personId: 'a person', updatedAt: '2027-01-01T00:00:00.000Z' },
       { ...inState({ status: 'failed', retryAt: 300, lastError: { code: 'rejected' } }), updatedAt: '2010' },
       inState({ status: 'failed', retryAt: 250, lastError: { code: 'timeout' } }),
     );
     await store.read(async ({ queue }) => {
       const query = { afterSeq: 0, excluding: [], backingOff: { from: 0, to: 999 }, limit: 20 };
-      expect(ids(await queue.waiting({ ...query, mending: false, dropped: [] }))).toEqual([visit.localId]);
-      expect(ids(await queue.waiting({ ...query, mending: true, dropped: ['personId'] }))).toEqual(
-        ids([mending, mended]),
+      expect(ids(await queue.waiting({ ...query, takesInGrace: false, dropped: [] }))).toEqual([visit.localId]);
+      expect(ids(await queue.waiting({ ...query, takesInGrace: true, dropped: ['personId'] }))).toEqual(
+        ids([inGrace, pastGrace]),
       );
-      expect(await queue.countWaiting({ ...query, mending: true, dropped: ['pulseBpm'] })).toBe(3);
-      expect(await queue.countWaiting({ ...query, mending: true, dropped: ['temperatureC'] })).toBe(0);
-      expect(ids(await queue.mended({ from: 100, to: 150 }))).toEqual([mended.localId]);
+      expect(await queue.countWaiting({ ...query, takesInGrace: true, dropped: ['pulseBpm'] })).toBe(3);
+      expect(await queue.countWaiting({ ...query, takesInGrace: true, dropped: ['temperatureC'] })).toBe(0);
+      expect(ids(await queue.pastGrace({ from: 100, to: 150 }))).toEqual([pastGrace.localId]);
       expect(await queue.delays(['personId'], '2026')).toEqual({
         refused: 1,
         awaitingUpgrade: 1,
@@ -128,8 +128,8 @@ describe.each(STORES)('the %s store', (_, open) => {
       for (const id of ['b', 'a', 'b', 'c']) await withdrawals.add(id);
       await withdrawals.remove(['c']);
       expect(await withdrawals.all()).toEqual(['b', 'a']);
-      await values.set('clockReading', { serverTime: 1, phoneTime: 2 });
-      expect(await values.get('clockReading')).toEqual({ serverTime: 1, phoneTime: 2 });
+      await values.set('clockReading', { serverTime: 1, deviceTime: 2 });
+      expect(await values.get('clockReading')).toEqual({ serverTime: 1, deviceTime: 2 });
       await values.set('clockReading', null);
       expect(await values.get('clockReading')).toBeNull();
     });

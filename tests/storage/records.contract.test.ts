@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { DRAFT_STATE } from '@/lib/domain/uploadState';
+import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
 
+import { formText } from '../support/device';
 import { AT, storedPatient } from '../support/patients';
-import { formText } from '../support/phone';
 import { A, B, ids, page, saveAll, STORES, SUPERVISOR } from './support';
 
 describe.each(STORES)('the %s store', (_, open) => {
@@ -41,6 +41,7 @@ describe.each(STORES)('the %s store', (_, open) => {
       attemptCount: 2,
       lastError: { code: 'rejected', detail: 'x' },
       retryAt: 2e12,
+      graceEndsAt: null,
       everClaimed: true,
     };
     const records = await save(
@@ -101,6 +102,7 @@ describe.each(STORES)('the %s store', (_, open) => {
       localId,
       siteId: 's',
       personId: null,
+      origins: null,
       takenAt: AT,
       editedVersion: AT,
       holdsUpload: true,

@@ -1,5 +1,5 @@
-import { parseSearch } from '@/lib/domain/search';
-import { DRAFT_STATE } from '@/lib/domain/uploadState';
+import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
+import { parseSearch } from '@/lib/domain/search/search';
 
 import { createMemoryStore } from '../support/memory/memoryStore';
 import { storedPatient } from '../support/patients';

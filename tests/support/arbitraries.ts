@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { FORM_FIELDS, type FormText } from '@/lib/domain/formText';
+import { FORM_FIELDS, type FormText } from '@/lib/domain/form/formText';
 
 export const SEEDED = { seed: 20270106 };
 

@@ -1,4 +1,4 @@
-import type { Patient } from '@/lib/domain/patient';
+import type { Patient } from '@/lib/domain/people/patient';
 import { findDuplicates, MATCHES_SHOWN, type DuplicateMatch } from '@/lib/registration/findDuplicates';
 
 import { storedPatient, TODAY } from './patients';

@@ -1,13 +1,13 @@
 import { onTestFinished } from 'vitest';
 
-import type { FormText } from '@/lib/domain/formText';
-import type { StaffSession } from '@/lib/domain/session';
+import type { StaffSession } from '@/lib/domain/accounts/session';
+import type { FormText } from '@/lib/domain/form/formText';
 import { ADDED_FIELDS, type WirePatient } from '@/lib/domain/wire/patient';
 import type { SaveIntent } from '@/lib/registration/savePatient';
 
 import { PASSWORD, REGISTRAR } from './accounts';
+import { formText, Device, type Launched } from './device';
 import { apiOver, json, type Link, type LinkRequest } from './link';
-import { formText, Phone, type Launched } from './phone';
 import { startInProcessServer, type InProcessServer } from './server';
 import type { BeforeStatement } from './sqlite';
 
@@ -21,7 +21,7 @@ export const patientsIn = ({ body }: LinkRequest): WirePatient[] => {
 
 /** A signed-in phone and the real server, with a link between them that a test can break. */
 export class Clinic {
-  readonly phone = new Phone();
+  readonly device = new Device();
   readonly requests: LinkRequest[] = [];
   readonly faults = new Map<string, Link>();
   beforeStatement?: BeforeStatement;
@@ -36,7 +36,7 @@ export class Clinic {
       this.requests.push(request);
       return (this.faults.get(request.path) ?? delivered)(request);
     };
-    this.app = await this.phone.launch(apiOver(link, this.server), (sql) => this.beforeStatement?.(sql));
+    this.app = await this.device.launch(apiOver(link, this.server), (sql) => this.beforeStatement?.(sql));
   }
 
   async signIn(email: string) {

@@ -4,7 +4,7 @@ import type Sqlite from 'better-sqlite3';
 
 import type { DatabaseFolder } from '@/lib/storage/sqlite/files';
 
-import { openPhoneDatabase } from './phoneDatabase';
+import { openDeviceDatabase } from './deviceDatabase';
 import { nodeConnection, type BeforeStatement } from './sqlite';
 
 /** A test phone's database, and the copies that repairs put beside it. */
@@ -21,7 +21,7 @@ export class DatabaseFiles {
   close = () => this.opened.forEach((database) => database.close());
 
   open(number: number) {
-    if (!this.opened.get(number)?.open) this.opened.set(number, openPhoneDatabase(this.path(number)));
+    if (!this.opened.get(number)?.open) this.opened.set(number, openDeviceDatabase(this.path(number)));
     return this.opened.get(number)!;
   }
 

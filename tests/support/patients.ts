@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { birthFrom } from '@/lib/domain/age';
-import type { FormText } from '@/lib/domain/formText';
-import type { Patient } from '@/lib/domain/patient';
-import { readForm } from '@/lib/domain/readForm';
-import { asPending, DRAFT_STATE } from '@/lib/domain/uploadState';
-import { bmiOf } from '@/lib/domain/vitals';
+import type { FormText } from '@/lib/domain/form/formText';
+import { readForm } from '@/lib/domain/form/readForm';
+import { birthFrom } from '@/lib/domain/people/age';
+import type { Patient } from '@/lib/domain/people/patient';
+import { asPending, DRAFT_STATE } from '@/lib/domain/queue/uploadState';
+import { bmiOf } from '@/lib/domain/vitals/bmi';
 
-import { formText } from './phone';
+import { formText } from './device';
 
 export const TODAY = '2027-01-06';
 export const AT = '2027-01-06T12:00:00.000Z';

@@ -1,11 +1,11 @@
-import type { FormText } from '@/lib/domain/formText';
-import { toWire, type Patient } from '@/lib/domain/patient';
-import { MINUTE, timestamp } from '@/lib/domain/time';
-import { DRAFT_STATE } from '@/lib/domain/uploadState';
+import type { FormText } from '@/lib/domain/form/formText';
+import { toWire, type Patient } from '@/lib/domain/people/patient';
+import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
+import { MINUTE, timestamp } from '@/lib/domain/time/moments';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 
+import { formText } from './device';
 import { storedPatient } from './patients';
-import { formText } from './phone';
 import { seededRandom, type Random } from './random';
 
 interface Community {

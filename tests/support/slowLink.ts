@@ -66,7 +66,7 @@ export async function overSlowLink(clinic: Clinic, kilobitsPerSecond: number) {
   });
   onTestFinished(() => void vi.unstubAllGlobals());
 
-  clinic.app = await clinic.phone.launch(createHttpApi({ baseURL: '' }));
+  clinic.app = await clinic.device.launch(createHttpApi({ baseURL: '' }));
   const wait = fakeTimers();
   return link;
 }

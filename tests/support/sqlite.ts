@@ -2,10 +2,10 @@ import type Sqlite from 'better-sqlite3';
 
 import type { SqlConnection, SqlValue } from '@/lib/storage/sqlite/connection';
 import { openedOnDemand } from '@/lib/storage/sqlite/files';
-import { mendRows } from '@/lib/storage/sqlite/repair/mendRows';
+import { repairRows } from '@/lib/storage/sqlite/repair/repairRows';
 import { openStore } from '@/lib/storage/sqlite/sqliteStore';
 
-import { openPhoneDatabase } from './phoneDatabase';
+import { openDeviceDatabase } from './deviceDatabase';
 
 export type BeforeStatement = (sql: string) => void | Promise<void>;
 
@@ -26,12 +26,12 @@ export function nodeConnection(database: Sqlite.Database, before?: BeforeStateme
   };
 }
 
-/** A store on one open connection. Damaged rows are mended; damaged pages need `openStoreIn`. */
+/** A store on one open connection. Damaged rows are repaired; damaged pages need `openStoreIn`. */
 export function openSqliteStore(driver: SqlConnection) {
   const connection = openedOnDemand(async () => ({ ...driver, close: async () => undefined }));
-  return openStore(connection, () => mendRows(connection));
+  return openStore(connection, () => repairRows(connection));
 }
 
 export function openNodeStore(file = ':memory:') {
-  return openSqliteStore(nodeConnection(openPhoneDatabase(file)));
+  return openSqliteStore(nodeConnection(openDeviceDatabase(file)));
 }

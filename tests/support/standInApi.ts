@@ -1,9 +1,9 @@
 import type { Api } from '@/lib/api/api';
 import type { Answer, FailedReply } from '@/lib/api/reply';
+import { OFFLINE_DAYS } from '@/lib/domain/accounts/session';
 import { LIMITS } from '@/lib/domain/limits';
-import { OFFLINE_DAYS } from '@/lib/domain/session';
-import { DAY, timestamp, type Clock } from '@/lib/domain/time';
-import type { Failure } from '@/lib/domain/uploadState';
+import type { Failure } from '@/lib/domain/queue/uploadState';
+import { DAY, timestamp, type Clock } from '@/lib/domain/time/moments';
 import type { Role } from '@/lib/domain/wire/accounts';
 import type { MasterReply } from '@/lib/domain/wire/master';
 import { checkWirePatient, type WirePatient } from '@/lib/domain/wire/patient';

@@ -16,7 +16,7 @@ describe('a background pass at its deadline', () => {
     clinic.beforeStatement = vi.fn();
     await new Promise((resolve) => setTimeout(resolve, 20));
     expect(clinic.beforeStatement, 'No database work outlives the pass').not.toHaveBeenCalled();
-    expect(clinic.phone.database.inTransaction).toBe(false);
+    expect(clinic.device.database.inTransaction).toBe(false);
     return { clinic, localId, result };
   }
 

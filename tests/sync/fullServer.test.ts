@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, test } from 'vitest';
 
-import { MINUTE } from '@/lib/domain/time';
+import { MINUTE } from '@/lib/domain/time/moments';
 
 import { BATCH, openClinic } from '../support/clinic';
 
@@ -15,7 +15,7 @@ test('a server whose disk is full for a day fails its health check, and no attem
   connection.pragma(`max_page_count = ${connection.pragma('page_count', { simple: true })}`);
   for (let hour = 0; hour < 24; hour += 1) {
     expect((await clinic.sync()).end).toBe('unreachable');
-    clinic.phone.time += 60 * MINUTE;
+    clinic.device.time += 60 * MINUTE;
   }
   expect(clinic.sent(BATCH)).toHaveLength(1);
   expect((await app.inject('/health')).statusCode).toBe(500);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { MINUTE } from '@/lib/domain/time';
+import { MINUTE } from '@/lib/domain/time/moments';
 
 import { openClinic } from '../support/clinic';
 import { fakeTimers } from '../support/fakeTimers';
@@ -22,7 +22,7 @@ async function lists({ app }) {
 test('asks for changes since the server’s newest stamp, whatever the phone’s clock', async () => {
   const clinic = await openClinic();
   const before = await lists(clinic);
-  clinic.phone.time = Date.parse('2010-01-01T00:00:00Z');
+  clinic.device.time = Date.parse('2010-01-01T00:00:00Z');
   await clinic.server.importMaster(CHANGES);
   await clinic.app.masterSync.pull('changes');
   const after = await lists(clinic);
@@ -83,8 +83,8 @@ test('pulls at launch, on reconnecting and every 15 minutes, but not while offli
   onTestFinished(clinic.app.startAutoSync());
   expect(await pullsAfter(14)).toBe(1);
   expect(await pullsAfter(1)).toBe(2);
-  clinic.phone.setConnection({ connected: false });
+  clinic.device.setConnection({ connected: false });
   expect(await pullsAfter(60)).toBe(2);
-  clinic.phone.setConnection({ connected: true });
+  clinic.device.setConnection({ connected: true });
   expect(await pullsAfter(0)).toBe(3);
 });

@@ -2,13 +2,13 @@ import { scryptSync } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
 
-import { DAY, MINUTE, SECOND } from '@/lib/domain/time';
+import { DAY, MINUTE, SECOND } from '@/lib/domain/time/moments';
 import { slowHash } from '@/lib/session/slowHash';
 
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { fakeTimers } from '../support/fakeTimers';
 import { json, webPage } from '../support/link';
-import { changePassword, cutOff, LOGIN, reconnect, sharedPhone, whoIsIn } from '../support/sharedPhone';
+import { changePassword, cutOff, LOGIN, reconnect, sharedDevice, whoIsIn } from '../support/sharedDevice';
 
 const NEW_PASSWORD = 'another password';
 
@@ -21,7 +21,7 @@ test('the phone’s hash is scrypt', async () => {
 
 describe('with no signal', () => {
   test('a colleague signs in, works at her own site, and her patients are hers', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     const { settings } = clinic.app;
     const [first, second] = (await clinic.app.lists.siteOptions('')).items;
     await settings.chooseSite(clinic.colleagueId, second.id);
@@ -45,7 +45,7 @@ describe('with no signal', () => {
   });
 
   test('a wrong password and an unknown account are refused, and nobody is switched', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     cutOff(clinic);
     expect(await refusal(clinic, SECOND_REGISTRAR, 'guess')).toBe('unauthorized');
     expect(await refusal(clinic, SUPERVISOR)).toBe('no_connection');
@@ -53,46 +53,46 @@ describe('with no signal', () => {
   });
 
   test('it works for 30 days, which an offline sign-in doesn’t prolong', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     cutOff(clinic);
-    clinic.phone.time += 30 * DAY;
+    clinic.device.time += 30 * DAY;
     expect(await signIn(clinic)).toBeNull();
-    clinic.phone.time += MINUTE;
+    clinic.device.time += MINUTE;
     expect(await refusal(clinic)).toBe('no_connection');
     expect(await clinic.app.sessions.offlineEmails()).toEqual([]);
   });
 
   test('a clock that jumps and returns, or resets to 2010, locks nobody out', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     cutOff(clinic);
-    clinic.phone.time += 3650 * DAY;
+    clinic.device.time += 3650 * DAY;
     expect(await refusal(clinic)).toBe('no_connection');
-    clinic.phone.time -= 3650 * DAY;
+    clinic.device.time -= 3650 * DAY;
     expect(await signIn(clinic)).toBeNull();
-    clinic.phone.time = Date.parse('2010-01-01');
+    clinic.device.time = Date.parse('2010-01-01');
     expect(await signIn(clinic, REGISTRAR)).toBeNull();
   });
 
   test('a sign-in made while the clock was 10 years ahead doesn’t last 10 years', async () => {
-    const clinic = await sharedPhone();
-    clinic.phone.time = Date.now() + 3650 * DAY;
+    const clinic = await sharedDevice();
+    clinic.device.time = Date.now() + 3650 * DAY;
     await clinic.signIn(SUPERVISOR);
     cutOff(clinic);
-    clinic.phone.time = Date.now() + DAY;
+    clinic.device.time = Date.now() + DAY;
     expect(await signIn(clinic, SUPERVISOR)).toBeNull();
-    clinic.phone.time = Date.now() + 36 * DAY;
+    clinic.device.time = Date.now() + 36 * DAY;
     expect(await refusal(clinic, SUPERVISOR)).toBe('no_connection');
   });
 
   test('the database holds no password or token, and equal passwords have unlike hashes', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     const { token } = await clinic.app.sessions.credentials();
     cutOff(clinic);
     await signIn(clinic);
-    const rows = clinic.phone.database.prepare('SELECT * FROM stored_values').all();
-    const outsideKeystore = JSON.stringify([rows, [...clinic.phone.preferences]]);
+    const rows = clinic.device.database.prepare('SELECT * FROM stored_values').all();
+    const outsideKeystore = JSON.stringify([rows, [...clinic.device.preferences]]);
     expect(outsideKeystore).not.toContain(token);
-    expect(outsideKeystore + [...clinic.phone.secrets.values()]).not.toContain(PASSWORD);
+    expect(outsideKeystore + [...clinic.device.secrets.values()]).not.toContain(PASSWORD);
     const known = await clinic.app.store.read(({ values }) => values.get('knownAccounts'));
     expect(new Set(known.map(({ password }) => password.hash)).size).toBe(2);
   });
@@ -100,7 +100,7 @@ describe('with no signal', () => {
 
 describe('wrong tries', () => {
   async function afterFiveGuesses() {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     cutOff(clinic);
     for (let count = 0; count < 5; count += 1) {
       expect(await refusal(clinic, SECOND_REGISTRAR, 'guess')).toBe('unauthorized');
@@ -112,10 +112,10 @@ describe('wrong tries', () => {
     const clinic = await afterFiveGuesses();
     for (const wait of [30, 60, 120, 240, 300, 300].map((seconds) => seconds * SECOND)) {
       expect(await signIn(clinic)).toEqual({ code: 'rate_limited', wait });
-      clinic.phone.uptime += wait;
+      clinic.device.uptime += wait;
       expect(await refusal(clinic, SECOND_REGISTRAR, 'guess')).toBe('unauthorized');
     }
-    clinic.phone.uptime += 5 * MINUTE;
+    clinic.device.uptime += 5 * MINUTE;
     expect(await signIn(clinic)).toBeNull();
     expect(await refusal(clinic, SECOND_REGISTRAR, 'guess')).toBe('unauthorized');
     expect(await signIn(clinic)).toBeNull();
@@ -123,9 +123,9 @@ describe('wrong tries', () => {
 
   test('aren’t forgiven by a restart or by setting the clock', async () => {
     const clinic = await afterFiveGuesses();
-    clinic.phone.time += DAY;
+    clinic.device.time += DAY;
     expect(await refusal(clinic)).toBe('rate_limited');
-    clinic.phone.uptime += 10 * SECOND;
+    clinic.device.uptime += 10 * SECOND;
     await clinic.relaunch();
     expect(await signIn(clinic)).toEqual({ code: 'rate_limited', wait: 30 * SECOND });
   });
@@ -140,7 +140,7 @@ describe('wrong tries', () => {
 
 describe('the server’s answer wins', () => {
   test('a changed password is refused, and then no longer works offline', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     await changePassword(clinic, SECOND_REGISTRAR, NEW_PASSWORD);
     expect(await refusal(clinic)).toBe('unauthorized');
     cutOff(clinic);
@@ -148,7 +148,7 @@ describe('the server’s answer wins', () => {
   });
 
   test('a new password replaces the old one, and a slip forgets nothing', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     await changePassword(clinic, SECOND_REGISTRAR, NEW_PASSWORD);
     expect(await signIn(clinic, SECOND_REGISTRAR, NEW_PASSWORD)).toBeNull();
     expect(await refusal(clinic, SECOND_REGISTRAR, 'slip')).toBe('unauthorized');
@@ -158,7 +158,7 @@ describe('the server’s answer wins', () => {
   });
 
   test('"too many tries" is an answer', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     clinic.faults.set(LOGIN, async () => json(429, { error: 'Wait' }, { 'retry-after': '120' }));
     expect(await signIn(clinic)).toMatchObject({ code: 'rate_limited', wait: 2 * MINUTE });
   });
@@ -166,7 +166,7 @@ describe('the server’s answer wins', () => {
   test.each([webPage(200), webPage(302), webPage(401), webPage(403), json(500, { error: 'Down' })])(
     'a page or an error with status $status is not',
     async (reply) => {
-      const clinic = await sharedPhone();
+      const clinic = await sharedDevice();
       clinic.faults.set(LOGIN, async () => reply);
       expect(await refusal(clinic, SECOND_REGISTRAR, 'guess')).toBe('unauthorized');
       expect(await signIn(clinic)).toBeNull();
@@ -174,7 +174,7 @@ describe('the server’s answer wins', () => {
   );
 
   test('an old password used offline pauses uploads at the next connection, and takes no screen away', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     await changePassword(clinic, SECOND_REGISTRAR, NEW_PASSWORD);
     cutOff(clinic);
     await clinic.signIn(SECOND_REGISTRAR);
@@ -195,14 +195,14 @@ describe('over a slow link', () => {
   }
 
   test('a known user is in after 3 seconds, and the late answer renews her 30 days in place', async () => {
-    const clinic = await sharedPhone();
-    clinic.phone.time += 20 * DAY;
+    const clinic = await sharedDevice();
+    clinic.device.time += 20 * DAY;
     const { outcome, pass, answer } = await slowSignIn(clinic, SECOND_REGISTRAR, PASSWORD);
     await pass(3 * SECOND);
     expect(await outcome).toBeNull();
     const { signInId } = await clinic.app.sessions.current();
     answer();
-    const lastOnlineAuthAt = new Date(clinic.phone.time).toISOString();
+    const lastOnlineAuthAt = new Date(clinic.device.time).toISOString();
     await expect.poll(clinic.app.sessions.current).toMatchObject({ signInId, lastOnlineAuthAt });
   });
 
@@ -210,7 +210,7 @@ describe('over a slow link', () => {
     ['wrong_password', (clinic) => changePassword(clinic, SECOND_REGISTRAR, NEW_PASSWORD)],
     ['account_disabled', (clinic) => clinic.server.setUserEnabled(SECOND_REGISTRAR, false)],
   ])('a late refusal takes the sign-in back: %s', async (reason, officeActs) => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     await officeActs(clinic);
     const { outcome, pass, answer } = await slowSignIn(clinic, SECOND_REGISTRAR, PASSWORD);
     await pass(3 * SECOND);
@@ -221,7 +221,7 @@ describe('over a slow link', () => {
   });
 
   test('a new password that is accepted too late switches nobody, and works at the next try', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     await changePassword(clinic, SECOND_REGISTRAR, NEW_PASSWORD);
     const { outcome, pass, answer } = await slowSignIn(clinic, SECOND_REGISTRAR, NEW_PASSWORD);
     await pass(10 * SECOND);
@@ -235,7 +235,7 @@ describe('over a slow link', () => {
   });
 
   test.each([SECOND_REGISTRAR, SUPERVISOR])('an abandoned sign-in as %s switches nobody', async (email) => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     const abandoned = new AbortController();
     const { outcome, pass, answer } = await slowSignIn(clinic, email, PASSWORD, abandoned.signal);
     abandoned.abort();

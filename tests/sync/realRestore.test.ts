@@ -15,8 +15,8 @@ import { frozenServer } from '../released/frozenServer';
 import { demoRegistry, ENGINES, scratchFolder } from '../server/harness';
 import { PASSWORD, REGISTRAR } from '../support/accounts';
 import { openClinic } from '../support/clinic';
+import { Device } from '../support/device';
 import { apiOver } from '../support/link';
-import { Phone } from '../support/phone';
 import { CHEAP_PASSWORD_COST, officeOf } from '../support/server';
 
 /** A server that is stopped while the office's own tools copy its database. */
@@ -93,26 +93,26 @@ describe('what a phone uploaded before receipts existed', () => {
   const oldRecordsIn = async (server) =>
     (await server.exportPatients()).filter(({ localId }) => uploaded.includes(localId)).length;
 
-  function upgradedPhone(server) {
+  function upgradedDevice(server) {
     const file = path.join(scratchFolder(), 'patients.db');
     copyFileSync(frozenFile('device.db'), file);
-    const phone = new Phone(new Sqlite(file));
-    onTestFinished(() => void phone.database.close());
-    phone.time = time;
-    phone.secrets.set('token', keystore.token);
-    return phone.launch(apiOver((request) => request.deliver(), server));
+    const device = new Device(new Sqlite(file));
+    onTestFinished(() => void device.database.close());
+    device.time = time;
+    device.secrets.set('token', keystore.token);
+    return device.launch(apiOver((request) => request.deliver(), server));
   }
 
   test('goes again to the registry that lost it', async () => {
     const server = await frozenServer('SQLite');
     await server.db.deleteFrom('patients').execute();
-    await (await upgradedPhone(server)).uploader.run('automatic');
+    await (await upgradedDevice(server)).uploader.run('automatic');
     expect(await oldRecordsIn(server)).toBe(new Set(uploaded).size);
   });
 
   test('doesn’t go to another registry, though that has accounts with the same e-mails', async () => {
     const server = await serverOn('SQLite');
-    const app = await upgradedPhone(server);
+    const app = await upgradedDevice(server);
     expect(await app.sessions.signIn(REGISTRAR, PASSWORD)).toBeNull();
     await app.uploader.run('manual');
     expect(await oldRecordsIn(server)).toBe(0);

@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { statusNotes } from '@/components/sync/statusWords';
-import { MINUTE } from '@/lib/domain/time';
+import { MINUTE } from '@/lib/domain/time/moments';
 
 import { SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { BATCH, openClinic, patientsIn } from '../support/clinic';
@@ -114,7 +114,7 @@ describe('a restored server', () => {
     expect(await notes(clinic)).toEqual([expect.stringContaining('lost 1 record that it now refuses')]);
     await addVillage();
     expect((await clinic.sync()).end).toBe('nothing_due');
-    clinic.phone.time += 60 * MINUTE;
+    clinic.device.time += 60 * MINUTE;
     await clinic.sync();
     expect(await storedIds(clinic)).toEqual(ids.sort());
   });
@@ -240,7 +240,7 @@ describe('a check-in', () => {
     await clinic.sync();
     expect(await devices()).toMatchObject([{ deviceId, userId, appVersion: '0.0.0-test', waiting: 0 }]);
     await clinic.app.settings.setWifiOnly(true);
-    clinic.phone.setConnection({ wifi: false });
+    clinic.device.setConnection({ wifi: false });
     await upload(clinic, 3);
     expect(await devices()).toMatchObject([{ waiting: 3 }]);
     await clinic.uploadNow();

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { DAY } from '@/lib/domain/time';
+import { DAY } from '@/lib/domain/time/moments';
 
 import { REGISTRAR, SECOND_REGISTRAR } from '../support/accounts';
 import { BATCH, openClinic, patientsIn } from '../support/clinic';
@@ -22,7 +22,7 @@ test('rule 1: the reply is lost, the record is edited, and the server has one ro
   const clinic = await openClinic();
   const localId = await storedButUnacknowledged(clinic);
   const [{ serverId }] = await clinic.server.exportPatients();
-  clinic.phone.time += 1000;
+  clinic.device.time += 1000;
   await clinic.edit(localId, { pulseBpm: '92' });
   await clinic.sync();
   expect(await pulses(clinic)).toEqual([92]);
@@ -43,7 +43,7 @@ test('rule 3: an edit is newer even if the clock went back, and uploading is no 
   const localId = await storedButUnacknowledged(clinic);
   const { createdAt, updatedAt } = await clinic.record(localId);
   expect(updatedAt).toBe(createdAt);
-  clinic.phone.time -= DAY;
+  clinic.device.time -= DAY;
   await clinic.edit(localId, { pulseBpm: '92' });
   await clinic.sync();
   expect(await pulses(clinic)).toEqual([92]);
@@ -102,11 +102,11 @@ describe('rule 5', () => {
   test('a record left Uploading by a failed write is picked up by the next pass, even offline', async () => {
     const clinic = await openClinic();
     const localId = await clinic.register();
-    clinic.faults.set(BATCH, ({ deliver }) => (clinic.phone.database.pragma('query_only = ON'), deliver()));
+    clinic.faults.set(BATCH, ({ deliver }) => (clinic.device.database.pragma('query_only = ON'), deliver()));
     expect((await clinic.sync()).end).toBe('device_error');
     expect(await clinic.queueState()).toBe('device_error');
-    clinic.phone.database.pragma('query_only = OFF');
-    clinic.phone.setConnection({ connected: false });
+    clinic.device.database.pragma('query_only = OFF');
+    clinic.device.setConnection({ connected: false });
     await clinic.sync();
     expect((await clinic.upload(localId)).status).toBe('pending');
   });

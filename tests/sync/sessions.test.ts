@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { DAY, MINUTE } from '@/lib/domain/time';
+import { DAY, MINUTE } from '@/lib/domain/time/moments';
 
 import { REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { BATCH, openClinic, patientsIn } from '../support/clinic';
@@ -10,14 +10,14 @@ const rows = (clinic) => clinic.app.records.page(clinic.viewer, { search: '', st
 
 test('on day 31, offline, registration works and uploads wait for a sign-in', async () => {
   const clinic = await openClinic();
-  clinic.phone.setConnection({ connected: false });
-  clinic.phone.time += 30 * DAY;
+  clinic.device.setConnection({ connected: false });
+  clinic.device.time += 30 * DAY;
   await clinic.register();
   expect(await clinic.queueState()).toBe('offline');
-  clinic.phone.time += DAY;
+  clinic.device.time += DAY;
   await clinic.register();
   expect(await clinic.queueState()).toBe('sign_in');
-  clinic.phone.setConnection({ connected: true });
+  clinic.device.setConnection({ connected: true });
   expect((await clinic.uploadNow()).end).toBe('sign_in');
   await clinic.signIn(REGISTRAR);
   expect((await clinic.sync()).uploaded).toBe(2);
@@ -55,12 +55,12 @@ test('a late 401 for an old token doesn’t pause the new sign-in', async () => 
 test('a keystore that throws means later, and one that lost the token means sign in', async () => {
   const clinic = await openClinic();
   await clinic.register();
-  clinic.phone.keystoreLocked = true;
+  clinic.device.keystoreLocked = true;
   expect((await clinic.sync()).end).toBe('device_error');
-  clinic.phone.keystoreLocked = false;
+  clinic.device.keystoreLocked = false;
   expect((await clinic.sync()).uploaded).toBe(1);
   await clinic.register();
-  clinic.phone.secrets.clear();
+  clinic.device.secrets.clear();
   await clinic.sync();
   expect(await clinic.queueState()).toBe('sign_in');
 });
@@ -100,7 +100,7 @@ describe('signing out', () => {
     for (const givenName of ['One', 'Two']) await clinic.register({ givenName }, 'draft');
     expect(await clinic.app.sessions.signOut()).toBe(0);
     await clinic.app.sessions.checkTokens();
-    expect([await clinic.app.sessions.current(), clinic.phone.secrets.size]).toEqual([null, 0]);
+    expect([await clinic.app.sessions.current(), clinic.device.secrets.size]).toEqual([null, 0]);
     await clinic.signIn(REGISTRAR);
     expect(await rows(clinic)).toHaveLength(7);
   });
@@ -109,7 +109,7 @@ describe('signing out', () => {
 describe('the clock', () => {
   async function withServerTime(offset) {
     const clinic = await openClinic();
-    const date = new Date(clinic.phone.time + offset).toUTCString();
+    const date = new Date(clinic.device.time + offset).toUTCString();
     clinic.faults.set('/master', async ({ deliver }) => ({ ...(await deliver()), headers: { date } }));
     await clinic.app.masterSync.pull('changes');
     return clinic;
@@ -131,7 +131,7 @@ describe('the clock', () => {
     clinic.loseBatchReplies();
     await clinic.sync();
     clinic.faults.clear();
-    clinic.phone.time = Date.parse('2010-01-01T00:00:00Z');
+    clinic.device.time = Date.parse('2010-01-01T00:00:00Z');
     await clinic.relaunch();
     expect((await clinic.app.syncStatus()).clockWrong).toBe(true);
     const draft = await clinic.register({ birthDay: '1', birthMonth: '3', birthYear: '2020' }, 'draft');

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { MINUTE, SECOND } from '@/lib/domain/time';
+import { MINUTE, SECOND } from '@/lib/domain/time/moments';
 
 import { openClinic } from '../support/clinic';
 import { inventPlaces, placesCsv } from '../support/places';
@@ -11,7 +11,7 @@ async function waitingVillages(count) {
   const clinic = await openClinic();
   await clinic.server.importMaster(placesCsv('village', inventPlaces(count)));
   const villagesHeld = () =>
-    clinic.phone.database.prepare(`SELECT count(*) FROM master_items WHERE code GLOB 'P[0-9]*'`).pluck().get();
+    clinic.device.database.prepare(`SELECT count(*) FROM master_items WHERE code GLOB 'P[0-9]*'`).pluck().get();
   return { clinic, villagesHeld };
 }
 

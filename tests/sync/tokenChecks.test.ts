@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { DAY, MINUTE } from '@/lib/domain/time';
+import { DAY, MINUTE } from '@/lib/domain/time/moments';
 import { addUser, setRole } from '@/server/accounts/users';
 
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { BATCH, openClinic } from '../support/clinic';
+import { formText } from '../support/device';
 import { fakeTimers } from '../support/fakeTimers';
 import { json, webPage } from '../support/link';
-import { formText } from '../support/phone';
 import { CHEAP_PASSWORD_COST, exportText } from '../support/server';
-import { ACCOUNT, cutOff, LOGOUT, reconnect, sharedPhone, whoIsIn } from '../support/sharedPhone';
+import { ACCOUNT, cutOff, LOGOUT, reconnect, sharedDevice, whoIsIn } from '../support/sharedDevice';
 
 const tokenOf = async (clinic) => (await clinic.app.sessions.credentials()).token;
 const rows = (clinic) => clinic.app.records.page(clinic.viewer, { search: '', status: null });
@@ -41,12 +41,12 @@ describe('signing out ends the token on the server', () => {
     cutOff(clinic);
     await clinic.app.sessions.signOut();
     await clinic.relaunch();
-    clinic.phone.setConnection({ connected: true });
+    clinic.device.setConnection({ connected: true });
     for (const path of [LOGOUT, '/health']) clinic.faults.set(path, async () => webPage(404));
     await clinic.app.sessions.checkTokens();
     expect(await works(clinic, token)).toBe(true);
     await reconnect(clinic);
-    expect([await works(clinic, token), clinic.phone.secrets.size]).toEqual([false, 0]);
+    expect([await works(clinic, token), clinic.device.secrets.size]).toEqual([false, 0]);
   });
 
   test('and a backend without the call is asked once', async () => {
@@ -55,7 +55,7 @@ describe('signing out ends the token on the server', () => {
     await clinic.app.sessions.signOut();
     await clinic.app.sessions.checkTokens();
     await clinic.app.sessions.checkTokens();
-    expect([clinic.sent(LOGOUT).length, clinic.phone.secrets.size]).toEqual([1, 0]);
+    expect([clinic.sent(LOGOUT).length, clinic.device.secrets.size]).toEqual([1, 0]);
   });
 });
 
@@ -101,16 +101,16 @@ describe('a disabled account', () => {
   test.each([
     ['an upload', (clinic) => clinic.sync()],
     ['a pull', (clinic) => clinic.app.masterSync.pull('changes')],
-    ['a check after 40 days', (clinic) => ((clinic.phone.time += 40 * DAY), clinic.app.sessions.checkTokens())],
+    ['a check after 40 days', (clinic) => ((clinic.device.time += 40 * DAY), clinic.app.sessions.checkTokens())],
     ['a sign-in', (clinic) => clinic.app.sessions.signIn(REGISTRAR, PASSWORD)],
   ])('learned of by %s is signed out and forgotten, and a colleague sends its records', async (_how, learn) => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     const { userId } = clinic.viewer;
-    const { time } = clinic.phone;
+    const { time } = clinic.device;
     const localId = await clinic.register();
     await clinic.server.setUserEnabled(REGISTRAR, false);
     await learn(clinic);
-    clinic.phone.time = time;
+    clinic.device.time = time;
     await clinic.relaunch();
     expect([await whoIsIn(clinic), await clinic.app.sessions.signOutReason()]).toEqual([null, 'account_disabled']);
     expect(await clinic.upload(localId)).toMatchObject({ status: 'pending', attemptCount: 0 });
@@ -126,7 +126,7 @@ describe('a disabled account', () => {
   });
 
   test('is forgotten while a colleague is signed in, who goes on working', async () => {
-    const clinic = await sharedPhone();
+    const clinic = await sharedDevice();
     await clinic.server.setUserEnabled(SECOND_REGISTRAR, false);
     await clinic.app.sessions.checkTokens();
     expect([await whoIsIn(clinic), await clinic.app.sessions.offlineEmails()]).toEqual([REGISTRAR, [REGISTRAR]]);
@@ -181,7 +181,7 @@ test.each([
 });
 
 test('an account that comes back under a new ID has its records, drafts, typing and site again', async () => {
-  const clinic = await sharedPhone();
+  const clinic = await sharedDevice();
   const { settings, forms, records } = clinic.app;
   await settings.chooseSite(clinic.viewer.userId, clinic.siteId);
   const failed = await clinic.register({ givenName: 'Failed' });

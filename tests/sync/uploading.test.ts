@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { MINUTE, SECOND } from '@/lib/domain/time';
+import { MINUTE, SECOND } from '@/lib/domain/time/moments';
 
 import { BATCH, openClinic, patientsIn } from '../support/clinic';
 import { fakeTimers } from '../support/fakeTimers';
@@ -110,13 +110,13 @@ describe('retries', () => {
     clinic.faults.set(BATCH, serverError);
     await clinic.sync();
     for (const minutes of [1, 5, 15, 60, 60, 60, 60, 60, 60]) {
-      clinic.phone.time += minutes * MINUTE - 1;
+      clinic.device.time += minutes * MINUTE - 1;
       expect((await clinic.sync()).end).toBe('nothing_due');
-      clinic.phone.time += 1;
+      clinic.device.time += 1;
       expect((await clinic.sync()).failed).toBe(1);
     }
     clinic.faults.clear();
-    clinic.phone.time += 600 * MINUTE;
+    clinic.device.time += 600 * MINUTE;
     expect((await clinic.sync()).end).toBe('nothing_due');
     expect((await clinic.upload(localId)).attemptCount).toBe(10);
     expect(await clinic.queueState()).toBe('stalled');
@@ -145,9 +145,9 @@ describe('retries', () => {
     await clinic.sync();
     clinic.faults.clear();
     expect(await clinic.upload(localId)).toMatchObject({ status: 'pending', attemptCount: 0 });
-    clinic.phone.time += minutes * MINUTE - 1;
+    clinic.device.time += minutes * MINUTE - 1;
     expect((await clinic.sync()).end).toBe('server_busy');
-    clinic.phone.time += 1;
+    clinic.device.time += 1;
     expect((await clinic.sync()).uploaded).toBe(1);
   });
 });
@@ -190,7 +190,7 @@ test('Wi-Fi-only is off at first, stops a pass when Wi-Fi goes, and doesn’t bi
   expect(await clinic.app.settings.wifiOnly()).toBe(false);
   await clinic.app.settings.setWifiOnly(true);
   await clinic.registerMany(21);
-  clinic.faults.set(BATCH, ({ deliver }) => (clinic.phone.setConnection({ wifi: false }), deliver()));
+  clinic.faults.set(BATCH, ({ deliver }) => (clinic.device.setConnection({ wifi: false }), deliver()));
   expect(await clinic.sync()).toEqual({ end: 'needs_wifi', uploaded: 20, failed: 0 });
   expect(await clinic.queueState()).toBe('needs_wifi');
   expect((await clinic.uploadNow()).uploaded).toBe(1);
@@ -222,7 +222,7 @@ test('launch, a network change, the end of a hold, sign-in and the timer each st
   }
   async function submitted() {
     const localId = await clinic.register();
-    clinic.phone.time += 30 * SECOND;
+    clinic.device.time += 30 * SECOND;
     return localId;
   }
   async function stuck() {
@@ -234,19 +234,19 @@ test('launch, a network change, the end of a hold, sign-in and the timer each st
   await submitted();
   await expectUploadAfter(() => onTestFinished(clinic.app.startAutoSync()));
 
-  clinic.phone.setConnection({ connected: false });
+  clinic.device.setConnection({ connected: false });
   await stuck();
-  await expectUploadAfter(() => clinic.phone.setConnection({ connected: true }));
+  await expectUploadAfter(() => clinic.device.setConnection({ connected: true }));
 
-  clinic.phone.setConnection({ connected: false });
+  clinic.device.setConnection({ connected: false });
   const editor = await clinic.openEdit(await stuck());
-  clinic.phone.setConnection({ connected: true });
+  clinic.device.setConnection({ connected: true });
   await clinic.sync();
   await expectUploadAfter(() => editor.discard());
 
   clinic.faults.set(BATCH, serverError);
   await stuck();
-  clinic.phone.time += MINUTE;
+  clinic.device.time += MINUTE;
   await expectUploadAfter(() => wait(30 * SECOND));
 
   await clinic.server.revokeTokens();

@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 
 import { listsLine, statusLine, statusNotes, uploadOutcome } from '@/components/sync/statusWords';
 import { failureMessage } from '@/constants/strings/sync';
-import { rejectedFields } from '@/lib/domain/rejection';
-import { DAY } from '@/lib/domain/time';
+import { rejectedFields } from '@/lib/domain/queue/rejection';
+import { DAY } from '@/lib/domain/time/moments';
 
 import { SECOND_REGISTRAR } from '../support/accounts';
 import { BATCH, openClinic } from '../support/clinic';
@@ -29,7 +29,7 @@ describe('the banner', () => {
     await clinic.registerMany(2);
     await clinic.register({}, 'draft');
     await clinic.signIn(SECOND_REGISTRAR);
-    clinic.phone.setConnection({ connected: false });
+    clinic.device.setConnection({ connected: false });
     expect(await line(clinic)).toBe('Offline · 2 pending (a colleague’s)');
     await clinic.register();
     expect(await line(clinic)).toBe('Offline · 3 pending (2 a colleague’s)');
@@ -52,7 +52,7 @@ describe('the banner', () => {
   test('after 28 days says how long a record has waited, and that the sign-in ends in 2', async () => {
     const clinic = await openClinic();
     await clinic.register();
-    clinic.phone.time += 28 * DAY;
+    clinic.device.time += 28 * DAY;
     await clinic.relaunch();
     expect(await notes(clinic)).toEqual([
       'A record has waited 28 days to upload.',
@@ -110,7 +110,7 @@ describe('"Upload now"', () => {
     const result = await clinic.uploadNow();
     expect(await outcome(clinic, result)).toEqual({ allSent: false, message });
     clinic.faults.clear();
-    clinic.phone.time += 60_000;
+    clinic.device.time += 60_000;
     await clinic.sync();
     expect(await outcome(clinic, result)).toEqual({ allSent: true, message: 'Nothing is waiting to upload.' });
   });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
-import { firstControlCharacter } from '../text';
+import { firstControlCharacter } from '../text/tidy';
 
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 

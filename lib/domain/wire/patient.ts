@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { valueProblems } from '../fieldRules';
+import { valueProblems } from '../form/fieldRules';
 import {
   ALL_FIELDS,
   byField,
@@ -13,7 +13,7 @@ import {
   type FieldValues,
   type Measurements,
   type PatientDetails,
-} from '../fields';
+} from '../form/fields';
 import { optional, reference, timestampSchema } from './common';
 
 export const localIdSchema = z.guid();

@@ -57,6 +57,8 @@ export const batchReplySchema = receiptReplySchema.extend({
 export type BatchReply = z.infer<typeof batchReplySchema>;
 
 export const withdrawnIdsSchema = z.array(localIdSchema).max(LIMITS.batchSize);
+/** The `personId` of each withdrawn record that other visits are joined through, by its `localId`. */
+export const withdrawnLinksSchema = z.record(localIdSchema, localIdSchema).optional();
 export const withdrawalReplySchema = receiptReplySchema.extend({ localIds: withdrawnIdsSchema });
 export type WithdrawalReply = z.infer<typeof withdrawalReplySchema>;
 

@@ -1,4 +1,4 @@
-import type { KnownAccount, SignOutReason, StaffSession } from '@/lib/domain/session';
+import type { KnownAccount, SignOutReason, StaffSession } from '@/lib/domain/accounts/session';
 
 export interface AccountValues {
   session: StaffSession;

@@ -1,4 +1,4 @@
-import type { Viewer } from '@/lib/domain/session';
+import type { Viewer } from '@/lib/domain/accounts/session';
 
 /** What damage can cost besides whole records. */
 export type LostPart = 'records' | 'history' | 'typing' | 'deletions' | 'lists' | 'settings';

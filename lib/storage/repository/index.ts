@@ -1,4 +1,5 @@
 import type { DamageRepository } from './damage';
+import type { LinkRepository } from './links';
 import type { MasterRepository } from './master';
 import type { MatchingRepository } from './matching';
 import type { OverviewRepository } from './overview';
@@ -12,6 +13,7 @@ import type { ValueRepository } from './values';
 /** Everything stored on the device. It holds no rules but one: who may see which records. */
 export interface Repository {
   patients: PatientRepository;
+  links: LinkRepository;
   matching: MatchingRepository;
   overview: OverviewRepository;
   queue: QueueRepository;

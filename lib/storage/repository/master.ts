@@ -1,7 +1,7 @@
 import type { ListType } from '@/data/fields';
-import type { KeyMatch } from '@/lib/domain/listSearch';
-import type { Timestamp } from '@/lib/domain/time';
-import type { Failure } from '@/lib/domain/uploadState';
+import type { Failure } from '@/lib/domain/queue/uploadState';
+import type { KeyMatch } from '@/lib/domain/search/listSearch';
+import type { Timestamp } from '@/lib/domain/time/moments';
 import type { MasterItem, Site } from '@/lib/domain/wire/master';
 
 export interface MasterRepository {

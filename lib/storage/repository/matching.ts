@@ -1,5 +1,5 @@
-import type { Census, Registration } from '@/lib/domain/duplicates';
-import type { Identity } from '@/lib/domain/identity';
+import type { Census, Registration } from '@/lib/domain/matching/duplicates';
+import type { Identity } from '@/lib/domain/matching/identity';
 
 /** How many records are read under one key on each side of the birth date. */
 export const NEAREST_PER_KEY = 6;

@@ -1,7 +1,7 @@
-import type { Patient } from '@/lib/domain/patient';
-import type { Viewer } from '@/lib/domain/session';
-import type { Timestamp } from '@/lib/domain/time';
-import type { Status } from '@/lib/domain/uploadState';
+import type { Viewer } from '@/lib/domain/accounts/session';
+import type { Patient } from '@/lib/domain/people/patient';
+import type { Status } from '@/lib/domain/queue/uploadState';
+import type { Timestamp } from '@/lib/domain/time/moments';
 
 /** From `from`, and before `to`. */
 export interface TimeSpan {

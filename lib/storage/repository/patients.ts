@@ -1,7 +1,7 @@
-import type { Patient, PatientSummary, Sequenced, StatusEvent } from '@/lib/domain/patient';
-import type { SearchTerm } from '@/lib/domain/search';
-import type { Viewer } from '@/lib/domain/session';
-import type { Status } from '@/lib/domain/uploadState';
+import type { Viewer } from '@/lib/domain/accounts/session';
+import type { Patient, PatientSummary, Sequenced, StatusEvent } from '@/lib/domain/people/patient';
+import type { Status } from '@/lib/domain/queue/uploadState';
+import type { SearchTerm } from '@/lib/domain/search/search';
 
 export interface PageQuery {
   terms: SearchTerm[];

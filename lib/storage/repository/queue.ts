@@ -1,8 +1,8 @@
-import type { AddedField } from '@/lib/domain/addedFields';
-import type { ClockReading, ClockWatch } from '@/lib/domain/clockCheck';
-import type { Patient, Sequenced } from '@/lib/domain/patient';
-import type { Timestamp } from '@/lib/domain/time';
-import type { Status, UploadState } from '@/lib/domain/uploadState';
+import type { Patient, Sequenced } from '@/lib/domain/people/patient';
+import type { Status, UploadState } from '@/lib/domain/queue/uploadState';
+import type { ClockReading, ClockWatch } from '@/lib/domain/time/clockCheck';
+import type { Timestamp } from '@/lib/domain/time/moments';
+import type { AddedField } from '@/lib/domain/wire/addedFields';
 import type { Registry } from '@/lib/domain/wire/uploads';
 
 export interface QueueEntry {
@@ -21,15 +21,15 @@ export interface WaitingQuery {
 
 export interface DueQuery extends WaitingQuery {
   excluding: string[];
-  /** Whether to take Pending records that are still in their time to mend. */
-  mending: boolean;
+  /** Whether to take Pending records that are still in their grace period. */
+  takesInGrace: boolean;
 }
 
 export type QueueCounts = Record<Status, number> & {
   /** The Failed records that have no retry time. */
   stalled: number;
-  /** The Pending records that are still in their time to mend. */
-  mending: number;
+  /** The Pending records that are still in their grace period. */
+  inGrace: number;
 };
 
 export const NO_COUNTS: QueueCounts = {
@@ -39,7 +39,7 @@ export const NO_COUNTS: QueueCounts = {
   failed: 0,
   uploaded: 0,
   stalled: 0,
-  mending: 0,
+  inGrace: 0,
 };
 
 export interface QueueDelays {
@@ -58,8 +58,8 @@ export interface QueueRepository {
   waiting(query: DueQuery): Promise<Sequenced<Patient>[]>;
   countWaiting(query: DueQuery): Promise<number>;
   uploading(): Promise<QueueEntry[]>;
-  /** Pending records whose time to mend ends by `from`, or after `to`. */
-  mended(span: { from: number; to: number }): Promise<QueueEntry[]>;
+  /** Pending records whose grace period ends by `from`, or after `to`. */
+  pastGrace(span: { from: number; to: number }): Promise<QueueEntry[]>;
   entries(localIds: string[]): Promise<QueueEntry[]>;
   update(entries: QueueEntry[]): Promise<void>;
   counts(): Promise<QueueCounts>;

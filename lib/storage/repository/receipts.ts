@@ -1,4 +1,4 @@
-import type { Patient, Sequenced } from '@/lib/domain/patient';
+import type { Patient, Sequenced } from '@/lib/domain/people/patient';
 
 import type { WaitingQuery } from './queue';
 

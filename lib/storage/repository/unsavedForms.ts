@@ -1,4 +1,4 @@
-import type { Timestamp } from '@/lib/domain/time';
+import type { Timestamp } from '@/lib/domain/time/moments';
 
 export interface UnsavedFormRow {
   userId: string;

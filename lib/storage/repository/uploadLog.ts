@@ -1,5 +1,5 @@
-import type { Timestamp } from '@/lib/domain/time';
-import type { Failure } from '@/lib/domain/uploadState';
+import type { Failure } from '@/lib/domain/queue/uploadState';
+import type { Timestamp } from '@/lib/domain/time/moments';
 
 export interface UploadLogEntry {
   at: Timestamp;

@@ -1,20 +1,18 @@
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, isNull, or, sql, type SQL } from 'drizzle-orm';
 
-import { ownerShownTo, type Viewer } from '@/lib/domain/session';
+import type { Viewer } from '@/lib/domain/accounts/session';
 
 import type { Announce } from '../change';
 import type { DamageRepository } from '../repository/damage';
 import type { Database } from './connection';
+import { shownTo } from './ownerFilter';
 import { losses } from './schema/damage';
 import { patients } from './schema/patients';
 
 // A repair leaves a draft with no text, and any save replaces that.
 const NEEDS_REPAIR = sql`draft_text = ''`;
 
-function shownTo(viewer: Viewer, createdBy: typeof losses.createdBy | typeof patients.createdBy): SQL | undefined {
-  const owner = ownerShownTo(viewer);
-  return owner === null ? undefined : or(eq(createdBy, owner), isNull(createdBy));
-}
+const lossesShownTo = (viewer: Viewer): SQL | undefined => or(shownTo(viewer), isNull(losses.createdBy));
 
 export function sqliteDamage(db: Database, announce: Announce): DamageRepository {
   return {
@@ -26,7 +24,7 @@ export function sqliteDamage(db: Database, announce: Announce): DamageRepository
     },
 
     async report(viewer) {
-      const rows = await db.select().from(losses).where(shownTo(viewer, losses.createdBy));
+      const rows = await db.select().from(losses).where(lossesShownTo(viewer));
       return {
         lost: rows
           .filter(({ part }) => part === null)
@@ -35,12 +33,12 @@ export function sqliteDamage(db: Database, announce: Announce): DamageRepository
         toRepair: await db
           .select({ localId: patients.localId, givenName: patients.givenName, familyName: patients.familyName })
           .from(patients)
-          .where(and(NEEDS_REPAIR, shownTo(viewer, patients.createdBy))),
+          .where(and(NEEDS_REPAIR, shownTo(viewer))),
       };
     },
 
     async dismiss(viewer) {
-      await db.delete(losses).where(shownTo(viewer, losses.createdBy));
+      await db.delete(losses).where(lossesShownTo(viewer));
       announce({ topic: 'damage' });
     },
   };

@@ -1,6 +1,6 @@
 import { and, asc, between, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 
-import { listKey, type KeyMatch } from '@/lib/domain/listSearch';
+import { listKey, type KeyMatch } from '@/lib/domain/search/listSearch';
 
 import type { Announce } from '../change';
 import type { MasterRepository } from '../repository/master';

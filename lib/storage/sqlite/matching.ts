@@ -1,6 +1,6 @@
 import { desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 
-import { matchKeysOf } from '@/lib/domain/identity';
+import { matchKeysOf } from '@/lib/domain/matching/identity';
 
 import { NEAREST_PER_KEY, type MatchingRepository } from '../repository/matching';
 import type { Database } from './connection';

@@ -1,18 +1,11 @@
 import { and, count, eq, gte, lt, ne, or, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-
-import { ownerShownTo, type Viewer } from '@/lib/domain/session';
 
 import type { OverviewRepository, TimeSpan } from '../repository/overview';
 import type { Database } from './connection';
+import { shownTo } from './ownerFilter';
 import { selectPatients } from './patientRows';
-import { ownerCounts } from './schema/overview';
 import { patients } from './schema/patients';
-
-function shownTo(viewer: Viewer, createdBy: SQLiteColumn = patients.createdBy): SQL | undefined {
-  const owner = ownerShownTo(viewer);
-  return owner === null ? undefined : eq(createdBy, owner);
-}
+import { statusCounts } from './schema/queue';
 
 function createdIn({ from, to }: TimeSpan): SQL | undefined {
   return and(gte(patients.createdAt, from), lt(patients.createdAt, to));
@@ -22,7 +15,7 @@ export function sqliteOverview(db: Database): OverviewRepository {
   return {
     async counts(viewer) {
       const counts = { draft: 0, pending: 0, uploading: 0, failed: 0, uploaded: 0 };
-      const rows = await db.select().from(ownerCounts).where(shownTo(viewer, ownerCounts.createdBy));
+      const rows = await db.select().from(statusCounts).where(shownTo(viewer));
       for (const { status, total } of rows) counts[status] += total;
       return counts;
     },

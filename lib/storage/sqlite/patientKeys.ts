@@ -2,10 +2,10 @@
 // search_grams, name_variants, match_keys and trait_counts.
 import { eq, gt, sql, type SQL } from 'drizzle-orm';
 
-import { parseStoredForm } from '@/lib/domain/formText';
-import { identityOf, matchKeysOf, spellingsIn, traitsOf, type Identity } from '@/lib/domain/identity';
-import { variantsOf } from '@/lib/domain/nearSearch';
-import { searchKeysOf, type Searchable } from '@/lib/domain/search';
+import { parseStoredForm } from '@/lib/domain/form/formText';
+import { identityOf, matchKeysOf, spellingsIn, traitsOf, type Identity } from '@/lib/domain/matching/identity';
+import { variantsOf } from '@/lib/domain/search/nearSearch';
+import { searchKeysOf, type Searchable } from '@/lib/domain/search/search';
 
 import type { Database } from './connection';
 import { each } from './each';

@@ -1,9 +1,9 @@
 import { asc, eq, sql, type SQL } from 'drizzle-orm';
 
-import type { Birth } from '@/lib/domain/age';
-import { byField, DETAIL_FIELDS, type DetailName } from '@/lib/domain/fields';
-import { formTextOf, parseStoredForm } from '@/lib/domain/formText';
-import type { Patient, Sequenced } from '@/lib/domain/patient';
+import { byField, DETAIL_FIELDS, type DetailName } from '@/lib/domain/form/fields';
+import { formTextOf, parseStoredForm } from '@/lib/domain/form/formText';
+import type { Birth } from '@/lib/domain/people/age';
+import type { Patient, Sequenced } from '@/lib/domain/people/patient';
 
 import { StoreError } from '../storeError';
 import type { Database } from './connection';
@@ -27,6 +27,7 @@ export const uploadColumns = {
   attemptCount: patients.attemptCount,
   lastError: patients.lastError,
   retryAt: patients.retryAt,
+  graceEndsAt: patients.graceEndsAt,
   claim: patients.claim,
   everClaimed: patients.everClaimed,
   serverId: patients.serverId,

@@ -1,11 +1,10 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-
-import { ownerShownTo, type Viewer } from '@/lib/domain/session';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Announce } from '../change';
 import type { PatientRepository } from '../repository/patients';
 import type { Database } from './connection';
 import { each } from './each';
+import { shownTo } from './ownerFilter';
 import { addKeys, hasSameKeys, keyColumnsOf, keyedRow, removeKeys } from './patientKeys';
 import { selectPatients } from './patientRows';
 import { patients, statusEvents, vitalSigns } from './schema/patients';
@@ -13,24 +12,19 @@ import { exactPage, nearRecords } from './search';
 import { changeOwnerInSearchIndex } from './searchIndex';
 import { selectSummaries } from './summaries';
 
-function visibleTo(viewer: Viewer): SQL | undefined {
-  const owner = ownerShownTo(viewer);
-  return owner === null ? undefined : eq(patients.createdBy, owner);
-}
-
 export function sqlitePatients(db: Database, announce: Announce): PatientRepository {
   return {
     async get(viewer, localId) {
-      const [row] = await selectPatients(db, and(eq(patients.localId, localId), visibleTo(viewer)));
+      const [row] = await selectPatients(db, and(eq(patients.localId, localId), shownTo(viewer)));
       if (!row) return null;
       const { seq: _seq, ...patient } = row;
       return patient;
     },
 
-    page: (viewer, query) => selectSummaries(db, exactPage(ownerShownTo(viewer), query)),
+    page: (viewer, query) => selectSummaries(db, exactPage(viewer, query)),
 
     async near(viewer, query) {
-      const bestFirst = await nearRecords(db, ownerShownTo(viewer), query);
+      const bestFirst = await nearRecords(db, viewer, query);
       if (bestFirst.length === 0) return [];
       const rows = await selectSummaries(db, sql`SELECT value FROM ${each(bestFirst)}`);
       return rows.sort((a, b) => bestFirst.indexOf(a.seq) - bestFirst.indexOf(b.seq));
@@ -41,7 +35,7 @@ export function sqlitePatients(db: Database, announce: Announce): PatientReposit
         .select(getTableColumns(statusEvents))
         .from(statusEvents)
         .innerJoin(patients, eq(patients.localId, statusEvents.patientLocalId))
-        .where(and(eq(patients.localId, localId), visibleTo(viewer)))
+        .where(and(eq(patients.localId, localId), shownTo(viewer)))
         .orderBy(sql`status_events.seq`),
 
     async save({ details, vitals, birth, upload, draftText, ...rest }) {

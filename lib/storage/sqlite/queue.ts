@@ -1,7 +1,7 @@
 import { eq, inArray, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
 
-import type { AddedField } from '@/lib/domain/addedFields';
-import { isVitalName } from '@/lib/domain/fields';
+import { isVitalName } from '@/lib/domain/form/fields';
+import type { AddedField } from '@/lib/domain/wire/addedFields';
 
 import type { Announce } from '../change';
 import { NO_COUNTS, type DueQuery, type QueueDelays, type QueueEntry, type QueueRepository } from '../repository/queue';
@@ -12,8 +12,8 @@ import { statusCounts } from './schema/queue';
 
 const QUEUED = sql`status IN ('pending', 'uploading', 'failed')`;
 
-export function isRetryDue(retryAt: Column, { from, to }: { from: number; to: number }): SQL {
-  return sql`(${retryAt} <= ${from} OR ${retryAt} > ${to})`;
+export function isDue(at: Column, { from, to }: { from: number; to: number }): SQL {
+  return sql`(${at} <= ${from} OR ${at} > ${to})`;
 }
 
 export function hasValueIn(fields: AddedField[]): SQL {
@@ -25,12 +25,12 @@ export function hasValueIn(fields: AddedField[]): SQL {
   return sql`(${sql.join([sql`0`, ...tests], sql` OR `)})`;
 }
 
-function dueSeqs({ afterSeq, excluding, backingOff, mending, dropped, limit }: DueQuery): SQL {
+function dueSeqs({ afterSeq, excluding, backingOff, takesInGrace, dropped, limit }: DueQuery): SQL {
   const free = sql`seq > ${afterSeq} AND ${notInArray(patients.localId, excluding)} AND NOT ${hasValueIn(dropped)}`;
-  const mended = mending ? sql`1` : sql`retry_at IS NULL`;
-  const due = backingOff ? isRetryDue(patients.retryAt, backingOff) : sql`1`;
+  const ready = takesInGrace ? sql`1` : sql`grace_ends_at IS NULL`;
+  const due = backingOff ? isDue(patients.retryAt, backingOff) : sql`1`;
   return sql`(
-    SELECT seq FROM patients WHERE status = 'pending' AND ${mended} AND ${free}
+    SELECT seq FROM patients WHERE status = 'pending' AND ${ready} AND ${free}
     UNION ALL
     SELECT seq FROM patients INDEXED BY patients_failed WHERE status = 'failed' AND ${due} AND ${free}
     ORDER BY seq LIMIT ${limit})`;
@@ -45,10 +45,10 @@ export function sqliteQueue(db: Database, announce: Announce): QueueRepository {
 
     countWaiting: (query) => db.$count(dueSeqs(query)),
 
-    mended: (span) =>
+    pastGrace: (span) =>
       entriesWhere(sql`seq IN (
-        SELECT seq FROM patients INDEXED BY patients_by_retry
-        WHERE status = 'pending' AND retry_at IS NOT NULL AND ${isRetryDue(patients.retryAt, span)})`),
+        SELECT seq FROM patients INDEXED BY patients_in_grace
+        WHERE grace_ends_at IS NOT NULL AND ${isDue(patients.graceEndsAt, span)})`),
 
     uploading: () => entriesWhere(eq(patients.status, 'uploading')),
 
@@ -67,10 +67,10 @@ export function sqliteQueue(db: Database, announce: Announce): QueueRepository {
 
     async counts() {
       const counts = { ...NO_COUNTS };
-      for (const { status, hasRetry, total } of await db.select().from(statusCounts)) {
+      for (const { status, hasTimer, total } of await db.select().from(statusCounts)) {
         counts[status] += total;
-        if (status === 'failed' && !hasRetry) counts.stalled = total;
-        if (status === 'pending' && hasRetry) counts.mending = total;
+        if (status === 'failed' && !hasTimer) counts.stalled += total;
+        if (status === 'pending' && hasTimer) counts.inGrace += total;
       }
       return counts;
     },

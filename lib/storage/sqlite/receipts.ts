@@ -4,7 +4,7 @@ import type { Announce } from '../change';
 import type { ReceiptCounts, ReceiptRepository } from '../repository/receipts';
 import type { Database } from './connection';
 import { selectPatients } from './patientRows';
-import { hasValueIn, isRetryDue } from './queue';
+import { hasValueIn, isDue } from './queue';
 import { patients } from './schema/patients';
 import { receipts } from './schema/queue';
 import { sqliteWithdrawals } from './withdrawals';
@@ -65,7 +65,7 @@ export function sqliteReceipts(db: Database, announce: Announce): ReceiptReposit
     oweAll: (registryId) => owe(registryId),
 
     async owed(registryId, { afterSeq, backingOff, dropped, limit }) {
-      const due = backingOff ? or(isNull(receipts.retryAt), isRetryDue(receipts.retryAt, backingOff)) : undefined;
+      const due = backingOff ? or(isNull(receipts.retryAt), isDue(receipts.retryAt, backingOff)) : undefined;
       const rows = await db
         .select({ seq: patients.seq, attemptCount: receipts.attemptCount })
         .from(receipts)

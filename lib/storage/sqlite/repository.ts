@@ -2,6 +2,7 @@ import type { Announce } from '../change';
 import type { Repository } from '../repository';
 import type { Database } from './connection';
 import { sqliteDamage } from './damage';
+import { sqliteLinks } from './links';
 import { sqliteMaster } from './master';
 import { sqliteMatching } from './matching';
 import { sqliteOverview } from './overview';
@@ -16,6 +17,7 @@ import { sqliteWithdrawals } from './withdrawals';
 export function sqliteRepository(db: Database, announce: Announce): Repository {
   return {
     patients: sqlitePatients(db, announce),
+    links: sqliteLinks(db),
     matching: sqliteMatching(db),
     overview: sqliteOverview(db),
     queue: sqliteQueue(db, announce),

@@ -1,13 +1,15 @@
 // The queries behind the list and its search. Each gives records' `seq`.
 import { and, or, sql, type SQL } from 'drizzle-orm';
 
-import { respell, variantsSought } from '@/lib/domain/nearSearch';
-import { parseSearch, type SearchTerm } from '@/lib/domain/search';
-import type { Status } from '@/lib/domain/uploadState';
+import { ownerShownTo, type Viewer } from '@/lib/domain/accounts/session';
+import type { Status } from '@/lib/domain/queue/uploadState';
+import { respell, variantsSought } from '@/lib/domain/search/nearSearch';
+import { parseSearch, type SearchTerm } from '@/lib/domain/search/search';
 
 import type { NearQuery, PageQuery } from '../repository/patients';
 import type { Database } from './connection';
 import { each } from './each';
+import { shownTo } from './ownerFilter';
 import { gramsOfTerms, ownerGram, recentBlocksWith, recordsWithGrams, wordGram } from './searchIndex';
 
 /** Each gram costs a look-up in every block, and after the first few it rules out little. */
@@ -27,32 +29,34 @@ function matches({ needles, word, idPrefix }: SearchTerm): SQL | undefined {
   );
 }
 
-function allOf(owner: string | null, status: Status | null, conditions: (SQL | undefined)[]): SQL {
-  const ofOwner = owner === null ? undefined : sql`created_by = ${owner}`;
-  return and(ofOwner, status ? sql`status = ${status}` : undefined, ...conditions) ?? sql`true`;
+function allOf(viewer: Viewer, status: Status | null, conditions: (SQL | undefined)[]): SQL {
+  return and(shownTo(viewer), status ? sql`status = ${status}` : undefined, ...conditions) ?? sql`true`;
 }
 
-const gramsOfOwner = (owner: string | null): string[] => (owner === null ? [] : [ownerGram(owner)]);
+function gramsOfOwner(viewer: Viewer): string[] {
+  const owner = ownerShownTo(viewer);
+  return owner === null ? [] : [ownerGram(owner)];
+}
 
 const listedBy = (status: Status | null): string =>
   `patients INDEXED BY ${status ? 'patients_listed_by_status' : 'patients_listed'}`;
 
 /** A page found without the search index, by reading the list's own index from the newest record down. */
-export function scannedPage(owner: string | null, { terms, status, before, limit, localIds }: PageQuery): SQL {
+export function scannedPage(viewer: Viewer, { terms, status, before, limit, localIds }: PageQuery): SQL {
   const chosen = localIds && sql`seq IN (SELECT seq FROM ${each(localIds)} CROSS JOIN patients ON local_id = value)`;
   return sql`
     SELECT seq FROM ${sql.raw(listedBy(status))}
-    WHERE seq < ${before ?? NO_END} AND ${allOf(owner, status, [chosen, ...terms.map(matches)])}
+    WHERE seq < ${before ?? NO_END} AND ${allOf(viewer, status, [chosen, ...terms.map(matches)])}
     ORDER BY seq DESC ${limitTo(limit)}`;
 }
 
-export function exactPage(owner: string | null, query: PageQuery): SQL {
+export function exactPage(viewer: Viewer, query: PageQuery): SQL {
   const { terms, status, before, limit, localIds } = query;
-  const grams = [...gramsOfOwner(owner), ...gramsOfTerms(terms)].slice(0, MOST_GRAMS_TRIED);
+  const grams = [...gramsOfOwner(viewer), ...gramsOfTerms(terms)].slice(0, MOST_GRAMS_TRIED);
   // Only uploaded records pile up. Under the other chips there are so few that reading them all is quicker.
   const few = localIds !== undefined || (status !== null && status !== 'uploaded');
-  if (grams.length === 0 || few) return scannedPage(owner, query);
-  const condition = allOf(owner, status, terms.map(matches));
+  if (grams.length === 0 || few) return scannedPage(viewer, query);
+  const condition = allOf(viewer, status, terms.map(matches));
   const bound = grams.map((gram) => sql`${gram}`);
   return sql`${recordsWithGrams(bound, listedBy(status), condition, before ?? NO_END)} ${limitTo(limit)}`;
 }
@@ -72,7 +76,7 @@ async function spreadsFor(db: Database, terms: SearchTerm[]): Promise<Spread[]> 
 /** Best first. */
 export async function nearRecords(
   db: Database,
-  owner: string | null,
+  viewer: Viewer,
   { search, status, limit }: NearQuery,
 ): Promise<number[]> {
   const terms = parseSearch(search);
@@ -93,7 +97,7 @@ export async function nearRecords(
     const asTyped = rarestFirst(termGrams.flatMap((grams, at) => (words[at] === null ? grams : [])));
     return {
       kept: words.reduce((bits, word, at) => (word === null ? bits | (1 << at) : bits), 0),
-      grams: [...rarestFirst([...swapped, ...asTyped.slice(0, 1)]), ...gramsOfOwner(owner)],
+      grams: [...rarestFirst([...swapped, ...asTyped.slice(0, 1)]), ...gramsOfOwner(viewer)],
     };
   });
   const gramColumns = Array.from(
@@ -102,7 +106,7 @@ export async function nearRecords(
   );
   const table = tries.map(({ kept, grams }) => [kept, ...gramColumns.map((_, at) => grams[at % grams.length])]);
   const columns = ['kept', ...gramColumns].map((name, at) => `value ->> ${at} AS ${name}`);
-  const condition = allOf(owner, status, [
+  const condition = allOf(viewer, status, [
     ...terms.map((term, at) => or(sql.raw(`NOT kept & ${1 << at}`), matches(term))),
     sql`NOT (${and(...terms.map(matches))})`,
   ]);

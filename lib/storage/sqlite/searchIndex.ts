@@ -2,9 +2,9 @@
 // record. A search ANDs a few of those words for each block, and reads only the records left.
 import { sql, type SQL } from 'drizzle-orm';
 
-import { spellingsIn } from '@/lib/domain/identity';
-import { shortId } from '@/lib/domain/patient';
-import type { SearchKeys, SearchTerm } from '@/lib/domain/search';
+import { spellingsIn } from '@/lib/domain/matching/identity';
+import { shortId } from '@/lib/domain/people/patient';
+import type { SearchKeys, SearchTerm } from '@/lib/domain/search/search';
 
 import type { Database } from './connection';
 import { each } from './each';

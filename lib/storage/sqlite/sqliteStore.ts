@@ -8,7 +8,7 @@ import { numberInUse, openedOnDemand, type DatabaseFolder } from './files';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 import { copyFile } from './repair/copyFile';
-import { mendRows } from './repair/mendRows';
+import { repairRows } from './repair/repairRows';
 import { tryRead } from './repair/tryRead';
 import { sqliteRepository } from './repository';
 
@@ -71,7 +71,7 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
     // What failed may have been one bad read, which SQLCipher never forgets.
     await file.close();
     const sound = (await tryRead(file, 'PRAGMA integrity_check(1)'))?.[0]?.[0] === 'ok';
-    if (sound) return mendRows(file);
+    if (sound) return repairRows(file);
     changes.emit({ topic: 'repairing', underWay: true });
     await replaceFile().finally(() => changes.emit({ topic: 'repairing', underWay: false }));
   }

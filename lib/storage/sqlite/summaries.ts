@@ -1,9 +1,9 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
-import { VITAL_NAMES, type Measurements } from '@/lib/domain/fields';
-import { parseStoredForm } from '@/lib/domain/formText';
-import { countFlags, type PatientSummary, type Sequenced } from '@/lib/domain/patient';
+import { VITAL_NAMES, type Measurements } from '@/lib/domain/form/fields';
+import { parseStoredForm } from '@/lib/domain/form/formText';
+import { countFlags, type PatientSummary, type Sequenced } from '@/lib/domain/people/patient';
 
 import { StoreError } from '../storeError';
 import type { Database, SqlValue } from './connection';

@@ -1,4 +1,4 @@
-import type { Timestamp } from '@/lib/domain/time';
+import type { Timestamp } from '@/lib/domain/time/moments';
 import type { Role } from '@/lib/domain/wire/accounts';
 
 import type { Bit } from './bit';

@@ -1,5 +1,5 @@
 import type { ListType } from '@/data/fields';
-import type { Timestamp } from '@/lib/domain/time';
+import type { Timestamp } from '@/lib/domain/time/moments';
 
 import type { Bit } from './bit';
 

@@ -1,5 +1,5 @@
-import type { Measurements } from '@/lib/domain/fields';
-import type { Timestamp } from '@/lib/domain/time';
+import type { Measurements } from '@/lib/domain/form/fields';
+import type { Timestamp } from '@/lib/domain/time/moments';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 
 import type { DeviceRow } from './devices';

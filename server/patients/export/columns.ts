@@ -1,4 +1,4 @@
-import { ALL_FIELDS, DETAIL_FIELDS, VITAL_FIELDS, type Field } from '@/lib/domain/fields';
+import { ALL_FIELDS, DETAIL_FIELDS, VITAL_FIELDS, type Field } from '@/lib/domain/form/fields';
 
 import type { Database } from '../../database/tables';
 import { looseName } from '../../master/lists';

@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import type { CalendarDate } from '@/lib/domain/calendar';
+import type { CalendarDate } from '@/lib/domain/time/calendar';
 
 import { reliableSince } from '../../database/clockReturns';
 import type { Database } from '../../database/tables';

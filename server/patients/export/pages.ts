@@ -1,6 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { Timestamp } from '@/lib/domain/time';
+import type { Timestamp } from '@/lib/domain/time/moments';
 
 import type { Database, Tables } from '../../database/tables';
 import type { PatientRow } from '../../database/tables/patients';

@@ -1,8 +1,8 @@
-import { ageOn, birthFrom } from '@/lib/domain/age';
-import type { CalendarDate } from '@/lib/domain/calendar';
-import { CODED_FIELDS } from '@/lib/domain/fields';
-import { flagsOf } from '@/lib/domain/flags';
-import type { Timestamp } from '@/lib/domain/time';
+import { CODED_FIELDS } from '@/lib/domain/form/fields';
+import { ageOn, birthFrom } from '@/lib/domain/people/age';
+import type { CalendarDate } from '@/lib/domain/time/calendar';
+import type { Timestamp } from '@/lib/domain/time/moments';
+import { flagsOf } from '@/lib/domain/vitals/flags';
 
 import type { Database } from '../../database/tables';
 import type { MasterList } from '../../database/tables/master';

@@ -2,8 +2,8 @@ import { expect, type BrowserContext, type Locator, type Page } from '@playwrigh
 
 import { fieldLabels, stepNames } from '@/constants/strings/form';
 import { STEPS } from '@/data/fields';
-import { isCodedField } from '@/lib/domain/fields';
-import { FIELDS_OF_STEP } from '@/lib/domain/formText';
+import { isCodedField } from '@/lib/domain/form/fields';
+import { FIELDS_OF_STEP } from '@/lib/domain/form/formText';
 
 import { PASSWORD, REGISTRAR } from '../../support/accounts';
 import { changeDatabaseFile } from './deviceDatabase';

@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 
 import Sqlite from 'better-sqlite3';
 
-import type { Patient } from '@/lib/domain/patient';
+import type { Patient } from '@/lib/domain/people/patient';
 
 import { nodeConnection, openSqliteStore } from '../../support/sqlite';
 import { BATCH_ROUTE, type App } from './app';

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 
 import { PASSWORD, REGISTRAR } from '../../support/accounts';
-import { Phone } from './phone';
+import { Device } from './device';
 
 const { sleep, startTestServer } = globalThis.outside;
 
@@ -25,18 +25,18 @@ export async function until(check) {
 class App {
   #library;
 
-  constructor(phone) {
-    this.phone = phone;
+  constructor(device) {
+    this.device = device;
   }
 
   open(options) {
-    this.phone.start(options);
+    this.device.start(options);
     // Loading this sets the fake clock back to the real one.
     const now = Date.now();
     this.#library = jest.requireActual('@testing-library/react-native/pure');
     jest.setSystemTime(now);
     this.screen = this.#library.render(jest.requireActual('react').createElement(jest.requireActual('@/app/App').App));
-    this.phone.screen = this.screen;
+    this.device.screen = this.screen;
     // SQLite and the server answer in their own time, outside any `act`.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   }
@@ -73,8 +73,8 @@ class App {
 
   /** Android's Back. Says whether the app dealt with it, where the system would have closed the app. */
   pressBack() {
-    const exit = jest.spyOn(this.phone.native.BackHandler, 'exitApp').mockClear().mockReturnValue();
-    this.#library.act(() => this.phone.native.DeviceEventEmitter.emit('hardwareBackPress'));
+    const exit = jest.spyOn(this.device.native.BackHandler, 'exitApp').mockClear().mockReturnValue();
+    this.#library.act(() => this.device.native.DeviceEventEmitter.emit('hardwareBackPress'));
     return exit.mock.calls.length === 0;
   }
 
@@ -106,7 +106,7 @@ class App {
   /** Leaves one record Pending, with the phone offline. */
   async startWithPending(name) {
     await this.start();
-    this.phone.setNetwork('NONE');
+    this.device.setNetwork('NONE');
     await this.register(name);
   }
 
@@ -146,11 +146,11 @@ export function freshWorld() {
     jest.spyOn(console, 'warn').mockReturnValue();
     world.server = await startTestServer();
     world.uploaded = async () => [...(await world.server.exportPatients())].map(({ givenName }) => givenName);
-    world.phone = new Phone(world.server.url);
-    world.app = new App(world.phone);
+    world.device = new Device(world.server.url);
+    world.app = new App(world.device);
   });
   afterEach(async () => {
-    world.phone.discard();
+    world.device.discard();
     jest.useRealTimers();
     jest.restoreAllMocks();
     await world.server.close();

@@ -2,11 +2,11 @@ import { readFileSync, statSync } from 'node:fs';
 
 import { expect, test } from 'vitest';
 
-import { formText } from '../../support/phone';
-import { phoneWithHundred } from './support';
+import { formText } from '../../support/device';
+import { deviceWithHundred } from './support';
 
 async function launched() {
-  const clinic = await phoneWithHundred();
+  const clinic = await deviceWithHundred();
   await clinic.relaunch();
   return clinic;
 }

@@ -3,11 +3,11 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { REGISTRAR } from '../../support/accounts';
-import { damageReport, hundredPending, PAGE, phoneWithHundred, spoilPages, stillReadable } from './support';
+import { damageReport, hundredPending, PAGE, deviceWithHundred, spoilPages, stillReadable } from './support';
 
 async function checkPage(page) {
-  const clinic = await phoneWithHundred();
-  const spoilt = spoilPages(clinic.phone, [page]);
+  const clinic = await deviceWithHundred();
+  const spoilt = spoilPages(clinic.device, [page]);
   const readable = stillReadable(clinic.file, clinic.rows);
 
   const refusal = await clinic.relaunch().catch((error) => error);
@@ -41,7 +41,7 @@ async function checkPage(page) {
   await clinic.app.masterSync.pull('changes');
   await clinic.register({ givenName: 'Afterwards' });
   expect(await clinic.app.records.page(clinic.viewer, { search: 'afterw', status: null })).toHaveLength(1);
-  expect(clinic.phone.reported).toEqual([]);
+  expect(clinic.device.reported).toEqual([]);
   return missing.length === 0 ? 'all sent' : 'the rest sent';
 }
 

@@ -5,15 +5,15 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { frozenFile } from '../../released/frozen';
 import { scratchFolder } from '../../server/harness';
+import { Device } from '../../support/device';
+import { openDeviceCopy } from '../../support/deviceDatabase';
 import { apiOver } from '../../support/link';
-import { Phone } from '../../support/phone';
-import { openPhoneCopy } from '../../support/phoneDatabase';
 import {
   damageCounts,
   damageReport,
   idsOnServer,
   leavesOf,
-  phoneWithHundred,
+  deviceWithHundred,
   spoilPages,
   stillReadable,
   SUPERVISOR_VIEW,
@@ -24,9 +24,9 @@ const NOTHING = { lost: [], toRepair: [], parts: [] };
 
 /** A phone with these leaves of a table or index spoilt, and the IDs of the records that can still be read. */
 async function spoilt(name, leaves = [0], fill = 0) {
-  const clinic = await phoneWithHundred();
-  const pages = leavesOf(clinic.phone, name).filter((_, at) => leaves.includes(at));
-  const content = spoilPages(clinic.phone, pages, fill);
+  const clinic = await deviceWithHundred();
+  const pages = leavesOf(clinic.device, name).filter((_, at) => leaves.includes(at));
+  const content = spoilPages(clinic.device, pages, fill);
   const readable = stillReadable(clinic.file, clinic.rows).map((row) => row.local_id);
   await clinic.relaunch();
   return Object.assign(clinic, { content, readable: readable.sort() });
@@ -40,16 +40,16 @@ test('records between several bad pages are sent, and the old file is kept as it
   expect(clinic.readable.length).toBeGreaterThan(30);
   expect(await damageCounts(clinic)).toEqual({ lost: 100 - clinic.readable.length, toRepair: 0 });
   expect(readFileSync(clinic.file).equals(clinic.content)).toBe(true);
-  expect(clinic.phone.database.pragma('integrity_check', { simple: true })).toBe('ok');
-  expect(clinic.phone.database.pragma('foreign_key_check')).toEqual([]);
+  expect(clinic.device.database.pragma('integrity_check', { simple: true })).toBe('ok');
+  expect(clinic.device.database.pragma('foreign_key_check')).toEqual([]);
 });
 
 test.each([
   ['a long dead stretch', (leaves) => leaves.slice(0, -2)],
   ['a dead first and last page', (leaves) => [leaves[0], leaves.at(-1)]],
 ])('no record is missed beyond %s', async (_, choose) => {
-  const clinic = await phoneWithHundred();
-  spoilPages(clinic.phone, choose(leavesOf(clinic.phone, 'patients')));
+  const clinic = await deviceWithHundred();
+  spoilPages(clinic.device, choose(leavesOf(clinic.device, 'patients')));
   const readable = stillReadable(clinic.file, clinic.rows).map((row) => row.local_id);
   await clinic.relaunch();
   await clinic.uploadNow();
@@ -75,11 +75,11 @@ test('lost records are named only to those who may see them, and counted until o
 });
 
 test('records that no index can name are still counted', async () => {
-  const clinic = await phoneWithHundred();
-  const indexes = clinic.phone.database.pragma('index_list(patients)').map(({ name }) => name);
+  const clinic = await deviceWithHundred();
+  const indexes = clinic.device.database.pragma('index_list(patients)').map(({ name }) => name);
   spoilPages(
-    clinic.phone,
-    ['patients', ...indexes].map((name) => leavesOf(clinic.phone, name)[0]),
+    clinic.device,
+    ['patients', ...indexes].map((name) => leavesOf(clinic.device, name)[0]),
   );
   await clinic.relaunch();
   const { uploaded } = await clinic.uploadNow();
@@ -88,10 +88,10 @@ test('records that no index can name are still counted', async () => {
 });
 
 test.each(['patients', 'vital_signs'])('Uploaded records on a bad page of %s are told apart', async (table) => {
-  const clinic = await phoneWithHundred();
+  const clinic = await deviceWithHundred();
   await clinic.relaunch();
   await clinic.uploadNow();
-  spoilPages(clinic.phone, leavesOf(clinic.phone, table).slice(0, 1));
+  spoilPages(clinic.device, leavesOf(clinic.device, table).slice(0, 1));
   await clinic.relaunch();
   await clinic.app.records.open(clinic.viewer, clinic.ids[0]);
   expect((await damageReport(clinic)).lost[0]).toMatchObject({ name: 'Pataaa Testperson', uploaded: true });
@@ -99,8 +99,8 @@ test.each(['patients', 'vital_signs'])('Uploaded records on a bad page of %s are
 });
 
 test.each(['upload_log', 'status_events'])('a bad page of %s costs only history, and says so', async (table) => {
-  const clinic = await phoneWithHundred();
-  spoilPages(clinic.phone, leavesOf(clinic.phone, table).slice(-1));
+  const clinic = await deviceWithHundred();
+  spoilPages(clinic.device, leavesOf(clinic.device, table).slice(-1));
   await clinic.relaunch();
   expect(await clinic.uploadNow()).toMatchObject({ uploaded: 100 });
   expect(await damageReport(clinic)).toEqual({ ...NOTHING, parts: ['history'] });
@@ -108,16 +108,16 @@ test.each(['upload_log', 'status_events'])('a bad page of %s costs only history,
 });
 
 test('records whose receipts are lost are sent again, and none is doubled', async () => {
-  const clinic = await phoneWithHundred();
+  const clinic = await deviceWithHundred();
   await clinic.relaunch();
   await clinic.uploadNow();
-  spoilPages(clinic.phone, leavesOf(clinic.phone, 'receipts').slice(0, 1));
+  spoilPages(clinic.device, leavesOf(clinic.device, 'receipts').slice(0, 1));
   await clinic.relaunch();
   await clinic.registerMany(20);
   await clinic.uploadNow();
   await clinic.uploadNow();
-  expect(clinic.phone.files.isSetAside(1)).toBe(true);
-  expect(clinic.phone.database.prepare('SELECT count(number) FROM receipts').pluck().get()).toBe(120);
+  expect(clinic.device.files.isSetAside(1)).toBe(true);
+  expect(clinic.device.database.prepare('SELECT count(number) FROM receipts').pluck().get()).toBe(120);
   expect(await idsOnServer(clinic)).toHaveLength(120);
   expect(await clinic.queueState()).toBe('all_sent');
 });
@@ -144,18 +144,18 @@ test('lists that lost entries are pulled whole again', async () => {
 });
 
 test('one bad read of a sound file makes no copy', async () => {
-  const clinic = await phoneWithHundred();
+  const clinic = await deviceWithHundred();
   await clinic.relaunch();
   clinic.beforeStatement = () => {
     clinic.beforeStatement = undefined;
     throw new Error('database disk image is malformed');
   };
   expect(await clinic.counts()).toMatchObject({ pending: 100 });
-  expect(existsSync(clinic.phone.files.path(2))).toBe(false);
+  expect(existsSync(clinic.device.files.path(2))).toBe(false);
 });
 
 test('a job that fails again after a repair gives up, and has nothing read again', async () => {
-  const clinic = await phoneWithHundred();
+  const clinic = await deviceWithHundred();
   await clinic.relaunch();
   const changes = [];
   clinic.app.changes.subscribe((change) => changes.push(change));
@@ -164,7 +164,7 @@ test('a job that fails again after a repair gives up, and has nothing read again
 });
 
 test('a launch reads no record', async () => {
-  const clinic = await phoneWithHundred();
+  const clinic = await deviceWithHundred();
   const statements = [];
   clinic.beforeStatement = (sql) => void statements.push(sql);
   await clinic.relaunch();
@@ -180,7 +180,7 @@ test.each(Object.keys(INTERRUPTIONS))('%s at any point of a repair loses nothing
   // Each try gets further than the last, on the files that the last left behind.
   const clinic = await spoilt('patients', [1]);
   let tries = 0;
-  for (let stopAt = 1; !clinic.phone.files.isSetAside(1); stopAt += 7, tries += 1) {
+  for (let stopAt = 1; !clinic.device.files.isSetAside(1); stopAt += 7, tries += 1) {
     let statements = 0;
     await new Promise((stopped) => {
       clinic.beforeStatement = () => ((statements += 1) === stopAt ? INTERRUPTIONS[kind](stopped) : undefined);
@@ -192,9 +192,10 @@ test.each(Object.keys(INTERRUPTIONS))('%s at any point of a repair loses nothing
       read.then(stopped, stopped);
     });
     await clinic.settled;
-    if (clinic.settled && !clinic.phone.files.isSetAside(1)) expect(existsSync(clinic.phone.files.path(2))).toBe(false);
+    if (clinic.settled && !clinic.device.files.isSetAside(1))
+      expect(existsSync(clinic.device.files.path(2))).toBe(false);
     clinic.beforeStatement = undefined;
-    clinic.phone.files.close();
+    clinic.device.files.close();
     await clinic.relaunch();
   }
   expect(tries).toBeGreaterThan(10);
@@ -205,17 +206,17 @@ test.each(Object.keys(INTERRUPTIONS))('%s at any point of a repair loses nothing
 
 test('a released database with any page zeroed migrates with each record that can be read', async () => {
   const released = () => {
-    const phone = new Phone(openPhoneCopy(frozenFile('device.db'), path.join(scratchFolder(), 'patients.db')));
-    onTestFinished(phone.files.close);
-    return phone;
+    const device = new Device(openDeviceCopy(frozenFile('device.db'), path.join(scratchFolder(), 'patients.db')));
+    onTestFinished(device.files.close);
+    return device;
   };
   const whole = released();
   const rows = whole.database.prepare('SELECT * FROM patients, vital_signs WHERE patient_seq = seq').all();
   for (let page = whole.database.pragma('page_count', { simple: true }); page > 0; page -= 1) {
-    const phone = released();
-    spoilPages(phone, [page]);
-    const readable = stillReadable(phone.files.path(1), rows);
-    const app = await phone.launch(apiOver(async () => null, null)).catch((error) => error);
+    const device = released();
+    spoilPages(device, [page]);
+    const readable = stillReadable(device.files.path(1), rows);
+    const app = await device.launch(apiOver(async () => null, null)).catch((error) => error);
     if (app instanceof Error) {
       expect([app.code, readable], `Page ${page}`).toEqual(['damaged', []]);
       continue;

@@ -11,15 +11,15 @@ import { frozenFile } from '../../released/frozen';
 import { scratchFolder } from '../../server/harness';
 import { REGISTRAR } from '../../support/accounts';
 import { openClinic } from '../../support/clinic';
+import { Device } from '../../support/device';
+import { openDeviceCopy } from '../../support/deviceDatabase';
 import { apiOver } from '../../support/link';
-import { Phone } from '../../support/phone';
-import { openPhoneCopy } from '../../support/phoneDatabase';
 import { damageCounts, damageReport, idsOnServer, SUPERVISOR_VIEW } from './support';
 
 async function threePending(sql) {
   const clinic = await openClinic();
   const ids = await clinic.registerMany(3);
-  clinic.phone.database.exec(sql);
+  clinic.device.database.exec(sql);
   await clinic.relaunch();
   return { clinic, ids };
 }
@@ -50,7 +50,7 @@ test.each([false, true])(
     clinic.loseBatchReplies();
     await clinic.uploadNow();
     clinic.faults.clear();
-    clinic.phone.database.exec(NO_VITALS);
+    clinic.device.database.exec(NO_VITALS);
     if (saved) expect(await (await clinic.openEdit(localId)).save('draft')).toMatchObject({ kind: 'saved' });
     expect(await clinic.app.records.remove(clinic.viewer, localId)).toBe(true);
     await clinic.uploadNow();
@@ -69,12 +69,12 @@ test('a cut entry of the log is dropped, and the rest are shown', async () => {
   const { clinic } = await threePending('');
   await clinic.uploadNow();
   const log = await clinic.app.uploadLog();
-  clinic.phone.database.exec(`INSERT INTO upload_log (at, code, short_ids) VALUES ('', 'uploaded', '["0a')`);
+  clinic.device.database.exec(`INSERT INTO upload_log (at, code, short_ids) VALUES ('', 'uploaded', '["0a')`);
   expect(await clinic.app.uploadLog()).toEqual(log);
 });
 
 test('whichever stored value is cut, the records upload, at worst after a sign-in', async () => {
-  const keys = (await threePending('')).clinic.phone.database.prepare('SELECT key FROM stored_values').pluck().all();
+  const keys = (await threePending('')).clinic.device.database.prepare('SELECT key FROM stored_values').pluck().all();
   expect(keys).toContain('session');
   for (const key of keys) {
     const cut = `UPDATE stored_values SET value = substr(value, 1, length(value) - 1) WHERE key = '${key}'`;
@@ -88,21 +88,21 @@ test('whichever stored value is cut, the records upload, at worst after a sign-i
 test('a draft whose text is cut opens with the values that were read from it, and needs repair', async () => {
   const clinic = await openClinic();
   const localId = await clinic.register({ pulseBpm: '72', phone: '07' }, 'draft');
-  clinic.phone.database.exec('UPDATE patients SET draft_text = substr(draft_text, 1, 30)');
+  clinic.device.database.exec('UPDATE patients SET draft_text = substr(draft_text, 1, 30)');
   expect((await clinic.openEdit(localId)).opening).toMatchObject({ givenName: 'Amina', pulseBpm: '72' });
   expect(await damageCounts(clinic)).toEqual({ lost: 0, toRepair: 1 });
 });
 
 test('a released database whose JSON is all cut still migrates', async () => {
-  const phone = new Phone(openPhoneCopy(frozenFile('device.db'), path.join(scratchFolder(), 'patients.db')));
-  onTestFinished(phone.files.close);
-  const count = phone.database.prepare('SELECT count(*) FROM patients').pluck().get();
-  phone.database.exec(`
+  const device = new Device(openDeviceCopy(frozenFile('device.db'), path.join(scratchFolder(), 'patients.db')));
+  onTestFinished(device.files.close);
+  const count = device.database.prepare('SELECT count(*) FROM patients').pluck().get();
+  device.database.exec(`
     UPDATE stored_values SET value = '{"a';
     UPDATE upload_log SET short_ids = '["a';
     UPDATE unsaved_forms SET json = '{"a';
     UPDATE patients SET last_error = '{"a', draft_text = substr(draft_text, 1, 9)`);
-  const app = await phone.launch(apiOver(async () => null, null));
+  const app = await device.launch(apiOver(async () => null, null));
   expect(await app.records.page(SUPERVISOR_VIEW, { search: '', status: null })).toHaveLength(count);
 });
 

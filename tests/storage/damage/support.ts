@@ -7,8 +7,8 @@ import { onTestFinished } from 'vitest';
 import { scratchFolder } from '../../server/harness';
 import { PASSWORD, REGISTRAR } from '../../support/accounts';
 import { Clinic } from '../../support/clinic';
-import { Phone } from '../../support/phone';
-import { openPhoneDatabase, SQLCIPHER } from '../../support/phoneDatabase';
+import { Device } from '../../support/device';
+import { openDeviceDatabase, SQLCIPHER } from '../../support/deviceDatabase';
 import { startInProcessServer } from '../../support/server';
 
 export const PAGE = 4096;
@@ -17,8 +17,8 @@ export const SUPERVISOR_VIEW = { userId: '', role: 'supervisor' };
 const letters = (number) => [...String(number).padStart(3, '0')].map((digit) => 'abcdefghij'[digit]).join('');
 
 function clinicOn(server, file) {
-  const clinic = Object.assign(new Clinic(server), { phone: new Phone(openPhoneDatabase(file)), file });
-  onTestFinished(() => (clinic.phone.files.close(), server.close()));
+  const clinic = Object.assign(new Clinic(server), { device: new Device(openDeviceDatabase(file)), file });
+  onTestFinished(() => (clinic.device.files.close(), server.close()));
   return clinic;
 }
 
@@ -35,10 +35,10 @@ async function registerHundred() {
     const notes = { 30: 'क'.repeat(2000), 60: '𐐀'.repeat(1000) }[number] ?? `Note ${number}`;
     ids.push(await clinic.register({ givenName: `Pat${letters(number)}`, pulseBpm: String(60 + number), notes }));
   }
-  const { phone, viewer } = clinic;
-  const rows = phone.database.prepare('SELECT * FROM patients, vital_signs WHERE patient_seq = seq').all();
-  phone.files.close();
-  const { secrets, preferences } = phone;
+  const { device, viewer } = clinic;
+  const rows = device.database.prepare('SELECT * FROM patients, vital_signs WHERE patient_seq = seq').all();
+  device.files.close();
+  const { secrets, preferences } = device;
   return { content: readFileSync(clinic.file), kept: { ids, rows, viewer, siteId }, secrets, preferences };
 }
 
@@ -57,19 +57,19 @@ async function freshServer() {
 }
 
 /** A signed-in phone with 100 Pending records, not yet launched. */
-export async function phoneWithHundred() {
+export async function deviceWithHundred() {
   const { content, kept, secrets, preferences } = await hundredPending();
   const file = path.join(scratchFolder(), 'patients.db');
   writeFileSync(file, content);
   const clinic = Object.assign(clinicOn(await freshServer(), file), kept);
-  Object.assign(clinic.phone, { secrets: new Map(secrets), preferences: new Map(preferences) });
+  Object.assign(clinic.device, { secrets: new Map(secrets), preferences: new Map(preferences) });
   return clinic;
 }
 
 /** Closes the phone's database, and fills these of its pages, counted from 1. */
-export function spoilPages(phone, pages, fill = 0) {
-  const file = phone.database.name;
-  phone.files.close();
+export function spoilPages(device, pages, fill = 0) {
+  const file = device.database.name;
+  device.files.close();
   const content = readFileSync(file);
   for (const page of pages) content.fill(fill, (page - 1) * PAGE, page * PAGE);
   writeFileSync(file, content);
@@ -100,7 +100,7 @@ export function leavesOf({ database }, name) {
 /** The rows that SQLite still gives unchanged, each asked for alone on a new connection. */
 export function stillReadable(file, rows) {
   return rows.filter((row) => {
-    const database = openPhoneDatabase(file);
+    const database = openDeviceDatabase(file);
     try {
       const found = database.prepare('SELECT * FROM patients, vital_signs WHERE seq = ? AND patient_seq = seq');
       return JSON.stringify(found.get(row.seq)) === JSON.stringify(row);

@@ -1,4 +1,4 @@
-import { listKey, type KeyMatch } from '@/lib/domain/listSearch';
+import { listKey, type KeyMatch } from '@/lib/domain/search/listSearch';
 import type { MasterItem, Site } from '@/lib/domain/wire/master';
 import type { MasterRepository } from '@/lib/storage/repository/master';
 

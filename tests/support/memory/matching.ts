@@ -1,7 +1,7 @@
-import { identityOf, matchKeysOf, traitsOf } from '@/lib/domain/identity';
-import type { Patient } from '@/lib/domain/patient';
-import { personIdOf } from '@/lib/domain/returnVisit';
-import { searchKeysOf, type SearchKeys, type SearchTerm } from '@/lib/domain/search';
+import { identityOf, matchKeysOf, traitsOf } from '@/lib/domain/matching/identity';
+import type { Patient } from '@/lib/domain/people/patient';
+import { personIdOf } from '@/lib/domain/people/returnVisit';
+import { searchKeysOf, type SearchKeys, type SearchTerm } from '@/lib/domain/search/search';
 import { NEAREST_PER_KEY, type MatchingRepository, type Visit } from '@/lib/storage/repository/matching';
 
 import type { MemoryState } from './state';

@@ -3,6 +3,7 @@ import type { UnsavedFormRepository } from '@/lib/storage/repository/unsavedForm
 import type { StoredValues } from '@/lib/storage/repository/values';
 import { createStore, type Store } from '@/lib/storage/store';
 
+import { memoryLinks } from './links';
 import { memoryMaster } from './master';
 import { memoryMatching } from './matching';
 import { memoryOverview } from './overview';
@@ -33,6 +34,7 @@ export function createMemoryStore(): Store {
     lastSeq: 0,
     rows: [],
     events: [],
+    deletedLinks: [],
     withdrawals: [],
     receipts: [],
     unsaved: [],
@@ -43,6 +45,7 @@ export function createMemoryStore(): Store {
   };
   const repository: Repository = {
     patients: memoryPatients(state),
+    links: memoryLinks(state),
     overview: memoryOverview(state),
     queue: memoryQueue(state),
     master: memoryMaster(state),

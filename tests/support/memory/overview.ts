@@ -1,4 +1,4 @@
-import { ownerShownTo, type Viewer } from '@/lib/domain/session';
+import { ownerShownTo, type Viewer } from '@/lib/domain/accounts/session';
 import type { OverviewRepository, TimeSpan } from '@/lib/storage/repository/overview';
 
 import type { MemoryState } from './state';

@@ -1,9 +1,9 @@
-import { identityOf, spellingsIn } from '@/lib/domain/identity';
-import { respell, variantsOf, variantsSought, type Respelling } from '@/lib/domain/nearSearch';
-import { summaryOf, type Patient } from '@/lib/domain/patient';
-import { parseSearch, type SearchTerm } from '@/lib/domain/search';
-import { ownerShownTo, type Viewer } from '@/lib/domain/session';
-import type { Status } from '@/lib/domain/uploadState';
+import { ownerShownTo, type Viewer } from '@/lib/domain/accounts/session';
+import { identityOf, spellingsIn } from '@/lib/domain/matching/identity';
+import { summaryOf, type Patient } from '@/lib/domain/people/patient';
+import type { Status } from '@/lib/domain/queue/uploadState';
+import { respell, variantsOf, variantsSought, type Respelling } from '@/lib/domain/search/nearSearch';
+import { parseSearch, type SearchTerm } from '@/lib/domain/search/search';
 import type { PatientRepository } from '@/lib/storage/repository/patients';
 
 import { matchesTerm } from './matching';

@@ -1,6 +1,6 @@
-import { addedFieldsIn, type AddedField } from '@/lib/domain/addedFields';
-import { toWire, type Patient } from '@/lib/domain/patient';
-import { isQueued } from '@/lib/domain/uploadState';
+import { toWire, type Patient } from '@/lib/domain/people/patient';
+import { isQueued } from '@/lib/domain/queue/uploadState';
+import { addedFieldsIn, type AddedField } from '@/lib/domain/wire/addedFields';
 import {
   NO_COUNTS,
   type QueueEntry,
@@ -13,22 +13,29 @@ import { upserted, type MemoryState } from './state';
 
 export const hasValueIn = (patient: Patient, fields: AddedField[]) => addedFieldsIn(toWire(patient), fields).length > 0;
 
-export const isRetryDue = (retryAt: number | null, { from, to }: { from: number; to: number }) =>
-  retryAt !== null && (retryAt <= from || retryAt > to);
+export const isDue = (at: number | null, { from, to }: { from: number; to: number }) =>
+  at !== null && (at <= from || at > to);
 
 export function memoryQueue(state: MemoryState): QueueRepository {
   const entries = (): QueueEntry[] => state.rows.map(({ patient: { localId, upload } }) => ({ localId, upload }));
 
-  const waiting: QueueRepository['waiting'] = async ({ afterSeq, excluding, backingOff, mending, dropped, limit }) =>
+  const waiting: QueueRepository['waiting'] = async ({
+    afterSeq,
+    excluding,
+    backingOff,
+    takesInGrace,
+    dropped,
+    limit,
+  }) =>
     state.rows
       .map(({ seq, patient }) => ({ ...patient, seq }))
       .filter(
         (patient) => patient.seq > afterSeq && !excluding.includes(patient.localId) && !hasValueIn(patient, dropped),
       )
-      .filter(({ upload: { status, retryAt } }) =>
+      .filter(({ upload: { status, retryAt, graceEndsAt } }) =>
         status === 'pending'
-          ? mending || retryAt === null
-          : status === 'failed' && (!backingOff || isRetryDue(retryAt, backingOff)),
+          ? takesInGrace || graceEndsAt === null
+          : status === 'failed' && (!backingOff || isDue(retryAt, backingOff)),
       )
       .slice(0, limit);
 
@@ -37,8 +44,7 @@ export function memoryQueue(state: MemoryState): QueueRepository {
 
     countWaiting: async (query) => (await waiting(query)).length,
 
-    mended: async (span) =>
-      entries().filter(({ upload }) => upload.status === 'pending' && isRetryDue(upload.retryAt, span)),
+    pastGrace: async (span) => entries().filter(({ upload }) => isDue(upload.graceEndsAt, span)),
 
     async delays(dropped, notBefore) {
       const queued = state.rows.map(({ patient }) => patient).filter(({ upload }) => isQueued(upload.status));
@@ -69,7 +75,7 @@ export function memoryQueue(state: MemoryState): QueueRepository {
       for (const { upload } of entries()) {
         counts[upload.status] += 1;
         if (upload.status === 'failed' && upload.retryAt === null) counts.stalled += 1;
-        if (upload.status === 'pending' && upload.retryAt !== null) counts.mending += 1;
+        if (upload.graceEndsAt !== null) counts.inGrace += 1;
       }
       return counts;
     },

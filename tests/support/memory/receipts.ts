@@ -1,6 +1,6 @@
 import type { ReceiptRepository } from '@/lib/storage/repository/receipts';
 
-import { hasValueIn, isRetryDue } from './queue';
+import { hasValueIn, isDue } from './queue';
 import { upserted, type MemoryReceipt, type MemoryState } from './state';
 
 const UNTRIED = { attemptCount: 0, retryAt: null, refused: false };
@@ -38,7 +38,7 @@ export function memoryReceipts(state: MemoryState): ReceiptRepository {
         .filter(({ seq, patient }) => seq > afterSeq && !hasValueIn(patient, dropped))
         .flatMap(({ seq, patient }) => {
           const row = state.receipts.filter(owedTo(registryId)).find(({ localId }) => localId === patient.localId);
-          const due = row && (!backingOff || row.retryAt === null || isRetryDue(row.retryAt, backingOff));
+          const due = row && (!backingOff || row.retryAt === null || isDue(row.retryAt, backingOff));
           return due ? [{ patient: { ...patient, seq }, attemptCount: row.attemptCount }] : [];
         })
         .slice(0, limit),

@@ -1,4 +1,4 @@
-import type { Patient, StatusEvent } from '@/lib/domain/patient';
+import type { Patient, StatusEvent } from '@/lib/domain/people/patient';
 import type { MasterItem, Site } from '@/lib/domain/wire/master';
 import type { Receipt } from '@/lib/storage/repository/receipts';
 import type { UnsavedFormRow } from '@/lib/storage/repository/unsavedForms';
@@ -19,6 +19,7 @@ export interface MemoryState {
   /** Oldest first. */
   rows: { seq: number; patient: Patient }[];
   events: StatusEvent[];
+  deletedLinks: { localId: string; personId: string }[];
   withdrawals: string[];
   receipts: MemoryReceipt[];
   unsaved: UnsavedFormRow[];

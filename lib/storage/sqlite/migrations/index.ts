@@ -2,10 +2,28 @@ import type { Migration } from '../migrate';
 import { accounts } from './accounts';
 import { damage } from './damage';
 import { firstTables } from './firstTables';
+import { gracePeriod } from './gracePeriod';
+import { links } from './links';
 import { masterLists } from './masterLists';
 import { matching } from './matching';
+import { matchKeys } from './matchKeys';
 import { receipts } from './receipts';
+import { secondCopy } from './secondCopy';
+import { visitDays } from './visitDays';
 import { visits } from './visits';
 
 /** Migration N is entry N - 1. A released entry never changes; add another. */
-export const MIGRATIONS: Migration[] = [firstTables, visits, matching, masterLists, receipts, accounts, damage];
+export const MIGRATIONS: Migration[] = [
+  firstTables,
+  visits,
+  matching,
+  masterLists,
+  receipts,
+  accounts,
+  damage,
+  gracePeriod,
+  links,
+  visitDays,
+  secondCopy,
+  matchKeys,
+];

@@ -1,4 +1,4 @@
-import { listKey } from '@/lib/domain/listSearch';
+import { listKey } from '@/lib/domain/search/listSearch';
 
 import type { SqlConnection } from '../connection';
 import type { Migration } from '../migrate';

@@ -3,7 +3,7 @@ import type { DatabaseFile } from '../files';
 import { rebuildPatientKeys } from '../patientKeys';
 import { copyTable, type CopiedTable } from './copyTable';
 import { lostRecords } from './lostRecords';
-import { mendRows } from './mendRows';
+import { repairRows } from './repairRows';
 import { TABLES } from './tables';
 
 type SchemaRow = [type: string, name: string, sql: string];
@@ -36,7 +36,7 @@ export async function copyFile(old: DatabaseFile, copy: SqlConnection): Promise<
   await copy.exec('PRAGMA foreign_keys = ON');
 
   const patients = damaged.get('patients');
-  await mendRows(copy, {
+  await repairRows(copy, {
     tables: [...damaged.keys()],
     records: patients ? await lostRecords(old, copy) : [],
     partlyRead: patients?.partlyRead ?? [],

@@ -1,6 +1,6 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Status } from '@/lib/domain/uploadState';
+import type { Status } from '@/lib/domain/queue/uploadState';
 
 import type { LostPart } from '../../repository/damage';
 

@@ -8,9 +8,9 @@ import {
   type Field,
   type Measurements,
   type PatientDetails,
-} from '@/lib/domain/fields';
-import type { StatusEvent } from '@/lib/domain/patient';
-import type { Failure, Status } from '@/lib/domain/uploadState';
+} from '@/lib/domain/form/fields';
+import type { StatusEvent } from '@/lib/domain/people/patient';
+import type { Failure, Status } from '@/lib/domain/queue/uploadState';
 
 type FieldColumns<Values> = {
   [Name in keyof Values]: SQLiteColumnBuilderBase<
@@ -34,6 +34,7 @@ export const patients = sqliteTable('patients', {
   ...(byField(DETAIL_FIELDS, columnFor) as FieldColumns<PatientDetails>),
   ageEnteredOn: text().notNull(),
   draftText: text(),
+  origins: text(),
   masterVersion: integer().notNull(),
   createdBy: text().notNull(),
   createdAt: text().notNull(),
@@ -42,6 +43,7 @@ export const patients = sqliteTable('patients', {
   attemptCount: integer().notNull(),
   lastError: text({ mode: 'json' }).$type<Failure>(),
   retryAt: integer(),
+  graceEndsAt: integer(),
   claim: text(),
   everClaimed: integer({ mode: 'boolean' }).notNull(),
   serverId: text(),
@@ -72,3 +74,5 @@ export const statusEvents = sqliteTable('status_events', {
   userId: text(),
   message: text().$type<NonNullable<StatusEvent['message']>>(),
 });
+
+export const deletedLinks = sqliteTable('deleted_links', { localId: text().primaryKey(), personId: text().notNull() });

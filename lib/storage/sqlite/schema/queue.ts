@@ -1,12 +1,14 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Status } from '@/lib/domain/uploadState';
+import type { Status } from '@/lib/domain/queue/uploadState';
 
 import type { UploadLogEntry } from '../../repository/uploadLog';
 
 export const statusCounts = sqliteTable('status_counts', {
+  createdBy: text().notNull(),
   status: text().$type<Status>().notNull(),
-  hasRetry: integer({ mode: 'boolean' }).notNull(),
+  /** Whether the records have a retry time, or are in their grace period. */
+  hasTimer: integer({ mode: 'boolean' }).notNull(),
   total: integer().notNull(),
 });
 

@@ -5,6 +5,7 @@ export const unsavedForms = sqliteTable('unsaved_forms', {
   localId: text().notNull(),
   siteId: text().notNull(),
   personId: text(),
+  origins: text(),
   takenAt: text(),
   editedVersion: text(),
   holdsUpload: integer({ mode: 'boolean' }).notNull(),

@@ -1,0 +1,56 @@
+import { BANDS_AT_ANY_AGE, BANDS_BY_AGE, type NormalBand } from '@/data/vitals';
+
+import { VITAL_NAMES, type Measurements, type VitalName } from '../form/fields';
+import { ageAtMeasurement, groupFor, type Age, type GivenAge } from '../people/age';
+import type { CalendarDate } from '../time/calendar';
+
+export interface Flag {
+  level: 'high' | 'low';
+  forAge: boolean;
+}
+
+// "Under a year, birth date unknown" is read as the middle of that year, never as a newborn.
+const ESTIMATED_INFANT: Age = { years: 0, months: 6, days: 183, estimated: true };
+
+function ageForBands(age: Age): Age {
+  if (!age.estimated) return age;
+  // A month can be shorter than the newborn's 29 days, and "1 month" is no newborn.
+  if (age.inMonths) return { ...age, days: 30 * age.months };
+  return age.years === 0 ? ESTIMATED_INFANT : age;
+}
+
+function levelIn(band: NormalBand | undefined, value: number, years: number): Flag['level'] | null {
+  if (!band) return null;
+  const {
+    lowBelow = -Infinity,
+    lowPerYear = 0,
+    lowAtMost = Infinity,
+    highAbove = Infinity,
+    highFrom = Infinity,
+  } = band;
+  if (value < Math.min(lowBelow + lowPerYear * years, lowAtMost)) return 'low';
+  return value > highAbove || value >= highFrom ? 'high' : null;
+}
+
+/** `age` is the patient's on the day of measurement. */
+export function flagFor(name: VitalName, value: number | null, age: Age | null): Flag | null {
+  if (value === null) return null;
+  const atAnyAge = levelIn(BANDS_AT_ANY_AGE[name], value, 0);
+  if (atAnyAge) return { level: atAnyAge, forAge: false };
+  if (!age) return null;
+  const level = levelIn(groupFor(BANDS_BY_AGE, ageForBands(age))?.bands[name], value, age.years);
+  return level && { level, forAge: true };
+}
+
+export type Flags = Partial<Record<VitalName, Flag>>;
+
+/** The flags that the form, the list, Detail and the export all show. */
+export function flagsOf(given: GivenAge, measured: Measurements, measuredOn: CalendarDate): Flags {
+  const age = ageAtMeasurement(given, measuredOn);
+  const flags: Flags = {};
+  for (const name of VITAL_NAMES) {
+    const flag = flagFor(name, measured[name], age);
+    if (flag) flags[name] = flag;
+  }
+  return flags;
+}

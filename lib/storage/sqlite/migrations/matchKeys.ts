@@ -1,0 +1,3 @@
+import type { Migration } from '../migrate';
+
+export const matchKeys: Migration = 'SELECT 1';

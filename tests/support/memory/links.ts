@@ -1,0 +1,18 @@
+import type { LinkRepository } from '@/lib/storage/repository/links';
+
+import type { MemoryState } from './state';
+
+export function memoryLinks(state: MemoryState): LinkRepository {
+  const linksIn = (rows: { localId: string; personId: string | null }[]) =>
+    new Map(rows.flatMap(({ localId, personId }) => (personId ? [[localId, personId] as const] : [])));
+  const stored = () => [...state.rows.map(({ patient }) => patient), ...state.deletedLinks];
+  return {
+    around: async () => linksIn(stored()),
+    async keepIfNeeded(localId, personId) {
+      const needed = [...stored(), ...state.unsaved].some((row) => row.personId === localId);
+      if (needed) state.deletedLinks = [...state.deletedLinks, { localId, personId }];
+      return needed;
+    },
+    ofDeleted: async (localIds) => linksIn(state.deletedLinks.filter(({ localId }) => localIds.includes(localId))),
+  };
+}
