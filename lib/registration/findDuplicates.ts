@@ -1,13 +1,13 @@
 import type { Viewer } from '@/lib/domain/accounts/session';
 import { isPlausible, weighMatch, type MatchReason } from '@/lib/domain/matching/duplicates';
 import { identityOf, traitsOf } from '@/lib/domain/matching/identity';
+import { personOf, type Links } from '@/lib/domain/people/links';
 import type { Patient } from '@/lib/domain/people/patient';
-import { personIdOf } from '@/lib/domain/people/returnVisit';
 import type { CalendarDate } from '@/lib/domain/time/calendar';
 import type { Repository } from '@/lib/storage/repository';
 
 export interface DuplicateMatch {
-  /** The person's record to open: a draft if there is one, or else the newest visit. */
+  /** The person's best-matching record. */
   localId: string;
   reasons: MatchReason[];
 }
@@ -17,36 +17,56 @@ export type ShownMatch = { patient: Patient; reasons: MatchReason[] } | { patien
 
 export const MATCHES_SHOWN = 3;
 
-/** The other people on the phone who may be this patient, strongest first. The identity may be incomplete. */
+export interface WhatStaffSaid {
+  /** The form was opened by "Same household", so the patient's relatives are on the device. */
+  sameHousehold?: boolean;
+  /** Records of people who are not this patient. */
+  notSame?: string[];
+}
+
+type Entered = Pick<Patient, 'localId' | 'personId' | 'siteId' | 'details' | 'birth'>;
+
+/** The links as they would be if the patient were saved now: staff may just have linked or unlinked the form. */
+function withLinkOf({ localId, personId }: Entered, stored: Links): Links {
+  const links = new Map(stored);
+  if (personId === null) links.delete(localId);
+  else links.set(localId, personId);
+  return links;
+}
+
+/** The other people on the device who may be this patient, strongest first. The identity may be incomplete. */
 export async function findDuplicates(
-  { matching }: Repository,
-  patient: Pick<Patient, 'localId' | 'personId' | 'siteId' | 'details' | 'birth'>,
+  repository: Repository,
+  patient: Entered,
   today: CalendarDate,
+  { notSame = [] }: WhatStaffSaid = {},
 ): Promise<DuplicateMatch[]> {
   const entered = { ...identityOf(patient), siteId: patient.siteId };
-  const others = (await matching.candidates(entered)).filter(
-    (other) =>
-      other.localId !== patient.localId && other.person !== personIdOf(patient) && isPlausible(entered, other, today),
+  const others = (await repository.matching.candidates(entered)).filter(
+    (other) => other.localId !== patient.localId && isPlausible(entered, other, today),
   );
   if (others.length === 0) return [];
 
-  const census = await matching.census([...new Set([entered, ...others].flatMap(traitsOf))]);
+  const census = await repository.matching.census([...new Set([entered, ...others].flatMap(traitsOf))]);
   const strongestFirst = others
     .flatMap((other) => {
       const evidence = weighMatch(entered, other, census, today);
-      return evidence ? { ...other, ...evidence } : [];
+      return evidence ? { localId: other.localId, ...evidence } : [];
     })
     .sort((a, b) => b.weight - a.weight);
-  const people = strongestFirst.filter(
-    (match) => match === strongestFirst.find(({ person }) => person === match.person),
-  );
-  if (people.length === 0) return [];
+  if (strongestFirst.length === 0) return [];
 
-  const visits = await matching.visitsOf(people.map(({ localId }) => localId));
-  return people.map(({ localId, person, reasons }) => ({
-    localId: visits.find((visit) => visit.person === person && visit.localId !== patient.localId)?.localId ?? localId,
-    reasons,
-  }));
+  const settled = [patient.personId ?? patient.localId, ...notSame];
+  const stored = await repository.links.around([...settled, ...strongestFirst.map(({ localId }) => localId)]);
+  const links = withLinkOf(patient, stored);
+  const passed = new Set(settled.map((localId) => personOf(localId, links)));
+  const matches: DuplicateMatch[] = [];
+  for (const { localId, reasons } of strongestFirst) {
+    const person = personOf(localId, links);
+    if (!passed.has(person)) matches.push({ localId, reasons });
+    passed.add(person);
+  }
+  return matches;
 }
 
 /** If the record to open is a colleague's, the viewer may still have a visit of their own by that person. */
