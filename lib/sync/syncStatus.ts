@@ -3,6 +3,7 @@ import { OFFLINE_DAYS } from '@/lib/domain/accounts/session';
 import { isQueued, queuedCount } from '@/lib/domain/queue/uploadState';
 import { DAY, timestamp } from '@/lib/domain/time/moments';
 import { fieldsDroppedBy, type AddedField } from '@/lib/domain/wire/addedFields';
+import { countNotUploaded } from '@/lib/storage/notUploaded';
 import type { Repository } from '@/lib/storage/repository';
 import type { DamageCounts } from '@/lib/storage/repository/damage';
 import type { QueueCounts } from '@/lib/storage/repository/queue';
@@ -26,6 +27,8 @@ export type QueueState =
 
 interface StoredStatus {
   counts: QueueCounts;
+  /** `queued` and `toResend` together. */
+  notUploaded: number;
   /** Pending, Uploading and Failed, on the whole device. The next four count some of these. */
   queued: number;
   colleagues: number;
@@ -82,6 +85,7 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
   return {
     ...delays,
     counts,
+    notUploaded: await countNotUploaded(repository),
     queued: queuedCount(counts),
     colleagues: queuedCount(counts) - queuedCount(own),
     held: heldEntries.filter(({ upload }) => isQueued(upload.status)).length,
