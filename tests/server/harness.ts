@@ -18,7 +18,8 @@ import { CHEAP_PASSWORD_COST, officeOf } from '../support/server';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 export type Engine = 'SQLite' | 'PostgreSQL';
-export const ENGINES: Engine[] = POSTGRES_URL ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
+/** A test file that names this runs once more, on PostgreSQL, in `npm run test:slow`. */
+export const ENGINES: Engine[] = [POSTGRES_URL ? 'PostgreSQL' : 'SQLite'];
 
 export const REGISTRAR = 'registrar@example.org';
 export const COLLEAGUE = 'registrar2@example.org';

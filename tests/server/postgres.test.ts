@@ -1,15 +1,9 @@
 import { describe, expect, test, vi } from 'vitest';
 
 import { bundledCommand } from './command';
-import { aPatient, asPostgresAdmin, demoRegistry, emptyLocation, POSTGRES_URL, signedIn } from './harness';
+import { aPatient, asPostgresAdmin, demoRegistry, emptyLocation, signedIn } from './harness';
 
-if (!POSTGRES_URL) {
-  process.stderr.write(
-    '\nPostgreSQL was left out: the server was tested on SQLite only. For both, run: scripts/with-postgres.sh npm test\n\n',
-  );
-}
-
-describe.skipIf(!POSTGRES_URL)('only on PostgreSQL', () => {
+describe('only on PostgreSQL', () => {
   const commandFor = bundledCommand();
 
   test('three processes can start at once on an empty database', async () => {

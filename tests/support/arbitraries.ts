@@ -2,7 +2,9 @@ import fc from 'fast-check';
 
 import { FORM_FIELDS, type FormText } from '@/lib/domain/form/formText';
 
-export const SEEDED = { seed: 20270106 };
+import { SEED } from './random';
+
+export const SEEDED = { seed: SEED };
 
 const TRICKY = [...'0123456789.,-+ e%_\'"\\/()\n\t\u0000\u200D\u200F\uD800٣٫७李ẹ́🙂'];
 

@@ -1,3 +1,6 @@
+/** Behind every random choice of the tests. */
+export const SEED = Number(process.env.TEST_SEED || 20270106);
+
 /** A small seeded generator (mulberry32), so that a seed replays a run. */
 export function seededRandom(seed: number) {
   let state = seed;
@@ -25,3 +28,6 @@ export function seededRandom(seed: number) {
   };
 }
 export type Random = ReturnType<typeof seededRandom>;
+
+/** In place of `randomUUID`, so that a test file meets the same IDs in every run. */
+export const nextTestId = seededRandom(~SEED).uuid;
