@@ -1,8 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { navigationTheme } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { SessionContext, useSession } from '@/contexts/SessionContext';
@@ -51,7 +51,7 @@ function SignedIn({ session }: { session: StaffSession }): ReactNode {
   return (
     <SessionContext value={session}>
       {/* Dialogs and sheets are drawn here, where the providers reach them. */}
-      <Portal.Host>
+      <OverlayHost>
         <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={Home} />
@@ -61,7 +61,7 @@ function SignedIn({ session }: { session: StaffSession }): ReactNode {
             <Stack.Screen name="SwitchUser" component={SwitchUser} />
           </Stack.Navigator>
         </NavigationContainer>
-      </Portal.Host>
+      </OverlayHost>
     </SessionContext>
   );
 }
