@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { History, Provenance } from '@/components/patients/History';
+import { LinkedTo } from '@/components/patients/LinkedTo';
 import { PatientRow } from '@/components/patients/PatientRow';
 import { PersonLine } from '@/components/patients/PersonLine';
 import { RecordNotices } from '@/components/patients/RecordNotices';
@@ -23,11 +24,11 @@ import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite } from '@/hooks/accountQueries';
 import { useRecord } from '@/hooks/recordQueries';
 import { useAction } from '@/hooks/useAction';
-import { useToday } from '@/hooks/useToday';
+import { useLinkedPerson } from '@/hooks/useLinkedPerson';
 import { DETAIL_FIELDS } from '@/lib/domain/form/fields';
 import { fullName } from '@/lib/domain/form/names';
-import { summaryOf, type Patient } from '@/lib/domain/people/patient';
-import { identityTextOf, personIdOf, textOf } from '@/lib/domain/people/returnVisit';
+import { summaryOf } from '@/lib/domain/people/patient';
+import { textOf } from '@/lib/domain/people/returnVisit';
 import { isEditable } from '@/lib/domain/queue/uploadState';
 import type { OpenedRecord } from '@/lib/registration/records';
 
@@ -45,9 +46,11 @@ function RecordBody({
 }: OpenedRecord & { onOpen(localId: string): void }): ReactNode {
   const text = textOf(patient);
   const { status } = patient.upload;
+  const linkedTo = useLinkedPerson(patient.localId, patient.personId);
   return (
     <>
       <PersonLine patient={summaryOf(patient)} instead="" style={styles.person} />
+      {linkedTo ? <LinkedTo person={linkedTo} /> : null}
       <VitalTiles patient={patient} />
       <RecordNotices patient={patient} />
       <RecordValues fields={LISTED_FIELDS} text={text} />
@@ -74,7 +77,6 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
   const { records } = useServices();
   const viewer = useSession();
   const site = useCurrentSite();
-  const today = useToday();
   const record = useRecord(localId);
   const { open, offers } = useFormOpener((request) => navigation.navigate('Form', { request }), localId);
   const [deleting, setDeleting] = useState<'asking' | 'agreed' | 'refused' | null>(null);
@@ -91,10 +93,6 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
     const removed = await records.remove(viewer, localId).finally(() => setDeleting(null));
     if (removed) navigation.goBack();
     else setDeleting('refused');
-  }
-
-  function newVisit(of: Patient, siteId: string): void {
-    open({ kind: 'new', siteId, filled: identityTextOf(of, today), personId: personIdOf(of) });
   }
 
   return (
@@ -122,7 +120,7 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
             <Button
               variant={editable ? 'outline' : 'primary'}
               label={detail.newVisit}
-              onPress={() => newVisit(patient, site.id)}
+              onPress={() => open({ kind: 'return_visit', siteId: site.id, of: localId })}
               style={!editable && screenStyles.grow}
             />
           ) : null}

@@ -9,11 +9,12 @@ import { useEditor } from '@/hooks/useEditor';
 import type { Patient } from '@/lib/domain/people/patient';
 import { lightBuzz } from '@/lib/platform/haptics';
 import { keepScreenAwake } from '@/lib/platform/screenAwake';
+import type { ShownMatch } from '@/lib/registration/shownMatches';
 
 import type { StackProps } from './routes';
 
 export function FormScreen({ route, navigation }: StackProps<'Form'>): ReactNode {
-  const [editor, setEditor] = useEditor(route.params.request);
+  const editor = useEditor(route.params.request);
   useFocusEffect(keepScreenAwake);
 
   function showSaved({ localId }: Patient): void {
@@ -22,14 +23,18 @@ export function FormScreen({ route, navigation }: StackProps<'Form'>): ReactNode
     navigation.popTo('Home', { screen: 'Patients', params: { saved } });
   }
 
+  // Above this form, so that Back takes a wrong tap back.
+  function openMatch({ localId, opens }: ShownMatch): void {
+    if (opens === 'form') navigation.push('Form', { request: { kind: 'edit', localId } });
+    else navigation.push('Detail', { localId });
+  }
+
   if (editor === undefined) return null;
   if (editor)
     return (
       <RegistrationForm
-        key={editor.target.localId}
         editor={editor}
-        onMovedTo={setEditor}
-        joined={route.params.request.kind === 'new' && editor.subject !== 'new'}
+        onOpenMatch={openMatch}
         onSaved={showSaved}
         onLeft={() => navigation.goBack()}
       />

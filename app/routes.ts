@@ -17,7 +17,7 @@ export type StackRoutes = {
   Form: { request: FormRequest };
   Detail: { localId: string };
   ChangeSite: undefined;
-  SwitchUser: undefined;
+  SwitchUser: { email?: string } | undefined;
 };
 
 export type StackProps<Route extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Route>;

@@ -45,7 +45,7 @@ export function useFormOpener(show: (request: FormRequest) => void, localId?: st
       const waiting = await forms.unsaved(viewer);
       // An edit waits only for its own record's text, and a new form for any that can be resumed.
       const unsaved = waiting.find((form) =>
-        request.kind === 'new' ? form.state === 'resumable' : form.localId === request.localId,
+        'localId' in request ? form.localId === request.localId : form.state === 'resumable',
       );
       if (unsaved) setAsking({ unsaved, then: request });
       else show(request);

@@ -8,15 +8,19 @@ interface Exit {
   leave(navigate: () => void): void;
 }
 
-/** Sends every Back (the button, the gesture, the phone's key) to `onBack`, which may call `leave` to let it through. */
-export function useBackInterception(onBack: (leave: () => void) => void): Exit {
+/**
+ * Sends every Back (the button, the gesture, the phone's key) to `onBack`, which may call `leave` to let it through.
+ * `onSkipped` runs first when a screen above this one closes them both.
+ */
+export function useBackInterception(onBack: (leave: () => void) => void, onSkipped: () => Promise<void>): Exit {
   const navigation = useNavigation();
   const leaving = useRef(false);
 
   usePreventRemove(true, ({ data }) => {
     const letThrough = (): void => navigation.dispatch(data.action);
     if (leaving.current) letThrough();
-    else onBack(letThrough);
+    else if (navigation.isFocused()) onBack(letThrough);
+    else void onSkipped().then(letThrough);
   });
 
   return {

@@ -7,11 +7,8 @@ import { reportError } from '@/lib/platform/crashReports';
 import type { Editor } from '@/lib/registration/editor';
 import type { FormRequest } from '@/lib/registration/forms';
 
-/**
- * Keeps an editor open while the screen is: undefined while it opens, and null if it can't. The function puts another
- * editor in its place.
- */
-export function useEditor(request: FormRequest): [Editor | null | undefined, (next: Editor) => void] {
+/** Keeps an editor open while the screen is: undefined while it opens, and null if it can't. */
+export function useEditor(request: FormRequest): Editor | null | undefined {
   const { forms } = useServices();
   const viewer = useSession();
   const [editor, setEditor] = useState<Editor | null>();
@@ -39,5 +36,5 @@ export function useEditor(request: FormRequest): [Editor | null | undefined, (ne
     };
   }, [editor]);
 
-  return [editor, setEditor];
+  return editor;
 }

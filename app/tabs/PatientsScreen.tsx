@@ -20,7 +20,7 @@ import { fontSize, space } from '@/constants/tokens';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite } from '@/hooks/accountQueries';
 import { useCompact } from '@/hooks/useCompact';
-import type { FormText } from '@/lib/domain/form/formText';
+import type { NewPatient } from '@/lib/registration/forms';
 import { EVERYONE } from '@/lib/registration/patientList';
 import type { ListFilter } from '@/lib/registration/records';
 
@@ -66,7 +66,7 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
 
   const openDetail = (localId: string): void => navigation.navigate('Detail', { localId });
   const register = site?.active
-    ? (filled?: Partial<FormText>): void => open({ kind: 'new', siteId: site.id, filled })
+    ? (patient?: NewPatient): void => open({ kind: 'new', siteId: site.id, ...patient })
     : undefined;
 
   return (

@@ -6,8 +6,8 @@ import { Txt } from '@/components/ui/Txt';
 import { list } from '@/constants/strings/patients';
 import { colors, space } from '@/constants/tokens';
 import { usePatientList } from '@/hooks/usePatientList';
-import type { FormText } from '@/lib/domain/form/formText';
 import { nameIn } from '@/lib/domain/form/names';
+import type { NewPatient } from '@/lib/registration/forms';
 import type { ListFilter, ListRow } from '@/lib/registration/records';
 
 import { PatientRow, useRowHeight } from './PatientRow';
@@ -20,7 +20,7 @@ interface PatientRowsProps {
   saved: SavedForm | undefined;
   header: ReactNode;
   onOpen(localId: string): void;
-  onRegister?(filled: Partial<FormText>): void;
+  onRegister?(patient: NewPatient): void;
 }
 
 function NoRows({
@@ -34,7 +34,7 @@ function NoRows({
     <View style={styles.noMatch}>
       <Txt style={styles.centred}>{status ? list.noMatchWithStatus : list.noMatch}</Txt>
       {name && onRegister ? (
-        <Button variant="outline" label={list.registerNamed} onPress={() => onRegister(name)} />
+        <Button variant="outline" label={list.registerNamed} onPress={() => onRegister({ filled: name })} />
       ) : null}
     </View>
   );

@@ -11,12 +11,12 @@ import { detail, saved as words } from '@/constants/strings/patients';
 import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { useRecord } from '@/hooks/recordQueries';
 import { useInGracePeriod } from '@/hooks/useInGracePeriod';
-import type { FormText } from '@/lib/domain/form/formText';
 import { fullName } from '@/lib/domain/form/names';
 import type { Patient } from '@/lib/domain/people/patient';
 import { householdOf } from '@/lib/domain/people/returnVisit';
 import { isEditable } from '@/lib/domain/queue/uploadState';
 import type { Editor } from '@/lib/registration/editor';
+import type { NewPatient } from '@/lib/registration/forms';
 
 /** The form that has just closed. */
 export interface SavedForm {
@@ -27,7 +27,7 @@ export interface SavedForm {
 interface SavedBarProps {
   saved: SavedForm;
   onEdit(): void;
-  onRegister(filled?: Partial<FormText>): void;
+  onRegister(patient?: NewPatient): void;
 }
 
 function SavedRecord({
@@ -60,7 +60,7 @@ function SavedRecord({
         <Button
           variant="outline"
           label={words.sameHousehold}
-          onPress={() => onRegister(householdOf(patient))}
+          onPress={() => onRegister({ filled: householdOf(patient), sameHousehold: true })}
           style={styles.button}
         />
         <Button label={words.registerNext} onPress={() => onRegister()} style={styles.button} />

@@ -12,10 +12,12 @@ import { space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { useMasterItem } from '@/hooks/listQueries';
 import { useChips } from '@/hooks/useChips';
 import { FIELD, LIST_OF_FIELD, type CodedField } from '@/lib/domain/form/fields';
+import { withUnlistedVillage } from '@/lib/domain/form/unlistedVillage';
 
 import { useFormValue, useFormWiring } from './FormContext';
 import { FormLine } from './FormLine';
 import { OptionSheet } from './OptionSheet';
+import { UnlistedVillage } from './UnlistedVillage';
 
 /** A choice from a master list: one tap for a short list or a recent entry, and a button for the whole list. */
 export function ChipsField({ name }: { name: CodedField }): ReactNode {
@@ -34,8 +36,8 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
     setOpen(false);
   }
 
-  function putInNotes(typed: string): void {
-    editor.type({ notes: [editor.view().text.notes, pickList.villageNote(typed)].filter(Boolean).join('\n') });
+  function putInNotes(village: string): void {
+    editor.type({ notes: withUnlistedVillage(editor.view().text.notes, village) });
     choose('');
   }
 
@@ -93,6 +95,7 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
         </Row>
         {items.length > 0 ? chosenWithoutChip : null}
       </View>
+      {list === 'village' ? <UnlistedVillage /> : null}
       {open ? (
         <OptionSheet
           name={name}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SeenLine } from '@/components/patients/LinkedTo';
 import { PersonLine } from '@/components/patients/PersonLine';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -8,24 +9,19 @@ import { Prompt } from '@/components/ui/Prompt';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
 import { common, dotted } from '@/constants/strings/common';
-import { formatDate, formatMoment } from '@/constants/strings/dates';
+import { formatDate } from '@/constants/strings/dates';
 import { questions } from '@/constants/strings/form';
 import { describeMatch } from '@/constants/strings/matching';
 import { colors, radius, space } from '@/constants/tokens';
-import { useSite } from '@/hooks/listQueries';
-import { useToday } from '@/hooks/useToday';
 import { fullName } from '@/lib/domain/form/names';
-import type { MatchReason } from '@/lib/domain/matching/duplicates';
 import { summaryOf, type Patient } from '@/lib/domain/people/patient';
-import type { ShownMatch } from '@/lib/registration/findDuplicates';
+import type { ShownMatch } from '@/lib/registration/shownMatches';
 
-function Match({ patient, reasons, onSame }: { patient: Patient; reasons: MatchReason[]; onSame(): void }): ReactNode {
-  const today = useToday();
-  const site = useSite(patient.siteId);
+function OwnRecord({ patient }: { patient: Patient }): ReactNode {
   const { dateOfBirth, phone } = patient.details;
   const more = dotted(dateOfBirth && formatDate(dateOfBirth), phone);
   return (
-    <View style={styles.match}>
+    <>
       <Row>
         <Txt variant="name" style={styles.name}>
           {fullName(patient.details) || common.noName}
@@ -34,40 +30,56 @@ function Match({ patient, reasons, onSame }: { patient: Patient; reasons: MatchR
       </Row>
       <PersonLine patient={summaryOf(patient)} />
       {more ? <Txt variant="small">{more}</Txt> : null}
-      <Txt variant="small">{questions.seen(formatMoment(patient.createdAt, today), site?.name ?? '')}</Txt>
+    </>
+  );
+}
+
+interface MatchChoices {
+  onSame(match: ShownMatch): void;
+  onOpen(match: ShownMatch): void;
+}
+
+function Match({ match, onSame, onOpen }: MatchChoices & { match: ShownMatch }): ReactNode {
+  const { patient, seen, reasons, opens } = match;
+  return (
+    <View style={styles.match}>
+      {patient ? <OwnRecord patient={patient} /> : <Txt variant="name">{questions.colleagues}</Txt>}
+      <SeenLine seen={seen} />
       <Txt variant="small" style={styles.reasons}>
         {describeMatch(reasons)}
       </Txt>
-      <Button label={questions.samePerson} onPress={onSame} />
+      {opens ? (
+        <>
+          <Button label={questions.openRecord} onPress={() => onOpen(match)} />
+          <Txt variant="small" style={styles.note}>
+            {questions.openRecordNote}
+          </Txt>
+        </>
+      ) : null}
+      <Button variant={opens ? 'outline' : 'primary'} label={questions.samePerson} onPress={() => onSame(match)} />
     </View>
   );
 }
 
-interface DuplicatePromptProps {
+interface DuplicatePromptProps extends MatchChoices {
   matches: ShownMatch[];
-  onSame(match: Patient): void;
   onSomeoneElse(): void;
   onDismiss(): void;
 }
 
-export function DuplicatePrompt({ matches, onSame, onSomeoneElse, onDismiss }: DuplicatePromptProps): ReactNode {
-  const canCompare = matches.some(({ patient }) => patient);
+export function DuplicatePrompt({ matches, onSomeoneElse, onDismiss, ...choices }: DuplicatePromptProps): ReactNode {
   return (
     <Prompt
       title={questions.duplicate}
       onDismiss={onDismiss}
       actions={[
-        { label: questions.keepEditing, onPress: onDismiss, variant: canCompare ? 'plain' : 'primary' },
-        { label: canCompare ? questions.someoneElse : questions.carryOn, onPress: onSomeoneElse },
+        { label: questions.keepEditing, onPress: onDismiss, variant: 'plain' },
+        { label: questions.someoneElse, onPress: onSomeoneElse },
       ]}
     >
-      {matches.map((match, index) =>
-        match.patient ? (
-          <Match key={index} patient={match.patient} reasons={match.reasons} onSame={() => onSame(match.patient)} />
-        ) : (
-          <Txt key={index}>{questions.colleagueMatch}</Txt>
-        ),
-      )}
+      {matches.map((match) => (
+        <Match key={match.localId} match={match} {...choices} />
+      ))}
     </Prompt>
   );
 }
@@ -81,5 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   name: { flex: 1 },
+  note: { textAlign: 'center', marginVertical: space.xs },
   reasons: { fontWeight: '700', marginBottom: space.xs },
 });

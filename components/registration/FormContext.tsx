@@ -1,10 +1,12 @@
 import { createContext, use, useSyncExternalStore } from 'react';
 import type { TextInput } from 'react-native';
 
+import { useLinkedPerson } from '@/hooks/useLinkedPerson';
 import type { FormField } from '@/lib/domain/form/formText';
 import type { ProblemPlace } from '@/lib/domain/form/readForm';
 import type { Editor } from '@/lib/registration/editor';
 import type { FormView } from '@/lib/registration/formState';
+import type { LinkedPerson } from '@/lib/registration/people';
 
 /** What a field needs of its form. None of it changes as one types, so it re-renders nothing. */
 export interface FormWiring {
@@ -15,6 +17,11 @@ export interface FormWiring {
   attach(field: FormField, input: TextInput | null): void;
   /** Moves to the next field that takes typing, or else to the next step. */
   focusAfter(field: FormField): void;
+  /** True from the moment that a question is raised, which is before it is drawn. */
+  isAsking(): boolean;
+  unlink(): void;
+  /** Shows the matches again, to take back a "no". */
+  checkAgain(): void;
 }
 
 export const FormContext = createContext<FormWiring | null>(null);
@@ -29,4 +36,12 @@ export function useFormWiring(): FormWiring {
 export function useFormValue<Value>(select: (view: FormView) => Value): Value {
   const { editor } = useFormWiring();
   return useSyncExternalStore(editor.changed.subscribe, () => select(editor.view()));
+}
+
+export function useLinkedTo(): LinkedPerson | null | undefined {
+  const { editor } = useFormWiring();
+  return useLinkedPerson(
+    editor.target.localId,
+    useFormValue(({ personId }) => personId),
+  );
 }

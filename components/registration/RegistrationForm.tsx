@@ -6,67 +6,65 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { form } from '@/constants/strings/form';
 import { colors, space, stroke } from '@/constants/tokens';
-import { useServices } from '@/contexts/ServicesContext';
 import { STEPS, type Step } from '@/data/fields';
 import { useAction } from '@/hooks/useAction';
 import { useBackInterception } from '@/hooks/useBackInterception';
 import { useCompact } from '@/hooks/useCompact';
+import { useToday } from '@/hooks/useToday';
 import type { ProblemPlace } from '@/lib/domain/form/readForm';
 import type { Patient } from '@/lib/domain/people/patient';
-import type { UnlikelySize } from '@/lib/domain/vitals/unlikelySize';
+import { hasDifferences, lentBy } from '@/lib/domain/people/returnVisit';
 import { reportError } from '@/lib/platform/crashReports';
 import type { Editor } from '@/lib/registration/editor';
-import type { ShownMatch } from '@/lib/registration/findDuplicates';
 import type { Answered } from '@/lib/registration/questions';
 import type { SaveIntent } from '@/lib/registration/savePatient';
+import type { ShownMatch } from '@/lib/registration/shownMatches';
 
 import { DuplicatePrompt } from './DuplicatePrompt';
 import { FormContext } from './FormContext';
 import { FormFooter } from './FormFooter';
 import { FormHeading } from './FormHeading';
-import { LeavePrompt, SizePrompt } from './prompts';
+import { LeavePrompt, NoMatchPrompt, SizePrompt } from './prompts';
 import { StepBody } from './StepBody';
 import { StepTabs } from './StepTabs';
 import { useFormSteps } from './useFormSteps';
+import { useQuestion } from './useQuestion';
 
 interface RegistrationFormProps {
   editor: Editor;
-  /** "Same person" has moved the typed text into the match's own form. */
-  onMovedTo(editor: Editor): void;
-  /** Whether this is the form that the text was moved into. */
-  joined: boolean;
+  onOpenMatch(match: ShownMatch): void;
   onSaved(patient: Patient): void;
   onLeft(): void;
 }
 
-type Question =
-  | { kind: 'leaving' }
-  /** `thenSubmit` is set if Submit raised it, and not leaving Identity. */
-  | { kind: 'possible_duplicate'; matches: ShownMatch[]; thenSubmit: boolean }
-  | { kind: 'unlikely_size'; size: UnlikelySize };
-
-export function RegistrationForm({ editor, onMovedTo, joined, onSaved, onLeft }: RegistrationFormProps): ReactNode {
-  const { forms } = useServices();
-  const [question, setQuestion] = useState<Question | null>(null);
+export function RegistrationForm({ editor, onOpenMatch, onSaved, onLeft }: RegistrationFormProps): ReactNode {
+  const today = useToday();
+  const { question, setQuestion, isAsking } = useQuestion();
   const [unsaved, setUnsaved] = useState<'invalid' | 'refused' | null>(null);
   const { position, goTo, goOn, goToProblem, attach, focusAfter } = useFormSteps(editor, askAboutMatches);
   const action = useAction();
   const compact = useCompact();
   const recoveryFailing = useSyncExternalStore(editor.recovery.failingChanged.subscribe, editor.recovery.failing);
   const { step } = position;
-  const [firstStep] = useState(step);
   const previous = STEPS[STEPS.indexOf(step) - 1];
 
-  const exit = useBackInterception((leave) => {
-    if (previous) goTo(previous);
-    else if (editor.hasChanges()) setQuestion({ kind: 'leaving' });
-    else leave();
-  });
+  const exit = useBackInterception(
+    (leave) => {
+      if (previous) goTo(previous);
+      else if (editor.hasChanges()) setQuestion({ kind: 'leaving' });
+      else leave();
+    },
+    // Staff chose "Open that record", and have saved their work there.
+    () => editor.discard().catch(reportError),
+  );
 
-  // The step changes without waiting for this, so that quick typing lands in the right field. Submit checks again.
+  // The step changes without waiting for this, so that quick typing lands in the right field. Typing that has begun
+  // is not cut short: the next step, or Submit, asks instead.
   function askAboutMatches(): void {
+    const { text } = editor.view();
     editor.findMatches().then((matches) => {
-      if (matches.length > 0) setQuestion((open) => open ?? { kind: 'possible_duplicate', matches, thenSubmit: false });
+      if (matches.length === 0 || isAsking() || editor.view().text !== text) return;
+      setQuestion({ kind: 'possible_duplicate', matches, thenSubmit: false });
     }, reportError);
   }
 
@@ -97,12 +95,29 @@ export function RegistrationForm({ editor, onMovedTo, joined, onSaved, onLeft }:
     });
   }
 
-  function samePerson(match: Patient): void {
+  function link(match: ShownMatch): void {
+    editor.link(match);
+    if (match.patient && hasDifferences(editor.view(), lentBy(match.patient, today), today)) backTo('identity');
+    else backTo(step, position.place);
+  }
+
+  function unlink(): void {
+    editor.unlink();
+    goTo('identity');
+  }
+
+  function checkAgain(): void {
     act(async () => {
-      const next = await forms.samePerson(editor, match);
-      if (next === editor) goTo('identity');
-      else onMovedTo(next);
+      const matches = await editor.findMatchesAgain();
+      setQuestion(
+        matches.length > 0 ? { kind: 'possible_duplicate', matches, thenSubmit: false } : { kind: 'no_match' },
+      );
     });
+  }
+
+  function openMatch(match: ShownMatch): void {
+    backTo('identity');
+    onOpenMatch(match);
   }
 
   function confirm(what: keyof Answered, thenSubmit: boolean): void {
@@ -119,7 +134,7 @@ export function RegistrationForm({ editor, onMovedTo, joined, onSaved, onLeft }:
   const saveFailure = action.error ? form.notSaved(action.error) : unsaved === 'refused' ? form.refused : null;
 
   return (
-    <FormContext value={{ editor, sentTo: position, attach, focusAfter }}>
+    <FormContext value={{ editor, sentTo: position, attach, focusAfter, isAsking, unlink, checkAgain }}>
       <Screen
         title={<FormHeading step={compact ? step : null} />}
         aside={
@@ -129,7 +144,7 @@ export function RegistrationForm({ editor, onMovedTo, joined, onSaved, onLeft }:
         }
       >
         {compact ? <View style={styles.rule} /> : <StepTabs current={step} onChoose={goTo} />}
-        <StepBody key={step} step={step} notice={joined && step === firstStep ? form.joined : null} />
+        <StepBody key={step} step={step} />
         <FormFooter
           onBack={exit.back}
           onNext={step === 'administrative' ? undefined : goOn}
@@ -142,11 +157,13 @@ export function RegistrationForm({ editor, onMovedTo, joined, onSaved, onLeft }:
       {question?.kind === 'possible_duplicate' ? (
         <DuplicatePrompt
           matches={question.matches}
-          onSame={samePerson}
+          onSame={link}
+          onOpen={openMatch}
           onSomeoneElse={() => confirm('identity', question.thenSubmit)}
           onDismiss={() => backTo('identity')}
         />
       ) : null}
+      {question?.kind === 'no_match' ? <NoMatchPrompt onDismiss={() => setQuestion(null)} /> : null}
       {question?.kind === 'unlikely_size' ? (
         <SizePrompt
           size={question.size}

@@ -1,25 +1,23 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Announced } from '@/components/ui/Announced';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { ScrollArea } from '@/components/ui/ScrollArea';
-import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
-import { form } from '@/constants/strings/form';
-import { colors, radius, space } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import type { Step } from '@/data/fields';
 import { useClockWrong } from '@/hooks/syncQueries';
 import { useCompact } from '@/hooks/useCompact';
 import { isCodedField, isVitalName, type VitalName } from '@/lib/domain/form/fields';
 import { AGE_FIELDS, FIELDS_OF_STEP, type FormField } from '@/lib/domain/form/formText';
+import { IDENTITY_PARTS } from '@/lib/domain/people/returnVisit';
 
 import { AgeFields } from './AgeFields';
 import { ChipsField } from './ChipsField';
-import { useFormValue, useFormWiring } from './FormContext';
+import { useFormValue } from './FormContext';
 import { FormLine } from './FormLine';
+import { LinkBar } from './LinkBar';
+import { OtherValue } from './OtherValue';
 import { SiteField } from './SiteField';
 import { Summary } from './Summary';
 import { TypedField } from './TypedField';
@@ -46,36 +44,30 @@ function LineFrom({ field }: { field: FormField }): ReactNode {
   );
 }
 
-function ReturnVisitNotice(): ReactNode {
-  const { editor } = useFormWiring();
-  const linked = useFormValue(({ personId }) => personId !== null);
-  return linked ? (
-    <Row style={styles.visit}>
-      <Announced message={form.newVisit} style={styles.visitWords}>
-        <Txt variant="small">{form.newVisit}</Txt>
-      </Announced>
-      <Button variant="plain" label={form.notSamePerson} onPress={() => editor.set({ personId: null })} />
-    </Row>
-  ) : null;
+function OtherValueAfter({ field }: { field: FormField }): ReactNode {
+  const part = IDENTITY_PARTS.find((inputs) => inputs.findLast((input) => input !== 'unlistedVillage') === field);
+  return part ? <OtherValue part={part} /> : null;
 }
 
 function NoVitalsError(): ReactNode {
   return useFormValue(({ shown }) => shown.vitals !== undefined) ? <FormLine places={['vitals']} /> : null;
 }
 
-export function StepBody({ step, notice }: { step: Step; notice: string | null }): ReactNode {
+export function StepBody({ step }: { step: Step }): ReactNode {
   const compact = useCompact();
   const clockWrong = useClockWrong();
   const isLast = step === 'administrative';
   return (
     <ScrollArea style={[styles.body, compact && styles.compact]}>
       <Notice tone="warning" message={clockWrong ? common.clockWrong : null} />
-      <Notice tone="info" message={notice} />
-      {step === 'identity' ? <ReturnVisitNotice /> : null}
+      {isLast ? null : <LinkBar step={step} />}
       {step === 'vitals' ? <NoVitalsError /> : null}
       {isLast && !compact ? <Summary /> : null}
       {FIELDS_OF_STEP[step].map((name) => (
-        <LineFrom key={name} field={name} />
+        <Fragment key={name}>
+          <LineFrom field={name} />
+          <OtherValueAfter field={name} />
+        </Fragment>
       ))}
       {isLast ? <SiteField /> : null}
       {isLast && compact ? <Summary /> : null}
@@ -86,6 +78,4 @@ export function StepBody({ step, notice }: { step: Step; notice: string | null }
 const styles = StyleSheet.create({
   body: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
   compact: { gap: space.xs, paddingVertical: space.xs },
-  visit: { flexWrap: 'wrap', paddingLeft: space.sm, backgroundColor: colors.blueTint, borderRadius: radius.control },
-  visitWords: { flexGrow: 1, flexBasis: '40%', paddingVertical: space.xs },
 });

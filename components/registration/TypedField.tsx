@@ -29,7 +29,7 @@ interface TypedFieldProps {
 
 /** Keeps exactly what is typed. It has no length limit, since that would cut pasted text without a word. */
 export function TypedField({ name, onTyped, onNextKey }: TypedFieldProps): ReactNode {
-  const { editor, attach, focusAfter } = useFormWiring();
+  const { editor, attach, focusAfter, isAsking } = useFormWiring();
   const value = useFormValue(({ text }) => text[name]);
   const invalid = useFormValue(({ shown }) => shown[name] !== undefined);
   const field = fieldOfInput(name);
@@ -37,6 +37,8 @@ export function TypedField({ name, onTyped, onNextKey }: TypedFieldProps): React
   const unit = fieldUnits[name];
 
   function type(text: string): void {
+    // The keys after this one would go to the question, and leave part of a number that looks whole.
+    if (isAsking()) return;
     editor.type({ [name]: text });
     onTyped?.(text, value);
   }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Prompt } from '@/components/ui/Prompt';
-import { questions } from '@/constants/strings/form';
+import { questions, returnVisit } from '@/constants/strings/form';
 import type { UnlikelySize } from '@/lib/domain/vitals/unlikelySize';
 import type { Editor } from '@/lib/registration/editor';
 
@@ -46,6 +46,17 @@ export function SizePrompt({
         { label: questions.sizeWrong, onPress: onWrong, variant: 'primary' },
         { label: questions.sizeRight, onPress: onRight },
       ]}
+    />
+  );
+}
+
+export function NoMatchPrompt({ onDismiss }: { onDismiss(): void }): ReactNode {
+  return (
+    <Prompt
+      title={returnVisit.checkAgain}
+      body={returnVisit.noMatchNow}
+      onDismiss={onDismiss}
+      actions={[{ label: questions.keepEditing, onPress: onDismiss }]}
     />
   );
 }

@@ -32,8 +32,8 @@ function openingPosition({ subject, view }: Editor): Position {
   return { step, place: placesWith(shown)[0] };
 }
 
-/** Moves between the form's steps and fields. */
-export function useFormSteps(editor: Editor, onLeaveIdentity: () => void): FormSteps {
+/** Moves between the form's steps and fields, and tells of each move to another step than Identity. */
+export function useFormSteps(editor: Editor, onBeyondIdentity: () => void): FormSteps {
   const [position, setPosition] = useState(() => openingPosition(editor));
   const inputs = useRef(new Map<ProblemPlace, TextInput | null>());
   const { step } = position;
@@ -53,7 +53,7 @@ export function useFormSteps(editor: Editor, onLeaveIdentity: () => void): FormS
   function goTo(next: Step, place?: ProblemPlace): void {
     // Going back to check something is no reason to be told off for the step not yet done.
     if (STEPS.indexOf(next) > STEPS.indexOf(step)) editor.reveal(placesOfStep(step));
-    if (step === 'identity' && next !== step) onLeaveIdentity();
+    if (next !== 'identity' && next !== step) onBeyondIdentity();
     setPosition({ step: next, place });
   }
 

@@ -1,5 +1,5 @@
 import type { Step } from '@/data/fields';
-import { ALL_FIELDS } from '@/lib/domain/form/fields';
+import { ALL_FIELDS, type VitalName } from '@/lib/domain/form/fields';
 import { fieldOfInput, type FormField } from '@/lib/domain/form/formText';
 import type { Flag } from '@/lib/domain/vitals/flags';
 import type { UnlikelySize } from '@/lib/domain/vitals/unlikelySize';
@@ -64,9 +64,6 @@ export const form = {
     `${level === 'high' ? 'High' : 'Low'}${forAge ? ' for age' : ''} – recheck`,
   summary: 'What will be saved',
   noVitals: 'No vitals yet',
-  newVisit: 'New visit of someone registered before. Check the details.',
-  joined: 'This is the record that was already on the phone, with what you typed added.',
-  notSamePerson: 'Not the same',
 
   notSaved: (cause: string): string => `Not saved. ${cause} What you typed is still here.`,
   recoveryFailing: 'The phone can’t keep a copy of this form. Its storage may be full. Don’t close the app.',
@@ -81,6 +78,11 @@ export function labelWithOptional(input: FormField): string {
   return required || oneOfSeveral ? fieldLabels[input] : `${fieldLabels[input]} (optional)`;
 }
 
+/** As "Pulse 72 /min", on one line. */
+export function formatReading(name: VitalName, value: number | null): string {
+  return `${fieldLabels[name]} ${value} ${fieldUnits[name]}`.replaceAll(' ', '\u00A0');
+}
+
 export const pickList = {
   choose: 'Choose…',
   none: 'None',
@@ -91,7 +93,8 @@ export const pickList = {
   more: 'There are more. Type to narrow the list.',
   villageNotListed: 'Not listed? Leave the village blank, and put its name in Notes.',
   putInNotes: 'Put it in Notes',
-  villageNote: (name: string): string => `Village: ${name}`,
+  inNotes: 'Not in the list. Kept in Notes.',
+  removeVillage: 'Remove village from Notes',
 };
 
 export const questions = {
@@ -118,11 +121,12 @@ export const questions = {
   },
 
   duplicate: 'Possible duplicate',
-  colleagueMatch: 'A colleague’s record on this phone matches. Ask the patient if they have been registered.',
+  colleagues: 'A colleague’s patient',
   seen: (when: string, site: string): string => `Seen at ${site} · ${when}`,
   samePerson: 'Same person',
+  openRecord: 'Open that record',
+  openRecordNote: 'This form won’t be saved.',
   someoneElse: 'No, continue',
-  carryOn: 'Continue',
 
   size: 'Is this right?',
   sizeBody: ({ weightKg, heightCm, bmi, age }: UnlikelySize): string => {
@@ -131,6 +135,20 @@ export const questions = {
   },
   sizeWrong: 'Correct it',
   sizeRight: 'Yes, save',
+};
+
+export const returnVisit = {
+  of: (name: string): string => `Linked to ${name}`,
+  colleagues: 'a colleague’s patient',
+  deleted: 'a deleted record',
+  notSame: 'Not the same',
+  saidNo: 'You said that this is a different person.',
+  checkAgain: 'Check again',
+  noMatchNow: 'Nobody on this phone matches now.',
+  otherValue: { earlier: 'Earlier visit', typed: 'You typed' },
+  use: 'Use',
+  useValue: (value: string): string => `Use ${value}`,
+  lastReadings: (when: string): string => `Last readings, ${when}`,
 };
 
 export const recovery = {

@@ -41,6 +41,7 @@ export function failureMessage(failure: Failure): string {
 export const eventNames = {
   ...failures,
   edited: 'Edited',
+  handed_over: 'Handed over',
   damaged: 'Needs repair',
   interrupted: 'The upload was interrupted',
   postponed: 'Put off until the next upload',

@@ -1,14 +1,17 @@
 import type { Dependencies } from '@/lib/dependencies';
 import { FORM_FIELDS, isTyped, sameText, type FormField, type FormText } from '@/lib/domain/form/formText';
 import { PROBLEM_PLACES, type FormProblems } from '@/lib/domain/form/readForm';
+import { storedOrigins } from '@/lib/domain/people/origins';
+import { lentBy, linked, unlinked } from '@/lib/domain/people/returnVisit';
+import { localDate } from '@/lib/domain/time/calendar';
 import { timestamp } from '@/lib/domain/time/moments';
 import { createSerialQueue } from '@/utils/serialQueue';
 
-import type { ShownMatch } from './findDuplicates';
-import { createFormState, type Entry, type FormState } from './formState';
-import { matchesFor, type Answered } from './questions';
+import { createFormState, type Entry, type FormState, type FormTarget } from './formState';
+import { matchesFor, matchesWhateverWasSaid, type Answered } from './questions';
 import { createRecoveryCopy, type RecoveryCopy } from './recoveryCopy';
-import { savePatient, type FormTarget, type SaveIntent, type SaveResult } from './savePatient';
+import { savePatient, type SaveIntent, type SaveResult } from './savePatient';
+import type { ShownMatch } from './shownMatches';
 
 export interface EditorStart {
   target: FormTarget;
@@ -31,8 +34,14 @@ export interface Editor extends FormState, Pick<EditorStart, 'target' | 'subject
   hasChanges(): boolean;
   /** Writes the recovery copy without waiting for the delay. */
   flush(): Promise<void>;
-  /** Records that may be this person's. None if staff have answered for this identity. */
+  /** Records that may be this person's. None if the form is linked, or staff have answered for this identity. */
   findMatches(): Promise<ShownMatch[]>;
+  /** The matches of which staff have said no too, so that they can take that back. */
+  findMatchesAgain(): Promise<ShownMatch[]>;
+  /** "Same person". It fills in blanks from the match, and changes no other record. */
+  link(match: Pick<ShownMatch, 'localId' | 'patient'>): void;
+  /** "Not the same". It leaves what staff typed, and the duplicate check applies again. */
+  unlink(): void;
   /** Takes staff's word for the identity or the sizes as they now stand, so that they aren't asked again. */
   confirm(question: keyof Answered): void;
   /** Saves the latest text. After one success, further calls only repeat the result. */
@@ -43,7 +52,8 @@ export interface Editor extends FormState, Pick<EditorStart, 'target' | 'subject
 }
 
 function sameEntry(a: Entry, b: Entry): boolean {
-  return sameText(a.text, b.text) && a.siteId === b.siteId && a.personId === b.personId;
+  const sameLink = a.personId === b.personId && storedOrigins(a.origins) === storedOrigins(b.origins);
+  return sameLink && sameText(a.text, b.text) && a.siteId === b.siteId;
 }
 
 export function createEditor(dependencies: Dependencies, start: EditorStart, release: () => void): Editor {
@@ -70,12 +80,13 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
   async function writeCopy(): Promise<void> {
     const copy = form.view();
     if (ending || sameEntry(copy, copied)) return;
-    const { text, siteId, personId, takenAt } = copy;
+    const { text, siteId, personId, origins, takenAt } = copy;
     const row = {
       userId: viewer.userId,
       localId,
       siteId,
       personId,
+      origins: storedOrigins(origins),
       takenAt,
       editedVersion,
       json: JSON.stringify(text),
@@ -115,7 +126,22 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
 
     findMatches: () => store.read((repository) => matchesFor(repository, target, form.view(), answered, now())),
 
-    confirm: (question) => void (answered[question] = form.view()),
+    findMatchesAgain: () => store.read((repository) => matchesWhateverWasSaid(repository, target, form.view(), now())),
+
+    link({ localId: matchId, patient }) {
+      const today = localDate(now());
+      form.set(linked(form.view(), matchId, patient && lentBy(patient, today), today));
+    },
+
+    unlink() {
+      delete answered.identity;
+      form.set(unlinked(form.view()));
+    },
+
+    confirm(question) {
+      answered[question] = form.view();
+      if (question === 'identity') form.set({ origins: { ...form.view().origins, saidNo: true } });
+    },
 
     save: (intent) =>
       enqueue(async () => {

@@ -1,4 +1,7 @@
-import { hasTypedVital, type FormText } from '@/lib/domain/form/formText';
+import type { Viewer } from '@/lib/domain/accounts/session';
+import { VITAL_NAMES, type VitalName } from '@/lib/domain/form/fields';
+import { hasTypedVital, isTyped, type FormText } from '@/lib/domain/form/formText';
+import { parseNumber } from '@/lib/domain/form/numbers';
 import type { Problem } from '@/lib/domain/form/problems';
 import {
   placesWith,
@@ -7,16 +10,23 @@ import {
   type FormReading,
   type ProblemPlace,
 } from '@/lib/domain/form/readForm';
+import { originsAfterTyping, type Linkable } from '@/lib/domain/people/returnVisit';
 import { localDate, type CalendarDate } from '@/lib/domain/time/calendar';
 import { timestamp, type Clock, type Timestamp } from '@/lib/domain/time/moments';
 import { flagsOf, type Flags } from '@/lib/domain/vitals/flags';
 import { createSignal, type Source } from '@/utils/signal';
 
+/** Which record a form is about. */
+export interface FormTarget {
+  viewer: Viewer;
+  localId: string;
+  /** The `updatedAt` of the record that the form started from; null for a new patient. */
+  editedVersion: Timestamp | null;
+}
+
 /** All that a form holds. */
-export interface Entry {
-  text: FormText;
+export interface Entry extends Linkable {
   siteId: string;
-  personId: string | null;
   /** When the first vital sign was typed. Null while there is none. */
   takenAt: Timestamp | null;
 }
@@ -34,7 +44,7 @@ export interface FormState {
   changed: Source;
   /** Replaces the text of the fields given. */
   type(text: Partial<FormText>): void;
-  set(change: Partial<Pick<Entry, 'siteId' | 'personId'>>): void;
+  set(change: Partial<Omit<Entry, 'takenAt'>>): void;
   /** From now on these places show their problem, and lose it as soon as it is put right. */
   reveal(places: readonly ProblemPlace[]): void;
   /** Shows problems that the text alone doesn't tell, each until its value changes. */
@@ -55,8 +65,8 @@ export function createFormState(opening: Entry, now: Clock, keepsTime: boolean):
   const revealed = new Set<ProblemPlace>();
   const marks = new Map<ProblemPlace, { value: string; problem: Problem | undefined }>();
 
-  function viewOf({ text, siteId, personId, takenAt }: Entry): FormView {
-    const entry = { text, siteId, personId, takenAt };
+  function viewOf({ text, siteId, personId, origins, takenAt }: Entry): FormView {
+    const entry = { text, siteId, personId, origins, takenAt };
     const reading = readForm(text, localDate(now()));
     const shown: FormProblems = {};
     for (const place of revealed) {
@@ -68,6 +78,18 @@ export function createFormState(opening: Entry, now: Clock, keepsTime: boolean):
   }
 
   let view = viewOf(opening);
+
+  const { measured: openedWith, problems: openedWrong } = view;
+
+  function takenAtFor(text: FormText): Timestamp | null {
+    if (!keepsTime && !hasTypedVital(text)) return null;
+    // A draft's new reading belongs to the day on which it is typed. Putting a mistyped one right is no new reading.
+    const isNew = (name: VitalName): boolean =>
+      isTyped(text[name]) && !openedWrong[name] && parseNumber(text[name]).value !== openedWith[name];
+    if (opening.takenAt !== null && (keepsTime || !VITAL_NAMES.some(isNew))) return opening.takenAt;
+    const isEarlierDays = view.takenAt === opening.takenAt && measuredOn(view, now()) !== localDate(now());
+    return view.takenAt === null || isEarlierDays ? timestamp(now()) : view.takenAt;
+  }
 
   function update(change: Partial<Entry>): void {
     view = viewOf({ ...view, ...change });
@@ -86,8 +108,7 @@ export function createFormState(opening: Entry, now: Clock, keepsTime: boolean):
     set: update,
     type(typed) {
       const text = { ...view.text, ...typed };
-      const takenAt = hasTypedVital(text) || keepsTime ? (view.takenAt ?? timestamp(now())) : null;
-      update({ text, takenAt });
+      update({ text, takenAt: takenAtFor(text), origins: originsAfterTyping(view, typed) });
     },
     mark(problems) {
       const places = placesWith(problems);

@@ -3,11 +3,12 @@ import type { Dependencies } from '@/lib/dependencies';
 import type { Viewer } from '@/lib/domain/accounts/session';
 import { BLANK_FORM, hasTypedVital, inputsOf, parseStoredForm, type FormText } from '@/lib/domain/form/formText';
 import type { FormProblems, ProblemPlace } from '@/lib/domain/form/readForm';
+import { ALL_TYPED, parseOrigins } from '@/lib/domain/people/origins';
 import type { Patient } from '@/lib/domain/people/patient';
-import { canContinueIn, identityTextOf, personIdOf, textOf, withKnownIdentity } from '@/lib/domain/people/returnVisit';
+import { lentBy, linked, textOf } from '@/lib/domain/people/returnVisit';
 import { rejectedFields } from '@/lib/domain/queue/rejection';
 import { isEditable } from '@/lib/domain/queue/uploadState';
-import { localDate } from '@/lib/domain/time/calendar';
+import { localDate, type CalendarDate } from '@/lib/domain/time/calendar';
 import type { Timestamp } from '@/lib/domain/time/moments';
 import type { MasterItem } from '@/lib/domain/wire/master';
 import type { Repository } from '@/lib/storage/repository';
@@ -15,6 +16,8 @@ import type { UnsavedFormRow } from '@/lib/storage/repository/unsavedForms';
 import type { Holds } from '@/lib/sync/holds';
 
 import { createEditor, type Editor, type EditorStart } from './editor';
+import type { Entry } from './formState';
+import { linkedPerson, type FormOf, type LinkedPerson } from './people';
 import { recentCodes } from './recents';
 import { isStillOpenToEdit } from './savePatient';
 
@@ -26,19 +29,21 @@ export type UnsavedForm = { localId: string; typedAt: Timestamp } & (
   | { state: 'unreadable' }
 );
 
+export interface NewPatient {
+  /** What staff asked to have filled in: a searched name, or what a household shares. */
+  filled?: Partial<FormText>;
+  sameHousehold?: boolean;
+}
+
 export type FormRequest =
-  /** `filled` is what staff asked to have filled in: a household, a returning person or a searched name. */
-  | { kind: 'new'; siteId: string; filled?: Partial<FormText>; personId?: string }
+  | ({ kind: 'new'; siteId: string } & NewPatient)
+  | { kind: 'return_visit'; siteId: string; of: string }
   | { kind: 'edit' | 'resume'; localId: string };
 
 export interface Forms {
   /** Null if the record can no longer be edited. */
   open(viewer: Viewer, request: FormRequest): Promise<Editor | null>;
-  /**
-   * Acts on "Same person". Resolves to the editor to go on in: the match's own, with the typed text moved into it, or
-   * else `editor` as a new visit.
-   */
-  samePerson(editor: Editor, match: Patient): Promise<Editor>;
+  linkedPerson(form: FormOf, personId: string): Promise<LinkedPerson>;
   /** The active entries of a list that the user chose lately, as their chips stand. */
   recentItems(userId: string, list: ListType): Promise<MasterItem[]>;
   /** Newest first. */
@@ -63,39 +68,44 @@ function refusedIn({ upload }: Patient): FormProblems {
 }
 
 async function startFrom({ values }: Repository, viewer: Viewer, record: Patient): Promise<EditorStart> {
-  const { localId, siteId, personId, updatedAt, details, vitals, upload } = record;
+  const { localId, siteId, personId, origins, updatedAt, details, vitals, upload } = record;
   const text = textOf(record);
   const saved = { details, measured: vitals };
   const isDraft = upload.status === 'draft';
-  const identity = !isDraft || (await values.get(`notDuplicate:${localId}`)) ? saved : undefined;
+  // A linked record's identity was never checked against other people.
+  const isChecked = personId === null && (!isDraft || (await values.get(`notDuplicate:${localId}`)));
   return {
     target: { viewer, localId, editedVersion: updatedAt },
     subject: isDraft ? 'draft' : 'submitted',
-    untouched: { text, siteId, personId, takenAt: hasTypedVital(text) ? vitals.takenAt : null },
-    answered: { identity, size: isDraft ? undefined : saved },
+    untouched: { text, siteId, personId, origins, takenAt: hasTypedVital(text) ? vitals.takenAt : null },
+    answered: { identity: isChecked ? saved : undefined, size: isDraft ? undefined : saved },
     refused: refusedIn(record),
   };
 }
 
-function startNew(
-  viewer: Viewer,
-  localId: string,
-  { siteId, filled, personId }: Omit<Extract<FormRequest, { kind: 'new' }>, 'kind'>,
-): EditorStart {
-  return {
-    target: { viewer, localId, editedVersion: null },
-    subject: 'new',
-    untouched: { text: { ...BLANK_FORM, ...filled }, siteId, personId: personId ?? null, takenAt: null },
-    answered: {},
-    refused: {},
-  };
+function blankEntry(siteId: string, { filled, sameHousehold = false }: NewPatient = {}): Entry {
+  const origins = { ...ALL_TYPED, sameHousehold };
+  return { text: { ...BLANK_FORM, ...filled }, siteId, personId: null, origins, takenAt: null };
+}
+
+function startNew(viewer: Viewer, localId: string, untouched: Entry): EditorStart {
+  return { target: { viewer, localId, editedVersion: null }, subject: 'new', untouched, answered: {}, refused: {} };
+}
+
+function returnVisit(earlier: Patient, siteId: string, today: CalendarDate): Entry {
+  const blank = blankEntry(siteId);
+  return { ...blank, ...linked(blank, earlier.localId, lentBy(earlier, today), today) };
 }
 
 export function createForms(dependencies: Dependencies, holds: Holds): Forms {
   const { store, now, newId } = dependencies;
 
   async function startOf(repository: Repository, viewer: Viewer, request: FormRequest): Promise<EditorStart | null> {
-    if (request.kind === 'new') return startNew(viewer, newId(), request);
+    if (request.kind === 'new') return startNew(viewer, newId(), blankEntry(request.siteId, request));
+    if (request.kind === 'return_visit') {
+      const earlier = await repository.patients.get(viewer, request.of);
+      return earlier && startNew(viewer, newId(), returnVisit(earlier, request.siteId, localDate(now())));
+    }
     const record = await repository.patients.get(viewer, request.localId);
     const row = (await repository.unsaved.ofUser(viewer.userId)).find(({ localId }) => localId === request.localId);
     if (request.kind === 'edit') {
@@ -105,41 +115,20 @@ export function createForms(dependencies: Dependencies, holds: Holds): Forms {
     const form = row && assess(row, record);
     if (!row || form?.state !== 'resumable') return null;
     const { localId, siteId, personId, typedAt } = row;
-    const start = record ? await startFrom(repository, viewer, record) : startNew(viewer, localId, { siteId });
+    const start = record ? await startFrom(repository, viewer, record) : startNew(viewer, localId, blankEntry(siteId));
     const takenAt = hasTypedVital(form.text) ? (row.takenAt ?? start.untouched.takenAt ?? typedAt) : null;
-    return { ...start, resumed: { text: form.text, siteId, personId, takenAt } };
+    return { ...start, resumed: { text: form.text, siteId, personId, origins: parseOrigins(row.origins), takenAt } };
   }
 
-  // The check and the hold are one job, so no batch can claim the record between them.
-  const open: Forms['open'] = (viewer, request) =>
-    store.read(async (repository) => {
-      const start = await startOf(repository, viewer, request);
-      if (!start) return null;
-      const editor = createEditor(dependencies, start, holds.hold(start.target.localId));
-      if (request.kind === 'new' && request.personId) editor.confirm('identity');
-      return editor;
-    });
-
   return {
-    open,
+    // The check and the hold are one job, so no batch can claim the record between them.
+    open: (viewer, request) =>
+      store.read(async (repository) => {
+        const start = await startOf(repository, viewer, request);
+        return start && createEditor(dependencies, start, holds.hold(start.target.localId));
+      }),
 
-    async samePerson(editor, match) {
-      const today = localDate(now());
-      const typed = editor.view().text;
-      const mayContinue = editor.subject === 'new' && canContinueIn(match, typed, today);
-      const ofMatch = mayContinue ? await open(editor.target.viewer, { kind: 'edit', localId: match.localId }) : null;
-      const next = ofMatch ?? editor;
-      next.type(withKnownIdentity(typed, ofMatch?.opening ?? { ...BLANK_FORM, ...identityTextOf(match, today) }));
-      next.confirm('identity');
-      if (!ofMatch) {
-        editor.set({ personId: personIdOf(match) });
-        return editor;
-      }
-      await ofMatch.flush();
-      // The text is in the other form by now, so a copy left behind loses nothing.
-      await editor.discard().catch(dependencies.report);
-      return ofMatch;
-    },
+    linkedPerson: (form, personId) => store.read((repository) => linkedPerson(repository, form, personId)),
 
     recentItems: (userId, list) =>
       store.read(async (repository) => {

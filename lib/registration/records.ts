@@ -8,7 +8,6 @@ import {
   type Sequenced,
   type StatusEvent,
 } from '@/lib/domain/people/patient';
-import { personIdOf } from '@/lib/domain/people/returnVisit';
 import { isEditable, type Status } from '@/lib/domain/queue/uploadState';
 import { parseSearch } from '@/lib/domain/search/search';
 import { localMidnight, type CalendarDate } from '@/lib/domain/time/calendar';
@@ -16,6 +15,8 @@ import { timestamp } from '@/lib/domain/time/moments';
 import type { TimeSpan } from '@/lib/storage/repository/overview';
 import type { PageQuery } from '@/lib/storage/repository/patients';
 import type { Holds } from '@/lib/sync/holds';
+
+import { visitsOf } from './people';
 
 export const PAGE_SIZE = 45;
 const NEAR_SHOWN = 10;
@@ -74,10 +75,11 @@ export function createRecords({ store }: Dependencies, holds: Holds): Records {
     hold: holds.hold,
 
     open: (viewer, localId) =>
-      store.read(async ({ patients, overview }) => {
+      store.read(async (repository) => {
+        const { patients } = repository;
         const patient = await patients.get(viewer, localId);
         if (!patient) return null;
-        const visits = await overview.visitsOf(viewer, personIdOf(patient));
+        const visits = await visitsOf(repository, viewer, localId);
         const otherVisits = visits.filter((visit) => visit.localId !== localId).map(summaryOf);
         return { patient, history: await patients.history(viewer, localId), otherVisits };
       }),

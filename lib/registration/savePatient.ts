@@ -1,8 +1,7 @@
 import type { Dependencies } from '@/lib/dependencies';
-import type { Viewer } from '@/lib/domain/accounts/session';
 import { CODED_FIELDS } from '@/lib/domain/form/fields';
 import { readForm, type FormProblems, type FormReading } from '@/lib/domain/form/readForm';
-import { birthFrom } from '@/lib/domain/people/age';
+import { birthAfter, isSameEstimate } from '@/lib/domain/people/age';
 import { nextVersionTime, type Patient } from '@/lib/domain/people/patient';
 import { asSubmitted, DRAFT_STATE, isEditable } from '@/lib/domain/queue/uploadState';
 import { localDate } from '@/lib/domain/time/calendar';
@@ -12,18 +11,11 @@ import type { UnlikelySize } from '@/lib/domain/vitals/unlikelySize';
 import type { Repository } from '@/lib/storage/repository';
 import { storedMasterState } from '@/lib/sync/masterPages';
 
-import type { ShownMatch } from './findDuplicates';
-import type { Entry } from './formState';
+import type { Entry, FormTarget } from './formState';
+import { linkedPerson } from './people';
 import { isIdentityAnswered, matchesFor, sizeToAskAbout, type Answered } from './questions';
 import { rememberChoices } from './recents';
-
-/** Which record a form is about. */
-export interface FormTarget {
-  viewer: Viewer;
-  localId: string;
-  /** The `updatedAt` of the record that the form started from; null for a new patient. */
-  editedVersion: Timestamp | null;
-}
+import type { ShownMatch } from './shownMatches';
 
 export type SaveIntent = 'draft' | 'submit' | 'submit_confirmed';
 
@@ -52,21 +44,33 @@ async function problemsOf({ master }: Repository, { text, problems }: Form): Pro
   return all;
 }
 
+/** An estimate grows from the day on which it was first entered, in this record or in the visit that it follows. */
+async function birthOf(
+  repository: Repository,
+  target: FormTarget,
+  existing: Patient | null,
+  { details, personId }: Form,
+  now: number,
+): Promise<Pick<Patient, 'birth' | 'ageEnteredOn'>> {
+  const unchanged = existing && isSameEstimate(existing.details, details) ? existing : null;
+  const ageEnteredOn = unchanged?.ageEnteredOn ?? localDate(now);
+  const linkedTo = personId === null ? null : (await linkedPerson(repository, target, personId)).visit;
+  const earlier = unchanged?.personId === personId ? unchanged : linkedTo;
+  return { ageEnteredOn, birth: birthAfter(earlier?.birth ?? null, details, ageEnteredOn) };
+}
+
 function nextVersion(
   { viewer, localId }: FormTarget,
   existing: Patient | null,
-  { details, measured, siteId, personId, takenAt }: Form,
+  { details, measured, siteId, personId, origins, takenAt }: Form,
   now: number,
   newId: () => string,
-): Omit<Patient, 'draftText' | 'upload' | 'masterVersion'> {
-  const sameEstimate =
-    existing?.details.estimatedAgeYears === details.estimatedAgeYears &&
-    existing.details.estimatedAgeMonths === details.estimatedAgeMonths;
-  const ageEnteredOn = existing && sameEstimate ? existing.ageEnteredOn : localDate(now);
+): Omit<Patient, 'birth' | 'ageEnteredOn' | 'draftText' | 'upload' | 'masterVersion'> {
   return {
     localId,
     siteId,
     personId,
+    origins,
     details,
     vitals: {
       id: existing?.vitals.id ?? newId(),
@@ -74,8 +78,6 @@ function nextVersion(
       bmi: bmiOf(measured),
       takenAt: takenAt ?? timestamp(now),
     },
-    birth: birthFrom(details, ageEnteredOn),
-    ageEnteredOn,
     createdBy: existing?.createdBy ?? viewer.userId,
     createdAt: existing?.createdAt ?? timestamp(now),
     updatedAt: timestamp(existing ? nextVersionTime(existing.updatedAt, now) : now),
@@ -113,6 +115,7 @@ export function savePatient(
     const upload = existing?.upload ?? DRAFT_STATE;
     const patient: Patient = {
       ...nextVersion(target, existing, form, now, newId),
+      ...(await birthOf(repository, target, existing, form, now)),
       masterVersion: (await storedMasterState(repository)).version,
       draftText: asDraft ? entry.text : null,
       upload: asDraft ? upload : asSubmitted(upload, now),

@@ -37,7 +37,7 @@ describe.each(STORES)('the %s store', (_, open) => {
       expect(ids(await overview.registeredIn(A, { from: AT, to }))).toEqual(ids([first, draft]));
       expect(await overview.countSubmittedIn(A, { from: AT, to })).toBe(1);
       expect(await overview.countSubmittedIn(SUPERVISOR, { from: AT, to })).toBe(2);
-      expect(ids(await overview.visitsOf(A, first.localId))).toEqual(ids([first, later]));
+      expect(ids(await overview.among(A, ids([later, first])))).toEqual(ids([first, later]));
     });
   });
 });

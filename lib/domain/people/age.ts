@@ -1,5 +1,6 @@
 import type { AgeGroup } from '@/data/vitals';
 
+import { takesMonths } from '../form/fieldRules';
 import type { PatientDetails } from '../form/fields';
 import { daysBetween, monthsBefore, wholeMonthsBetween, yearsBefore, type CalendarDate } from '../time/calendar';
 
@@ -33,6 +34,30 @@ export function ageOn(birth: Birth | null, day: CalendarDate): Age | null {
   const { bornOn, ...precision } = birth;
   const months = wholeMonthsBetween(bornOn, day);
   return { years: Math.floor(months / 12), months, days: daysBetween(bornOn, day), ...precision };
+}
+
+/** The estimate that an estimated birth has grown to. Null for any other birth. */
+export function estimateOn(birth: Birth | null, day: CalendarDate): Omit<GivenAge, 'dateOfBirth'> | null {
+  const age = ageOn(birth, day);
+  if (!age?.estimated) return null;
+  const months = age.inMonths && takesMonths(age.years) ? age.months % 12 : null;
+  return { estimatedAgeYears: age.years, estimatedAgeMonths: months };
+}
+
+export function isSameEstimate(a: Omit<GivenAge, 'dateOfBirth'>, b: Omit<GivenAge, 'dateOfBirth'>): boolean {
+  return a.estimatedAgeYears === b.estimatedAgeYears && a.estimatedAgeMonths === b.estimatedAgeMonths;
+}
+
+/**
+ * An estimate that only repeats what an `earlier` one has grown to keeps that one's birth. Starting afresh would drop
+ * the part of a year or month that has passed, and someone who came often would never grow older.
+ */
+export function birthAfter(earlier: Birth | null, given: GivenAge, estimatedOn: CalendarDate): Birth | null {
+  const birth = birthFrom(given, estimatedOn);
+  const grown = estimateOn(earlier, estimatedOn);
+  return earlier && grown && birth?.estimated && isSameEstimate(grown, given)
+    ? { ...birth, bornOn: earlier.bornOn }
+    : birth;
 }
 
 /** An estimate is taken as the age at measurement, whichever day it was entered. */

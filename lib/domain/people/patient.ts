@@ -6,6 +6,7 @@ import type { Timestamp } from '../time/moments';
 import { flagsOf } from '../vitals/flags';
 import type { WirePatient } from '../wire/patient';
 import type { Birth, GivenAge } from './age';
+import type { Origins } from './origins';
 
 export interface VitalSigns extends Measurements {
   id: string;
@@ -16,8 +17,9 @@ export interface VitalSigns extends Measurements {
 export interface Patient {
   localId: string;
   siteId: string;
-  /** On a return visit, the `localId` of the person's first record. */
+  /** On a return visit, the `localId` of the record that staff linked it to. */
   personId: string | null;
+  origins: Origins;
   /** On a draft these are the values that could be read so far; `draftText` is what was typed. */
   details: PatientDetails;
   vitals: VitalSigns;
@@ -58,7 +60,7 @@ export interface StatusEvent {
   at: Timestamp;
   /** Who saved the record, where a save is the event. */
   userId: string | null;
-  message: Failure['code'] | 'edited' | 'damaged' | 'interrupted' | 'postponed' | null;
+  message: Failure['code'] | 'edited' | 'handed_over' | 'damaged' | 'interrupted' | 'postponed' | null;
 }
 
 /** As much of a local ID as staff see, and as the upload log keeps. */

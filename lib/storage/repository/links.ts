@@ -1,9 +1,15 @@
 import type { Links } from '@/lib/domain/people/links';
+import type { Patient } from '@/lib/domain/people/patient';
 
-/** These cover everyone's records, so they give IDs only. */
+/** When and where a record was made. */
+export type Sighting = Pick<Patient, 'createdAt' | 'siteId'>;
+
+/** These cover everyone's records, so they give no value that was typed. */
 export interface LinkRepository {
   /** At least every link that is joined to one of these records, however many others lie between. */
   around(localIds: string[]): Promise<Links>;
+  /** Of the newest of these records. Null if all are deleted. */
+  lastSighting(localIds: string[]): Promise<Sighting | null>;
   /** Keeps the link of a record that is being deleted, if any visit is joined through it. Says whether one is. */
   keepIfNeeded(localId: string, personId: string): Promise<boolean>;
   /** The kept links of these deleted records. */

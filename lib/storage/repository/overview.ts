@@ -16,6 +16,6 @@ export interface OverviewRepository {
   registeredIn(viewer: Viewer, span: TimeSpan): Promise<Patient[]>;
   /** Leaves out drafts. */
   countSubmittedIn(viewer: Viewer, span: TimeSpan): Promise<number>;
-  /** The first record and those that name it, oldest first. */
-  visitsOf(viewer: Viewer, personId: string): Promise<Patient[]>;
+  /** Oldest first. */
+  among(viewer: Viewer, localIds: string[]): Promise<Patient[]>;
 }

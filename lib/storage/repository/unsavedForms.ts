@@ -5,6 +5,8 @@ export interface UnsavedFormRow {
   localId: string;
   siteId: string;
   personId: string | null;
+  /** As `storedOrigins` gives them. */
+  origins: string | null;
   /** When the first vital sign was typed. */
   takenAt: Timestamp | null;
   /** The `updatedAt` of the record that was being edited; null for a new patient. */

@@ -1,8 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { desc, inArray, sql } from 'drizzle-orm';
 
 import type { LinkRepository } from '../repository/links';
 import type { Database } from './connection';
 import { each } from './each';
+import { patients } from './schema/patients';
 
 type Link = [localId: string, personId: string];
 
@@ -25,6 +26,16 @@ export function sqliteLinks(db: Database): LinkRepository {
           WITH RECURSIVE joined (id) AS (SELECT value FROM ${each(localIds)} UNION ${sql.raw(STEPS_FROM_JOINED)})
           ${sql.raw(LINKS_OF_JOINED)}`),
       ),
+
+    async lastSighting(localIds) {
+      const [newest] = await db
+        .select({ createdAt: patients.createdAt, siteId: patients.siteId })
+        .from(patients)
+        .where(inArray(patients.localId, localIds))
+        .orderBy(desc(patients.seq))
+        .limit(1);
+      return newest ?? null;
+    },
 
     async keepIfNeeded(localId, personId) {
       const linkedTo = [...LINK_TABLES, 'unsaved_forms'].map(

@@ -1,4 +1,4 @@
-import { and, count, eq, gte, lt, ne, or, type SQL } from 'drizzle-orm';
+import { and, count, gte, inArray, lt, ne, type SQL } from 'drizzle-orm';
 
 import type { OverviewRepository, TimeSpan } from '../repository/overview';
 import type { Database } from './connection';
@@ -27,7 +27,6 @@ export function sqliteOverview(db: Database): OverviewRepository {
       return (await db.select({ total: count() }).from(patients).where(submitted))[0]?.total ?? 0;
     },
 
-    visitsOf: (viewer, personId) =>
-      selectPatients(db, and(or(eq(patients.localId, personId), eq(patients.personId, personId)), shownTo(viewer))),
+    among: (viewer, localIds) => selectPatients(db, and(inArray(patients.localId, localIds), shownTo(viewer))),
   };
 }

@@ -3,6 +3,7 @@ import { asc, eq, sql, type SQL } from 'drizzle-orm';
 import { byField, DETAIL_FIELDS, type DetailName } from '@/lib/domain/form/fields';
 import { formTextOf, parseStoredForm } from '@/lib/domain/form/formText';
 import type { Birth } from '@/lib/domain/people/age';
+import { parseOrigins } from '@/lib/domain/people/origins';
 import type { Patient, Sequenced } from '@/lib/domain/people/patient';
 
 import { StoreError } from '../storeError';
@@ -44,6 +45,7 @@ const patientColumns = {
   localId: patients.localId,
   siteId: patients.siteId,
   personId: patients.personId,
+  origins: patients.origins,
   details: byField(DETAIL_FIELDS, ({ name }) => patients[name]) as Pick<typeof patients, DetailName>,
   vitals: vitalSigns,
   birth: birthColumns,
@@ -64,13 +66,14 @@ export async function selectPatients(db: Database, where: SQL | undefined): Prom
     .leftJoin(vitalSigns, eq(vitalSigns.patientSeq, patients.seq))
     .where(where)
     .orderBy(asc(patients.seq));
-  return rows.map(({ broken, vitals: vitalsRow, birth, draftText, ...rest }) => {
+  return rows.map(({ broken, vitals: vitalsRow, birth, draftText, origins, ...rest }) => {
     if (broken || !vitalsRow) throw new StoreError('damaged');
     const { patientSeq: _seq, ...vitals } = vitalsRow;
     return {
       ...rest,
       vitals,
       birth: toBirth(birth),
+      origins: parseOrigins(origins),
       // A draft that needs repair has no text, only the values that are left.
       draftText: draftText === null ? null : (parseStoredForm(draftText) ?? formTextOf(rest.details, vitals)),
     };

@@ -1,5 +1,7 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
+import { storedOrigins } from '@/lib/domain/people/origins';
+
 import type { Announce } from '../change';
 import type { PatientRepository } from '../repository/patients';
 import type { Database } from './connection';
@@ -38,11 +40,12 @@ export function sqlitePatients(db: Database, announce: Announce): PatientReposit
         .where(and(eq(patients.localId, localId), shownTo(viewer)))
         .orderBy(sql`status_events.seq`),
 
-    async save({ details, vitals, birth, upload, draftText, ...rest }) {
+    async save({ details, vitals, birth, upload, draftText, origins, ...rest }) {
       const born = { bornOn: birth?.bornOn ?? null, bornEstimated: birth?.estimated ?? null };
       const row = {
         ...rest,
         draftText: draftText && JSON.stringify(draftText),
+        origins: storedOrigins(origins),
         ...details,
         ...upload,
         ...born,

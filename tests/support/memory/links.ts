@@ -8,6 +8,10 @@ export function memoryLinks(state: MemoryState): LinkRepository {
   const stored = () => [...state.rows.map(({ patient }) => patient), ...state.deletedLinks];
   return {
     around: async () => linksIn(stored()),
+    async lastSighting(localIds) {
+      const newest = state.rows.findLast(({ patient }) => localIds.includes(patient.localId))?.patient;
+      return newest ? { createdAt: newest.createdAt, siteId: newest.siteId } : null;
+    },
     async keepIfNeeded(localId, personId) {
       const needed = [...stored(), ...state.unsaved].some((row) => row.personId === localId);
       if (needed) state.deletedLinks = [...state.deletedLinks, { localId, personId }];

@@ -19,6 +19,6 @@ export function memoryOverview(state: MemoryState): OverviewRepository {
     registeredIn: async (viewer, span) => createdIn(viewer, span),
     countSubmittedIn: async (viewer, span) =>
       createdIn(viewer, span).filter(({ upload }) => upload.status !== 'draft').length,
-    visitsOf: async (viewer, id) => shownTo(viewer).filter(({ localId, personId }) => [localId, personId].includes(id)),
+    among: async (viewer, localIds) => shownTo(viewer).filter(({ localId }) => localIds.includes(localId)),
   };
 }

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LinkedTo } from '@/components/patients/LinkedTo';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Txt } from '@/components/ui/Txt';
+import { dotted } from '@/constants/strings/common';
+import { formatMoment } from '@/constants/strings/dates';
+import { formatReading, returnVisit } from '@/constants/strings/form';
+import { colors, radius, space } from '@/constants/tokens';
+import type { Step } from '@/data/fields';
+import { useToday } from '@/hooks/useToday';
+import { VITAL_NAMES } from '@/lib/domain/form/fields';
+import type { VitalSigns } from '@/lib/domain/people/patient';
+
+import { useFormValue, useFormWiring, useLinkedTo } from './FormContext';
+
+function LastReadings({ readings }: { readings: VitalSigns[] }): ReactNode {
+  const { editor } = useFormWiring();
+  const today = useToday();
+  // An older visit that is being corrected may have later ones.
+  const before = useFormValue(({ takenAt }) => (editor.subject === 'submitted' ? takenAt : null));
+  const last = readings.findLast(({ takenAt }) => before === null || takenAt <= before);
+  if (!last) return null;
+  const taken = VITAL_NAMES.filter((name) => last[name] !== null).map((name) => formatReading(name, last[name]));
+  return (
+    <Txt variant="small" style={styles.readings}>
+      {`${returnVisit.lastReadings(formatMoment(last.takenAt, today))}: ${dotted(...taken)}`}
+    </Txt>
+  );
+}
+
+/** Says what staff answered about a match, and lets them take it back. */
+export function LinkBar({ step }: { step: Step }): ReactNode {
+  const { unlink, checkAgain } = useFormWiring();
+  const person = useLinkedTo();
+  const saidNo = useFormValue(({ personId, origins }) => personId === null && origins.saidNo);
+
+  if (person) {
+    return (
+      <View style={styles.bar}>
+        <Row wrap style={styles.line}>
+          <View style={styles.words}>
+            <LinkedTo person={person} brief={step !== 'identity'} />
+          </View>
+          <Button variant="plain" label={returnVisit.notSame} onPress={unlink} />
+        </Row>
+        {step === 'vitals' ? <LastReadings readings={person.readings} /> : null}
+      </View>
+    );
+  }
+  return saidNo && step === 'identity' ? (
+    <Row wrap style={[styles.bar, styles.line]}>
+      <Txt variant="small" style={styles.words}>
+        {returnVisit.saidNo}
+      </Txt>
+      <Button variant="plain" label={returnVisit.checkAgain} onPress={checkAgain} />
+    </Row>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingLeft: space.sm, backgroundColor: colors.blueTint, borderRadius: radius.control },
+  line: { columnGap: 0, rowGap: 0 },
+  words: { flexGrow: 1, flexBasis: '40%', paddingVertical: space.xs },
+  readings: { paddingRight: space.sm, paddingBottom: space.sm },
+});
