@@ -17,6 +17,7 @@ const STATUS_TOPICS: Topic[] = [
   'keptFrom',
   'session',
   'clockReading',
+  'clockWatch',
   'masterState',
   'settings',
   'holds',

@@ -9,6 +9,7 @@ import { createSessions, type Sessions } from '@/lib/session/sessions';
 import { createSettings, type Settings } from '@/lib/session/settings';
 import { UPLOAD_LOG_LENGTH, type UploadLogEntry } from '@/lib/storage/repository/uploadLog';
 import { startAutoSync } from '@/lib/sync/autoSync';
+import { createCheckIns } from '@/lib/sync/checkIn';
 import { createClaims } from '@/lib/sync/claims';
 import { createClockWatcher, type ClockWatcher } from '@/lib/sync/clockWatcher';
 import { createGate } from '@/lib/sync/gate';
@@ -47,12 +48,13 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
   const claims = createClaims(dependencies, holds);
   const resends = createResends(dependencies);
   const gate = createGate(dependencies, sessions, settings);
-  const uploader = createUploader({ dependencies, claims, resends, gate });
+  const uploader = createUploader({ dependencies, claims, resends, gate, checkIns: createCheckIns(dependencies) });
   const clock = createClockWatcher(dependencies);
   const masterSync = createMasterSync(dependencies, sessions);
 
   // On a full disk the app must still open; every pass tries this again.
   await claims.requeueInterrupted().catch(report);
+  await clock.look().catch(report);
 
   return {
     forms: createForms(dependencies, holds),
@@ -69,6 +71,7 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
     uploadLog: () => store.read(({ log }) => log.latest(UPLOAD_LOG_LENGTH)),
     startAutoSync() {
       const stops = [
+        clock.start(),
         sessions.startTokenChecks(),
         startAutoSync(dependencies, {
           uploader,

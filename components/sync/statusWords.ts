@@ -33,12 +33,12 @@ function isMoving({ queueState }: SyncStatus): boolean {
 }
 
 export function statusLine(status: SyncStatus): string {
-  const { online, queued, colleagues, drafts, withdrawals, progress, nextRetryAt, counts, queueState } = status;
-  const whose = colleagues === queued ? banner.allAColleagues : banner.someAColleagues(colleagues);
+  const { online, notUploaded, colleagues, drafts, withdrawals, progress, nextRetryAt, counts, queueState } = status;
+  const whose = colleagues === notUploaded ? banner.allAColleagues : banner.someAColleagues(colleagues);
   const inGrace = counts.inGrace > status.held + status.awaitingUpgrade;
   return present([
     online ? banner.online : banner.offline,
-    present([banner.pending(queued), colleagues > 0 && whose]).join(' '),
+    present([banner.pending(notUploaded), colleagues > 0 && whose]).join(' '),
     drafts > 0 && banner.drafts(drafts),
     withdrawals > 0 && banner.deletions(withdrawals),
     STATE_IN_BRIEF[queueState],
@@ -60,7 +60,7 @@ function damageMessages({ damage: { lost, toRepair } }: SyncStatus): string[] {
 
 /** What needs doing or knowing, the most pressing first. On a good day there is nothing. */
 export function statusNotes(status: SyncStatus, today: CalendarDate): Note[] {
-  const { queueState, counts, refused, held, awaitingUpgrade, resendsRefused, clockWrong, daysWaited } = status;
+  const { queueState, counts, refusals, held, awaitingUpgrade, resendsRefused, clockWrong, daysWaited } = status;
   const paused = queueState === 'sign_in';
   const resending = status.toResend - resendsRefused;
   // Days can't be counted by a wrong clock.
@@ -69,7 +69,9 @@ export function statusNotes(status: SyncStatus, today: CalendarDate): Note[] {
     ...damageMessages(status),
     queueState === 'disk_full' && notes.diskFull,
     queueState === 'device_error' && notes.deviceError,
-    refused > 0 && notes.refused(refused),
+    ...refusals.map(({ count, colleague }) =>
+      colleague ? notes.colleaguesRefused(count, colleague.email) : notes.refused(count),
+    ),
     counts.stalled > 0 && notes.stalled(counts.stalled),
     held > 0 && banner.held(held),
     awaitingUpgrade > 0 && notes.awaitingUpgrade(awaitingUpgrade),
@@ -92,9 +94,9 @@ export function statusNotes(status: SyncStatus, today: CalendarDate): Note[] {
 
 /** What "Upload now" did, and then what is true now, which may have changed since. */
 export function uploadOutcome(result: PassResult, status: SyncStatus): { allSent: boolean; message: string } {
-  const { queued, held, withdrawals, awaitingUpgrade, queueState } = status;
+  const { notUploaded, held, withdrawals, awaitingUpgrade, queueState } = status;
   const failed = Math.min(result.failed, status.counts.failed);
-  const others = queued + status.toResend - held - awaitingUpgrade - failed;
+  const others = notUploaded - held - awaitingUpgrade - failed;
   const left = present([
     others > 0 && syncCenter.notSent(others),
     held > 0 && banner.held(held),
@@ -104,8 +106,9 @@ export function uploadOutcome(result: PassResult, status: SyncStatus): { allSent
   ]);
   const allSent = left.length === 0 && failed === 0;
   const tally = result.uploaded + failed > 0 && syncCenter.passTally(result.uploaded, failed);
+  const causes = failed > 0 ? (result.causes ?? []).map(syncCenter.whyFailed) : [];
   return {
     allSent,
-    message: present([tally, ...left, allSent ? syncCenter.allSent : WHY_NOT_SENT[queueState]]).join(' '),
+    message: present([tally, ...causes, ...left, allSent ? syncCenter.allSent : WHY_NOT_SENT[queueState]]).join(' '),
   };
 }

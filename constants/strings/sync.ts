@@ -24,6 +24,13 @@ const failures: Record<Failure['code'], string> = {
   unanswered: 'The server did not confirm this record',
 };
 
+/** The same, said of any number of records. */
+const batchFailures = {
+  ...failures,
+  rejected: 'The office refused what was entered',
+  unanswered: 'The server did not confirm the upload',
+};
+
 function whatToChange(fields: RejectedField[]): string {
   const names = fields.map((field) => rejectedNames[field]).join(', ');
   return fields.every((field) => field === 'siteId' || isCodedField(field))
@@ -88,6 +95,8 @@ export const notes = {
   deviceError: 'Can’t upload. The phone can’t read or store its records: restart the app.',
   stalled: (count: number): string => `Automatic tries have run out for ${records(count)}. Tap “Upload now” in Sync.`,
   refused: (count: number): string => `The office refused ${records(count)}. Look under Failed to see what to change.`,
+  colleaguesRefused: (count: number, email: string | null): string =>
+    `The office refused ${records(count)} made by ${email ?? 'a colleague'}. That person or a supervisor must sign in to see what to change.`,
   awaitingUpgrade: (count: number): string => `${records(count)} can’t upload until the office upgrades its server.`,
   resending: (count: number): string => `Sending ${records(count)} again, to be sure that the office has a copy.`,
   resendingSome: 'Some records are being sent again.',
@@ -110,6 +119,7 @@ export const syncCenter = {
   records: 'Records on this phone',
   uploadNow: 'Upload now',
   passTally: (uploaded: number, failed: number): string => `${uploaded} uploaded${failed ? `, ${failed} failed` : ''}.`,
+  whyFailed: (code: Failure['code']): string => `${batchFailures[code]}.`,
   allSent: 'Nothing is waiting to upload.',
   notSent: (count: number): string => `${records(count)} still to send.`,
   whyNotSent: {

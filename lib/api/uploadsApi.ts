@@ -1,6 +1,5 @@
 import type { Links } from '@/lib/domain/people/links';
 import { SECOND } from '@/lib/domain/time/moments';
-import { addedFieldsIn } from '@/lib/domain/wire/addedFields';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 import {
   authorsReplySchema,
@@ -44,11 +43,8 @@ function withoutNulls(values: object): object {
   return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null));
 }
 
-/** Added fields travel in a body that an older server can't read, so that it refuses them and doesn't drop them. */
-function batchBody(records: WirePatient[]): object {
-  const patients = records.map((record) => withoutNulls({ ...record, vitals: withoutNulls(record.vitals) }));
-  const fields = [...new Set(records.flatMap((record) => addedFieldsIn(record)))];
-  return fields.length > 0 ? { extended: { fields, patients } } : { patients };
+function withoutAbsentValues(patient: WirePatient): object {
+  return withoutNulls({ ...patient, vitals: withoutNulls(patient.vitals) });
 }
 
 export function uploadsApi(send: Transport): UploadsApi {
@@ -69,7 +65,7 @@ export function uploadsApi(send: Transport): UploadsApi {
         ...options,
         token,
         url: '/patients/batch',
-        data: { ...batchBody(patients), receipt },
+        data: { patients: patients.map(withoutAbsentValues), receipt },
         replySchema: batchReplySchema,
       }),
 
@@ -79,7 +75,7 @@ export function uploadsApi(send: Transport): UploadsApi {
         signal,
         token,
         url: '/patients/withdraw',
-        data: { localIds, receipt, links: links?.size ? Object.fromEntries(links) : undefined },
+        data: { localIds, receipt, links: links && Object.fromEntries(links) },
         replySchema: withdrawalReplySchema,
       }),
 

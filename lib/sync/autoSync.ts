@@ -32,8 +32,8 @@ export function startAutoSync(
 
   const upload = (): void => void uploader.run('automatic', { onlyIfDue: true });
 
-  /** The timer ends the wait and not the clock, which may be set back meanwhile. */
-  function uploadAfterWait(): void {
+  /** The timer ends the grace period and not the clock, which may be set back meanwhile. */
+  function uploadAfterGrace(): void {
     const end = now() + GRACE_PERIOD;
     const wait = setTimeout(() => {
       waits.delete(wait);
@@ -75,17 +75,19 @@ export function startAutoSync(
     signedIn.subscribe(syncAll),
     settingsChanged.subscribe(upload),
     released.subscribe(upload),
-    released.subscribe(uploadAfterWait),
+    released.subscribe(uploadAfterGrace),
     leftFront.subscribe(() => void uploader.run('background', { onlyIfDue: true })),
     store.changes.subscribe(({ topic }) => {
       if (topic === 'listsStale') pullIfStale().catch(report);
+      // New lists make due the records that were refused for a missing entry.
+      if (topic === 'master') upload();
       if (topic === 'repaired') syncAll();
     }),
   ];
   // A background pass may have found the server changed.
   pullIfStale().catch(report);
   syncAll();
-  uploadAfterWait();
+  uploadAfterGrace();
 
   return () => {
     clearInterval(timer);

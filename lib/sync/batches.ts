@@ -1,12 +1,11 @@
 import { LIMITS } from '@/lib/domain/limits';
 import type { Patient, Sequenced } from '@/lib/domain/people/patient';
 import { LONGEST_BACKOFF } from '@/lib/domain/queue/uploadState';
-import { fieldsDroppedBy } from '@/lib/domain/wire/addedFields';
+import { fieldsDroppedBy, type AddedField } from '@/lib/domain/wire/addedFields';
 import type { ReceiptRequest } from '@/lib/domain/wire/uploads';
 import type { Repository } from '@/lib/storage/repository';
 import type { WaitingQuery } from '@/lib/storage/repository/queue';
 
-import { knownRegistry } from './receipts';
 import type { Verdict } from './verdicts';
 
 /** A background pass is an automatic one that can't wait for a grace period to end: the app may not run again soon. */
@@ -32,6 +31,12 @@ export function firstBatch<Entry>(waiting: Entry[], attemptsOf: (entry: Entry) =
   return loner === -1 ? waiting : waiting.slice(0, Math.max(loner, 1));
 }
 
+/** Another backend at the same address needs a new sign-in, so what a server said before one can't be relied on. */
+async function fieldsAtRisk({ values }: Repository): Promise<AddedField[]> {
+  const [server, session] = [await values.get('server'), await values.get('session')];
+  return fieldsDroppedBy(server && server.signedInAt === session?.lastOnlineAuthAt ? server.registry : null);
+}
+
 export async function waitingQuery(
   repository: Repository,
   mode: Mode,
@@ -43,6 +48,6 @@ export async function waitingQuery(
     limit: LIMITS.batchSize,
     // No backoff is longer than this span, so a retry beyond it was set before the clock went back.
     backingOff: mode === 'manual' ? null : { from: now, to: now + LONGEST_BACKOFF },
-    dropped: fieldsDroppedBy(await knownRegistry(repository)),
+    dropped: await fieldsAtRisk(repository),
   };
 }

@@ -1,29 +1,38 @@
 import { wasAnswered } from '@/lib/api/reply';
 import type { Dependencies } from '@/lib/dependencies';
 import { LIMITS } from '@/lib/domain/limits';
-import { queuedCount } from '@/lib/domain/queue/uploadState';
 import type { CheckInHeaders, HealthReply } from '@/lib/domain/wire/uploads';
 import { noteServerTime } from '@/lib/session/clockReading';
+import { countNotUploaded } from '@/lib/storage/notUploaded';
 import type { Repository } from '@/lib/storage/repository';
 
 import { logRecords } from './log';
+import { knownRegistry } from './receipts';
 
-export interface CheckIn {
-  /** The API's own 200. */
-  healthy: boolean;
-  /** Anything at all, even an error page. */
-  answered: boolean;
-  /** The server is not as the phone last knew it: restored, replaced, upgraded or downgraded. */
-  changed: boolean;
+/** `healthy` is the API's own 200, `unhealthy` any other answer, even an error page, and `unreachable` none. */
+export type Health = 'healthy' | 'unhealthy' | 'unreachable';
+
+/** The health check. It also tells the office of this device, and finds out what the server has lost. */
+export interface CheckIns {
+  run(token: string, signal: AbortSignal): Promise<Health>;
+  /** False before the first of this launch. */
+  lastWasHealthy(): boolean;
+  /** Whether the last check-in left the office with counts that are no longer true. */
+  countsHaveChanged(): Promise<boolean>;
 }
 
 /** Stands for the registry of old records whose authors this server doesn't know. */
 const SOME_OTHER_REGISTRY = '';
 
-async function headersFrom({ values, queue }: Repository, appVersion: string): Promise<CheckInHeaders | undefined> {
-  const deviceId = await values.get('deviceId');
-  const waiting = String(queuedCount(await queue.counts()));
-  return deviceId ? { 'device-id': deviceId, 'app-version': appVersion, 'records-waiting': waiting } : undefined;
+async function headersFrom(repository: Repository, appVersion: string): Promise<CheckInHeaders | undefined> {
+  const deviceId = await repository.values.get('deviceId');
+  if (!deviceId) return undefined;
+  return {
+    'device-id': deviceId,
+    'app-version': appVersion,
+    'records-waiting': String(await countNotUploaded(repository)),
+    'drafts-held': String((await repository.queue.counts()).draft),
+  };
 }
 
 async function noteUpheaval(
@@ -35,24 +44,19 @@ async function noteUpheaval(
   await logRecords(repository, now, code, []);
 }
 
-/** Resolves to whether the server has changed. */
-async function compareWithServer(repository: Repository, reply: HealthReply, now: number): Promise<boolean> {
+async function compareWithServer(repository: Repository, reply: HealthReply, now: number): Promise<void> {
   const { values, receipts } = repository;
   const { registry = null, lastReceipt } = reply;
   const known = await values.get('server');
-  const server = { registry, lastRegistryId: registry?.id ?? known?.lastRegistryId ?? null };
-  const differs = JSON.stringify(server) !== JSON.stringify(known);
-  if (differs) await values.set('server', server);
-  if (!registry) return differs;
+  const server = { registry, signedInAt: (await values.get('session'))?.lastOnlineAuthAt };
+  if (JSON.stringify(server) !== JSON.stringify(known)) await values.set('server', server);
+  if (!registry) return;
 
-  if (known?.lastRegistryId && known.lastRegistryId !== registry.id)
-    await noteUpheaval(repository, now, 'other_registry');
-  const restored = (await receipts.last(registry.id)) > lastReceipt;
-  if (restored) await noteUpheaval(repository, now, 'server_restored');
+  if (known?.registry && known.registry.id !== registry.id) await noteUpheaval(repository, now, 'other_registry');
+  if ((await receipts.last(registry.id)) > lastReceipt) await noteUpheaval(repository, now, 'server_restored');
   await receipts.voidAfter(registry.id, lastReceipt);
-  // Only a phone that has lost its own count is behind.
+  // Only a device that has lost its own count is behind.
   if (lastReceipt > ((await values.get('receiptCounter')) ?? 0)) await values.set('receiptCounter', lastReceipt);
-  return differs || restored;
 }
 
 /**
@@ -73,16 +77,34 @@ async function placeOldRecords({ store, api, now }: Dependencies, token: string,
   });
 }
 
-/** The health check. It also tells the office of this phone, and finds out what the server has lost. */
-export async function checkIn(dependencies: Dependencies, token: string, signal: AbortSignal): Promise<CheckIn> {
+export function createCheckIns(dependencies: Dependencies): CheckIns {
   const { store, api, now, appVersion } = dependencies;
-  const headers = await store.read((repository) => headersFrom(repository, appVersion));
-  const reply = await api.health(token, { checkIn: headers, signal });
-  if (!reply.ok) return { healthy: false, answered: wasAnswered(reply), changed: false };
-  const changed = await store.write(async (repository) => {
-    await noteServerTime(repository, reply, now());
-    return compareWithServer(repository, reply.body, now());
-  });
-  if (reply.body.registry) await placeOldRecords(dependencies, token, signal);
-  return { healthy: true, answered: true, changed };
+  const readHeaders = (): Promise<CheckInHeaders | undefined> =>
+    store.read((repository) => headersFrom(repository, appVersion));
+  /** What the last check-in said, if the server took it. */
+  let told: { headers: CheckInHeaders | undefined } | null = null;
+
+  return {
+    async run(token, signal) {
+      const headers = await readHeaders();
+      told = null;
+      const reply = await api.health(token, { checkIn: headers, signal });
+      if (!reply.ok) return wasAnswered(reply) ? 'unhealthy' : 'unreachable';
+      await store.write(async (repository) => {
+        await noteServerTime(repository, reply, now());
+        await compareWithServer(repository, reply.body, now());
+      });
+      told = { headers };
+      if (reply.body.registry) await placeOldRecords(dependencies, token, signal);
+      return 'healthy';
+    },
+
+    lastWasHealthy: () => told !== null,
+
+    async countsHaveChanged() {
+      // A backend that says nothing of itself keeps no counts.
+      if (!told || !(await store.read(knownRegistry))) return false;
+      return JSON.stringify(told.headers) !== JSON.stringify(await readHeaders());
+    },
+  };
 }

@@ -105,8 +105,8 @@ export function createClaims({ store, now, newId }: Dependencies, holds: Holds):
       }),
 
     async endGracePeriods(moment) {
-      // A grace period that ends later than any can was begun before the clock went back. The clock is read inside the job,
-      // or a record that is saved meanwhile would look like one.
+      // An end that is over a whole grace period ahead was set before the clock went back. The clock is read inside
+      // the job, so that a record that is saved meanwhile doesn't look like that.
       const ended = ({ queue }: Repository): Promise<QueueEntry[]> =>
         queue.pastGrace({ from: moment, to: now() + GRACE_PERIOD });
       if ((await store.read(ended)).length === 0) return;

@@ -3,6 +3,8 @@ import type { MasterReply } from '@/lib/domain/wire/master';
 import type { Repository } from '@/lib/storage/repository';
 import type { StoredValues } from '@/lib/storage/repository/values';
 
+import { retryRefused } from './retryRefused';
+
 export type StoredState = StoredValues['masterState'];
 type Download = StoredValues['masterDownload'];
 
@@ -33,7 +35,10 @@ export async function forgetPosition(repository: Repository): Promise<void> {
 async function apply(repository: Repository, download: Download, version: number, now: number): Promise<void> {
   const { master, values } = repository;
   if (download.whole) await master.deactivateAll();
-  if (download.received > 0) await master.applyStaged();
+  if (download.received > 0) {
+    await master.applyStaged();
+    await retryRefused(repository, now);
+  }
   await master.dropStaged();
   await values.set('masterDownload', null);
   await values.set('masterState', {

@@ -1,5 +1,5 @@
 import type { Dependencies } from '@/lib/dependencies';
-import { OFFLINE_DAYS } from '@/lib/domain/accounts/session';
+import { OFFLINE_DAYS, ownerShownTo, type Viewer } from '@/lib/domain/accounts/session';
 import { isQueued, queuedCount } from '@/lib/domain/queue/uploadState';
 import { DAY, timestamp } from '@/lib/domain/time/moments';
 import { fieldsDroppedBy, type AddedField } from '@/lib/domain/wire/addedFields';
@@ -25,17 +25,24 @@ export type QueueState =
   | 'retrying'
   | 'waiting';
 
+/** Failed records that the server refused for what they hold. */
+export interface Refusals {
+  count: number;
+  /** Null if the user can open them. Otherwise whose they are, with no e-mail if the device doesn't know it. */
+  colleague: { email: string | null } | null;
+}
+
 interface StoredStatus {
   counts: QueueCounts;
   /** `queued` and `toResend` together. */
   notUploaded: number;
-  /** Pending, Uploading and Failed, on the whole device. The next four count some of these. */
+  /** Pending, Uploading and Failed, on the whole device. The next three count some of these. */
   queued: number;
   colleagues: number;
   /** Held back by an unfinished edit. */
   held: number;
-  refused: number;
   awaitingUpgrade: number;
+  refusals: Refusals[];
   /** The fields that the server is known to drop. */
   dropped: AddedField[];
   /** Those that the user can open. */
@@ -74,21 +81,37 @@ interface StatusParts {
 /** An older stamp is taken to come from a clock that was wrong. */
 const LONGEST_BELIEVED_WAIT = 365 * DAY;
 
+const totalOf = (groups: { total: number }[]): number => groups.reduce((sum, { total }) => sum + total, 0);
+
+async function readRefusals({ queue, values }: Repository, viewer: Viewer | null): Promise<Refusals[]> {
+  const owner = viewer && ownerShownTo(viewer);
+  const all = await queue.refusedByAuthor();
+  const hidden = all.filter(({ createdBy }) => owner !== null && createdBy !== owner);
+  const emails = hidden.length > 0 ? await values.get('staffEmails') : null;
+  return [
+    { count: totalOf(all) - totalOf(hidden), colleague: null },
+    ...hidden.map(({ createdBy, total }) => ({ count: total, colleague: { email: emails?.[createdBy] ?? null } })),
+  ].filter(({ count }) => count > 0);
+}
+
 async function readStored(repository: Repository, holds: Holds, now: number): Promise<StoredStatus> {
   const { queue, overview, values, receipts } = repository;
   const [session, server, counts] = [await values.get('session'), await values.get('server'), await queue.counts()];
   const own = session ? await overview.counts({ userId: session.userId, role: 'registrar' }) : counts;
   const dropped = server ? fieldsDroppedBy(server.registry) : [];
-  const { waitingSince, nextRetryAt, ...delays } = await queue.delays(dropped, timestamp(now - LONGEST_BELIEVED_WAIT));
+  const { waitingSince, nextRetryAt, awaitingUpgrade } = await queue.delays(dropped, timestamp(now - LONGEST_BELIEVED_WAIT));
   const resends = server?.registry && (await receipts.counts(server.registry.id));
   const heldEntries = await queue.entries(await holds.heldIds(repository));
+  const refusals = await readRefusals(repository, session);
+  const refused = refusals.reduce((sum, { count }) => sum + count, 0);
   return {
-    ...delays,
     counts,
     notUploaded: await countNotUploaded(repository),
     queued: queuedCount(counts),
     colleagues: queuedCount(counts) - queuedCount(own),
     held: heldEntries.filter(({ upload }) => isQueued(upload.status)).length,
+    awaitingUpgrade,
+    refusals,
     dropped,
     drafts: (session?.role === 'supervisor' ? counts : own).draft,
     withdrawals: (await repository.withdrawals.all()).length,
@@ -97,19 +120,19 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
     elsewhere: resends?.elsewhere ?? 0,
     keptBack: (await values.get('keptFrom')) === server?.registry?.id,
     damage: await repository.damage.counts(),
-    nextRetryAt: nextRetryAt !== null && nextRetryAt > now && counts.failed > delays.refused ? nextRetryAt : null,
+    nextRetryAt: nextRetryAt !== null && nextRetryAt > now && counts.failed > refused ? nextRetryAt : null,
     daysWaited: waitingSince ? Math.floor((now - Date.parse(waitingSince)) / DAY) : 0,
     signInDaysLeft: session && Math.ceil(OFFLINE_DAYS - (now - Date.parse(session.lastOnlineAuthAt)) / DAY),
   };
 }
 
 function queueStateFor(
-  { counts, queued, withdrawals, toResend, damage }: StoredStatus,
+  { counts, notUploaded, withdrawals, damage }: StoredStatus,
   obstacle: Obstacle | null,
   { progress, trouble }: UploaderActivity,
 ): QueueState {
   if (obstacle === 'sign_in') return obstacle;
-  if (queued + withdrawals + toResend === 0) return damage.lost + damage.toRepair > 0 ? 'damaged' : 'all_sent';
+  if (notUploaded + withdrawals === 0) return damage.lost + damage.toRepair > 0 ? 'damaged' : 'all_sent';
   if (progress) return 'uploading';
   return obstacle ?? trouble ?? (counts.stalled > 0 ? 'stalled' : counts.failed > 0 ? 'retrying' : 'waiting');
 }

@@ -5,24 +5,27 @@ import { createSerialQueue } from '@/utils/serialQueue';
 import { createSignal, type Source } from '@/utils/signal';
 
 import type { Mode } from './batches';
-import { runUploadPass, type PassEnd, type PassObserver, type PassParts, type PassRequest } from './uploadPass';
+import type { PassEnd, PassObserver, PassParts } from './pass';
+import { runUploadPass } from './uploadPass';
 
 export interface PassResult {
   end: PassEnd | 'device_error';
   uploaded: number;
   failed: number;
+  /** Why they failed, each cause once. Absent if none did. */
+  causes?: Failure['code'][];
 }
 
 export interface UploaderActivity {
   progress: { done: number; total: number } | null;
-  /** What kept the last pass from working, if the fault lay with the server or the phone. */
+  /** `unreachable` lasts until the server answers, and a fault of the device until a pass works. */
   trouble: 'unreachable' | 'disk_full' | 'device_error' | null;
 }
 
 export interface RunOptions {
   /** Ends this pass and those ahead of it, with no attempt used. The result still waits for their database work. */
   signal?: AbortSignal;
-  /** Leaves the network alone unless there is something to send. */
+  /** Leaves the network alone unless there is something to send, or records wait for a server that is down. */
   onlyIfDue?: boolean;
 }
 
@@ -37,7 +40,7 @@ export interface Uploader {
 interface ScheduledPass {
   abort: AbortController;
   result: Promise<PassResult>;
-  alwaysCheckIn: boolean;
+  onlyIfDue: boolean;
 }
 
 export function createUploader(parts: PassParts): Uploader {
@@ -49,6 +52,7 @@ export function createUploader(parts: PassParts): Uploader {
   // A poor signal is nobody's fault, and any other failure is news only the first time.
   const unremarkable = new Set<Failure['code']>(['no_connection', 'timeout']);
   let activity: UploaderActivity = { progress: null, trouble: null };
+  let serverTrouble: 'unreachable' | null = null;
 
   function show(change: Partial<UploaderActivity>): void {
     const next = { ...activity, ...change };
@@ -62,15 +66,18 @@ export function createUploader(parts: PassParts): Uploader {
     unremarkable.add(code);
   }
 
-  async function pass(request: Omit<PassRequest, 'observer'>): Promise<PassResult> {
-    const tally = { uploaded: 0, failed: 0 };
+  async function pass(mode: Mode, signal: AbortSignal, onlyIfDue: boolean): Promise<PassResult> {
+    const tally: Omit<PassResult, 'end'> = { uploaded: 0, failed: 0 };
     let total = 0;
     function showProgress(): void {
       const done = tally.uploaded + tally.failed;
       show({ progress: done < total ? { done, total } : null });
     }
     const observer: PassObserver = {
-      onHealth: (healthy) => show({ trouble: healthy ? null : 'unreachable' }),
+      onHealth(healthy) {
+        serverTrouble = healthy ? null : 'unreachable';
+        show({ trouble: serverTrouble });
+      },
       onStart(due) {
         total = tally.uploaded + tally.failed + due;
         showProgress();
@@ -78,15 +85,16 @@ export function createUploader(parts: PassParts): Uploader {
       onVerdicts(verdicts) {
         for (const verdict of verdicts) {
           if (verdict.kind !== 'postponed') tally[verdict.kind] += 1;
-          if (verdict.kind === 'failed') reportOnce(verdict.failure.code);
+          if (verdict.kind !== 'failed') continue;
+          tally.causes = [...new Set(tally.causes).add(verdict.failure.code)];
+          reportOnce(verdict.failure.code);
         }
         showProgress();
       },
     };
     try {
-      const end = await runUploadPass(parts, { ...request, observer });
-      const unreachable = end === 'declined' || (activity.trouble === 'unreachable' && end !== 'nothing_due');
-      show({ progress: null, trouble: unreachable ? 'unreachable' : null });
+      const end = await runUploadPass({ ...parts, mode, signal, observer, settledUpTo: new Map() }, onlyIfDue);
+      show({ progress: null, trouble: end === 'declined' ? 'unreachable' : serverTrouble });
       return { ...tally, end };
     } catch (error) {
       // A record that this leaves Uploading is picked up by the next pass.
@@ -101,12 +109,12 @@ export function createUploader(parts: PassParts): Uploader {
     const abort = new AbortController();
     const result = enqueue(() => {
       waiting.delete(mode);
-      return pass({ mode, alwaysCheckIn: scheduled.alwaysCheckIn, signal: abort.signal }).finally(() => {
+      return pass(mode, abort.signal, scheduled.onlyIfDue).finally(() => {
         unfinished.delete(abort);
         changed.emit();
       });
     });
-    const scheduled: ScheduledPass = { abort, result, alwaysCheckIn: false };
+    const scheduled: ScheduledPass = { abort, result, onlyIfDue: true };
     unfinished.add(abort);
     waiting.set(mode, scheduled);
     return scheduled;
@@ -115,11 +123,11 @@ export function createUploader(parts: PassParts): Uploader {
   return {
     changed,
     activity: () => activity,
-    run(mode, { signal, onlyIfDue } = {}) {
+    run(mode, { signal, onlyIfDue = false } = {}) {
       // Triggers that arrive during a pass share the one pass that follows it.
       const shared = waiting.get(mode);
       const next = shared && !shared.abort.signal.aborted ? shared : schedule(mode);
-      next.alwaysCheckIn ||= !onlyIfDue;
+      next.onlyIfDue &&= onlyIfDue;
       const passes = [...unfinished];
       const stop = (): void => passes.forEach((each) => each.abort());
       if (signal?.aborted) stop();

@@ -7,7 +7,7 @@ import { listDevices } from '../devices/contacts';
 import { table } from '../terminal';
 import { withDatabase } from './settings';
 
-const HEADINGS = ['Phone', 'Last user', 'Last contact', 'Days silent', 'App version', 'Waiting'];
+const HEADINGS = ['Phone', 'Last user', 'Last contact', 'Days silent', 'App version', 'Waiting', 'Drafts'];
 
 function localTime(moment: Timestamp): string {
   return `${localDate(moment)} ${new Date(moment).toLocaleTimeString('en-GB', { timeStyle: 'short' })}`;
@@ -15,9 +15,9 @@ function localTime(moment: Timestamp): string {
 
 function list(): Promise<void> {
   return withDatabase({ create: false }, async (db) => {
-    const rows = (await listDevices(db)).map(({ deviceId, email, userId, contactedAt, appVersion, waiting }) => {
+    const rows = (await listDevices(db)).map(({ deviceId, email, userId, contactedAt, appVersion, waiting, drafts }) => {
       const daysSilent = Math.max(0, Math.floor((Date.now() - Date.parse(contactedAt)) / DAY));
-      return [deviceId, email ?? userId, localTime(contactedAt), String(daysSilent), appVersion, String(waiting)];
+      return [deviceId, email ?? userId, localTime(contactedAt), daysSilent, appVersion, waiting, drafts ?? '?'].map(String);
     });
     console.log(rows.length > 0 ? table([HEADINGS, ...rows]) : 'No phone has reported yet.');
   });
@@ -28,6 +28,6 @@ export function addDeviceCommands(program: Command): void {
     .command('devices')
     .description('see which phones are in touch')
     .command('list')
-    .description('show each phone, the longest silent first, with the records that it last said were waiting')
+    .description('show each phone, the longest silent first, with the waiting records and drafts that it last reported')
     .action(list);
 }

@@ -5,12 +5,12 @@ import type { DeviceRow } from '../database/tables/devices';
 
 export type DeviceContact = Omit<DeviceRow, 'contactedAt'>;
 
-/** Keeps what a phone last said of itself. */
+/** Keeps what a device last said of itself. */
 export async function noteDeviceContact(
   db: Database,
-  { deviceId, userId, appVersion, waiting }: DeviceContact,
+  { deviceId, ...said }: DeviceContact,
 ): Promise<void> {
-  const latest = { userId, appVersion, waiting, contactedAt: timestamp(Date.now()) };
+  const latest = { ...said, contactedAt: timestamp(Date.now()) };
   await db
     .insertInto('devices')
     .values({ deviceId, ...latest })

@@ -1,4 +1,3 @@
-import fastifyCompress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 
@@ -8,6 +7,7 @@ import type { Database } from '../database/tables';
 import { SERVER_LIMITS, SIGN_IN_LIMITS, type SignInLimits } from '../limits';
 import { addAccountRoutes } from './accountRoutes';
 import { watchClock } from './clockWatch';
+import { allowGzip } from './compression';
 import { describeFailure, HttpError, httpErrorFor } from './errors';
 import { addHealthRoute } from './healthRoute';
 import { addMasterRoutes } from './masterRoutes';
@@ -77,8 +77,7 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
   app.register(async (scope) => {
     // Checked before the body is read.
     scope.addHook('onRequest', (request) => requireToken(db, request));
-    // A route's limit on the body also counts it after decompression.
-    await scope.register(fastifyCompress, { encodings: ['gzip'], requestEncodings: ['gzip', 'identity'] });
+    await allowGzip(scope);
     addMasterRoutes(scope, db);
     addUploadRoutes(scope, db, storage);
   });

@@ -13,19 +13,22 @@ import { lastReceipt, registryId } from '../receipts/receipts';
 import { parseOrRefuse } from './errors';
 import { bearerToken } from './requireToken';
 
+const count = z.string().regex(/^\d{1,9}$/);
+
 const checkInSchema = z.object({
   'device-id': reference,
   'app-version': reference.or(z.literal('')),
-  'records-waiting': z.string().regex(/^\d{1,9}$/),
+  'records-waiting': count,
+  'drafts-held': count.optional(),
 }) satisfies z.ZodType<CheckInHeaders>;
 
-/** Anyone is answered, since a restore can lose a token. Only a signed-in phone is noted for the office. */
+/** Anyone is answered, since a restore can lose a token. Only a signed-in device is noted for the office. */
 async function answerCheckIn(db: Database, request: FastifyRequest): Promise<HealthReply> {
-  const headers = parseOrRefuse(checkInSchema, request.headers, 'Device-Id, App-Version and Records-Waiting');
-  const { 'device-id': deviceId, 'app-version': appVersion, 'records-waiting': waiting } = headers;
+  const headers = parseOrRefuse(checkInSchema, request.headers, 'Device-Id, App-Version and Records-Waiting, and perhaps Drafts-Held');
+  const { 'device-id': deviceId, 'app-version': appVersion, 'records-waiting': waiting, 'drafts-held': drafts } = headers;
   const holder = await holderOfToken(db, bearerToken(request));
   if (holder?.enabled && holder.inDate) {
-    await noteDeviceContact(db, { deviceId, userId: holder.account.userId, appVersion, waiting: Number(waiting) });
+    await noteDeviceContact(db, { deviceId, userId: holder.account.userId, appVersion, waiting: Number(waiting), drafts: drafts === undefined ? null : Number(drafts) });
   }
   return {
     ok: true,

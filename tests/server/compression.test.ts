@@ -1,8 +1,8 @@
-import { gzipSync } from 'node:zlib';
+import zlib, { gzipSync } from 'node:zlib';
 
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { SERVER_LIMITS } from '@/server/limits';
+import { MIB, SERVER_LIMITS } from '@/server/limits';
 
 import { patients, startApi } from './harness';
 
@@ -30,4 +30,19 @@ test('a compressed batch is stored, and a cut, oversized or unknown one is refus
   expect(await exportPatients()).toEqual([]);
   expect((await post(device, gzipSync(batch))).status).toBe(200);
   expect(await exportPatients()).toHaveLength(20);
+});
+
+test('a body that inflates to 1 GB is refused, and the inflating stops there', async () => {
+  const createGunzip = vi.spyOn(zlib, 'createGunzip');
+  onTestFinished(() => createGunzip.mockRestore());
+  const { device } = await startApi('SQLite');
+  // Members of a gzip file follow each other, so one is enough to make.
+  const body = Buffer.concat(Array(100).fill(gzipSync(Buffer.alloc(10 * MIB, ' '))));
+  expect(body.length).toBeLessThan(SERVER_LIMITS.batchBytes);
+  createGunzip.mockClear();
+  expect((await post(device, body)).status).toBe(413);
+  const inflater = createGunzip.mock.results[0].value;
+  await expect.poll(() => inflater.destroyed).toBe(true);
+  expect(inflater.bytesWritten).toBeLessThan(body.length / 50);
+  expect((await post(device, gzipSync(JSON.stringify({ patients: patients(1) })))).status).toBe(200);
 });

@@ -66,7 +66,7 @@ describe.each(STORES)('the %s store', (_, open) => {
   });
 
   test('tells what delays the queue', async () => {
-    const [inGrace, pastGrace, visit] = await save(
+    const [inGrace, pastGrace, visit, refused] = await save(
       inState({ status: 'pending', graceEndsAt: 150 }),
       inState({ status: 'pending', graceEndsAt: 100 }),
       { ...inState({ status: 'pending' }), personId: 'a person', updatedAt: '2027-01-01T00:00:00.000Z' },
@@ -82,8 +82,9 @@ describe.each(STORES)('the %s store', (_, open) => {
       expect(await queue.countWaiting({ ...query, takesInGrace: true, dropped: ['pulseBpm'] })).toBe(3);
       expect(await queue.countWaiting({ ...query, takesInGrace: true, dropped: ['temperatureC'] })).toBe(0);
       expect(ids(await queue.pastGrace({ from: 100, to: 150 }))).toEqual([pastGrace.localId]);
+      expect(ids(await queue.refused())).toEqual([refused.localId]);
+      expect(await queue.refusedByAuthor()).toEqual([{ createdBy: refused.createdBy, total: 1 }]);
       expect(await queue.delays(['personId'], '2026')).toEqual({
-        refused: 1,
         awaitingUpgrade: 1,
         nextRetryAt: 250,
         waitingSince: visit.updatedAt,
@@ -115,6 +116,8 @@ describe.each(STORES)('the %s store', (_, open) => {
       expect(await receipts.unplacedAuthors(20)).toEqual([old.createdBy]);
       await receipts.place([old.createdBy], 'pilot');
       expect(await receipts.counts('live')).toEqual({ owed: 1, refused: 1, elsewhere: 1 });
+      await receipts.forgetRefusals();
+      expect([await owed({ from: 0, to: 100 }), (await receipts.counts('live')).refused]).toEqual([[lost.localId], 0]);
       await receipts.oweAll('live');
       expect(await owed({ from: 0, to: 100 })).toEqual(ids([kept, lost, old]));
     });

@@ -14,12 +14,9 @@ import type { BeforeStatement } from './sqlite';
 export const BATCH = '/patients/batch';
 
 export const delivered: Link = (request) => request.deliver();
-export const patientsIn = ({ body }: LinkRequest): WirePatient[] => {
-  const sent = JSON.parse(body!);
-  return (sent.extended ?? sent).patients;
-};
+export const patientsIn = ({ body }: LinkRequest): WirePatient[] => JSON.parse(body!).patients;
 
-/** A signed-in phone and the real server, with a link between them that a test can break. */
+/** A signed-in device and the real server, with a link between them that a test can break. */
 export class Clinic {
   readonly device = new Device();
   readonly requests: LinkRequest[] = [];
@@ -81,23 +78,21 @@ export class Clinic {
   upload = async (localId: string) => (await this.record(localId)).upload;
   counts = async () => (await this.app.syncStatus()).counts;
   queueState = async () => (await this.app.syncStatus()).queueState;
-  /** An automatic pass that doesn't wait 30 s after a Submit. */
+  /** An automatic pass that doesn't wait for the grace period. */
   sync = () => this.app.uploader.run('background');
   uploadNow = () => this.app.uploader.run('manual');
   sent = (path: string) => this.requests.filter((request) => request.path === path);
   batchSizes = () => this.sent(BATCH).map((request) => patientsIn(request).length);
 
-  /** The server stores the batch, and the phone never hears. */
+  /** The server stores the batch, and the device never hears. */
   loseBatchReplies() {
     this.faults.set(BATCH, async ({ deliver }) => (await deliver(), null));
   }
 
-  /** Until the faults are cleared, the server is as first released: no receipts, and only the spec's fields. */
-  downgradeServer() {
+  /** Until the faults are cleared, the server is the spec's plain backend: no receipts, and it drops any other field. */
+  actAsPlainBackend() {
     this.faults.set('/health', async () => json(200, { ok: true }));
-    this.faults.set('/patients/withdraw', ({ body, deliver }) =>
-      deliver(JSON.stringify({ localIds: JSON.parse(body!).localIds })),
-    );
+    this.faults.set('/patients/withdraw', async () => json(404, { error: 'No such route' }));
     this.faults.set(BATCH, ({ body, deliver }) => {
       const { patients } = JSON.parse(body!, (key, value) => (ADDED_FIELDS.includes(key) ? undefined : value));
       return deliver(JSON.stringify({ patients }));
@@ -115,7 +110,7 @@ export class Clinic {
   }
 }
 
-/** With `shared`, a second phone on a server that the caller closes. */
+/** With `shared`, a second device on a server that the caller closes. */
 export async function openClinic(email = REGISTRAR, shared?: InProcessServer) {
   const clinic = new Clinic(shared ?? (await startInProcessServer()));
   if (!shared) onTestFinished(() => clinic.server.close());

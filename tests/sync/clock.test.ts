@@ -1,15 +1,16 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { statusNotes } from '@/components/sync/statusWords';
-import { DAY, MINUTE } from '@/lib/domain/time/moments';
+import { DAY, MINUTE, SECOND } from '@/lib/domain/time/moments';
 
 import { openClinic } from '../support/clinic';
 import { NOON } from '../support/device';
+import { fakeTimers } from '../support/fakeTimers';
 import { TODAY } from '../support/patients';
 
 const YEAR = 365 * DAY;
 
-/** A phone that heard the right time from the server, and is now offline with the app in front. */
+/** A device that heard the right time from the server, and is now offline with the app in front. */
 async function offlineDevice() {
   const clinic = await openClinic();
   const hearServerTime = async (time) => {
@@ -20,7 +21,10 @@ async function offlineDevice() {
     clinic.device.setConnection({ connected: false });
   };
   await hearServerTime(NOON);
-  const wrong = async () => (await clinic.app.syncStatus()).clockWrong;
+  async function wrong() {
+    await clinic.app.clock.look();
+    return (await clinic.app.syncStatus()).clockWrong;
+  }
   expect(await wrong()).toBe(false);
   return { clinic, device: clinic.device, wrong, hearServerTime };
 }
@@ -35,6 +39,26 @@ test.each([2 * DAY, 10 * YEAR])('a jump of %i ms is noticed until it is undone, 
   device.leftFront.emit();
   device.time -= jump - MINUTE;
   expect(await wrong()).toBe(false);
+});
+
+test('reading the status tells of a jump, and writes nothing', async () => {
+  const { clinic, device } = await offlineDevice();
+  const statements = [];
+  clinic.beforeStatement = (sql) => void statements.push(sql);
+  device.time += 2 * DAY;
+  expect((await clinic.app.syncStatus()).clockWrong).toBe(true);
+  expect(new Set(statements.map((sql) => /\w+/.exec(sql)[0].toLowerCase()))).toEqual(new Set(['select']));
+});
+
+test('the watcher stores a jump by itself, though nothing reads the status', async () => {
+  const { clinic, device } = await offlineDevice();
+  const wait = fakeTimers();
+  onTestFinished(clinic.app.startAutoSync());
+  device.time += 2 * DAY;
+  await wait(20 * SECOND);
+  await expect.poll(() => clinic.app.store.read(({ values }) => values.get('clockWatch'))).toMatchObject({ aheadBy: 2 * DAY });
+  await clinic.relaunch();
+  expect((await clinic.app.syncStatus()).clockWrong).toBe(true);
 });
 
 test('a jump of 10 years while the app is closed is noticed, and no days are counted by it', async () => {

@@ -1,3 +1,5 @@
+import { setImmediate as idle } from 'node:timers/promises';
+
 import { describe, expect, test, vi } from 'vitest';
 
 import { BATCH, openClinic } from '../support/clinic';
@@ -14,7 +16,8 @@ describe('a background pass at its deadline', () => {
     deadline.abort();
     const result = await pass;
     clinic.beforeStatement = vi.fn();
-    await new Promise((resolve) => setTimeout(resolve, 20));
+    // The store's work is all promises here, so any that is left runs before the event loop turns.
+    await idle();
     expect(clinic.beforeStatement, 'No database work outlives the pass').not.toHaveBeenCalled();
     expect(clinic.device.database.inTransaction).toBe(false);
     return { clinic, localId, result };

@@ -1,8 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { expect, test } from 'vitest';
-
-import { MINUTE } from '@/lib/domain/time/moments';
+import { MINUTE, SECOND } from '@/lib/domain/time/moments';
 
 import { BATCH, openClinic } from '../support/clinic';
 
@@ -31,10 +29,12 @@ test('a server whose disk is full for a day fails its health check, and no attem
 test('health notices a database that takes no writes, and many checks share one write', async () => {
   const { connection, app } = (await openClinic()).server;
   const changes = () => connection.prepare('SELECT total_changes()').pluck().get();
+  const clock = vi.spyOn(performance, 'now').mockReturnValue(0);
+  onTestFinished(() => clock.mockRestore());
   const before = changes();
   await Promise.all(Array.from({ length: 50 }, () => app.inject('/health')));
-  expect(changes() - before).toBeLessThan(5);
+  expect(changes() - before).toBe(1);
   connection.pragma('query_only = ON');
-  await sleep(1100);
+  clock.mockReturnValue(SECOND);
   expect((await app.inject('/health')).statusCode).toBe(500);
 });

@@ -121,7 +121,7 @@ describe('on a backend without pages', () => {
     expect(await clinic.app.masterSync.pull('changes')).toBe(true);
   }
 
-  test('changes come by `since`, and the regions once the server is upgraded', async () => {
+  test('changes come by `since`, and the regions once our server takes its place', async () => {
     const clinic = await openClinic();
     await pullWithoutPages(clinic);
     await clinic.server.importMaster('list,code,label,region\nvillage,V41,Rampur,South');

@@ -1,10 +1,12 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { statusNotes } from '@/components/sync/statusWords';
+import { statusLine, statusNotes } from '@/components/sync/statusWords';
 import { MINUTE } from '@/lib/domain/time/moments';
+import { listDevices } from '@/server/devices/contacts';
 
 import { SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { BATCH, openClinic, patientsIn } from '../support/clinic';
+import { fakeTimers } from '../support/fakeTimers';
 import { json } from '../support/link';
 import { TODAY } from '../support/patients';
 import { buildDemoImage } from '../support/server';
@@ -90,33 +92,15 @@ describe('a restored server', () => {
     expect(await storedIds(clinic)).toEqual([...all, ...newest].sort());
   });
 
-  test('that has lost the token too gets its records after a sign-in', async () => {
+  test('that refuses the token gets its records after a sign-in', async () => {
     const { clinic, backup, all } = await afterBackup();
-    await clinic.signIn(SECOND_REGISTRAR);
     await clinic.server.restore(backup);
+    await clinic.server.revokeTokens();
     await clinic.sync();
     expect(await notes(clinic)).toEqual(['Sign in to upload', expect.stringContaining('3 records will be sent again')]);
     await clinic.signIn(SECOND_REGISTRAR);
     await clinic.sync();
     expect(await storedIds(clinic)).toEqual(all);
-  });
-
-  test('that lacks a record’s village is offered it hourly, and takes the rest meanwhile', async () => {
-    const clinic = await openClinic();
-    const backup = clinic.server.backUp();
-    const addVillage = () => clinic.server.importMaster('list,code,label\nvillage,NEW1,New Example');
-    await addVillage();
-    await clinic.app.masterSync.pull('changes');
-    const ids = [await clinic.register({ villageCode: 'NEW1' }), ...(await upload(clinic, 1))];
-    await clinic.server.restore(backup);
-    await clinic.sync();
-    expect(await storedIds(clinic)).toEqual([ids[1]]);
-    expect(await notes(clinic)).toEqual([expect.stringContaining('lost 1 record that it now refuses')]);
-    await addVillage();
-    expect((await clinic.sync()).end).toBe('nothing_due');
-    clinic.device.time += 60 * MINUTE;
-    await clinic.sync();
-    expect(await storedIds(clinic)).toEqual(ids.sort());
   });
 
   test('a resend that fails backs off, and one that breaks its batch ends up alone', async () => {
@@ -139,6 +123,78 @@ describe('a restored server', () => {
     await clinic.server.restore(backup);
     await clinic.sync();
     expect(await storedIds(clinic)).toEqual([...all, ...last].sort());
+  });
+});
+
+describe('a server that has lost a village, and the records that cite it', () => {
+  const addVillage = ({ server }) => server.importMaster('list,code,label\nvillage,NEW1,New Example');
+
+  /** `lost` records were uploaded before the restore, and `unsent` were not. */
+  async function withoutVillage(lost, unsent = 0) {
+    const clinic = await openClinic();
+    const backup = clinic.server.backUp();
+    await addVillage(clinic);
+    await clinic.app.masterSync.pull('changes');
+    const ids = [];
+    while (ids.length < lost) ids.push(await clinic.register({ villageCode: 'NEW1' }));
+    await clinic.sync();
+    while (ids.length < lost + unsent) ids.push(await clinic.register({ villageCode: 'NEW1' }));
+    await clinic.server.restore(backup);
+    return { clinic, ids: ids.sort() };
+  }
+
+  test.each(['it refuses them', 'Wi-Fi-only holds them'])(
+    'the banner, the sign-out guard and the office count all 25 while %s',
+    async (reason) => {
+      const { clinic } = await withoutVillage(25);
+      await clinic.register({}, 'draft');
+      await clinic.app.settings.setWifiOnly(true);
+      clinic.device.setConnection({ wifi: reason === 'it refuses them' });
+      await clinic.app.uploader.run('automatic');
+      expect(await storedIds(clinic)).toEqual([]);
+      expect(statusLine(await clinic.app.syncStatus())).toContain('25 pending');
+      expect(await listDevices(clinic.server.db)).toMatchObject([{ waiting: 25, drafts: 1 }]);
+      expect(await clinic.app.sessions.signOut()).toBe(25);
+
+      await addVillage(clinic);
+      await clinic.uploadNow();
+      expect(statusLine(await clinic.app.syncStatus())).toContain(' 0 pending');
+      expect(await listDevices(clinic.server.db)).toMatchObject([{ waiting: 0, drafts: 1 }]);
+      expect(await clinic.app.sessions.signOut()).toBe(0);
+    },
+  );
+
+  test('is offered them hourly, and takes the rest meanwhile', async () => {
+    const { clinic, ids } = await withoutVillage(1);
+    const others = await upload(clinic, 1);
+    expect(await storedIds(clinic)).toEqual(others);
+    expect(await notes(clinic)).toEqual([expect.stringContaining('lost 1 record that it now refuses')]);
+    await addVillage(clinic);
+    expect((await clinic.sync()).end).toBe('nothing_due');
+    clinic.device.time += 60 * MINUTE;
+    await clinic.sync();
+    expect(await storedIds(clinic)).toEqual([...ids, ...others].sort());
+  });
+
+  test('is not offered them again after a pull that changes nothing', async () => {
+    const { clinic } = await withoutVillage(1, 1);
+    await clinic.app.masterSync.pull('changes');
+    await clinic.sync();
+    await clinic.app.masterSync.pull('changes');
+    expect((await clinic.sync()).end).toBe('nothing_due');
+  });
+
+  test('gets them with no tap once the office has imported it, even one that had used its attempts', async () => {
+    const { clinic, ids } = await withoutVillage(1, 1);
+    for (let tries = 0; tries < 10; tries += 1) await clinic.uploadNow();
+    expect(await clinic.counts()).toMatchObject({ stalled: 1 });
+    await addVillage(clinic);
+    // With the timers still, only the new lists can start the upload.
+    fakeTimers();
+    onTestFinished(clinic.app.startAutoSync());
+    await new Promise((resolve) => clinic.faults.set(BATCH, ({ deliver }) => (resolve(null), deliver())));
+    await clinic.sync();
+    expect([await storedIds(clinic), await notes(clinic)]).toEqual([ids, []]);
   });
 });
 
@@ -199,7 +255,7 @@ describe('a different registry', () => {
 test('records that got no receipt go again, once, to a server that knows their author', async () => {
   const clinic = await openClinic();
   const backup = clinic.server.backUp();
-  clinic.downgradeServer();
+  clinic.actAsPlainBackend();
   const ids = await upload(clinic, 3);
   clinic.faults.clear();
   await clinic.server.restore(backup);
@@ -215,10 +271,8 @@ test.each(['restored', 'different'])('the lists are pulled afresh from a %s serv
   await clinic.signIn(clinic.viewer.email);
   const pull = vi.spyOn(clinic.app.masterSync, 'pull');
   onTestFinished(clinic.app.startAutoSync());
-  await vi.waitFor(() => expect(pull).toHaveBeenCalledWith('everything'));
-  await vi.waitFor(async () =>
-    expect(await clinic.app.store.read(({ values }) => values.get('listsStale'))).toBeNull(),
-  );
+  await expect.poll(() => pull.mock.calls).toContainEqual(['everything']);
+  await expect.poll(() => clinic.app.store.read(({ values }) => values.get('listsStale'))).toBeNull();
   await clinic.sync();
   expect(pull.mock.calls.filter(([scope]) => scope === 'everything')).toHaveLength(1);
 });

@@ -59,6 +59,16 @@ test.each([400, 413, 422])(
   },
 );
 
+test('a server that declines every batch gets two in a pass, which use no attempt', async () => {
+  const clinic = await openClinic();
+  const localId = await clinic.register();
+  clinic.faults.set(BATCH, async () => json(200, { results: [], declined: true }));
+  expect((await clinic.sync()).end).toBe('declined');
+  expect(clinic.batchSizes()).toEqual([1, 1]);
+  expect(await clinic.upload(localId)).toMatchObject({ status: 'pending', attemptCount: 0 });
+  expect(await clinic.queueState()).toBe('unreachable');
+});
+
 test('a failure while halving fails that half, and the rest go back to Pending', async () => {
   const clinic = await openClinic();
   await clinic.registerMany(4);
@@ -88,9 +98,9 @@ describe('a batch that fails', () => {
     const clinic = await openClinic();
     await clinic.registerMany(45);
     for (const path of ['/health', BATCH]) clinic.faults.set(path, serverError);
-    expect(await clinic.uploadNow()).toEqual({ end: 'finished', uploaded: 0, failed: 45 });
+    expect(await clinic.uploadNow()).toEqual({ end: 'finished', uploaded: 0, failed: 45, causes: ['server_error'] });
     clinic.faults.set(BATCH, async () => (clinic.faults.set('/health', async () => null), null));
-    expect(await clinic.uploadNow()).toEqual({ end: 'unreachable', uploaded: 0, failed: 20 });
+    expect(await clinic.uploadNow()).toEqual({ end: 'unreachable', uploaded: 0, failed: 20, causes: ['no_connection'] });
   });
 
   test('three times is split up, so that one record can’t block the others', async () => {

@@ -5,7 +5,7 @@ import { failureMessage } from '@/constants/strings/sync';
 import { rejectedFields } from '@/lib/domain/queue/rejection';
 import { DAY } from '@/lib/domain/time/moments';
 
-import { SECOND_REGISTRAR } from '../support/accounts';
+import { REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { BATCH, openClinic } from '../support/clinic';
 import { json, webPage } from '../support/link';
 import { TODAY } from '../support/patients';
@@ -13,6 +13,8 @@ import { TODAY } from '../support/patients';
 const line = async (clinic) => statusLine(await clinic.app.syncStatus());
 const notes = async (clinic) => statusNotes(await clinic.app.syncStatus(), TODAY).map(({ message }) => message);
 const outcome = async (clinic, result) => uploadOutcome(result, await clinic.app.syncStatus());
+const dropFromLists = ({ server }, code) =>
+  server.connection.prepare('DELETE FROM master_entries WHERE code = ?').run(code);
 
 describe('the banner', () => {
   test('gives the connection, the counts and the last pull, and on a good day no more', async () => {
@@ -60,6 +62,25 @@ describe('the banner', () => {
     ]);
   });
 
+  test('says that the server is not available until it answers, though nothing is due', async () => {
+    const clinic = await openClinic();
+    const tick = () => clinic.app.uploader.run('automatic', { onlyIfDue: true });
+    await clinic.register();
+    clinic.loseBatchReplies();
+    await clinic.sync();
+    clinic.faults.set('/health', async () => null);
+    const result = await clinic.uploadNow();
+    await tick();
+    expect(await line(clinic)).toBe('Online · 1 pending · Server not available');
+    expect((await outcome(clinic, result)).message).toContain('The server is not available.');
+    clinic.faults.clear();
+    await tick();
+    expect(await line(clinic)).toBe('Online · 1 pending · Next try 12:01');
+    clinic.requests.length = 0;
+    await tick();
+    expect(clinic.requests).toEqual([]);
+  });
+
   test('blames the storage only when it is full', async () => {
     const clinic = await openClinic();
     await clinic.register();
@@ -91,6 +112,20 @@ describe('"Upload now"', () => {
     expect(await line(clinic)).toContain('1 deletion to send');
   });
 
+  test('gives each cause of failure once', async () => {
+    const clinic = await openClinic();
+    await clinic.registerMany(2);
+    await clinic.register({ villageCode: 'V1' });
+    const serverError = async () => json(500, { error: 'Down' });
+    clinic.faults.set(BATCH, serverError);
+    for (let tries = 0; tries < 3; tries += 1) await clinic.uploadNow();
+    dropFromLists(clinic, 'V1');
+    clinic.faults.set(BATCH, (request) => (request.body.includes('"V1"') ? request.deliver() : serverError()));
+    expect((await outcome(clinic, await clinic.uploadNow())).message).toBe(
+      '0 uploaded, 3 failed. The server had an error. The office refused what was entered.',
+    );
+  });
+
   test('says that a record is held back', async () => {
     const clinic = await openClinic();
     await clinic.openEdit(await clinic.register());
@@ -102,7 +137,7 @@ describe('"Upload now"', () => {
 
   test.each([
     ['/health', '1 record still to send. The server is not available.'],
-    [BATCH, '0 uploaded, 1 failed.'],
+    [BATCH, '0 uploaded, 1 failed. The connection dropped.'],
   ])('takes back its failure at %s once the server has recovered', async (path, message) => {
     const clinic = await openClinic();
     await clinic.register();
@@ -120,7 +155,7 @@ describe('a record that the server refuses', () => {
   test('for a village or site that it lacks asks for another, and promises no new try', async () => {
     const clinic = await openClinic();
     const localId = await clinic.register({ villageCode: 'V1' });
-    clinic.server.connection.prepare(`DELETE FROM master_entries WHERE code IN ('V1', ?)`).run(clinic.siteId);
+    for (const code of ['V1', clinic.siteId]) dropFromLists(clinic, code);
     await clinic.sync();
     const { lastError } = await clinic.upload(localId);
     expect(rejectedFields(lastError)).toEqual(['siteId', 'villageCode']);
@@ -130,6 +165,35 @@ describe('a record that the server refuses', () => {
     expect(await line(clinic)).toBe('Online · 1 pending');
     expect(await notes(clinic)).toEqual(['The office refused 1 record. Look under Failed to see what to change.']);
     expect(await clinic.app.uploadLog()).toMatchObject([{ code: 'unknown_code' }]);
+  });
+
+  test('is said to be a colleague’s, to anyone who can’t open it', async () => {
+    const clinic = await openClinic();
+    dropFromLists(clinic, 'V1');
+    await clinic.register({ villageCode: 'V1' });
+    await clinic.signIn(SECOND_REGISTRAR);
+    await clinic.sync();
+    const hers = `The office refused 1 record made by ${REGISTRAR}. That person or a supervisor must sign in to see what to change.`;
+    expect(await notes(clinic)).toEqual([hers]);
+    await clinic.register({ villageCode: 'V1' });
+    await clinic.sync();
+    expect(await notes(clinic)).toEqual([expect.stringContaining('1 record. Look under Failed'), hers]);
+    await clinic.signIn(SUPERVISOR);
+    expect(await notes(clinic)).toEqual([expect.stringContaining('2 records. Look under Failed')]);
+  });
+
+  test('gives no more advice once it is corrected, though other errors outlast an edit', async () => {
+    const clinic = await openClinic();
+    dropFromLists(clinic, 'V1');
+    const localId = await clinic.register({ villageCode: 'V1' });
+    await clinic.sync();
+    await clinic.edit(localId, { villageCode: 'V2' });
+    expect(await clinic.upload(localId)).toMatchObject({ status: 'pending', attemptCount: 1, lastError: null });
+    expect(await notes(clinic)).toEqual([]);
+    clinic.loseBatchReplies();
+    await clinic.sync();
+    await clinic.edit(localId, { pulseBpm: '92' });
+    expect((await clinic.upload(localId)).lastError).toEqual({ code: 'no_connection' });
   });
 
   test.each([

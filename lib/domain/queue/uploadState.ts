@@ -74,7 +74,9 @@ export function asPending(state: UploadState): UploadState {
 export const GRACE_PERIOD = 30 * SECOND;
 
 export function asSubmitted(state: UploadState, now: number): UploadState {
-  return { ...asPending(state), graceEndsAt: now + GRACE_PERIOD };
+  // A refusal was of the values that this save replaces.
+  const lastError = state.lastError?.code === 'rejected' ? null : state.lastError;
+  return { ...asPending(state), lastError, graceEndsAt: now + GRACE_PERIOD };
 }
 
 export function asUploading(state: UploadState, claim: string): UploadState {

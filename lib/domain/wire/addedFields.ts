@@ -9,7 +9,7 @@ export function fieldsDroppedBy(registry: Registry | null): AddedField[] {
 }
 
 /** Those of `fields` in which the record has a value. */
-export function addedFieldsIn(patient: WirePatient, fields: AddedField[] = ADDED_FIELDS): AddedField[] {
+export function addedFieldsIn(patient: WirePatient, fields: AddedField[]): AddedField[] {
   const values = { ...fieldValuesOf(patient), personId: patient.personId };
   return fields.filter((field) => values[field] !== null);
 }

@@ -4,11 +4,14 @@ import { LIMITS } from '../limits';
 import { reference } from './common';
 import { localIdSchema } from './patient';
 
-/** What a phone says of itself in the headers of a health check. */
+/** What a device says of itself in the headers of a health check. */
 export interface CheckInHeaders {
   'device-id': string;
   'app-version': string;
+  /** Submitted records that the office lacks. */
   'records-waiting': string;
+  /** Released apps don't send it. */
+  'drafts-held'?: string;
 }
 
 const registrySchema = z.object({
@@ -20,7 +23,7 @@ const registrySchema = z.object({
 });
 export type Registry = z.infer<typeof registrySchema>;
 
-/** Only a server that gives receipts adds the last two. `lastReceipt` is the highest that it holds for this phone. */
+/** Only a server that gives receipts adds the last two. `lastReceipt` is the highest that it holds for this device. */
 export const healthReplySchema = z.object({
   ok: z.literal(true),
   registry: registrySchema.optional().catch(undefined),
@@ -29,8 +32,8 @@ export const healthReplySchema = z.object({
 export type HealthReply = z.infer<typeof healthReplySchema>;
 
 /**
- * A phone numbers its writes, and never uses a number twice. The server takes one only if it holds receipt `after`,
- * the phone's last. So a server that holds one receipt holds all that came before it.
+ * A device numbers its writes, and never uses a number twice. The server takes one only if it holds receipt `after`,
+ * the device's last. So a server that holds one receipt holds all that came before it.
  */
 export const receiptRequestSchema = z.object({
   registryId: reference,

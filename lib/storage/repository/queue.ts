@@ -43,8 +43,6 @@ export const NO_COUNTS: QueueCounts = {
 };
 
 export interface QueueDelays {
-  /** The Failed records that the server refused for what they hold. */
-  refused: number;
   /** The queued records with a value that the server would drop. */
   awaitingUpgrade: number;
   nextRetryAt: number | null;
@@ -60,6 +58,10 @@ export interface QueueRepository {
   uploading(): Promise<QueueEntry[]>;
   /** Pending records whose grace period ends by `from`, or after `to`. */
   pastGrace(span: { from: number; to: number }): Promise<QueueEntry[]>;
+  /** The Failed records that the server refused for what they hold. */
+  refused(): Promise<QueueEntry[]>;
+  /** How many of those each user made. */
+  refusedByAuthor(): Promise<{ createdBy: string; total: number }[]>;
   entries(localIds: string[]): Promise<QueueEntry[]>;
   update(entries: QueueEntry[]): Promise<void>;
   counts(): Promise<QueueCounts>;
@@ -76,9 +78,14 @@ export interface WithdrawalRepository {
 export interface QueueValues {
   clockReading: ClockReading;
   clockWatch: ClockWatch;
-  /** What the last check-in found. `registry` is null if the server said nothing of itself. */
-  server: { registry: Registry | null; lastRegistryId: string | null };
-  /** The highest receipt number that this phone has asked for. */
+  /** What the last check-in found. */
+  server: {
+    /** Null if the server said nothing of itself. */
+    registry: Registry | null;
+    /** The session's `lastOnlineAuthAt` at the time. */
+    signedInAt?: Timestamp;
+  };
+  /** The highest receipt number that this device has asked for. */
   receiptCounter: number;
   /** Set when the server was restored or replaced, until a fresh pull of the lists has been asked for. */
   listsStale: true;

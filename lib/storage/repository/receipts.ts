@@ -41,5 +41,7 @@ export interface ReceiptRepository {
   /** Oldest first, each with the attempts at sending it again. */
   owed(registryId: string, query: WaitingQuery): Promise<{ patient: Sequenced<Patient>; attemptCount: number }[]>;
   noteFailed(resend: FailedResend): Promise<void>;
+  /** Makes the resends that were refused due at once. */
+  forgetRefusals(): Promise<void>;
   counts(registryId: string): Promise<ReceiptCounts>;
 }

@@ -1,4 +1,4 @@
-import { eq, inArray, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { count, eq, inArray, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
 
 import { isVitalName } from '@/lib/domain/form/fields';
 import type { AddedField } from '@/lib/domain/wire/addedFields';
@@ -11,6 +11,8 @@ import { patients, vitalSigns } from './schema/patients';
 import { statusCounts } from './schema/queue';
 
 const QUEUED = sql`status IN ('pending', 'uploading', 'failed')`;
+const REFUSED = sql`seq IN (
+  SELECT seq FROM patients INDEXED BY patients_refused WHERE status = 'failed' AND instr(last_error, '"code":"rejected"'))`;
 
 export function isDue(at: Column, { from, to }: { from: number; to: number }): SQL {
   return sql`(${at} <= ${from} OR ${at} > ${to})`;
@@ -52,6 +54,11 @@ export function sqliteQueue(db: Database, announce: Announce): QueueRepository {
 
     uploading: () => entriesWhere(eq(patients.status, 'uploading')),
 
+    refused: () => entriesWhere(REFUSED),
+
+    refusedByAuthor: () =>
+      db.select({ createdBy: patients.createdBy, total: count() }).from(patients).where(REFUSED).groupBy(patients.createdBy),
+
     entries: (localIds) => entriesWhere(inArray(patients.localId, localIds)),
 
     // One statement for the batch: on a phone each one is several calls into native code.
@@ -78,8 +85,6 @@ export function sqliteQueue(db: Database, announce: Announce): QueueRepository {
     delays: (dropped, notBefore) =>
       db
         .select({
-          refused: sql<number>`(SELECT count(*) FROM patients INDEXED BY patients_refused
-            WHERE status = 'failed' AND instr(last_error, '"code":"rejected"'))`,
           awaitingUpgrade:
             dropped.length > 0 ? db.$count(patients, sql`${QUEUED} AND ${hasValueIn(dropped)}`) : sql<number>`0`,
           nextRetryAt: sql<number | null>`(SELECT min(retry_at) FROM patients INDEXED BY patients_by_retry

@@ -83,6 +83,11 @@ export function sqliteReceipts(db: Database, announce: Announce): ReceiptReposit
       announce({ topic: 'server' });
     },
 
+    async forgetRefusals() {
+      await db.run(sql`UPDATE receipts INDEXED BY receipts_refused SET refused = 0, retry_at = NULL WHERE refused`);
+      announce({ topic: 'server' });
+    },
+
     counts(registryId) {
       const total = (where: SQL | undefined): SQL<number> => db.$count(receipts, where);
       // Two ranges, since "not equal" would read this registry's rows too.

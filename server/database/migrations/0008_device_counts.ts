@@ -1,1 +1,5 @@
-export async function up(): Promise<void> {}
+import { sql, type Kysely } from 'kysely';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`alter table devices add column drafts integer`.execute(db);
+}

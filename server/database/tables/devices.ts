@@ -4,7 +4,9 @@ export interface DeviceRow {
   deviceId: string;
   userId: string;
   appVersion: string;
-  /** Records that the phone had still to upload. */
+  /** Submitted records that the office lacked, those that a restore lost included. */
   waiting: number;
+  /** Null if the app didn't say. */
+  drafts: number | null;
   contactedAt: Timestamp;
 }

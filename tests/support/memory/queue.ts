@@ -19,6 +19,11 @@ export const isDue = (at: number | null, { from, to }: { from: number; to: numbe
 export function memoryQueue(state: MemoryState): QueueRepository {
   const entries = (): QueueEntry[] => state.rows.map(({ patient: { localId, upload } }) => ({ localId, upload }));
 
+  const refused = () =>
+    state.rows
+      .map(({ patient }) => patient)
+      .filter(({ upload }) => upload.status === 'failed' && upload.lastError?.code === 'rejected');
+
   const waiting: QueueRepository['waiting'] = async ({
     afterSeq,
     excluding,
@@ -52,7 +57,6 @@ export function memoryQueue(state: MemoryState): QueueRepository {
       const retries = failed.flatMap(({ retryAt }) => retryAt ?? []);
       const stamps = queued.map(({ updatedAt }) => updatedAt).filter((at) => at >= notBefore);
       return {
-        refused: failed.filter(({ lastError }) => lastError?.code === 'rejected').length,
         awaitingUpgrade: queued.filter((patient) => hasValueIn(patient, dropped)).length,
         nextRetryAt: retries.length > 0 ? Math.min(...retries) : null,
         waitingSince: stamps.sort()[0] ?? null,
@@ -60,6 +64,14 @@ export function memoryQueue(state: MemoryState): QueueRepository {
     },
 
     uploading: async () => entries().filter(({ upload }) => upload.status === 'uploading'),
+
+    refused: async () => refused().map(({ localId, upload }) => ({ localId, upload })),
+
+    async refusedByAuthor() {
+      const authors = refused().map(({ createdBy }) => createdBy);
+      const totalOf = (createdBy: string) => authors.filter((author) => author === createdBy).length;
+      return [...new Set(authors)].sort().map((createdBy) => ({ createdBy, total: totalOf(createdBy) }));
+    },
 
     entries: async (localIds) => entries().filter(({ localId }) => localIds.includes(localId)),
 

@@ -47,6 +47,10 @@ export function memoryReceipts(state: MemoryState): ReceiptRepository {
       state.receipts = state.receipts.map((row) => (row.localId === resend.localId ? { ...row, ...resend } : row));
     },
 
+    async forgetRefusals() {
+      state.receipts = state.receipts.map((row) => (row.refused ? { ...row, refused: false, retryAt: null } : row));
+    },
+
     async counts(registryId) {
       const records = state.receipts.filter(recordOf);
       const owed = records.filter(owedTo(registryId));
