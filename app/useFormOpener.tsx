@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { UnsavedNotice, UnsavedPrompt } from '@/components/patients/UnsavedForms';
+import { DiscardPrompt, UnsavedNotice, UnsavedPrompt } from '@/components/patients/UnsavedForms';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
@@ -17,13 +17,20 @@ interface FormOpener {
   offers: ReactNode;
 }
 
+/** Recovered text that staff are asked about, and the form that waits for their answer. */
+interface Question {
+  unsaved: UnsavedForm;
+  then?: FormRequest;
+}
+
 /** `localId` narrows the recovered text to that of one record. */
 export function useFormOpener(show: (request: FormRequest) => void, localId?: string): FormOpener {
   const { forms } = useServices();
   const viewer = useSession();
   const concerns = (unsaved: UnsavedForm): boolean => !localId || unsaved.localId === localId;
   const recovered = useUnsavedForms()?.filter(concerns) ?? [];
-  const [asking, setAsking] = useState<{ unsaved: UnsavedForm; then: FormRequest } | null>(null);
+  const [asking, setAsking] = useState<Question | null>(null);
+  const [discarding, setDiscarding] = useState<Question | null>(null);
   const { run, error } = useAction();
 
   function resume(unsaved: UnsavedForm): void {
@@ -31,8 +38,9 @@ export function useFormOpener(show: (request: FormRequest) => void, localId?: st
     show({ kind: 'resume', localId: unsaved.localId });
   }
 
-  function discard(unsaved: UnsavedForm, then?: FormRequest): void {
+  function discard({ unsaved, then }: Question): void {
     setAsking(null);
+    setDiscarding(null);
     run(async () => {
       await forms.discardUnsaved(viewer, unsaved.localId);
       if (then) show(then);
@@ -52,26 +60,34 @@ export function useFormOpener(show: (request: FormRequest) => void, localId?: st
     });
   }
 
+  const notices = asking || discarding ? [] : recovered;
   const offers = (
-    <View style={error || (recovered.length > 0 && !asking) ? styles.offers : styles.none}>
+    <View style={error || notices.length > 0 ? styles.offers : styles.none}>
       <Notice tone="error" message={error} />
-      {asking ? (
+      {notices.map((unsaved) => (
+        <UnsavedNotice
+          key={unsaved.localId}
+          unsaved={unsaved}
+          onResume={() => resume(unsaved)}
+          onView={() => setAsking({ unsaved })}
+          onDiscard={() => setDiscarding({ unsaved })}
+        />
+      ))}
+      {discarding ? (
+        <DiscardPrompt
+          unsaved={discarding.unsaved}
+          onKeep={() => setDiscarding(null)}
+          onDiscard={() => discard(discarding)}
+        />
+      ) : null}
+      {asking && !discarding ? (
         <UnsavedPrompt
           unsaved={asking.unsaved}
           onResume={() => resume(asking.unsaved)}
-          onDiscard={() => discard(asking.unsaved, asking.then)}
+          onDiscard={() => setDiscarding(asking)}
           onDismiss={() => setAsking(null)}
         />
-      ) : (
-        recovered.map((unsaved) => (
-          <UnsavedNotice
-            key={unsaved.localId}
-            unsaved={unsaved}
-            onResume={() => resume(unsaved)}
-            onDiscard={() => discard(unsaved)}
-          />
-        ))
-      )}
+      ) : null}
     </View>
   );
 

@@ -1,8 +1,10 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import type { DayTally } from '@/lib/domain/people/dayTally';
 import type { Status } from '@/lib/domain/queue/uploadState';
 import type { CalendarDate } from '@/lib/domain/time/calendar';
+import type { DayFilter, DaysWork } from '@/lib/registration/daysWork';
 import type { UnsavedForm } from '@/lib/registration/forms';
 import type { OpenedRecord } from '@/lib/registration/records';
 
@@ -27,22 +29,23 @@ export function useOwnCounts(): Record<Status, number> | undefined {
   return useDeviceQuery(countsKey(viewer.userId, viewer.role), ['records'], () => records.counts(viewer));
 }
 
-const submittedOnKey = newQueryKey();
+const visitsOnKey = newQueryKey();
 
-export function useSubmittedOn(day: CalendarDate): number | undefined {
+export function useVisitsOn(day: CalendarDate): number | undefined {
   const { records } = useServices();
   const viewer = useSession();
-  return useDeviceQuery(submittedOnKey(viewer.userId, viewer.role, day), ['records'], () =>
-    records.submittedOn(viewer, day),
-  );
+  return useDeviceQuery(visitsOnKey(viewer.userId, viewer.role, day), ['records'], () => records.visitsOn(viewer, day));
 }
 
-const tallyKey = newQueryKey();
+const daysWorkKey = newQueryKey();
 
-export function useTally(day: CalendarDate): DayTally | undefined {
+export function useDaysWork({ day, siteId }: DayFilter): DaysWork | undefined {
   const { records } = useServices();
   const viewer = useSession();
-  return useDeviceQuery(tallyKey(viewer.userId, viewer.role, day), ['records'], () => records.tally(viewer, day));
+  const read = (): Promise<DaysWork> => records.daysWork(viewer, { day, siteId });
+  return useDeviceQuery(daysWorkKey(viewer.userId, viewer.role, day, siteId), ['records'], read, {
+    placeholderData: keepPreviousData,
+  });
 }
 
 const unsavedKey = newQueryKey();

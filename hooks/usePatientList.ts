@@ -12,8 +12,7 @@ interface ShownList {
   loadMore(): void;
 }
 
-/** `keptId` names a record to show even if it has left the filter. */
-export function usePatientList(filter: ListFilter, keptId: string | undefined): ShownList {
+export function usePatientList(filter: ListFilter): ShownList {
   const { records, changes } = useServices();
   const { userId, role } = useSession();
   const list = useMemo(() => createPatientList(records, { userId, role }), [records, userId, role]);
@@ -27,10 +26,6 @@ export function usePatientList(filter: ListFilter, keptId: string | undefined): 
       if (change.topic === 'repaired') show();
     });
   }, [list, filter, changes]);
-
-  useEffect(() => {
-    if (keptId) list.keep(keptId).catch(reportError);
-  }, [list, keptId]);
 
   const state = useSyncExternalStore(list.changed.subscribe, list.state);
   // Rows that answer another search would mislead, so this goes to the crash screen, which reports it.

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { DamageNotice } from '@/components/patients/DamageNotice';
 import { PatientRows } from '@/components/patients/PatientRows';
 import { SavedBar } from '@/components/patients/SavedBar';
 import { StatusChips } from '@/components/patients/StatusChips';
+import { TallySheet, tallyViewOf, type TallyView } from '@/components/patients/TallySheet';
 import { TodayButton } from '@/components/patients/TodayButton';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
@@ -27,14 +29,14 @@ import type { ListFilter } from '@/lib/registration/records';
 import type { TabProps } from '../routes';
 import { useFormOpener } from '../useFormOpener';
 
-function SiteAndUser({ site }: { site: string | undefined }): ReactNode {
+function SiteAndUser({ site, email }: { site: string | undefined; email: string }): ReactNode {
   return (
     <View style={styles.who}>
-      <Txt variant="label" numberOfLines={1}>
+      <Txt variant="label" numberOfLines={3} style={styles.site}>
         {site}
       </Txt>
       <Txt numberOfLines={1} style={styles.email}>
-        {useSession().email}
+        {email}
       </Txt>
     </View>
   );
@@ -42,11 +44,14 @@ function SiteAndUser({ site }: { site: string | undefined }): ReactNode {
 
 export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): ReactNode {
   const saved = route.params?.saved;
+  const { email } = useSession();
   const site = useCurrentSite();
   const compact = useCompact();
   const [filter, setFilter] = useState(EVERYONE);
   const [shownSaved, setShownSaved] = useState(saved);
   const [searchFocused, setSearchFocused] = useState(false);
+  const [tally, setTally] = useState<TallyView | null>(null);
+  const inFront = useIsFocused();
   const { open, offers } = useFormOpener((request) => navigation.navigate('Form', { request }));
   const needsAllRoom = compact && (searchFocused || filter.search !== '');
 
@@ -54,6 +59,8 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
   if (saved !== shownSaved) {
     setShownSaved(saved);
     if (saved?.subject === 'new') setFilter(EVERYONE);
+    // The sheet would cover the bar that confirms the save.
+    if (saved) setTally(null);
   }
 
   useEffect(() => navigation.addListener('blur', () => navigation.setParams({ saved: undefined })), [navigation]);
@@ -68,43 +75,49 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
   const register = site?.active
     ? (patient?: NewPatient): void => open({ kind: 'new', siteId: site.id, ...patient })
     : undefined;
+  const chips = <StatusChips filter={filter} onChoose={(status) => narrow({ status })} />;
+  // A low window has no room for the chips, a row and the saved bar, so there the chips scroll with the rows.
+  const chipsScroll = compact && saved !== undefined;
 
   return (
     <Screen
       inTab={!needsAllRoom}
       title={compact ? null : common.tabs.Patients}
-      aside={<SiteAndUser site={site?.name} />}
+      aside={<SiteAndUser site={site?.name} email={email} />}
     >
-      <SyncBanner onSignIn={() => navigation.navigate('SwitchUser')} />
-      <Row style={styles.tools}>
-        <View style={styles.search}>
-          <SearchBox
-            label={list.search}
-            placeholder={list.searchPlaceholder}
-            value={filter.search}
-            onChange={(search) => narrow({ search })}
-            onFocus={() => setSearchFocused(true)}
-            onBlur={() => setSearchFocused(false)}
-          />
-        </View>
-        <TodayButton onOpen={openDetail} />
-        {register && (compact || saved) ? (
-          <Button icon="add" iconOnly label={list.register} onPress={register} style={styles.plus} />
-        ) : null}
-      </Row>
-      <StatusChips chosen={filter.status} onChoose={(status) => narrow({ status })} />
-      <PatientRows
-        filter={filter}
-        saved={saved}
-        header={
-          <>
-            <DamageNotice onOpen={openDetail} />
-            {offers}
-          </>
-        }
-        onOpen={openDetail}
-        onRegister={register}
-      />
+      <View style={styles.work}>
+        <SyncBanner onSignIn={() => navigation.navigate('SwitchUser', { email })} />
+        <Row style={styles.tools}>
+          <View style={styles.search}>
+            <SearchBox
+              label={list.search}
+              placeholder={list.searchPlaceholder}
+              value={filter.search}
+              onChange={(search) => narrow({ search })}
+              onFocus={() => setSearchFocused(true)}
+              onBlur={() => setSearchFocused(false)}
+            />
+          </View>
+          <TodayButton onPress={(today) => setTally(tallyViewOf(today))} />
+          {register && (compact || saved) ? (
+            <Button icon="add" iconOnly label={list.register} onPress={register} style={styles.plus} />
+          ) : null}
+        </Row>
+        {chipsScroll ? null : chips}
+        <PatientRows
+          filter={filter}
+          saved={saved}
+          header={
+            <>
+              {chipsScroll ? chips : null}
+              <DamageNotice onOpen={openDetail} />
+              {offers}
+            </>
+          }
+          onOpen={openDetail}
+          onRegister={register}
+        />
+      </View>
       {register && saved ? (
         <SavedBar saved={saved} onEdit={() => open({ kind: 'edit', localId: saved.localId })} onRegister={register} />
       ) : null}
@@ -118,13 +131,21 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
           <Notice tone="warning" message={sitePicker.noOpenSite} />
         </ScreenFooter>
       )}
+      {/* A sheet is drawn over every screen, so it waits out of sight while a patient of its own is open. */}
+      {tally && inFront ? (
+        <TallySheet view={tally} onChange={setTally} onOpen={openDetail} onClose={() => setTally(null)} />
+      ) : null}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  who: { flexShrink: 99, alignItems: 'flex-end' },
+  // It takes only the room that the title leaves.
+  who: { flexGrow: 99, flexBasis: 0, alignItems: 'flex-end' },
+  site: { textAlign: 'right' },
   email: { fontSize: fontSize.xs },
+  // If anything must give way, it is this, and never the buttons under it.
+  work: { flex: 1, overflow: 'hidden' },
   tools: { columnGap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.xs },
   search: { flex: 1 },
   plus: { boxShadow: 'none' },

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { common } from '@/constants/strings/common';
 import { capitals, colors, fontSize, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { useCompact } from '@/hooks/useCompact';
 import { lightBuzz } from '@/lib/platform/haptics';
 
 import type { TabRoutes } from '../routes';
@@ -22,6 +23,8 @@ const ICONS: Record<keyof TabRoutes, IconName> = { Patients: 'people', Sync: 'sy
 export function Tabs(): ReactNode {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
+  const compact = useCompact();
+  const height = TOUCH_TARGET + (compact ? stroke.thick : LABEL_HEIGHT * fontScale) + insets.bottom;
 
   const optionsFor = ({ name, params }: RouteProp<TabRoutes>): BottomTabNavigationOptions => ({
     headerShown: false,
@@ -31,13 +34,9 @@ export function Tabs(): ReactNode {
     tabBarActiveTintColor: colors.primary,
     tabBarActiveBackgroundColor: colors.blueTint,
     tabBarInactiveTintColor: colors.textSecondary,
-    tabBarLabelPosition: 'below-icon',
+    tabBarLabelPosition: compact ? 'beside-icon' : 'below-icon',
     tabBarLabelStyle: styles.label,
-    tabBarStyle: [
-      styles.bar,
-      { height: TOUCH_TARGET + LABEL_HEIGHT * fontScale + insets.bottom },
-      params?.hidesTabs && styles.hidden,
-    ],
+    tabBarStyle: [styles.bar, { height }, params?.hidesTabs && styles.hidden],
   });
 
   return (

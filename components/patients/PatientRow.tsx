@@ -4,47 +4,63 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
+import { common, dotted } from '@/constants/strings/common';
 import { formatMomentBriefly } from '@/constants/strings/dates';
 import { list } from '@/constants/strings/patients';
 import { whatIsLacking } from '@/constants/strings/problems';
 import { colors, fontSize, space } from '@/constants/tokens';
+import { useSession } from '@/contexts/SessionContext';
+import { useSite } from '@/hooks/listQueries';
+import { useStaffName } from '@/hooks/useStaffName';
 import { useToday } from '@/hooks/useToday';
+import { ownerShownTo } from '@/lib/domain/accounts/session';
 import { fullName } from '@/lib/domain/form/names';
 import { readForm } from '@/lib/domain/form/readForm';
-import type { PatientSummary } from '@/lib/domain/people/patient';
+import { flaggedReadingsOf, summaryOf, type Patient, type PatientSummary } from '@/lib/domain/people/patient';
+import type { Timestamp } from '@/lib/domain/time/moments';
 
+import { FlaggedReadings } from './FlaggedReadings';
 import { FlagPill } from './FlagPill';
 import { PersonLine } from './PersonLine';
 
 const TEXT_HEIGHT = 48;
+const OWNER_LINE_HEIGHT = 16;
 /** A longer name gets two lines of smaller type. */
 const LONG_NAME = 22;
 
-/** Every row has one height, so the list never has to measure one, which it can't while it is hidden. */
-export function useRowHeight(): number {
-  return Math.round(TEXT_HEIGHT * useWindowDimensions().fontScale) + space.sm;
+interface RowProps<Shown> {
+  patient: Shown;
+  onOpen(localId: string): void;
 }
 
-export const PatientRow = memo(function PatientRow({
-  patient,
-  onOpen,
-}: {
-  patient: PatientSummary;
-  onOpen(localId: string): void;
-}): ReactNode {
+function useSeesEveryone(): boolean {
+  return ownerShownTo(useSession()) === null;
+}
+
+/** Every row has one height, so the list never has to measure one, which it can't while it is hidden. */
+export function useRowHeight(): number {
+  const textHeight = TEXT_HEIGHT + (useSeesEveryone() ? OWNER_LINE_HEIGHT : 0);
+  return Math.round(textHeight * useWindowDimensions().fontScale) + space.sm;
+}
+
+function WhoseAndWhere({ patient }: { patient: PatientSummary }): ReactNode {
+  const owner = useStaffName(patient.createdBy);
+  const site = useSite(patient.siteId);
+  return (
+    <Txt variant="hint" numberOfLines={1} style={styles.owner}>
+      {dotted(owner, site?.name) || ' '}
+    </Txt>
+  );
+}
+
+function RowText({ patient, at, pill }: { patient: PatientSummary; at: Timestamp; pill?: ReactNode }): ReactNode {
   const today = useToday();
-  const height = useRowHeight();
-  const { localId, status, flagCount, draftText, createdAt } = patient;
+  const seesEveryone = useSeesEveryone();
+  const { status, draftText } = patient;
   const name = fullName(patient) || common.noName;
   const lacking = draftText && (whatIsLacking(readForm(draftText, today).problems, 2) ?? list.readyToSubmit);
   return (
-    <Pressable
-      role="button"
-      testID={`row-${localId}`}
-      onPress={() => onOpen(localId)}
-      style={({ pressed }) => [styles.row, { height }, pressed && styles.pressed]}
-    >
+    <>
       <Row>
         <Txt
           variant="strong"
@@ -53,7 +69,7 @@ export const PatientRow = memo(function PatientRow({
         >
           {name}
         </Txt>
-        {flagCount > 0 ? <FlagPill icon="warning" text={String(flagCount)} label={list.flags(flagCount)} /> : null}
+        {pill}
         <View style={styles.badge}>
           <Badge status={status} />
         </View>
@@ -61,12 +77,43 @@ export const PatientRow = memo(function PatientRow({
       <Row>
         <PersonLine patient={patient} instead={lacking} numberOfLines={1} style={styles.person} />
         <Txt variant="hint" style={styles.time}>
-          {formatMomentBriefly(createdAt, today)}
+          {formatMomentBriefly(at, today)}
         </Txt>
       </Row>
+      {seesEveryone ? <WhoseAndWhere patient={patient} /> : null}
+    </>
+  );
+}
+
+export const PatientRow = memo(function PatientRow({ patient, onOpen }: RowProps<PatientSummary>): ReactNode {
+  const height = useRowHeight();
+  const { localId, flagCount, createdAt } = patient;
+  const pill = flagCount > 0 && <FlagPill icon="warning" text={String(flagCount)} label={list.flags(flagCount)} />;
+  return (
+    <Pressable
+      role="button"
+      testID={`row-${localId}`}
+      onPress={() => onOpen(localId)}
+      style={({ pressed }) => [styles.row, { height }, pressed && styles.pressed]}
+    >
+      <RowText patient={patient} at={createdAt} pill={pill} />
     </Pressable>
   );
 });
+
+/** A row that names the flagged readings, and says when they were taken. */
+export function FlaggedRow({ patient, onOpen }: RowProps<Patient>): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onOpen(patient.localId)}
+      style={({ pressed }) => [styles.row, styles.roomy, pressed && styles.pressed]}
+    >
+      <RowText patient={summaryOf(patient)} at={patient.vitals.takenAt} />
+      <FlaggedReadings readings={flaggedReadingsOf(patient)} />
+    </Pressable>
+  );
+}
 
 const styles = StyleSheet.create({
   row: {
@@ -76,9 +123,11 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
+  roomy: { paddingTop: space.sm, paddingBottom: space.xs },
   pressed: { backgroundColor: colors.blueTint },
   longName: { fontSize: fontSize.sm, lineHeight: fontSize.md },
   badge: { marginLeft: 'auto' },
   person: { flex: 1 },
+  owner: { flexShrink: 0, fontSize: fontSize.xs },
   time: { flexShrink: 0 },
 });

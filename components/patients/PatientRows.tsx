@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
@@ -8,12 +8,14 @@ import { colors, space } from '@/constants/tokens';
 import { usePatientList } from '@/hooks/usePatientList';
 import { nameIn } from '@/lib/domain/form/names';
 import type { NewPatient } from '@/lib/registration/forms';
+import { isSearching, type ListState } from '@/lib/registration/patientList';
 import type { ListFilter, ListRow } from '@/lib/registration/records';
 
 import { PatientRow, useRowHeight } from './PatientRow';
 import type { SavedForm } from './SavedBar';
 
 const SCREENS_AHEAD = 2;
+const NEAR_HEADING_HEIGHT = 24;
 
 interface PatientRowsProps {
   filter: ListFilter;
@@ -23,16 +25,20 @@ interface PatientRowsProps {
   onRegister?(patient: NewPatient): void;
 }
 
-function NoRows({
-  filter: { search, status },
+/** Follows the last row, unless the list has exact matches. */
+function NotFound({
+  state: { filter, near },
   onRegister,
-}: Pick<PatientRowsProps, 'filter' | 'onRegister'>): ReactNode {
-  if (!search.trim()) return <Txt style={styles.message}>{status ? list.noneWithStatus : list.empty}</Txt>;
+}: Pick<PatientRowsProps, 'onRegister'> & { state: ListState }): ReactNode {
+  const { search, status } = filter;
+  if (!isSearching(filter)) return <Txt style={styles.message}>{status ? list.noneWithStatus : list.empty}</Txt>;
+  const [underAll, underChip] =
+    near.length > 0 ? [list.noneOfThese, list.noneOfTheseWithStatus] : [list.noMatch, list.noMatchWithStatus];
   // Under a chip the patient may well be there, and registering would make a duplicate.
   const name = status ? null : nameIn(search);
   return (
     <View style={styles.noMatch}>
-      <Txt style={styles.centred}>{status ? list.noMatchWithStatus : list.noMatch}</Txt>
+      <Txt style={styles.centred}>{status ? underChip : underAll}</Txt>
       {name && onRegister ? (
         <Button variant="outline" label={list.registerNamed} onPress={() => onRegister({ filled: name })} />
       ) : null}
@@ -59,42 +65,63 @@ function scrollerThatIgnoresHiding({
 
 /** The rows that pass the filter, then any near spellings. */
 export function PatientRows({ filter, saved, header, onOpen, onRegister }: PatientRowsProps): ReactNode {
-  const { state, loadMore } = usePatientList(filter, saved && saved.subject !== 'new' ? saved.localId : undefined);
+  const { state, loadMore } = usePatientList(filter);
   const rowHeight = useRowHeight();
+  const headingHeight = Math.round(NEAR_HEADING_HEIGHT * useWindowDimensions().fontScale);
   const scroller = useRef<FlatList<ListRow>>(null);
   const scroll = useRef({ offset: 0, height: 0, headerHeight: 0 });
-  const savedAt = state?.rows.findIndex(({ localId }) => localId === saved?.localId) ?? -1;
+  const rows = state ? [...state.rows, ...state.near] : [];
+  const firstNear = state?.near.length ? state.rows.length : Infinity;
+  const savedAt = rows.findIndex(({ localId }) => localId === saved?.localId);
+
+  /** The first near spelling carries the heading of them all. */
+  function topOf(index: number): number {
+    return scroll.current.headerHeight + index * rowHeight + (index > firstNear ? headingHeight : 0);
+  }
 
   /** Moves as little as brings the row that was just saved into view. */
   function showSavedRow(): void {
-    const { offset, height, headerHeight } = scroll.current;
+    const { offset, height } = scroll.current;
     if (savedAt === -1 || height === 0) return;
-    const top = headerHeight + savedAt * rowHeight;
-    const wanted = Math.min(top, Math.max(savedAt === 0 ? 0 : offset, top + rowHeight - height));
+    const wanted = Math.min(topOf(savedAt), Math.max(savedAt === 0 ? 0 : offset, topOf(savedAt + 1) - height));
     if (wanted !== offset) scroller.current?.scrollToOffset({ offset: wanted, animated: false });
   }
 
   /** Not by `onEndReached`, which a fling that outruns the drawing of the last row can miss. */
-  function loadMoreNearEnd(): void {
-    const { offset, height, headerHeight } = scroll.current;
-    if (state && offset + (1 + SCREENS_AHEAD) * height >= headerHeight + state.rows.length * rowHeight) loadMore();
+  function loadMoreWithin(screensAhead: number): void {
+    const { offset, height } = scroll.current;
+    if (state?.hasMore && offset + (1 + screensAhead) * height >= topOf(rows.length) - rowHeight) loadMore();
   }
 
   const showSaved = useEffectEvent(showSavedRow);
+  const fillView = useEffectEvent(() => loadMoreWithin(0));
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [state?.filter]);
   useEffect(() => showSaved(), [saved, savedAt]);
+  // Rows that end in view leave nothing to scroll.
+  useEffect(() => fillView(), [state]);
 
   return (
     <FlatList
       ref={scroller}
       testID="patient-list"
-      data={state?.rows}
+      data={rows}
       keyExtractor={({ localId }) => localId}
-      renderItem={({ item }) => <PatientRow patient={item} onOpen={onOpen} />}
+      renderItem={({ item, index }) => (
+        <>
+          {index === firstNear ? (
+            <View style={[styles.near, { height: headingHeight }]}>
+              <Txt variant="caps" role="heading">
+                {list.near}
+              </Txt>
+            </View>
+          ) : null}
+          <PatientRow patient={item} onOpen={onOpen} />
+        </>
+      )}
       getItemLayout={(_rows, index) => ({
         index,
-        length: rowHeight,
-        offset: scroll.current.headerHeight + index * rowHeight,
+        length: topOf(index + 1) - topOf(index),
+        offset: topOf(index),
       })}
       renderScrollComponent={scrollerThatIgnoresHiding}
       initialNumToRender={8}
@@ -103,11 +130,12 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
         scroll.current.offset = nativeEvent.contentOffset.y;
-        loadMoreNearEnd();
+        loadMoreWithin(SCREENS_AHEAD);
       }}
       onLayout={({ nativeEvent }) => {
         scroll.current.height = nativeEvent.layout.height;
         showSavedRow();
+        loadMoreWithin(0);
       }}
       ListHeaderComponent={
         <View onLayout={({ nativeEvent }) => void (scroll.current.headerHeight = nativeEvent.layout.height)}>
@@ -115,24 +143,7 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
         </View>
       }
       ListFooterComponent={
-        state ? (
-          <>
-            {state.rows.length + state.near.length === 0 ? (
-              <NoRows filter={state.filter} onRegister={onRegister} />
-            ) : null}
-            {state.near.length > 0 ? (
-              <Txt variant="caps" role="heading" style={styles.near}>
-                {list.near}
-              </Txt>
-            ) : null}
-            {state.near.map((patient) => (
-              <PatientRow key={patient.localId} patient={patient} onOpen={onOpen} />
-            ))}
-            {state.rows.length === 0 && state.near.length > 0 ? (
-              <NoRows filter={state.filter} onRegister={onRegister} />
-            ) : null}
-          </>
-        ) : null
+        state?.rows.length === 0 && !state.hasMore ? <NotFound state={state} onRegister={onRegister} /> : null
       }
     />
   );
@@ -142,5 +153,5 @@ const styles = StyleSheet.create({
   message: { padding: space.lg, textAlign: 'center' },
   noMatch: { gap: space.sm, padding: space.md },
   centred: { textAlign: 'center' },
-  near: { paddingHorizontal: space.md, paddingVertical: space.xs, backgroundColor: colors.surface },
+  near: { justifyContent: 'center', paddingHorizontal: space.md, backgroundColor: colors.surface },
 });

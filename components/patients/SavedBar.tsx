@@ -7,16 +7,18 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
-import { detail, saved as words } from '@/constants/strings/patients';
+import { detail, flagged, saved as words } from '@/constants/strings/patients';
 import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { useRecord } from '@/hooks/recordQueries';
 import { useInGracePeriod } from '@/hooks/useInGracePeriod';
 import { fullName } from '@/lib/domain/form/names';
-import type { Patient } from '@/lib/domain/people/patient';
+import { flaggedReadingsOf, type Patient } from '@/lib/domain/people/patient';
 import { householdOf } from '@/lib/domain/people/returnVisit';
 import { isEditable } from '@/lib/domain/queue/uploadState';
 import type { Editor } from '@/lib/registration/editor';
 import type { NewPatient } from '@/lib/registration/forms';
+
+import { FlaggedReadings } from './FlaggedReadings';
 
 /** The form that has just closed. */
 export interface SavedForm {
@@ -40,11 +42,12 @@ function SavedRecord({
   const waits = useInGracePeriod(upload);
   const headline = words.headlines[upload.status === 'draft' ? 'draft' : subject === 'submitted' ? 'edited' : 'new'];
   const message = headline(fullName(patient.details) || common.noName);
+  const readings = flaggedReadingsOf(patient);
   return (
-    <View style={styles.bar}>
+    <View testID="saved-bar" style={[styles.bar, readings.length > 0 && styles.flagged]}>
       <Row style={styles.top}>
         <Icon name="check-circle" size={20} />
-        <Announced message={message} style={styles.words}>
+        <Announced message={[message, ...readings.map(flagged.spoken)].join('. ')} style={styles.words}>
           <Txt variant="small" numberOfLines={2} style={styles.headline}>
             {message}
           </Txt>
@@ -56,6 +59,7 @@ function SavedRecord({
         </Announced>
         {isEditable(upload.status) ? <Button variant="plain" label={detail.edit} onPress={onEdit} /> : null}
       </Row>
+      <FlaggedReadings readings={readings} />
       <Row>
         <Button
           variant="outline"
@@ -69,7 +73,7 @@ function SavedRecord({
   );
 }
 
-/** Names the patient who was just saved, and offers what usually comes next. */
+/** Names the patient who was just saved and any flagged readings, and offers what usually comes next. */
 export function SavedBar(props: SavedBarProps): ReactNode {
   const record = useRecord(props.saved.localId);
   return record ? <SavedRecord {...props} patient={record.patient} /> : null;
@@ -83,6 +87,7 @@ const styles = StyleSheet.create({
     borderTopWidth: stroke.thin,
     borderColor: colors.green,
   },
+  flagged: { backgroundColor: colors.amberTint, borderColor: colors.amber },
   top: { minHeight: TOUCH_TARGET },
   words: { flex: 1 },
   headline: { fontWeight: '700' },

@@ -8,14 +8,16 @@ import { list } from '@/constants/strings/patients';
 import { space } from '@/constants/tokens';
 import { useOwnCounts } from '@/hooks/recordQueries';
 import { STATUSES, type Status } from '@/lib/domain/queue/uploadState';
+import { isSearching } from '@/lib/registration/patientList';
+import type { ListFilter } from '@/lib/registration/records';
 
 interface StatusChipsProps {
-  chosen: Status | null;
+  filter: ListFilter;
   onChoose(status: Status | null): void;
 }
 
 /** Each count stands under its word, so that all six fit a 360 dp screen and Failed is never out of sight there. */
-export function StatusChips({ chosen, onChoose }: StatusChipsProps): ReactNode {
+export function StatusChips({ filter, onChoose }: StatusChipsProps): ReactNode {
   const counts = useOwnCounts();
   const countOf = (status: Status | null): string =>
     counts ? String(status ? counts[status] : STATUSES.reduce((sum, each) => sum + counts[each], 0)) : ' ';
@@ -34,8 +36,9 @@ export function StatusChips({ chosen, onChoose }: StatusChipsProps): ReactNode {
           key={status ?? 'all'}
           variant="filter"
           label={status ? statusNames[status] : list.all}
-          note={countOf(status)}
-          chosen={status === chosen}
+          // The counts are of all records, and over a search's rows they would mislead.
+          note={isSearching(filter) ? undefined : countOf(status)}
+          chosen={status === filter.status}
           onChoose={() => onChoose(status)}
           style={screenStyles.grow}
         />

@@ -1,124 +1,144 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ResumedScroll } from '@/components/ui/ResumedScroll';
 import { Row } from '@/components/ui/Row';
-import { ScrollArea } from '@/components/ui/ScrollArea';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
+import { dotted } from '@/constants/strings/common';
 import { formatDate } from '@/constants/strings/dates';
-import { fieldLabels } from '@/constants/strings/form';
-import { tally } from '@/constants/strings/patients';
-import { colors, space } from '@/constants/tokens';
+import { tally as words } from '@/constants/strings/patients';
+import { colors, fontSize, radius, space } from '@/constants/tokens';
 import { useSession } from '@/contexts/SessionContext';
-import { useMasterItem } from '@/hooks/listQueries';
-import { useTally } from '@/hooks/recordQueries';
+import { useSite } from '@/hooks/listQueries';
+import { useDaysWork } from '@/hooks/recordQueries';
 import { useToday } from '@/hooks/useToday';
 import { ownerShownTo } from '@/lib/domain/accounts/session';
-import { LIST_OF_FIELD, type CodedField } from '@/lib/domain/form/fields';
 import { localDate, localMidnight, type CalendarDate } from '@/lib/domain/time/calendar';
+import type { DayFilter, DaysWork } from '@/lib/registration/daysWork';
 
-import { PatientRow } from './PatientRow';
+import { FlaggedRow } from './PatientRow';
+import { TallySites } from './TallySites';
+import { TallyTable } from './TallyTable';
 
-function CountLine({ label, count }: { label: string; count: number }): ReactNode {
-  return (
-    <Row style={styles.count}>
-      <Txt style={styles.label}>{label}</Txt>
-      <Txt variant="strong">{count}</Txt>
-    </Row>
-  );
+/** All that the sheet needs to come back as it was left. */
+export interface TallyView extends DayFilter {
+  scrolledTo: number;
 }
 
-function CodeLine({ field, code, count }: { field: CodedField; code: string | null; count: number }): ReactNode {
-  const item = useMasterItem(LIST_OF_FIELD[field], code ?? '');
-  return <CountLine label={item?.label ?? code ?? common.notGiven} count={count} />;
+export function tallyViewOf(day: CalendarDate): TallyView {
+  return { day, siteId: null, scrolledTo: 0 };
 }
 
-function Group({ title, children }: { title: string; children: ReactNode }): ReactNode {
+interface TallySheetProps {
+  view: TallyView;
+  onChange(view: TallyView): void;
+  onOpen(localId: string): void;
+  onClose(): void;
+}
+
+function Total({ count, noun, flagged }: { count: number; noun: string; flagged?: boolean }): ReactNode {
   return (
-    <View role="group" aria-label={title} style={styles.inset}>
-      <Txt variant="caps">{title}</Txt>
-      {children}
+    <View style={[styles.total, flagged && styles.flagged]}>
+      <Txt variant="strong" style={styles.centred}>
+        <Txt style={styles.figure}>{count}</Txt>
+        {`\n${noun}`}
+      </Txt>
     </View>
   );
 }
 
-function Tally({ day, onOpen }: { day: CalendarDate; onOpen(localId: string): void }): ReactNode {
-  const counted = useTally(day);
+function Totals({ tally, drafts, flagged }: DaysWork): ReactNode {
   const everyones = ownerShownTo(useSession()) === null;
-  if (!counted) return null;
-  const { submitted, drafts, ageBand, flagged } = counted;
-  const byCode = (field: 'sexCode' | 'visitTypeCode' | 'programCode'): ReactNode => (
-    <Group title={fieldLabels[field]}>
-      {counted[field].map(([code, count]) => (
-        <CodeLine key={code} field={field} code={code} count={count} />
-      ))}
-    </Group>
-  );
+  const [first, second] = tally.siteId;
+  const onlySite = useSite(first && !second ? (first.key ?? '') : '');
   return (
-    <>
-      <View style={styles.inset}>
-        <Txt variant="name">{tally.total(submitted, everyones)}</Txt>
-        {drafts > 0 ? <Txt variant="hint">{tally.drafts(drafts)}</Txt> : null}
+    <View style={styles.totals}>
+      <Row style={styles.tiles}>
+        <Total count={tally.people} noun={words.peopleNoun(tally.people)} />
+        <Total count={tally.visits} noun={words.visitsNoun(tally.visits)} />
+        <Total count={flagged.length} noun={words.flaggedNoun} flagged={flagged.length > 0} />
+      </Row>
+      <Txt variant="hint">
+        {dotted(everyones ? words.everyones : words.yours, onlySite?.name, drafts > 0 && words.drafts(drafts))}
+      </Txt>
+    </View>
+  );
+}
+
+function Day({ view, onChange, onOpen }: Omit<TallySheetProps, 'onClose'>): ReactNode {
+  const work = useDaysWork(view);
+  const scrolledTo = useRef(view.scrolledTo);
+  if (!work) return null;
+  const { tally, allSites, flagged } = work;
+
+  function open(localId: string): void {
+    onChange({ ...view, scrolledTo: scrolledTo.current });
+    onOpen(localId);
+  }
+
+  return (
+    <ResumedScroll
+      startAt={view.scrolledTo}
+      onMoved={(offset) => void (scrolledTo.current = offset)}
+      contentContainerStyle={styles.body}
+    >
+      <View style={styles.counts}>
+        <Totals {...work} />
+        <TallySites allSites={allSites} chosen={view.siteId} onChoose={(siteId) => onChange({ ...view, siteId })} />
+        {tally.visits > 0 ? <TallyTable tally={tally} /> : null}
       </View>
-      {submitted > 0 ? (
-        <>
-          {byCode('sexCode')}
-          <Group title={tally.ageBand}>
-            {ageBand.map(([label, count]) => (
-              <CountLine key={label} label={label ?? common.notGiven} count={count} />
-            ))}
-          </Group>
-          {byCode('visitTypeCode')}
-          {byCode('programCode')}
-        </>
-      ) : null}
-      {submitted + drafts > 0 ? (
-        <View>
-          <Group title={tally.flagged}>{flagged.length === 0 ? <Txt>{tally.nobodyFlagged}</Txt> : null}</Group>
+      {flagged.length > 0 ? (
+        <View role="group" aria-label={words.flagged}>
+          <Txt variant="caps" role="heading" style={styles.flaggedTitle}>
+            {words.flagged}
+          </Txt>
           {flagged.map((patient) => (
-            <PatientRow key={patient.localId} patient={patient} onOpen={onOpen} />
+            <FlaggedRow key={patient.localId} patient={patient} onOpen={open} />
           ))}
         </View>
       ) : null}
-    </>
+    </ResumedScroll>
   );
 }
 
 /** A day's count, in place of a paper tally. */
-export function TallySheet({ onOpen, onClose }: { onOpen(localId: string): void; onClose(): void }): ReactNode {
+export function TallySheet({ onClose, ...props }: TallySheetProps): ReactNode {
   const today = useToday();
-  const [day, setDay] = useState(today);
-  const step = (days: number): void => setDay(localDate(localMidnight(day, days)));
+  const { day } = props.view;
+  const step = (days: number): void => props.onChange(tallyViewOf(localDate(localMidnight(day, days))));
   return (
-    <Sheet title={day === today ? tally.today : tally.earlier} tall onClose={onClose}>
+    <Sheet title={day === today ? words.today : words.earlier} tall onClose={onClose}>
       <Row style={styles.days}>
-        <Button variant="plain" icon="chevron-left" iconOnly label={tally.earlier} onPress={() => step(-1)} />
-        <Txt variant="strong" style={styles.day}>
+        <Button variant="plain" icon="chevron-left" iconOnly label={words.earlier} onPress={() => step(-1)} />
+        <Txt variant="strong" style={[styles.day, styles.centred]}>
           {formatDate(day)}
         </Txt>
         <Button
           variant="plain"
           icon="chevron-right"
           iconOnly
-          label={tally.later}
+          label={words.later}
           disabled={day >= today}
           onPress={() => step(1)}
         />
       </Row>
-      <ScrollArea style={styles.body}>
-        <Tally day={day} onOpen={onOpen} />
-      </ScrollArea>
+      <Day key={day} {...props} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   days: { paddingHorizontal: space.sm },
-  day: { flex: 1, textAlign: 'center' },
-  body: { gap: space.md, paddingTop: space.sm, paddingBottom: space.xl },
-  inset: { paddingHorizontal: space.md },
-  count: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: colors.divider },
-  label: { flex: 1 },
+  day: { flex: 1 },
+  centred: { textAlign: 'center' },
+  body: { gap: space.md, paddingTop: space.xs, paddingBottom: space.xl + space.sm },
+  counts: { gap: space.md, paddingHorizontal: space.md },
+  totals: { gap: space.xs },
+  tiles: { alignItems: 'stretch', columnGap: space.xs },
+  total: { flex: 1, padding: space.xs, backgroundColor: colors.surface, borderRadius: radius.control },
+  flagged: { backgroundColor: colors.flag },
+  figure: { fontSize: fontSize.xl, fontWeight: '900' },
+  flaggedTitle: { paddingHorizontal: space.md, paddingBottom: space.xs },
 });

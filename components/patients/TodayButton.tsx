@@ -1,37 +1,27 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
 import { tally } from '@/constants/strings/patients';
 import { colors, radius, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
-import { useSubmittedOn } from '@/hooks/recordQueries';
+import { useVisitsOn } from '@/hooks/recordQueries';
 import { useToday } from '@/hooks/useToday';
+import type { CalendarDate } from '@/lib/domain/time/calendar';
 
-import { TallySheet } from './TallySheet';
-
-export function TodayButton({ onOpen }: { onOpen(localId: string): void }): ReactNode {
-  const count = useSubmittedOn(useToday());
-  const [open, setOpen] = useState(false);
-
-  function openRecord(localId: string): void {
-    setOpen(false);
-    onOpen(localId);
-  }
-
+export function TodayButton({ onPress }: { onPress(today: CalendarDate): void }): ReactNode {
+  const today = useToday();
+  const visits = useVisitsOn(today);
   return (
-    <>
-      <Pressable
-        role="button"
-        aria-label={tally.today}
-        accessibilityValue={{ text: String(count ?? '') }}
-        onPress={() => setOpen(true)}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-      >
-        <Txt variant="name">{count ?? ' '}</Txt>
-        <Txt variant="label">{tally.today}</Txt>
-      </Pressable>
-      {open ? <TallySheet onOpen={openRecord} onClose={() => setOpen(false)} /> : null}
-    </>
+    <Pressable
+      role="button"
+      aria-label={tally.today}
+      accessibilityValue={{ text: visits === undefined ? '' : tally.visitCount(visits) }}
+      onPress={() => onPress(today)}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+    >
+      <Txt variant="name">{visits ?? ' '}</Txt>
+      <Txt variant="label">{tally.today}</Txt>
+    </Pressable>
   );
 }
 

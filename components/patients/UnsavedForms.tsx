@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,7 @@ import { Txt } from '@/components/ui/Txt';
 import { common } from '@/constants/strings/common';
 import { formatMoment } from '@/constants/strings/dates';
 import { recovery } from '@/constants/strings/form';
+import { discarding } from '@/constants/strings/patients';
 import { useToday } from '@/hooks/useToday';
 import { ALL_FIELDS } from '@/lib/domain/form/fields';
 import { fullName } from '@/lib/domain/form/names';
@@ -59,9 +60,27 @@ export function UnsavedPrompt({
   );
 }
 
-export function UnsavedNotice(props: UnsavedProps): ReactNode {
-  const { unsaved, onResume, onDiscard } = props;
-  const [viewing, setViewing] = useState(false);
+export function DiscardPrompt({
+  unsaved,
+  onDiscard,
+  onKeep,
+}: Omit<UnsavedProps, 'onResume'> & { onKeep(): void }): ReactNode {
+  return (
+    <Prompt
+      title={discarding.title}
+      body={discarding.body}
+      onDismiss={onKeep}
+      actions={[
+        { label: discarding.keep, onPress: onKeep, variant: 'primary' },
+        { label: recovery.discard, onPress: onDiscard, variant: 'danger' },
+      ]}
+    >
+      <NameAndTime unsaved={unsaved} />
+    </Prompt>
+  );
+}
+
+export function UnsavedNotice({ unsaved, onResume, onDiscard, onView }: UnsavedProps & { onView(): void }): ReactNode {
   return (
     <Notice tone="warning" message={HEADLINES[unsaved.state]}>
       <NameAndTime unsaved={unsaved} />
@@ -70,11 +89,10 @@ export function UnsavedNotice(props: UnsavedProps): ReactNode {
           <Button label={recovery.resume} onPress={onResume} style={screenStyles.grow} />
         ) : null}
         {unsaved.state === 'not_sent' ? (
-          <Button label={recovery.view} onPress={() => setViewing(true)} style={screenStyles.grow} />
+          <Button label={recovery.view} onPress={onView} style={screenStyles.grow} />
         ) : null}
         <Button variant="danger" label={recovery.discard} onPress={onDiscard} style={screenStyles.grow} />
       </Row>
-      {viewing ? <UnsavedPrompt {...props} onDismiss={() => setViewing(false)} /> : null}
     </Notice>
   );
 }

@@ -10,7 +10,7 @@ import { VITAL_NAMES } from '@/lib/domain/form/fields';
 import { hasTypedVital, isTyped } from '@/lib/domain/form/formText';
 import type { Patient } from '@/lib/domain/people/patient';
 import { textOf } from '@/lib/domain/people/returnVisit';
-import { localDate } from '@/lib/domain/time/calendar';
+import { visitDay } from '@/lib/domain/people/visitDay';
 import { flagsOf, type Flag } from '@/lib/domain/vitals/flags';
 
 function Tile({ label, value, unit, flag }: { label: string; value: string; unit?: string; flag?: Flag }): ReactNode {
@@ -31,7 +31,7 @@ function Tile({ label, value, unit, flag }: { label: string; value: string; unit
 export function VitalTiles({ patient }: { patient: Patient }): ReactNode {
   const { details, vitals } = patient;
   const text = textOf(patient);
-  const flags = flagsOf(details, vitals, localDate(vitals.takenAt));
+  const flags = flagsOf(details, vitals, visitDay(vitals));
   if (!hasTypedVital(text)) return null;
   return (
     <Card dense>

@@ -1,7 +1,10 @@
+import type { FlaggedReading } from '@/lib/domain/people/patient';
+import type { Count } from '@/lib/domain/people/tally';
 import { MAX_AUTOMATIC_ATTEMPTS, GRACE_PERIOD } from '@/lib/domain/queue/uploadState';
 import { SECOND } from '@/lib/domain/time/moments';
 
 import { counted, inSentence } from './common';
+import { fieldLabels, form } from './form';
 
 export const list = {
   search: 'Search patients',
@@ -13,10 +16,23 @@ export const list = {
   noMatch: 'No patient matches.',
   noMatchWithStatus: 'No patient with this status matches. Choose All to search the rest.',
   noneWithStatus: 'No records with this status. Choose All to see the rest.',
+  noneOfThese: 'None of these?',
+  noneOfTheseWithStatus: 'None of these? Choose All to search the rest.',
   registerNamed: 'Register this name',
   near: 'Near spellings',
   flags: (count: number): string => counted(count, 'flag'),
   readyToSubmit: 'Ready to submit',
+};
+
+export const flagged = {
+  reading: ({ name, value }: FlaggedReading): string => `${fieldLabels[name]} ${value}`,
+  spoken: (reading: FlaggedReading): string => `${flagged.reading(reading)}: ${form.flag(reading)}`,
+};
+
+export const discarding = {
+  title: 'Discard this form?',
+  body: 'What was typed in it will be gone. This can’t be undone.',
+  keep: 'Keep',
 };
 
 export const saved = {
@@ -34,12 +50,19 @@ export const tally = {
   today: 'Today',
   earlier: 'Earlier day',
   later: 'Later day',
-  total: (count: number, everyones: boolean): string =>
-    `${counted(count, 'patient')} registered ${everyones ? 'on this phone' : 'by you'}`,
-  drafts: (count: number): string => `${counted(count, 'draft')}, not counted`,
+  people: 'People',
+  visits: 'Visits',
+  peopleNoun: (count: number): string => (count === 1 ? 'person' : 'people'),
+  visitsNoun: (count: number): string => (count === 1 ? 'visit' : 'visits'),
+  flaggedNoun: 'flagged',
+  visitCount: (count: number): string => `${count} ${tally.visitsNoun(count)}`,
+  count: ({ people, visits }: Count): string => `${people} ${tally.peopleNoun(people)}, ${tally.visitCount(visits)}`,
+  yours: 'Your records',
+  everyones: 'All records on this phone',
+  drafts: (count: number): string => `${counted(count, 'draft')} not counted`,
+  allSites: 'All sites',
   ageBand: 'Age in years',
   flagged: 'Flagged',
-  nobodyFlagged: 'Nobody was flagged.',
 };
 
 export const detail = {

@@ -2,9 +2,13 @@ import type { Viewer } from '@/lib/domain/accounts/session';
 import { createSerialQueue } from '@/utils/serialQueue';
 import { createSignal, type Source } from '@/utils/signal';
 
-import { PAGE_SIZE, type ListFilter, type ListRow, type Records } from './records';
+import { FIRST_NEAR, PAGE_SIZE, type ListFilter, type ListRow, type Records } from './records';
 
 export const EVERYONE: ListFilter = { search: '', status: null };
+
+export function isSearching({ search }: ListFilter): boolean {
+  return search.trim() !== '';
+}
 
 export interface ListState {
   /** The filter that these rows answer, which lags behind a new one until that has been read. */
@@ -15,6 +19,10 @@ export interface ListState {
   near: ListRow[];
   /** The `seq` that the next page starts below, or null if there is none. */
   next: number | null;
+  /** How many near spellings to read. */
+  nearLimit: number;
+  /** Whether `loadMore` may find more rows or more near spellings. */
+  hasMore: boolean;
 }
 
 /** The rows that the list has loaded. A change re-reads only the records that it names. */
@@ -24,15 +32,14 @@ export interface PatientList {
   changed: Source;
   show(filter: ListFilter): Promise<void>;
   loadMore(): Promise<void>;
-  /** Keeps a row that staff have just edited, though the edit took it out of the filter, until the filter changes. */
-  keep(localId: string): Promise<void>;
   refresh(localIds: string[]): Promise<void>;
 }
+
+type ExactRows = Omit<ListState, 'near' | 'hasMore'>;
 
 export function createPatientList(records: Records, viewer: Viewer): PatientList {
   const enqueue = createSerialQueue();
   const changed = createSignal();
-  const kept = new Set<string>();
   const stale = new Set<string>();
   let wanted = EVERYONE;
   let state: ListState | undefined;
@@ -42,32 +49,36 @@ export function createPatientList(records: Records, viewer: Viewer): PatientList
     changed.emit();
   }
 
-  async function nearFor({ filter, rows, next }: ListState): Promise<ListRow[]> {
-    if (next !== null || !filter.search.trim()) return [];
-    return (await records.near(viewer, filter)).filter(({ localId }) => !rows.some((row) => row.localId === localId));
+  async function withNear(exact: ExactRows): Promise<ListState> {
+    const { filter, rows, next, nearLimit } = exact;
+    if (next !== null || !isSearching(filter)) return { ...exact, near: [], hasMore: next !== null };
+    const found = await records.near(viewer, filter, nearLimit);
+    const near = found.filter(({ localId }) => !rows.some((row) => row.localId === localId));
+    return { ...exact, near, hasMore: found.length === nearLimit };
   }
 
-  async function withNextPage(before: ListState): Promise<ListState> {
+  async function withNextPage(before: ExactRows): Promise<ListState> {
     const page = await records.page(viewer, before.filter, before.next);
-    const loaded = { ...before, rows: [...before.rows, ...page], next: page[PAGE_SIZE - 1]?.seq ?? null };
-    return { ...loaded, near: await nearFor(loaded) };
+    return withNear({ ...before, rows: [...before.rows, ...page], next: page[PAGE_SIZE - 1]?.seq ?? null });
+  }
+
+  /** Near spellings come by likeness, which gives no place to go on from, so more means reading a longer list. */
+  function withMore(before: ListState): Promise<ListState> {
+    return before.next === null
+      ? withNear({ ...before, nearLimit: before.nearLimit + PAGE_SIZE })
+      : withNextPage(before);
   }
 
   async function reread(before: ListState, localIds: string[]): Promise<ListState> {
     const { filter, next } = before;
-    const [keptIds, otherIds] = [localIds.filter((id) => kept.has(id)), localIds.filter((id) => !kept.has(id))];
-    const found = [
-      ...(keptIds.length > 0 ? await records.rows(viewer, EVERYONE, keptIds) : []),
-      ...(otherIds.length > 0 ? await records.rows(viewer, filter, otherIds) : []),
-    ].filter(({ seq }) => seq >= (next ?? 0));
+    const found = (await records.rows(viewer, filter, localIds)).filter(({ seq }) => seq >= (next ?? 0));
     const isNamed = ({ localId }: ListRow): boolean => localIds.includes(localId);
     const others = before.rows.filter((row) => !isNamed(row));
     const untouched = found.length === 0 && others.length === before.rows.length;
     const patched = untouched ? before : { ...before, rows: [...others, ...found].sort((a, b) => b.seq - a.seq) };
     if (next !== null) return patched.rows.length < PAGE_SIZE / 2 ? withNextPage(patched) : patched;
-    // Under a chip, a change of status can bring in a near spelling too.
-    const nearMayDiffer = filter.search !== '' && (filter.status !== null || before.near.some(isNamed));
-    return nearMayDiffer ? { ...patched, near: await nearFor(patched) } : patched;
+    // An edit can make any record a near spelling, and under a chip so can a change of status.
+    return isSearching(filter) ? withNear(patched) : patched;
   }
 
   function refresh(localIds: string[]): Promise<void> {
@@ -88,23 +99,19 @@ export function createPatientList(records: Records, viewer: Viewer): PatientList
 
     show(filter) {
       wanted = filter;
-      kept.clear();
       return enqueue(async () => {
         // Keystrokes that came faster than their searches need only the last.
-        if (wanted === filter) publish(await withNextPage({ filter, rows: [], near: [], next: null }));
+        if (wanted === filter) publish(await withNextPage({ filter, rows: [], next: null, nearLimit: FIRST_NEAR }));
       });
     },
 
     loadMore() {
-      const asked = state?.next;
+      const asked = state;
       return enqueue(async () => {
-        if (state && state.next !== null && state.next === asked) publish(await withNextPage(state));
+        // A scroll asks many times for the same page.
+        const isSameEnd = state?.next === asked?.next && state?.nearLimit === asked?.nearLimit;
+        if (state?.hasMore && state.filter === asked?.filter && isSameEnd) publish(await withMore(state));
       });
-    },
-
-    keep(localId) {
-      kept.add(localId);
-      return refresh([localId]);
     },
   };
 }

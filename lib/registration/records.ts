@@ -1,6 +1,5 @@
 import type { Dependencies } from '@/lib/dependencies';
 import type { Viewer } from '@/lib/domain/accounts/session';
-import { tallyOf, type DayTally } from '@/lib/domain/people/dayTally';
 import {
   summaryOf,
   type Patient,
@@ -10,16 +9,16 @@ import {
 } from '@/lib/domain/people/patient';
 import { isEditable, type Status } from '@/lib/domain/queue/uploadState';
 import { parseSearch } from '@/lib/domain/search/search';
-import { localMidnight, type CalendarDate } from '@/lib/domain/time/calendar';
-import { timestamp } from '@/lib/domain/time/moments';
-import type { TimeSpan } from '@/lib/storage/repository/overview';
+import type { CalendarDate } from '@/lib/domain/time/calendar';
 import type { PageQuery } from '@/lib/storage/repository/patients';
 import type { Holds } from '@/lib/sync/holds';
 
+import { readDaysWork, spanOf, type DayFilter, type DaysWork } from './daysWork';
 import { visitsOf } from './people';
 
 export const PAGE_SIZE = 45;
-const NEAR_SHOWN = 10;
+/** Few, since each keystroke reads them. Scrolling brings the rest. */
+export const FIRST_NEAR = 10;
 
 export interface ListFilter {
   search: string;
@@ -40,20 +39,17 @@ export interface Records {
   page(viewer: Viewer, filter: ListFilter, before?: number | null): Promise<ListRow[]>;
   /** Those of these records that pass the filter. */
   rows(viewer: Viewer, filter: ListFilter, localIds: string[]): Promise<ListRow[]>;
-  /** Names spelt nearly like the search, which `page` doesn't find. */
-  near(viewer: Viewer, filter: ListFilter): Promise<ListRow[]>;
+  /** Names spelt nearly like the search, which `page` doesn't find. Best first. */
+  near(viewer: Viewer, filter: ListFilter, limit?: number): Promise<ListRow[]>;
   counts(viewer: Viewer): Promise<Record<Status, number>>;
-  submittedOn(viewer: Viewer, day: CalendarDate): Promise<number>;
-  tally(viewer: Viewer, day: CalendarDate): Promise<DayTally>;
+  /** Leaves out drafts. */
+  visitsOn(viewer: Viewer, day: CalendarDate): Promise<number>;
+  daysWork(viewer: Viewer, filter: DayFilter): Promise<DaysWork>;
   open(viewer: Viewer, localId: string): Promise<OpenedRecord | null>;
   /** Keeps a record from uploading while staff decide about it. Returns the function that lets go. */
   hold(localId: string): () => void;
   /** False if the record is being uploaded, or has been. */
   remove(viewer: Viewer, localId: string): Promise<boolean>;
-}
-
-function spanOf(day: CalendarDate): TimeSpan {
-  return { from: timestamp(localMidnight(day)), to: timestamp(localMidnight(day, 1)) };
 }
 
 export function createRecords({ store }: Dependencies, holds: Holds): Records {
@@ -67,11 +63,11 @@ export function createRecords({ store }: Dependencies, holds: Holds): Records {
   return {
     page: (viewer, filter, before = null) => find(viewer, filter, { before, limit: PAGE_SIZE }),
     rows: (viewer, filter, localIds) => find(viewer, filter, { before: null, limit: localIds.length, localIds }),
-    near: (viewer, filter) => store.read(({ patients }) => patients.near(viewer, { ...filter, limit: NEAR_SHOWN })),
+    near: (viewer, filter, limit = FIRST_NEAR) =>
+      store.read(({ patients }) => patients.near(viewer, { ...filter, limit })),
     counts: (viewer) => store.read(({ overview }) => overview.counts(viewer)),
-    submittedOn: (viewer, day) => store.read(({ overview }) => overview.countSubmittedIn(viewer, spanOf(day))),
-    tally: (viewer, day) =>
-      store.read(async ({ overview }) => tallyOf(await overview.registeredIn(viewer, spanOf(day)), day)),
+    visitsOn: (viewer, day) => store.read(({ overview }) => overview.countSubmittedIn(viewer, spanOf(day))),
+    daysWork: (viewer, filter) => store.read((repository) => readDaysWork(repository, viewer, filter)),
     hold: holds.hold,
 
     open: (viewer, localId) =>

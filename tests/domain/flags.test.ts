@@ -37,7 +37,7 @@ test.each([
   });
 });
 
-test('with no age, only temperature and SpO₂ are flagged', () => {
+test('temperature and SpO₂ are flagged alike at any age, or with none', () => {
   expect([35.4, 35.5, 37.9, 38].map((value) => level('temperatureC', value, null))).toEqual([
     'low',
     'normal',
@@ -45,8 +45,31 @@ test('with no age, only temperature and SpO₂ are flagged', () => {
     'high',
   ]);
   expect([91, 92].map((value) => level('spo2Pct', value, null))).toEqual(['low', 'normal']);
-  expect(flagFor('pulseBpm', 240, null)).toBeNull();
   expect(flagFor('temperatureC', 39, estimated(30))).toEqual({ level: 'high', forAge: false });
+});
+
+test('230/135 is flagged before an age is typed', () => {
+  const noAge = { dateOfBirth: null, estimatedAgeYears: null, estimatedAgeMonths: null };
+  expect(flagsOf(noAge, { ...byField(VITAL_FIELDS, () => null), systolic: 230, diastolic: 135 }, TODAY)).toEqual({
+    systolic: { level: 'high', forAge: false },
+    diastolic: { level: 'high', forAge: false },
+  });
+});
+
+test('with no age, a reading is flagged just if every age would flag it that way', () => {
+  const infants = ['2027-01-05', '2026-12-01', '2026-06-01'].map(bornOn);
+  const ages = [...infants, ...Array.from({ length: 20 }, (_, years) => estimated(years))];
+  for (const { name } of VITAL_FIELDS) {
+    const values = Array.from({ length: 260 }, (_, at) => at + 1);
+    const agreed = values.map((value) => {
+      const levels = new Set(ages.map((age) => level(name, value, age)));
+      return levels.size === 1 ? [...levels][0] : 'normal';
+    });
+    expect(
+      values.map((value) => level(name, value, null)),
+      name,
+    ).toEqual(agreed);
+  }
 });
 
 test.each(['2027-01-06', '2027-03-01', '2027-03-31'])(

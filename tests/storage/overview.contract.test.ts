@@ -22,19 +22,19 @@ describe.each(STORES)('the %s store', (_, open) => {
     expect(await counts(SUPERVISOR)).toMatchObject({ draft: 1, pending: 1, uploaded: 1 });
   });
 
-  test('gives the viewer’s records of a span, and a person’s visits', async () => {
+  test('gives the viewer’s records by when their vitals were taken, and by their IDs', async () => {
     const store = await open();
     const to = '2027-01-07T00:00:00.000Z';
-    const first = storedPatient();
+    const first = storedPatient({}, { createdAt: '2027-01-05T12:00:00.000Z' });
     const visit = (changes) => storedPatient({}, { personId: first.localId, ...changes });
     const [, draft, later] = await saveAll(store, [
       first,
       inState({}),
-      visit({ createdAt: to }),
+      visit({ vitals: { ...first.vitals, takenAt: to } }),
       visit({ createdBy: B.userId }),
     ]);
     await store.read(async ({ overview }) => {
-      expect(ids(await overview.registeredIn(A, { from: AT, to }))).toEqual(ids([first, draft]));
+      expect(ids(await overview.measuredIn(A, { from: AT, to }))).toEqual(ids([first, draft]));
       expect(await overview.countSubmittedIn(A, { from: AT, to })).toBe(1);
       expect(await overview.countSubmittedIn(SUPERVISOR, { from: AT, to })).toBe(2);
       expect(ids(await overview.among(A, ids([later, first])))).toEqual(ids([first, later]));

@@ -1,12 +1,13 @@
-import type { Measurements, PatientDetails } from '../form/fields';
+import { VITAL_NAMES, type Measurements, type PatientDetails, type VitalName } from '../form/fields';
 import type { FormText } from '../form/formText';
 import type { Failure, Status, UploadState } from '../queue/uploadState';
-import { localDate, type CalendarDate } from '../time/calendar';
+import type { CalendarDate } from '../time/calendar';
 import type { Timestamp } from '../time/moments';
-import { flagsOf } from '../vitals/flags';
+import { flagsOf, type Flag } from '../vitals/flags';
 import type { WirePatient } from '../wire/patient';
 import type { Birth, GivenAge } from './age';
 import type { Origins } from './origins';
+import { visitDay } from './visitDay';
 
 export interface VitalSigns extends Measurements {
   id: string;
@@ -45,8 +46,15 @@ export interface PatientSummary {
   /** How many of the vitals are flagged. */
   flagCount: number;
   draftText: FormText | null;
+  siteId: string;
+  createdBy: string;
   createdAt: Timestamp;
   status: Status;
+}
+
+export interface FlaggedReading extends Flag {
+  name: VitalName;
+  value: number;
 }
 
 /** `seq` counts up as records are first saved, whatever the clock does. */
@@ -74,12 +82,21 @@ export function nextVersionTime(previous: Timestamp, now: number): number {
 }
 
 export function countFlags(age: GivenAge, vitals: Measurements & Pick<VitalSigns, 'takenAt'>): number {
-  return Object.keys(flagsOf(age, vitals, localDate(vitals.takenAt))).length;
+  return Object.keys(flagsOf(age, vitals, visitDay(vitals))).length;
 }
 
-export function summaryOf({ localId, details, vitals, birth, draftText, createdAt, upload }: Patient): PatientSummary {
+/** In the form's order. */
+export function flaggedReadingsOf({ details, vitals }: Patient): FlaggedReading[] {
+  const flags = flagsOf(details, vitals, visitDay(vitals));
+  return VITAL_NAMES.flatMap((name) => {
+    const [flag, value] = [flags[name], vitals[name]];
+    return flag && value !== null ? { name, value, ...flag } : [];
+  });
+}
+
+export function summaryOf(patient: Patient): PatientSummary {
+  const { localId, details, vitals, birth, draftText, siteId, createdBy, createdAt, upload } = patient;
   const { givenName, familyName, sexCode, villageCode } = details;
-  const flagCount = countFlags(details, vitals);
   return {
     localId,
     givenName,
@@ -87,8 +104,10 @@ export function summaryOf({ localId, details, vitals, birth, draftText, createdA
     sexCode,
     birth,
     villageCode,
-    flagCount,
+    flagCount: countFlags(details, vitals),
     draftText,
+    siteId,
+    createdBy,
     createdAt,
     status: upload.status,
   };

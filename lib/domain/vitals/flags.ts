@@ -32,10 +32,20 @@ function levelIn(band: NormalBand | undefined, value: number, years: number): Fl
   return value > highAbove || value >= highFrom ? 'high' : null;
 }
 
-/** `age` is the patient's on the day of measurement. */
+/** The level that every age would give the reading, if they agree. */
+function levelAtEveryAge(name: VitalName, value: number): Flag['level'] | null {
+  const [first = null, ...others] = BANDS_BY_AGE.map(({ bands }, at) => {
+    // A limit that rises with the years is lowest for a group's youngest.
+    const [from, unit] = BANDS_BY_AGE[at - 1]?.under ?? [];
+    return levelIn(bands[name], value, from && unit === 'years' ? from : 0);
+  });
+  return others.every((level) => level === first) ? first : null;
+}
+
+/** `age` is the patient's on the day of measurement. With none, a reading is flagged if it would be at every age. */
 export function flagFor(name: VitalName, value: number | null, age: Age | null): Flag | null {
   if (value === null) return null;
-  const atAnyAge = levelIn(BANDS_AT_ANY_AGE[name], value, 0);
+  const atAnyAge = levelIn(BANDS_AT_ANY_AGE[name], value, 0) ?? (age ? null : levelAtEveryAge(name, value));
   if (atAnyAge) return { level: atAnyAge, forAge: false };
   if (!age) return null;
   const level = levelIn(groupFor(BANDS_BY_AGE, ageForBands(age))?.bands[name], value, age.years);

@@ -12,9 +12,9 @@ export interface TimeSpan {
 /** Questions about many records at once. Each covers only the records that the viewer may see. */
 export interface OverviewRepository {
   counts(viewer: Viewer): Promise<Record<Status, number>>;
-  /** Oldest first. */
-  registeredIn(viewer: Viewer, span: TimeSpan): Promise<Patient[]>;
-  /** Leaves out drafts. */
+  /** The records whose vitals were taken in the span, oldest first. A draft with none goes by its last save. */
+  measuredIn(viewer: Viewer, span: TimeSpan): Promise<Patient[]>;
+  /** How many of those are not drafts. */
   countSubmittedIn(viewer: Viewer, span: TimeSpan): Promise<number>;
   /** Oldest first. */
   among(viewer: Viewer, localIds: string[]): Promise<Patient[]>;

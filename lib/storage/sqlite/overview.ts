@@ -4,14 +4,16 @@ import type { OverviewRepository, TimeSpan } from '../repository/overview';
 import type { Database } from './connection';
 import { shownTo } from './ownerFilter';
 import { selectPatients } from './patientRows';
-import { patients } from './schema/patients';
+import { patients, vitalSigns } from './schema/patients';
 import { statusCounts } from './schema/queue';
 
-function createdIn({ from, to }: TimeSpan): SQL | undefined {
-  return and(gte(patients.createdAt, from), lt(patients.createdAt, to));
-}
-
 export function sqliteOverview(db: Database): OverviewRepository {
+  /** As a subquery, so that SQLite starts from the span and never from the viewer's records. */
+  function takenIn({ from, to }: TimeSpan): SQL {
+    const inSpan = and(gte(vitalSigns.takenAt, from), lt(vitalSigns.takenAt, to));
+    return inArray(patients.seq, db.select({ seq: vitalSigns.patientSeq }).from(vitalSigns).where(inSpan));
+  }
+
   return {
     async counts(viewer) {
       const counts = { draft: 0, pending: 0, uploading: 0, failed: 0, uploaded: 0 };
@@ -20,10 +22,10 @@ export function sqliteOverview(db: Database): OverviewRepository {
       return counts;
     },
 
-    registeredIn: (viewer, span) => selectPatients(db, and(createdIn(span), shownTo(viewer))),
+    measuredIn: (viewer, span) => selectPatients(db, and(takenIn(span), shownTo(viewer))),
 
     async countSubmittedIn(viewer, span) {
-      const submitted = and(createdIn(span), shownTo(viewer), ne(patients.status, 'draft'));
+      const submitted = and(takenIn(span), shownTo(viewer), ne(patients.status, 'draft'));
       return (await db.select({ total: count() }).from(patients).where(submitted))[0]?.total ?? 0;
     },
 

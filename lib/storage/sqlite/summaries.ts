@@ -12,8 +12,9 @@ import type { patients } from './schema/patients';
 
 // prettier-ignore
 const NAMES = [
-  'seq', 'localId', 'givenName', 'familyName', 'sexCode', 'villageCode', 'draftText', 'createdAt', 'status', 'bornOn',
-  'bornEstimated', 'dateOfBirth', 'estimatedAgeYears', 'estimatedAgeMonths', 'takenAt', ...VITAL_NAMES,
+  'seq', 'localId', 'givenName', 'familyName', 'sexCode', 'villageCode', 'draftText', 'siteId', 'createdBy',
+  'createdAt', 'status', 'bornOn', 'bornEstimated', 'dateOfBirth', 'estimatedAgeYears', 'estimatedAgeMonths', 'takenAt',
+  ...VITAL_NAMES,
 ] as const;
 const COLUMNS = sql.raw(NAMES.map(toSnakeCase).join(', '));
 
@@ -32,6 +33,8 @@ function toSummary(values: SqlValue[]): Sequenced<PatientSummary> {
     familyName,
     sexCode,
     villageCode,
+    siteId: row.siteId,
+    createdBy: row.createdBy,
     createdAt,
     status,
     birth: toBirth({ bornOn, estimated: Boolean(row.bornEstimated), months: row.estimatedAgeMonths }),

@@ -1,3 +1,5 @@
-import type { Migration } from '../migrate';
-
-export const visitDays: Migration = 'SELECT 1';
+export const visitDays = `
+  DROP INDEX patients_by_day;
+  -- A day's visits.
+  CREATE INDEX vital_signs_by_day ON vital_signs (taken_at);
+`;

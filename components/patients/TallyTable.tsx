@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Row } from '@/components/ui/Row';
+import { Txt } from '@/components/ui/Txt';
+import { common } from '@/constants/strings/common';
+import { fieldLabels } from '@/constants/strings/form';
+import { tally as words } from '@/constants/strings/patients';
+import { colors, space, stroke } from '@/constants/tokens';
+import { useMasterItem } from '@/hooks/listQueries';
+import { LIST_OF_FIELD } from '@/lib/domain/form/fields';
+import type { Count, Line, Tally } from '@/lib/domain/people/tally';
+
+type CountedField = 'sexCode' | 'visitTypeCode' | 'programCode';
+
+const COLUMN_WIDTH = 56;
+
+function Cell({ variant, children }: { variant: 'label' | 'strong' | 'body'; children: ReactNode }): ReactNode {
+  const minWidth = COLUMN_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <Txt variant={variant} style={[styles.cell, { minWidth }]}>
+      {children}
+    </Txt>
+  );
+}
+
+function CountLine({ label, count }: { label: string | null; count: Count }): ReactNode {
+  const name = label ?? common.notGiven;
+  return (
+    <Row accessible role="listitem" aria-label={`${name}: ${words.count(count)}`} style={styles.line}>
+      <Txt style={styles.label}>{name}</Txt>
+      <Cell variant="strong">{count.people}</Cell>
+      <Cell variant="body">{count.visits}</Cell>
+    </Row>
+  );
+}
+
+function CodeLine({ field, line }: { field: CountedField; line: Line }): ReactNode {
+  const item = useMasterItem(LIST_OF_FIELD[field], line.key ?? '');
+  return <CountLine label={item === undefined ? '' : (item?.label ?? line.key)} count={line} />;
+}
+
+function Group({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View role="group" aria-label={title}>
+      <Row style={styles.head}>
+        <Txt variant="caps" role="heading" style={styles.label}>
+          {title}
+        </Txt>
+        <Cell variant="label">{words.people}</Cell>
+        <Cell variant="label">{words.visits}</Cell>
+      </Row>
+      <View role="list">{children}</View>
+    </View>
+  );
+}
+
+/** People and visits by sex, age, visit type and program. */
+export function TallyTable({ tally }: { tally: Tally }): ReactNode {
+  const byCode = (field: CountedField): ReactNode => (
+    <Group title={fieldLabels[field]}>
+      {tally[field].map((line) => (
+        <CodeLine key={line.key} field={field} line={line} />
+      ))}
+    </Group>
+  );
+  return (
+    <>
+      {byCode('sexCode')}
+      <Group title={words.ageBand}>
+        {tally.ageBand.map((line) => (
+          <CountLine key={line.key} label={line.key} count={line} />
+        ))}
+      </Group>
+      {byCode('visitTypeCode')}
+      {byCode('programCode')}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingBottom: space.xs / 2, borderBottomWidth: stroke.thin, borderColor: colors.text },
+  line: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: colors.divider },
+  label: { flex: 1 },
+  cell: { flexShrink: 0, textAlign: 'right' },
+});
