@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import * as z from 'zod';
 
 import { characterCount, firstControlCharacter } from '@/lib/domain/text/tidy';
+import { timestamp } from '@/lib/domain/time/moments';
 import { tidyEmail, type Role } from '@/lib/domain/wire/accounts';
 
 import type { Database } from '../database/tables';
@@ -62,9 +63,10 @@ export async function addUser(
   const passwordHash = await hashNewPassword(account.password, cost);
   await inWriteTurn(db, 'accounts', async (trx, createdAt) => {
     if (await findUser(trx, email)) throw new InputError(`${email} already has an account.`);
+    const id = await userIdFor(trx, email);
     await trx
       .insertInto('users')
-      .values({ id: await userIdFor(trx, email), email, role: account.role, passwordHash, enabled: 1, createdAt })
+      .values({ id, email, role: account.role, passwordHash, enabled: 1, createdAt, tokensEndedAt: timestamp(0) })
       .execute();
   });
 }
@@ -77,7 +79,7 @@ export function listUsers(db: Database): Promise<Pick<UserRow, 'id' | 'email' | 
 export function setUserEnabled(db: Database, email: string, enabled: boolean): Promise<void> {
   return inWriteTurn(db, 'accounts', async (trx) => {
     const user = await requireUser(trx, email);
-    if (!enabled) await endTokensOf(trx, user.id);
+    if (!enabled) await endTokensOf(trx, user);
     await trx
       .updateTable('users')
       .set({ enabled: enabled ? 1 : 0 })
@@ -99,7 +101,7 @@ export async function setPassword(db: Database, email: string, password: string,
   await inWriteTurn(db, 'accounts', async (trx) => {
     const user = await requireUser(trx, email);
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
-    await endTokensOf(trx, user.id);
+    await endTokensOf(trx, user);
     await forgetAttempts(trx, user.email);
   });
 }

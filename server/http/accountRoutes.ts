@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
-import type { Account, LoginReply } from '@/lib/domain/wire/accounts';
+import { disabledQuerySchema, type Account, type LoginReply } from '@/lib/domain/wire/accounts';
 
+import { disabledAmong } from '../accounts/disabledAccounts';
 import { signIn, type SignInPolicy, type SignInResult } from '../accounts/signIn';
 import { endToken } from '../accounts/tokens';
 import type { Database } from '../database/tables';
@@ -35,8 +36,13 @@ export function addAccountRoutes(app: FastifyInstance, db: Database, policy: Sig
   app.get('/auth/me', (request): Promise<Account> => requireToken(db, request));
 
   app.post('/auth/logout', async (request) => {
-    await requireToken(db, request);
-    await endToken(db, bearerToken(request));
+    const { userId } = await requireToken(db, request);
+    await endToken(db, bearerToken(request), userId);
     return { ok: true };
+  });
+
+  app.post('/auth/disabled', async (request) => {
+    const query = parseOrRefuse(disabledQuerySchema, request.body, '{deviceId, userIds}');
+    return { userIds: await disabledAmong(db, query) };
   });
 }

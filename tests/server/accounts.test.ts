@@ -104,6 +104,107 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     expect(await statusesOf(otherDevice)).toEqual([200, 200, 200, 200]);
   });
 
+  test('a token that was signed out is still told "disabled"', async () => {
+    const { device, setUserEnabled } = await startApi(engine);
+    await device.post('/auth/logout', {});
+    await setUserEnabled(REGISTRAR, false);
+    expect((await device.post('/auth/logout', {})).status).toBe(403);
+  });
+
+  test('a device that has checked in is told who is disabled, and a stranger nothing', async () => {
+    const { db, url, device, stranger, setUserEnabled } = await startApi(engine);
+    const colleague = await signedIn(url, COLLEAGUE);
+    await setUserEnabled(COLLEAGUE, false);
+    const checkIn = (client, deviceId) =>
+      client.send('/health', { headers: { 'device-id': deviceId, 'app-version': '1', 'records-waiting': '0' } });
+    const ask = async (deviceId) =>
+      (await stranger.post('/auth/disabled', { deviceId, userIds: [device.userId, colleague.userId, 'nobody'] })).body;
+    await checkIn(device, 'ours');
+    await checkIn(stranger, 'made-up');
+    await db.deleteFrom('tokens').execute();
+    expect([await ask('ours'), await ask('made-up')]).toEqual([{ userIds: [colleague.userId] }, { userIds: [] }]);
+    expect((await stranger.post('/auth/disabled', { deviceId: 'nul\0', userIds: [] })).status).toBe(400);
+  });
+
+  describe('a sign-in made after the backup', () => {
+    /** Signs in after `before`, and then puts the accounts back as they were at first. */
+    async function restored(before = async (_api) => undefined) {
+      const api = await startApi(engine);
+      const { db, url } = api;
+      const users = await db.selectFrom('users').selectAll().execute();
+      await before(api);
+      const device = await signedIn(url);
+      await db.deleteFrom('tokens').execute();
+      for (const user of users) await db.updateTable('users').set(user).where('id', '=', user.id).execute();
+      return { ...api, device };
+    }
+
+    async function disableAndEnable({ setUserEnabled }) {
+      await setUserEnabled(REGISTRAR, false);
+      await setUserEnabled(REGISTRAR, true);
+    }
+
+    test('lasts its term', async () => {
+      const { device } = await restored();
+      moveClock(34 * DAY);
+      expect(await statusesOf(device)).toEqual([200, 200, 200, 200]);
+      moveClock(2 * DAY);
+      expect((await device.pull()).status).toBe(401);
+    });
+
+    test.each([
+      ['a sign-out', ({ device }) => device.post('/auth/logout', {})],
+      ['a new password', ({ db }) => setPassword(db, REGISTRAR, 'demo-password', CHEAP_PASSWORD_COST)],
+      ['a disabling', disableAndEnable],
+    ])('is ended by %s', async (_how, end) => {
+      const api = await restored();
+      await end(api);
+      expect(await statusesOf(api.device)).toEqual([401, 401, 401, 401]);
+    });
+
+    test('is told "disabled"', async () => {
+      const { device, setUserEnabled } = await restored();
+      await setUserEnabled(REGISTRAR, false);
+      expect((await device.pull()).status).toBe(403);
+    });
+
+    test('outlives a disabling that came before it, and not the next one', async () => {
+      const api = await restored(async (api) => {
+        await disableAndEnable(api);
+        moveClock(MINUTE);
+      });
+      expect((await api.device.pull()).status).toBe(200);
+      await disableAndEnable(api);
+      expect((await api.device.pull()).status).toBe(401);
+    });
+
+    test('is ended by a disabling even if a wrong clock dated the one before', async () => {
+      const api = await restored(async (api) => {
+        moveClock(3650 * DAY);
+        await disableAndEnable(api);
+        moveClock(-3650 * DAY);
+      });
+      await disableAndEnable(api);
+      expect((await api.device.pull()).status).toBe(401);
+    });
+
+    test('counts only as it was issued, and only in its own registry', async () => {
+      const { url, device, setUserEnabled } = await restored();
+      const colleague = await signedIn(url, COLLEAGUE);
+      await setUserEnabled(COLLEAGUE, false);
+      const parts = device.token.split('.');
+      const altered = [
+        parts.with(0, colleague.userId),
+        parts.with(0, 'nobody'),
+        parts.with(1, String(Number(parts[1]) + 1)),
+        parts.with(4, `${parts[4]}A`),
+        parts.slice(0, 4),
+      ];
+      for (const token of altered) expect((await clientOf(url, token.join('.')).pull()).status).toBe(401);
+      expect((await clientOf((await startApi(engine)).url, device.token).pull()).status).toBe(401);
+    });
+  });
+
   test('a token’s holder is told of a new role', async () => {
     const { db, device } = await startApi(engine);
     await setRole(db, REGISTRAR, 'supervisor');

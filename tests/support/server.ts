@@ -6,6 +6,7 @@ import { buffer } from 'node:stream/consumers';
 
 import Sqlite from 'better-sqlite3';
 
+import { endTokensOf } from '@/server/accounts/tokens';
 import { setUserEnabled } from '@/server/accounts/users';
 import { migrate } from '@/server/database/migrate';
 import { databaseOn, openDatabase } from '@/server/database/open';
@@ -34,8 +35,9 @@ export function officeOf(db: Database) {
     exportPatients: async (): Promise<ExportedPatient[]> => JSON.parse(await exportText(db, { format: 'json' })),
     importMaster: async (csvText: string) => applyChanges(db, readChanges(Buffer.from(csvText)).changes),
     setUserEnabled: (email: string, enabled: boolean) => setUserEnabled(db, email, enabled),
+    /** Ends every token, as new passwords would, but leaves the passwords. */
     revokeTokens: async () => {
-      await db.deleteFrom('tokens').execute();
+      for (const user of await db.selectFrom('users').selectAll().execute()) await endTokensOf(db, user);
     },
   };
 }

@@ -18,3 +18,8 @@ export const loginReplySchema = accountSchema.extend({
   tokenExpiresAt: timestampSchema,
 });
 export type LoginReply = z.infer<typeof loginReplySchema>;
+
+export const userIdsSchema = z.object({ userIds: z.array(reference) });
+
+export const disabledQuerySchema = userIdsSchema.extend({ deviceId: reference });
+export type DisabledQuery = z.infer<typeof disabledQuerySchema>;

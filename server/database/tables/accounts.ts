@@ -10,6 +10,8 @@ export interface UserRow {
   passwordHash: string;
   enabled: Bit;
   createdAt: Timestamp;
+  /** When a disabling or a new password last ended all of the account's tokens. */
+  tokensEndedAt: Timestamp;
 }
 
 export interface AccountTables {
