@@ -1,13 +1,12 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { navigationTheme } from '@/constants/theme';
-import { useServices } from '@/contexts/ServicesContext';
 import { SessionContext, useSession } from '@/contexts/SessionContext';
-import { useCurrentSite, useNoOpenSite, useStoredSession } from '@/hooks/accountQueries';
-import { hasExpired, pauseOf, type StaffSession } from '@/lib/domain/accounts/session';
+import { useCurrentSite, useLockState, useNoOpenSite, useStoredSession } from '@/hooks/accountQueries';
+import type { StaffSession } from '@/lib/domain/accounts/session';
 
 import { DetailScreen } from './DetailScreen';
 import { FormScreen } from './FormScreen';
@@ -34,25 +33,38 @@ function ChangeSite({ navigation }: StackProps<'ChangeSite'>): ReactNode {
   return <SitePickerScreen onDone={() => navigation.goBack()} onSignIn={() => navigation.navigate('SwitchUser')} />;
 }
 
-function SwitchUser({ navigation }: StackProps<'SwitchUser'>): ReactNode {
-  const session = useSession();
-  const { now } = useServices();
-  // With uploads paused, it is most likely the same user signing in again.
-  const email = pauseOf(session, now()) ? session.email : '';
-  return <SignInScreen email={email} onBack={() => navigation.goBack()} />;
+function SwitchUser({ route, navigation }: StackProps<'SwitchUser'>): ReactNode {
+  const switching = { fromEmail: useSession().email, onBack: () => navigation.goBack() };
+  return <SignInScreen email={route.params?.email} switching={switching} />;
+}
+
+/** The key of the form's route, if a form is the screen on top. */
+function formOnTop(state: NavigationState | undefined): string | undefined {
+  const top = state?.routes[state.index];
+  return top?.name === 'Form' ? top.key : undefined;
 }
 
 function SignedIn({ session }: { session: StaffSession }): ReactNode {
-  const { now } = useServices();
-  // Asked at launch only: a session that runs out mid-shift must not take the screen away.
-  const [askToSignIn, setAskToSignIn] = useState(() => hasExpired(session, now()));
-  if (askToSignIn) return <SignInScreen email={session.email} onContinueOffline={() => setAskToSignIn(false)} />;
+  const lock = useLockState(session.signInId);
+  const [openForm, setOpenForm] = useState<string>();
+  // The lock waits for the form that was open when the time ran out, and for no later one.
+  const [sparedForm, setSparedForm] = useState<string>();
+  if (lock === 'open' && sparedForm !== openForm) setSparedForm(openForm);
+
+  if (lock === undefined) return null;
+  if (lock !== 'open' && !(openForm && openForm === sparedForm)) {
+    return <SignInScreen email={session.email} lock={lock} />;
+  }
 
   return (
     <SessionContext value={session}>
       {/* Dialogs and sheets are drawn here, where the providers reach them. */}
       <OverlayHost>
-        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+          theme={navigationTheme}
+          documentTitle={{ enabled: false }}
+          onStateChange={(state) => setOpenForm(formOnTop(state))}
+        >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={Home} />
             <Stack.Screen name="Form" component={FormScreen} />

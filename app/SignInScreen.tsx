@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Brand } from '@/components/signIn/Brand';
+import { DraftsLeft } from '@/components/signIn/handover';
 import { KnownUsers } from '@/components/signIn/KnownUsers';
 import { Announced } from '@/components/ui/Announced';
 import { Button } from '@/components/ui/Button';
@@ -20,14 +21,16 @@ import { useSignOutReason } from '@/hooks/accountQueries';
 import { useAction } from '@/hooks/useAction';
 import { useCompact } from '@/hooks/useCompact';
 import type { SignOutReason } from '@/lib/domain/accounts/session';
+import { tidyEmail } from '@/lib/domain/wire/accounts';
+import type { LockState } from '@/lib/session/lock';
 import type { SignInFailure } from '@/lib/session/signIn';
 
 interface SignInScreenProps {
   email?: string;
-  /** Given when switching user. */
-  onBack?(): void;
-  /** Given when the user's sign-in has run out. */
-  onContinueOffline?(): void;
+  /** Given when someone is signed in, and the app is open. */
+  switching?: { fromEmail: string; onBack(): void };
+  /** Given when the user's time has run out. */
+  lock?: Exclude<LockState, 'open'>;
 }
 
 interface SignInMessage {
@@ -40,6 +43,8 @@ const SIGNED_OUT: Record<SignOutReason, SignInMessage> = {
   wrong_password: { message: signIn.wrongCredentials, help: signIn.oldPasswordHelp },
 };
 
+const WHY_LOCKED = { needs_password: signIn.needsPassword, may_continue_offline: signIn.mayContinueOffline };
+
 /** Brings the progress into view, as each refusal brings itself. */
 const UNDER_WAY = {};
 
@@ -47,7 +52,7 @@ function messageFor(failure: SignInFailure): SignInMessage {
   switch (failure.code) {
     case 'unauthorized':
     case 'bad_request':
-      return { message: signIn.wrongCredentials };
+      return { message: signIn.wrongCredentials, help: failure.checkedOffline && signIn.newPasswordHelp };
     case 'forbidden':
       return { message: signIn.disabled };
     case 'rate_limited':
@@ -63,18 +68,21 @@ function messageFor(failure: SignInFailure): SignInMessage {
   }
 }
 
-export function SignInScreen({ email: firstEmail = '', onBack, onContinueOffline }: SignInScreenProps): ReactNode {
+export function SignInScreen({ email: firstEmail = '', switching, lock }: SignInScreenProps): ReactNode {
   const { sessions } = useServices();
   const compact = useCompact();
   const signOutReason = useSignOutReason();
   const [email, setEmail] = useState(firstEmail);
   const [password, setPassword] = useState('');
   const [passwordShown, setPasswordShown] = useState(false);
+  const [handOver, setHandOver] = useState(false);
   const [tried, setTried] = useState(false);
   const [message, setMessage] = useState<SignInMessage>();
   const passwordInput = useRef<TextInput>(null);
   const attempt = useRef<AbortController>(null);
   const { run, busy, error } = useAction();
+
+  const isOwnSignIn = switching !== undefined && tidyEmail(email) === tidyEmail(switching.fromEmail);
 
   // Leaving the screen abandons the sign-in, so that a late answer switches nobody.
   useEffect(() => () => attempt.current?.abort(), []);
@@ -84,7 +92,7 @@ export function SignInScreen({ email: firstEmail = '', onBack, onContinueOffline
     setMessage(undefined);
     if (!email.trim() || !password) return;
     attempt.current = new AbortController();
-    const failure = await sessions.signIn(email, password, attempt.current.signal);
+    const failure = await sessions.signIn(email, password, { abandoned: attempt.current.signal, handOver });
     if (failure) setMessage(messageFor(failure));
   }
 
@@ -97,18 +105,20 @@ export function SignInScreen({ email: firstEmail = '', onBack, onContinueOffline
   }
 
   const shown = !tried && signOutReason ? SIGNED_OUT[signOutReason] : message;
+  const title = isOwnSignIn ? signIn.title : settings.switchUser;
   const noEmail = tried && !email.trim();
   const noPassword = tried && !password;
 
   return (
-    <Screen title={onBack ? settings.switchUser : compact && common.appName} onBack={onBack}>
+    <Screen title={switching ? title : compact && common.appName} onBack={switching?.onBack}>
       <ScreenBody>
-        {compact ? null : (
-          <View style={!onBack && styles.belowTop}>
+        {compact || switching ? null : (
+          <View style={styles.belowTop}>
             <Brand />
           </View>
         )}
-        <Notice tone="info" message={onContinueOffline && signIn.expired} />
+        <Notice tone="info" message={lock && WHY_LOCKED[lock]} />
+        {switching && !isOwnSignIn ? <DraftsLeft handOver={handOver} disabled={busy} onChange={setHandOver} /> : null}
         {compact ? null : <KnownUsers typed={email} onChoose={chooseUser} />}
         <Field error={noEmail ? signIn.enterEmail : undefined}>
           <Input
@@ -157,8 +167,8 @@ export function SignInScreen({ email: firstEmail = '', onBack, onContinueOffline
             ) : null}
           </View>
         </Field>
-        {onContinueOffline ? (
-          <Button variant="outline" label={signIn.continueOffline} onPress={onContinueOffline} />
+        {lock === 'may_continue_offline' ? (
+          <Button variant="outline" label={signIn.continueOffline} onPress={() => run(sessions.continueOffline)} />
         ) : null}
       </ScreenBody>
     </Screen>

@@ -24,16 +24,16 @@ function SignOutQuestion({ onSwitchUser, onClose }: SignOutProps & { onClose(): 
   const offlineEmails = useOfflineEmails();
   const { run, error } = useAction();
   if (!status || !offlineEmails) return null;
-  const { queued, held, online, counts, withdrawals } = status;
+  const { notUploaded, held, online, counts, withdrawals } = status;
 
   function switchUser(): void {
     onClose();
     onSwitchUser();
   }
 
-  const blocked = queued > 0;
+  const blocked = notUploaded > 0;
   const question = blocked
-    ? { title: words.notUploaded(queued), body: words.blockedBody }
+    ? { title: words.notUploaded(notUploaded), body: words.blockedBody }
     : {
         title: words.signOutTitle,
         body: offlineEmails.includes(email) ? words.canReturnOffline : words.needsInternetToReturn,

@@ -1,14 +1,44 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { SignOutReason, StaffSession } from '@/lib/domain/accounts/session';
+import type { PatientSummary } from '@/lib/domain/people/patient';
 import type { Site } from '@/lib/domain/wire/master';
+import type { LockState } from '@/lib/session/lock';
 
 import { newQueryKey, useDeviceQuery } from './useDeviceQuery';
+import { useToday } from './useToday';
 
 const sessionKey = newQueryKey();
 
 export function useStoredSession(): StaffSession | null | undefined {
   return useDeviceQuery(sessionKey(), ['session'], useServices().sessions.current);
+}
+
+const lockKey = newQueryKey();
+
+/** Read again when the app comes to the front, and when the date changes on a screen that stays on. */
+export function useLockState(signInId: string): LockState | undefined {
+  return useDeviceQuery(lockKey(signInId, useToday()), ['openTerm', 'network'], useServices().sessions.lockState, {
+    placeholderData: keepPreviousData,
+  });
+}
+
+const ownDraftsKey = newQueryKey();
+
+export function useOwnDrafts(): PatientSummary[] | undefined {
+  const { sessions } = useServices();
+  const { userId } = useSession();
+  return useDeviceQuery(ownDraftsKey(userId), ['records'], () => sessions.draftsOf(userId));
+}
+
+const handedOverKey = newQueryKey();
+
+export function useHandedOverDrafts(): PatientSummary[] | undefined {
+  const { sessions } = useServices();
+  const { userId } = useSession();
+  return useDeviceQuery(handedOverKey(userId), ['handovers', 'records'], () => sessions.draftsHandedOverBy(userId));
 }
 
 const signOutReasonKey = newQueryKey();
@@ -21,7 +51,7 @@ const offlineEmailsKey = newQueryKey();
 
 /** Of those who can sign in with no connection. */
 export function useOfflineEmails(): string[] | undefined {
-  return useDeviceQuery(offlineEmailsKey(), ['knownAccounts', 'network'], useServices().sessions.offlineEmails);
+  return useDeviceQuery(offlineEmailsKey(), ['knownAccounts'], useServices().sessions.offlineEmails);
 }
 
 const staffEmailKey = newQueryKey();

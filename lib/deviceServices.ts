@@ -45,5 +45,9 @@ export function getServices(): Promise<Services> {
 }
 
 export async function uploadInBackground(signal: AbortSignal): Promise<PassResult> {
-  return (await getServices()).uploader.run('background', { signal });
+  const { uploader, sessions } = await getServices();
+  const result = await uploader.run('background', { signal });
+  // A lost phone may never be opened with a connection again.
+  await sessions.checkTokensBefore(signal);
+  return result;
 }

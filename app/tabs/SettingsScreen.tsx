@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HandedOverCard } from '@/components/signIn/handover';
 import { SignOutButton } from '@/components/SignOutButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -37,6 +38,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
           <Button variant="outline" label={words.switchUser} onPress={switchUser} />
           <SignOutButton onSwitchUser={switchUser} />
         </Card>
+        <HandedOverCard />
         <Card title={words.site}>
           <Txt variant="strong">{site?.active ? site.name : words.noSite}</Txt>
           <Button variant="outline" label={words.changeSite} onPress={() => navigation.navigate('ChangeSite')} />

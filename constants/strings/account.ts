@@ -2,7 +2,7 @@ import { OFFLINE_DAYS } from '@/lib/domain/accounts/session';
 import { MINUTE, SECOND } from '@/lib/domain/time/moments';
 import type { Role } from '@/lib/domain/wire/accounts';
 
-import { counted } from './common';
+import { counted, firstFew } from './common';
 
 function duration(ms: number): string {
   return ms > MINUTE ? counted(Math.ceil(ms / MINUTE), 'minute') : counted(Math.ceil(ms / SECOND), 'second');
@@ -21,13 +21,29 @@ export const signIn = {
   wrongCredentials: 'Wrong credentials',
   disabled: 'Account disabled',
   firstNeedsInternet: 'No connection – first sign-in needs internet',
-  offlineRule: `After that, it works on this phone with no signal for ${OFFLINE_DAYS} days.`,
+  offlineRule: 'After that, your password works on this phone with no signal.',
+  newPasswordHelp: 'Is it a new password? It needs internet once. Until then, use your old one.',
   disabledHelp: 'Every record is still on this phone. A colleague can sign in and upload them.',
   oldPasswordHelp: 'The office no longer accepts that password. Every record is still on this phone.',
   tooManyTries: (wait?: number): string =>
     `Too many tries. Wait ${wait ? duration(wait) : 'a few minutes'}, then try again.`,
-  expired: `It has been over ${OFFLINE_DAYS} days. Sign in to upload, or go on working offline.`,
+  needsPassword: 'Enter your password to go on. Your records are still on this phone.',
+  mayContinueOffline: `It has been over ${OFFLINE_DAYS} days. Sign in to upload, or go on working offline.`,
   continueOffline: 'Continue offline',
+};
+
+const NAMES_SHOWN = 5;
+
+export const handover = {
+  handOver: 'Hand over drafts',
+  left: (count: number): string => `You are leaving ${counted(count, 'draft')}`,
+  names: (names: string[]): string => firstFew(names, NAMES_SHOWN),
+  whenOff: 'They stay yours.',
+  whenOn: 'The next user gets them. You can take them back in Settings.',
+  title: 'Drafts you handed over',
+  unfinished: (count: number): string => `${counted(count, 'draft')} not submitted yet`,
+  takeBack: 'Take back drafts',
+  takenBack: 'The drafts are in your list again.',
 };
 
 export const settings = {

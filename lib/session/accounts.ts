@@ -1,22 +1,34 @@
 import type { Answer } from '@/lib/api/reply';
 import type { Dependencies } from '@/lib/dependencies';
-import type { KnownAccount, PasswordHash, SignOutReason, StaffSession } from '@/lib/domain/accounts/session';
-import { queuedCount } from '@/lib/domain/queue/uploadState';
+import { FULL_TERM, offlineTerm, termFrom } from '@/lib/domain/accounts/lock';
+import type { CheckedAccount, PasswordHash, StaffSession } from '@/lib/domain/accounts/session';
 import { timestamp } from '@/lib/domain/time/moments';
 import type { LoginReply, Role } from '@/lib/domain/wire/accounts';
+import { countNotUploaded } from '@/lib/storage/notUploaded';
 import type { Repository } from '@/lib/storage/repository';
 import { createSerialQueue } from '@/utils/serialQueue';
 import { createSignal, type Signal } from '@/utils/signal';
 
 import { noteServerTime } from './clockReading';
-import { formerIds, isSameEmail, knownAccount, moveWork, offlineEmails, putKnownAccount } from './knownAccounts';
+import { revokeSession, sessionOf, startSession } from './currentSession';
+import { formerIds, knownAccount, moveWork, offlineAccounts, putKnownAccount } from './knownAccounts';
+import { lengthenTerm } from './lock';
 import type { Settings } from './settings';
-import { createTokens, newestOf, withAllEnding, withNewestInUse, type KeptToken } from './tokens';
+import { createTokens, newestOf, withAllEnding, withEnded, withNewestInUse, type KeptToken } from './tokens';
 
 export interface AccountsState {
   session: StaffSession | null;
   tokens: KeptToken[];
-  offlineEmails: string[];
+  /** Those whose password the phone can check. */
+  known: CheckedAccount[];
+  deviceId: string | null;
+}
+
+/** What the user who typed a password asked for. */
+export interface SignInWish {
+  /** False once the user has left the screen, or has been answered by the phone. */
+  stillWanted(): boolean;
+  handOver: boolean;
 }
 
 /** What the server said of a token. A role comes with its acceptance, from a backend that can tell. */
@@ -25,55 +37,39 @@ export type TokenNews = { accepted: true; role?: Role } | { accepted: false; dis
 /** Every change to who is signed in. Each spans the keystore and the database, so they take turns. */
 export interface Accounts {
   state(): Promise<AccountsState>;
-  /** Keeps what the server gave for a right password, and signs the user in if `stillWanted` says so. */
-  keep(answer: Answer<LoginReply>, password: PasswordHash, stillWanted: () => boolean): Promise<void>;
+  /** Keeps what the server gave for a right password, and signs the user in if that is still wanted. */
+  keep(answer: Answer<LoginReply>, password: PasswordHash, wish: SignInWish): Promise<void>;
   /** Resolves to the new sign-in's ID, or to null if the account has just been forgotten. */
-  signInOffline(email: string): Promise<string | null>;
+  signInOffline(email: string, handOver: boolean): Promise<string | null>;
   /** Resolves to the number of records that stand in the way; with 0, the user is signed out. */
   signOut(): Promise<number>;
   disable(email: string): Promise<void>;
+  /** `tokensThen` were kept when the server was asked. A sign-in since then is the newer word. */
+  noteDisabled(email: string, tokensThen: KeptToken[]): Promise<void>;
   /** The server refused this password. Also ends the sign-in that `signInId` names, if it still lasts. */
   forgetPassword(email: string, password: PasswordHash, signInId?: string): Promise<void>;
   /** Ignores news of a token that has been replaced. */
   noteToken(token: string, news: TokenNews): Promise<void>;
   noteNoToken(signInId: string): Promise<void>;
+  noteEnded(token: string): Promise<void>;
   dropToken(token: string): Promise<void>;
   /** Fires when the server can be called as someone new, or again. */
   signedIn: Signal;
 }
 
 export function createAccounts(dependencies: Dependencies, settings: Settings): Accounts {
-  const { store, now, newId, report } = dependencies;
+  const { store, now, report } = dependencies;
   const tokens = createTokens(dependencies);
   const enqueue = createSerialQueue();
   const signedIn = createSignal();
 
-  async function startSession({ values, unsaved }: Repository, account: KnownAccount['account']): Promise<string> {
-    const deviceId = (await values.get('deviceId')) ?? newId();
-    const signInId = newId();
-    await values.set('deviceId', deviceId);
-    await values.set('session', { ...account, signInId, deviceId, tokenRefused: false });
-    await values.set('signOutReason', null);
-    await unsaved.endHoldsOfOthers(account.userId);
-    return signInId;
-  }
-
-  async function endSession({ values }: Repository, reason: SignOutReason): Promise<void> {
-    await values.set('session', null);
-    await values.set('signOutReason', reason);
-  }
-
-  async function sessionOf({ values }: Repository, email: string): Promise<StaffSession | null> {
-    const session = await values.get('session');
-    return isSameEmail(email, session?.email) ? session : null;
-  }
-
   async function disable(repository: Repository, email: string): Promise<void> {
     await putKnownAccount(repository, email, null);
-    if (await sessionOf(repository, email)) await endSession(repository, 'account_disabled');
+    const session = await sessionOf(repository, email);
+    if (session) await revokeSession(repository, dependencies, session, 'account_disabled');
   }
 
-  async function keep(answer: Answer<LoginReply>, password: PasswordHash, stillWanted: () => boolean): Promise<void> {
+  async function keep(answer: Answer<LoginReply>, password: PasswordHash, wish: SignInWish): Promise<void> {
     const { token, ...issued } = answer.body;
     const { userId, email } = issued;
     const account = { ...issued, lastOnlineAuthAt: timestamp(now()) };
@@ -81,7 +77,7 @@ export function createAccounts(dependencies: Dependencies, settings: Settings): 
     const former = await store.read((repository) => formerIds(repository, userId, email));
     for (const formerId of former) await settings.moveSite(formerId, userId);
     // The token goes first, so that a kill leaves no session without one.
-    const ending = !session && !stillWanted();
+    const ending = !session && !wish.stillWanted();
     await tokens.change((kept) => [{ email, token, ending }, ...withAllEnding(kept, email)]);
     await store.write(async (repository) => {
       const { values } = repository;
@@ -89,27 +85,35 @@ export function createAccounts(dependencies: Dependencies, settings: Settings): 
       await values.set('staffEmails', { ...(await values.get('staffEmails')), [userId]: email });
       for (const formerId of former) await moveWork(repository, formerId, userId);
       await noteServerTime(repository, answer, now());
-      if (stillWanted() || (session && session.userId !== userId)) await startSession(repository, account);
-      else if (session) await values.set('session', { ...session, ...account, tokenRefused: false });
+      if (wish.stillWanted()) {
+        const term = termFrom(now(), FULL_TERM);
+        await startSession(repository, dependencies, { account, term, handOver: wish.handOver });
+      } else if (session) {
+        await lengthenTerm(repository, session, now());
+        // Under a new user ID the screens start afresh.
+        const signInId = session.userId === userId ? session.signInId : dependencies.newId();
+        await values.set('session', { ...session, ...account, signInId, tokenRefused: false });
+      }
     });
     signedIn.emit();
   }
 
-  async function signInOffline(email: string): Promise<string | null> {
+  async function signInOffline(email: string, handOver: boolean): Promise<string | null> {
     const known = await store.read((repository) => knownAccount(repository, email));
     if (!known) return null;
     // After a sign-out that the server hasn't heard of, the token is still good. Registering doesn't need it, though.
     await tokens.change((kept) => withNewestInUse(kept, known.account.email)).catch(report);
     return store.write(async (repository) => {
       await putKnownAccount(repository, email, { ...known, wrongTries: 0 });
-      return startSession(repository, known.account);
+      const { account } = known;
+      return startSession(repository, dependencies, { account, term: offlineTerm(account, now()), handOver });
     });
   }
 
   async function signOut(): Promise<number> {
-    const queued = queuedCount(await store.read(({ queue }) => queue.counts()));
+    const notUploaded = await store.read(countNotUploaded);
     const session = await store.read(({ values }) => values.get('session'));
-    if (queued > 0 || !session) return queued;
+    if (notUploaded > 0 || !session) return notUploaded;
     // The token goes first, so that a kill can't leave it working.
     await tokens.change((kept) => withAllEnding(kept, session.email));
     await store.write(({ values }) => values.set('session', null));
@@ -146,18 +150,27 @@ export function createAccounts(dependencies: Dependencies, settings: Settings): 
       enqueue(async () => ({
         tokens: await tokens.all(),
         session: await store.read(({ values }) => values.get('session')),
-        offlineEmails: await store.read((repository) => offlineEmails(repository, now())),
+        known: await store.read(offlineAccounts),
+        deviceId: await store.read(({ values }) => values.get('deviceId')),
       })),
     keep: (...args) => enqueue(() => keep(...args)),
-    signInOffline: (email) => enqueue(() => signInOffline(email)),
+    signInOffline: (...args) => enqueue(() => signInOffline(...args)),
     signOut: () => enqueue(signOut),
     disable: (email) => write((repository) => disable(repository, email)),
+    noteDisabled: (email, tokensThen) =>
+      enqueue(async () => {
+        const newest = newestOf(await tokens.all(), email);
+        if (newest && !tokensThen.some(({ token }) => token === newest.token)) return;
+        await store.write((repository) => disable(repository, email));
+      }),
     forgetPassword: (email, { hash }, signInId) =>
       write(async (repository) => {
         const known = await knownAccount(repository, email);
         if (known?.password.hash === hash) await putKnownAccount(repository, email, null);
         const session = await sessionOf(repository, email);
-        if (session && session.signInId === signInId) await endSession(repository, 'wrong_password');
+        if (session && session.signInId === signInId) {
+          await revokeSession(repository, dependencies, session, 'wrong_password');
+        }
       }),
     noteToken: (token, news) => enqueue(() => noteToken(token, news)),
     noteNoToken: (signInId) =>
@@ -165,6 +178,7 @@ export function createAccounts(dependencies: Dependencies, settings: Settings): 
         const session = await values.get('session');
         if (session?.signInId === signInId) await values.set('session', { ...session, tokenRefused: true });
       }),
+    noteEnded: (token) => enqueue(() => tokens.change((kept) => withEnded(kept, token))),
     dropToken: (token) => enqueue(() => tokens.change((kept) => kept.filter((each) => each.token !== token))),
   };
 }

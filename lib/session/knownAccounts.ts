@@ -1,4 +1,4 @@
-import { hasExpired, type KnownAccount } from '@/lib/domain/accounts/session';
+import type { CheckedAccount, KnownAccount } from '@/lib/domain/accounts/session';
 import { tidyEmail } from '@/lib/domain/wire/accounts';
 import type { Repository } from '@/lib/storage/repository';
 
@@ -14,13 +14,9 @@ export async function knownAccount(repository: Repository, email: string): Promi
   return (await knownAccounts(repository)).find(({ account }) => isSameEmail(email, account.email));
 }
 
-/** The e-mails of those who can sign in with no connection. */
-export async function offlineEmails(repository: Repository, now: number): Promise<string[]> {
-  const accounts = (await knownAccounts(repository)).map(({ account }) => account);
-  return accounts
-    .filter((account) => !hasExpired(account, now))
-    .map(({ email }) => email)
-    .sort();
+/** Those who can sign in with no connection. */
+export async function offlineAccounts(repository: Repository): Promise<CheckedAccount[]> {
+  return (await knownAccounts(repository)).map(({ account }) => account);
 }
 
 /** With null, forgets the account. */
@@ -45,5 +41,7 @@ export async function moveWork({ patients, unsaved, values }: Repository, from: 
     await unsaved.put({ ...form, userId: to });
     await unsaved.remove(form.localId, from);
   }
+  const handovers = await values.get('handovers');
+  await values.set('handovers', handovers?.map((each) => (each.from === from ? { ...each, from: to } : each)) ?? null);
   await values.set(`recents:${to}`, (await values.get(`recents:${to}`)) ?? (await values.get(`recents:${from}`)));
 }

@@ -4,9 +4,11 @@ import type { Failure } from '@/lib/domain/queue/uploadState';
 import type { Signal } from '@/utils/signal';
 
 import { createAccounts } from './accounts';
-import { offlineEmails } from './knownAccounts';
+import { createHandovers, type Handovers } from './handovers';
+import { offlineAccounts } from './knownAccounts';
+import { createLock, type Lock } from './lock';
 import type { Settings } from './settings';
-import { createSignIns, type SignInFailure } from './signIn';
+import { createSignIns, type SignIns } from './signIn';
 import { createTokenChecks, type TokenChecks } from './tokenChecks';
 import { newestOf } from './tokens';
 
@@ -15,7 +17,7 @@ export interface Credentials {
   signInId: string;
 }
 
-export interface Sessions extends TokenChecks {
+export interface Sessions extends TokenChecks, Lock, Handovers, Pick<SignIns, 'signIn'> {
   current(): Promise<StaffSession | null>;
   /** Why nobody is signed in, if that wasn't the user's choice. */
   signOutReason(): Promise<SignOutReason | null>;
@@ -23,8 +25,6 @@ export interface Sessions extends TokenChecks {
   emailOf(userId: string): Promise<string | null>;
   /** The e-mails of those who can sign in with no connection. */
   offlineEmails(): Promise<string[]>;
-  /** Replaces whoever is signed in, unless it is abandoned first. Resolves to the failure, or null on success. */
-  signIn(email: string, password: string, abandoned?: AbortSignal): Promise<SignInFailure | null>;
   /** Resolves to the number of records that stand in the way; with 0, the user is signed out. */
   signOut(): Promise<number>;
   /** What to call the server with, or why not. */
@@ -43,16 +43,18 @@ export function createSessions(dependencies: Dependencies, settings: Settings): 
 
   return {
     ...tokenChecks,
+    ...createLock(dependencies),
+    ...createHandovers(dependencies),
     signedIn: accounts.signedIn,
     signIn: signIns.signIn,
     current: () => store.read(({ values }) => values.get('session')),
     signOutReason: () => store.read(({ values }) => values.get('signOutReason')),
     emailOf: (userId) => store.read(async ({ values }) => (await values.get('staffEmails'))?.[userId] ?? null),
-    offlineEmails: () => store.read((repository) => offlineEmails(repository, now())),
+    offlineEmails: async () => (await store.read(offlineAccounts)).map(({ email }) => email).sort(),
 
     async signOut() {
-      const queued = await accounts.signOut();
-      if (queued > 0) return queued;
+      const notUploaded = await accounts.signOut();
+      if (notUploaded > 0) return notUploaded;
       signIns.dropPassword();
       void tokenChecks.checkTokens();
       return 0;

@@ -3,8 +3,10 @@ import type { Dependencies } from '@/lib/dependencies';
 export interface KeptToken {
   email: string;
   token: string;
-  /** Kept only until the server has been told to end it. */
+  /** The server is to end it, so it is not used. */
   ending: boolean;
+  /** The server has ended it. A restore would bring it back, so it is ended again at each check. */
+  ended?: true;
 }
 
 export interface Tokens {
@@ -25,7 +27,11 @@ export function withAllEnding(tokens: KeptToken[], email: string): KeptToken[] {
 
 export function withNewestInUse(tokens: KeptToken[], email: string): KeptToken[] {
   const newest = newestOf(tokens, email);
-  return tokens.map((kept) => (kept === newest ? { ...kept, ending: false } : kept));
+  return tokens.map((kept) => (kept === newest && !kept.ended ? { ...kept, ending: false } : kept));
+}
+
+export function withEnded(tokens: KeptToken[], token: string): KeptToken[] {
+  return tokens.map((kept) => (kept.token === token ? { ...kept, ending: true, ended: true } : kept));
 }
 
 /** They share one keystore entry, which a reinstall can clear without knowing who used the phone. */

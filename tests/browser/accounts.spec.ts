@@ -1,4 +1,5 @@
 import { sitePicker } from '@/constants/strings/sites';
+import { DAY } from '@/lib/domain/time/moments';
 import { setRole } from '@/server/accounts/users';
 
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
@@ -6,6 +7,11 @@ import { patient, type App } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const LOGIN_ROUTE = '**/auth/login';
+const SLOW = { tag: '@slow' };
+
+async function passDays(app: App, days: number) {
+  await app.context.clock.setSystemTime((await app.page.evaluate(() => Date.now())) + days * DAY);
+}
 
 async function askToSignOut(app: App) {
   await app.tab('Settings').click();
@@ -51,7 +57,7 @@ test('offline, both buttons are disabled with "Needs internet"', async ({ app })
   await expect(app.text('Needs internet')).toHaveCount(2);
 });
 
-test('on Wi-Fi with no internet, Sign out asks first, and signing back in works', async ({ app, server }) => {
+test('on Wi-Fi with no internet, Sign out asks first, and signing back in works', SLOW, async ({ app, server }) => {
   await app.start();
   await app.begin({ 'Given name': 'Baraka' });
   await app.tap('Save draft');
@@ -70,7 +76,7 @@ test('on Wi-Fi with no internet, Sign out asks first, and signing back in works'
   await expect.poll(server.exportPatients).toHaveLength(1);
 });
 
-test('a colleague takes the phone with no signal, and her patients are hers', async ({ app, server }) => {
+test('a colleague takes the phone with no signal, and her patients are hers', SLOW, async ({ app, server }) => {
   await shareTheDevice(app);
   await app.goOffline();
   await app.register(patient('Amina'));
@@ -93,7 +99,7 @@ test('a colleague takes the phone with no signal, and her patients are hers', as
   expect(hers.createdBy).toBe(hers.uploadedBy);
 });
 
-test('five wrong passwords offline bring a wait that a reload doesn’t end', async ({ app }) => {
+test('five wrong passwords offline bring a wait that a reload doesn’t end', SLOW, async ({ app }) => {
   await shareTheDevice(app);
   await app.cutApi();
   await app.switchUser(SECOND_REGISTRAR);
@@ -102,14 +108,17 @@ test('five wrong passwords offline bring a wait that a reload doesn’t end', as
   await app.answer('Sign out');
   for (let count = 0; count < 5; count += 1) {
     await app.signIn(REGISTRAR, 'guess');
+    await app.settled();
     await expect(app.text('Wrong credentials')).toBeVisible();
   }
+  // The wait goes by uptime, which stands still from here on, however busy the machine is.
+  await app.page.addInitScript(() => void (performance.now = () => 0));
   await app.page.reload();
   await app.signIn();
   await expect(app.text(/Too many tries\. Wait \d+ seconds/)).toBeVisible();
 });
 
-test('a slow sign-in shows progress, and Back abandons it', async ({ app }) => {
+test('a slow sign-in shows progress, and Back abandons it', SLOW, async ({ app }) => {
   await app.start();
   const arrived = new Promise<any>((resolve) => app.context.route(LOGIN_ROUTE, resolve));
   await app.switchUser(SECOND_REGISTRAR);
@@ -142,7 +151,7 @@ test('disabling takes an open form to Sign-in, and its typing is kept', async ({
   await expect(app.field('Family name')).toHaveValue('Example');
 });
 
-test('a changed role reaches the list, and leaves an open form alone', async ({ app, server }) => {
+test('a changed role reaches the list, and leaves an open form alone', SLOW, async ({ app, server }) => {
   await app.start(SECOND_REGISTRAR);
   await app.register(patient('Amina'));
   await app.switchUser(REGISTRAR);
@@ -155,7 +164,7 @@ test('a changed role reaches the list, and leaves an open form alone', async ({ 
   for (const name of ['Amina', 'Baraka']) await expect(app.row(name)).toBeVisible();
 });
 
-test('Sign out says that a deletion waits', async ({ app }) => {
+test('Sign out says that a deletion waits', SLOW, async ({ app }) => {
   await app.start();
   await app.context.route('**/patients/*', (route) => route.abort());
   await app.register(patient('Amina'));
@@ -171,7 +180,7 @@ test('Sign out says that a deletion waits', async ({ app }) => {
   await expect(app.dialog()).not.toContainText('still to be sent');
 });
 
-test('with every site closed, the list, Sync and Sign out can be reached', async ({ app, server }) => {
+test('with every site closed, the list, Sync and Sign out can be reached', SLOW, async ({ app, server }) => {
   const sites = await server.db.selectFrom('masterEntries').selectAll().where('list', '=', 'site').execute();
   await server.importMaster(
     ['list,code,label,active', ...sites.map(({ code }) => `site,${code},Closed,no`)].join('\n'),
@@ -187,7 +196,7 @@ test('with every site closed, the list, Sync and Sign out can be reached', async
   await expect(app.field('E-mail')).toBeVisible();
 });
 
-test('settings outlive a reload, and Wi-Fi-only holds records back until "Upload now"', async ({ app }) => {
+test('settings outlive a reload, and Wi-Fi-only holds records back until "Upload now"', SLOW, async ({ app }) => {
   await app.start();
   await app.tab('Settings').click();
   await app.radio('On Wi-Fi only').click();
@@ -205,7 +214,7 @@ test('settings outlive a reload, and Wi-Fi-only holds records back until "Upload
   await expect(app.field('E-mail')).toBeVisible();
 });
 
-test('after a 401 a colleague signs in and sends the queue, without seeing it', async ({ app, server }) => {
+test('after a 401 a colleague signs in and sends the queue, without seeing it', SLOW, async ({ app, server }) => {
   await app.start();
   await server.revokeTokens();
   await app.registerAndSend(patient('Amina'));
@@ -221,13 +230,77 @@ test('after a 401 a colleague signs in and sends the queue, without seeing it', 
   await expect(app.row('Amina')).toContainText('Uploaded');
 });
 
-test('on day 31 launch asks for a sign-in, and work can go on offline', async ({ app }) => {
+test('found six months later, the phone asks for the password, and takes it with no signal', async ({ app }) => {
   await app.start();
   await app.cutApi();
-  await app.context.clock.setSystemTime(Date.now() + 31 * 86_400_000);
-  await app.page.reload();
-  await app.tap('Continue offline');
   await app.register(patient('Amina'));
-  await expect(app.row('Amina')).toContainText('Pending');
+  await passDays(app, 180);
+  await app.page.reload();
+  await expect(app.field('E-mail')).toHaveValue(REGISTRAR);
+  await expect(app.button('Continue offline')).toHaveCount(0);
+  await app.signIn(REGISTRAR, 'a new password');
+  await expect(app.text('Wrong credentials')).toBeVisible();
+  await expect(app.text('It needs internet once')).toBeVisible();
+  await expect(app.page.getByText('Amina')).toHaveCount(0);
+
+  await app.signIn();
+  await expect(app.row('Amina')).toBeVisible();
   await expect(app.banner()).toContainText('Sign in to upload');
+});
+
+test('an app left running asks for the password, but not over an open form', async ({ app }) => {
+  await app.start();
+  await app.cutApi();
+  await app.begin({ 'Given name': 'Amina' });
+  await passDays(app, 31);
+  await app.leaveAndReturn();
+  await app.settled();
+  await app.fill(patient('Amina'));
+  await app.tap('Submit');
+  await app.signIn();
+  await expect(app.row('Amina')).toBeVisible();
+
+  await passDays(app, 2);
+  await app.leaveAndReturn();
+  await expect(app.field('E-mail')).toHaveValue(REGISTRAR);
+  await expect(app.page.getByText('Amina')).toHaveCount(0);
+});
+
+test('the button by "Your sign-in ends in 2 days" leads to her own sign-in', async ({ app }) => {
+  await app.start();
+  await app.goOffline();
+  await passDays(app, 28.5);
+  await app.leaveAndReturn();
+  await expect(app.banner()).toContainText('ends in 2 days');
+  await app.tap('Sign in');
+  await expect(app.field('E-mail')).toHaveValue(REGISTRAR);
+  await expect(app.text('Switch user')).toHaveCount(0);
+});
+
+test('drafts are named on Switch user, handed over only if chosen, and can be taken back', async ({ app }) => {
+  await shareTheDevice(app);
+  await app.goOffline();
+  for (const name of ['Amina', 'Baraka']) {
+    await app.begin({ 'Given name': name });
+    await app.tap('Save draft');
+    await expect(app.row(name)).toBeVisible();
+  }
+  await app.tab('Settings').click();
+  await app.tap('Switch user');
+  await expect(app.text('Baraka, Amina')).toBeVisible();
+  const handOver = app.page.getByRole('checkbox', { name: 'Hand over drafts' });
+  await expect(handOver).not.toBeChecked();
+  await handOver.click();
+  await app.signIn(SECOND_REGISTRAR);
+  await app.row('Amina').click();
+  await expect(app.text('Handed over')).toBeVisible();
+  await expect(app.text(REGISTRAR).last()).toBeVisible();
+  await app.tap('Back');
+
+  await app.switchUser(REGISTRAR);
+  await expect(app.text('No patients registered yet')).toBeVisible();
+  await app.tab('Settings').click();
+  await app.tap('Take back drafts');
+  await app.tab('Patients').click();
+  await expect(app.rows()).toHaveCount(2);
 });

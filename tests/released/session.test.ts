@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
+import { DAY } from '@/lib/domain/time/moments';
+
 import { scratchFolder } from '../server/harness';
 import { PASSWORD, REGISTRAR } from '../support/accounts';
 import { Device } from '../support/device';
@@ -22,7 +24,11 @@ async function upgradedWith(storedSession: string) {
   const server = await frozenServer('SQLite');
   const { sessions } = await device.launch(apiOver((request) => request.deliver(), server));
   const headers = { authorization: `Bearer ${keystore.token}` };
-  return { sessions, oldTokenGets: async () => (await server.app.inject({ url: '/master', headers })).statusCode };
+  return {
+    device,
+    sessions,
+    oldTokenGets: async () => (await server.app.inject({ url: '/master', headers })).statusCode,
+  };
 }
 
 const upgraded = (refusal) => upgradedWith(JSON.stringify({ ...session, refusal }));
@@ -36,6 +42,20 @@ test('a released session goes on with its token, which a later sign-in replaces 
   await sessions.signIn(REGISTRAR, PASSWORD);
   await sessions.checkTokens();
   expect([await sessions.offlineEmails(), await oldTokenGets()]).toEqual([[REGISTRAR], 401]);
+});
+
+test('after 30 days it may go on offline, a day at a time, until the phone has seen its password', async () => {
+  const { device, sessions } = await upgraded(null);
+  expect(await sessions.lockState()).toBe('open');
+  for (const days of [31, 2]) {
+    device.time += days * DAY;
+    expect(await sessions.lockState()).toBe('may_continue_offline');
+    await sessions.continueOffline();
+    expect(await sessions.lockState()).toBe('open');
+  }
+  await sessions.signIn(REGISTRAR, PASSWORD);
+  device.time += 31 * DAY;
+  expect(await sessions.lockState()).toBe('needs_password');
 });
 
 test('one that was stuck on "Sign in to upload" has its token tried again', async () => {

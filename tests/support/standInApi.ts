@@ -76,6 +76,7 @@ export function createStandInApi(accounts: StandInAccount[], master: MasterReply
     // Like any backend with only the spec's calls.
     account: () => respond(() => failedReply('not_found', 404)),
     logout: () => respond(() => failedReply('not_found', 404)),
+    disabledAccounts: () => respond(() => failedReply('not_found', 404)),
 
     health: () => respond(() => answer({ ok: true, lastReceipt: 0 })),
 

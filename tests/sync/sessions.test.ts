@@ -93,14 +93,14 @@ describe('signing out', () => {
     await pass;
   });
 
-  test('with 2 drafts and 5 uploaded removes the token, and all 7 remain', async () => {
+  test('with 2 drafts and 5 uploaded ends the token, and all 7 remain', async () => {
     const clinic = await openClinic();
     await clinic.registerMany(5);
     await clinic.sync();
     for (const givenName of ['One', 'Two']) await clinic.register({ givenName }, 'draft');
     expect(await clinic.app.sessions.signOut()).toBe(0);
     await clinic.app.sessions.checkTokens();
-    expect([await clinic.app.sessions.current(), clinic.device.secrets.size]).toEqual([null, 0]);
+    expect([await clinic.app.sessions.current(), await clinic.app.sessions.credentials()]).toEqual([null, 'sign_in']);
     await clinic.signIn(REGISTRAR);
     expect(await rows(clinic)).toHaveLength(7);
   });

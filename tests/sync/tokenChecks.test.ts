@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { DAY, MINUTE } from '@/lib/domain/time/moments';
@@ -10,16 +8,22 @@ import { BATCH, openClinic } from '../support/clinic';
 import { formText } from '../support/device';
 import { fakeTimers } from '../support/fakeTimers';
 import { json, webPage } from '../support/link';
+import { nextTestId } from '../support/random';
 import { CHEAP_PASSWORD_COST, exportText } from '../support/server';
-import { ACCOUNT, cutOff, LOGOUT, reconnect, sharedDevice, whoIsIn } from '../support/sharedDevice';
+import {
+  ACCOUNT,
+  changePassword,
+  cutOff,
+  DISABLED,
+  LOGOUT,
+  reconnect,
+  sharedDevice,
+  tokenOf,
+  whoIsIn,
+  works,
+} from '../support/sharedDevice';
 
-const tokenOf = async (clinic) => (await clinic.app.sessions.credentials()).token;
 const rows = (clinic) => clinic.app.records.page(clinic.viewer, { search: '', status: null });
-
-async function works(clinic, token) {
-  const reply = await clinic.server.app.inject({ url: '/master', headers: { authorization: `Bearer ${token}` } });
-  return reply.statusCode === 200;
-}
 
 describe('signing out ends the token on the server', () => {
   test('at once, along with the user’s earlier ones, and no colleague’s', async () => {
@@ -46,7 +50,7 @@ describe('signing out ends the token on the server', () => {
     await clinic.app.sessions.checkTokens();
     expect(await works(clinic, token)).toBe(true);
     await reconnect(clinic);
-    expect([await works(clinic, token), clinic.device.secrets.size]).toEqual([false, 0]);
+    expect(await works(clinic, token)).toBe(false);
   });
 
   test('and a backend without the call is asked once', async () => {
@@ -132,6 +136,63 @@ describe('a disabled account', () => {
     expect([await whoIsIn(clinic), await clinic.app.sessions.offlineEmails()]).toEqual([REGISTRAR, [REGISTRAR]]);
   });
 
+  test('is learned of after a sign-out with signal, a sign-in without, and a restart', async () => {
+    const clinic = await openClinic();
+    await clinic.app.sessions.signOut();
+    await clinic.app.sessions.checkTokens();
+    cutOff(clinic);
+    await clinic.signIn(REGISTRAR);
+    await clinic.relaunch();
+    await clinic.server.setUserEnabled(REGISTRAR, false);
+    await reconnect(clinic);
+    expect([await whoIsIn(clinic), await clinic.app.sessions.signOutReason()]).toEqual([null, 'account_disabled']);
+  });
+
+  test.each([
+    ['she has signed out', () => undefined],
+    ['the phone has no token at all', (clinic) => clinic.device.secrets.clear()],
+    ['she was last here 6 months ago', (clinic) => void (clinic.device.time += 180 * DAY)],
+    ['her password has changed', (clinic) => changePassword(clinic, REGISTRAR, 'another password')],
+  ])('is forgotten with nobody signed in, though %s, and an enabled one is not', async (_how, meanwhile) => {
+    const clinic = await sharedDevice();
+    const { sessions } = clinic.app;
+    await clinic.uploadNow();
+    await sessions.signOut();
+    await sessions.checkTokens();
+    await meanwhile(clinic);
+    await sessions.checkTokens();
+    expect(await sessions.offlineEmails()).toEqual([SECOND_REGISTRAR, REGISTRAR]);
+    await clinic.server.setUserEnabled(REGISTRAR, false);
+    await sessions.checkTokens();
+    expect(await sessions.offlineEmails()).toEqual([SECOND_REGISTRAR]);
+  });
+
+  test('is learned of by the background task, whose deadline ends a check that hangs', async () => {
+    const clinic = await openClinic();
+    await clinic.server.setUserEnabled(REGISTRAR, false);
+    const deadline = new AbortController();
+    const stalled = clinic.stall(ACCOUNT);
+    const check = clinic.app.sessions.checkTokensBefore(deadline.signal);
+    await stalled;
+    deadline.abort();
+    await check;
+    expect(await whoIsIn(clinic)).toBe(REGISTRAR);
+    await clinic.app.sessions.checkTokensBefore(new AbortController().signal);
+    expect(await whoIsIn(clinic)).toBeNull();
+  });
+
+  test('isn’t believed of an answer that a new sign-in has overtaken', async () => {
+    const clinic = await openClinic();
+    clinic.device.secrets.clear();
+    const stalled = clinic.stall(DISABLED);
+    const check = clinic.app.sessions.checkTokens();
+    const release = await stalled;
+    await clinic.signIn(REGISTRAR);
+    release(async () => json(200, { userIds: [clinic.viewer.userId] }));
+    await check;
+    expect(await whoIsIn(clinic)).toBe(REGISTRAR);
+  });
+
   test('isn’t believed of a proxy’s 403, or of one for a token that has been replaced', async () => {
     const clinic = await openClinic();
     clinic.faults.set(ACCOUNT, async () => webPage(403));
@@ -194,8 +255,8 @@ test('an account that comes back under a new ID has its records, drafts, typing 
   await editor.close();
 
   const { db } = clinic.server;
-  await clinic.server.revokeTokens();
-  const id = randomUUID();
+  await db.deleteFrom('tokens').execute();
+  const id = nextTestId();
   await db.updateTable('users').set({ id }).where('email', '=', REGISTRAR).execute();
   await clinic.signIn(REGISTRAR);
 

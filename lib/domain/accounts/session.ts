@@ -2,7 +2,7 @@ import { DAY, MINUTE, SECOND, type Timestamp } from '../time/moments';
 import type { Account } from '../wire/accounts';
 
 /** What the server said when it last accepted someone's password on this phone. */
-interface CheckedAccount extends Account {
+export interface CheckedAccount extends Account {
   tokenExpiresAt: Timestamp;
   lastOnlineAuthAt: Timestamp;
 }
@@ -26,6 +26,14 @@ export interface KnownAccount {
   password: PasswordHash;
   /** Since the last right one. */
   wrongTries: number;
+}
+
+/** One draft that its owner gave to the next user. */
+export interface Handover {
+  localId: string;
+  from: string;
+  /** The receiver's sign-in. */
+  signInId: string;
 }
 
 /** Why the phone signed someone out. */

@@ -1,7 +1,13 @@
-import type { KnownAccount, SignOutReason, StaffSession } from '@/lib/domain/accounts/session';
+import type { OpenTerm } from '@/lib/domain/accounts/lock';
+import type { Handover, KnownAccount, SignOutReason, StaffSession } from '@/lib/domain/accounts/session';
 
 export interface AccountValues {
   session: StaffSession;
+  openTerm: OpenTerm;
+  /** The `signInId` of a session from before the phone kept password hashes. */
+  signInWithoutHash: string;
+  /** Oldest first. */
+  handovers: Handover[];
   /** Kept until the next sign-in. */
   signOutReason: SignOutReason;
   deviceId: string;
