@@ -10,25 +10,19 @@ import { formatAge, formatDate } from '@/constants/strings/dates';
 import { form } from '@/constants/strings/form';
 import { colors, space, stroke } from '@/constants/tokens';
 import { useToday } from '@/hooks/useToday';
+import { spreadDate } from '@/lib/domain/form/dateTyping';
 import { takesMonths } from '@/lib/domain/form/fieldRules';
 import { BIRTH_FIELDS, type FormField } from '@/lib/domain/form/formText';
 import { ageAtMeasurement } from '@/lib/domain/people/age';
-import { withAsciiDigits } from '@/lib/domain/text/tidy';
 
 import { useFormValue, useFormWiring } from './FormContext';
 import { FormLine } from './FormLine';
 import { TypedField } from './TypedField';
 
-/** The highest first digit that a second digit can follow. */
-const MAY_GO_ON = { birthDay: 3, birthMonth: 1 };
+const BOXES = [...BIRTH_FIELDS, 'estimatedAgeYears'] as const;
 
 /** The inputs' shares of a line at the usual size of text. */
 const WIDTHS = { birthDay: 48, birthMonth: 52, birthYear: 64, estimatedAgeYears: 100 };
-
-function isComplete(part: keyof typeof MAY_GO_ON, text: string): boolean {
-  const digits = withAsciiDigits(text);
-  return /^\d\d$/.test(digits) || (/^\d$/.test(digits) && Number(digits) > MAY_GO_ON[part]);
-}
 
 /** The month in words shows at once if day and month were swapped. */
 function Echo(): ReactNode {
@@ -72,11 +66,15 @@ export function AgeFields(): ReactNode {
   );
   const movedOnFrom = useRef<FormField | null>(null);
 
-  function moveOnIfComplete(name: FormField, text: string, before: string): void {
-    const complete =
-      (name === 'birthDay' || name === 'birthMonth') && text.length >= before.length && isComplete(name, text);
-    movedOnFrom.current = complete ? name : null;
-    if (complete) focusAfter(name);
+  function spreadAndMoveOn(name: (typeof BOXES)[number], typed: string, before: string): void {
+    movedOnFrom.current = null;
+    if (name === 'estimatedAgeYears') return;
+    const { text, finished } = spreadDate(name, typed);
+    if (text[name] !== typed) editor.type(text);
+    // Someone who is deleting has not finished with the box.
+    if (!finished || (text[name] === typed && typed.length < before.length)) return;
+    movedOnFrom.current = finished;
+    focusAfter(finished);
   }
 
   // Someone who presses Next out of habit, after the field has moved on by itself, means the same one move.
@@ -86,16 +84,15 @@ export function AgeFields(): ReactNode {
     if (!alreadyMoved) focusAfter(name);
   }
 
-  const names = [...BIRTH_FIELDS, 'estimatedAgeYears'] as const;
   return (
     <>
-      <FormLine places={names} after={<OfferOfEstimate />}>
+      <FormLine places={BOXES} after={<OfferOfEstimate />}>
         <Row wrap role="group" aria-label={form.dateOfBirth} style={styles.line}>
-          {names.map((name) => (
+          {BOXES.map((name) => (
             <View key={name} style={{ flexGrow: WIDTHS[name], flexBasis: WIDTHS[name] * fontScale }}>
               <TypedField
                 name={name}
-                onTyped={(text, before) => moveOnIfComplete(name, text, before)}
+                onTyped={(text, before) => spreadAndMoveOn(name, text, before)}
                 onNextKey={() => next(name)}
               />
             </View>

@@ -11,10 +11,19 @@ export function placeLabel(place: ProblemPlace): string {
   return place === 'vitals' ? stepNames.vitals : place === 'siteId' ? form.site : fieldLabels[place];
 }
 
+const NOT_A_WHOLE_NUMBER: Problem['code'][] = ['not_a_number', 'not_whole', 'too_precise'];
+
+/** Whoever types "0.5" or "7 months" needs to know where the smaller unit goes. */
+const WHOLE_UNITS: Partial<Record<ProblemPlace, string>> = {
+  estimatedAgeYears: 'Enter whole years. For months, enter 0 or 1 here, and a box for months appears',
+  estimatedAgeMonths: 'Enter whole months. For under 1 month, enter 0',
+};
+
 /** Says how to put it right. */
 export function problemMessage(place: ProblemPlace, problem: Problem): string {
   const label = placeLabel(place);
   const unit = place === 'vitals' || place === 'siteId' ? undefined : fieldUnits[place];
+  if (WHOLE_UNITS[place] && NOT_A_WHOLE_NUMBER.includes(problem.code)) return WHOLE_UNITS[place];
   switch (problem.code) {
     case 'required':
       return `${isCodedField(place) ? 'Choose' : 'Enter'} the ${inSentence(label)}`;
@@ -46,6 +55,8 @@ export function problemMessage(place: ProblemPlace, problem: Problem): string {
       return `The year must be Gregorian. By this phone it is now ${problem.thisYear}`;
     case 'year_only':
       return 'Without the day, use an estimated age';
+    case 'needs_month':
+      return 'For a young child, add the month. Or clear the year, and enter an estimated age with its months';
     case 'no_such_date':
       return 'That month has no such day. Check the day and month';
     case 'born_in_future':

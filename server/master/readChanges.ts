@@ -1,5 +1,5 @@
 import { LIMITS } from '@/lib/domain/limits';
-import { tidyLine, withAsciiDigits } from '@/lib/domain/text/tidy';
+import { tidyLine, tidyNumeral } from '@/lib/domain/text/tidy';
 
 import type { MasterList } from '../database/tables/master';
 import { InputError } from '../inputError';
@@ -43,7 +43,7 @@ function readCode(cell: string | undefined): string {
 
 /** "1.000" is a thousand in some countries and one in others, so it is refused; "1.0", "1,00" and "1E+00" are not. */
 function readSortOrder(cell: string): number {
-  const text = withAsciiDigits(tidyLine(cell));
+  const text = tidyNumeral(cell);
   const number = /^[+-]?(\d+([.,]0{1,2})?|\d([.,]\d+)?E[+-]?\d+)$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
   if (!Number.isInteger(number) || Math.abs(number) > HIGHEST_SORT_ORDER) {
     throw new InputError(`sortOrder ${quoted(cell)} must be a whole number of up to 9 digits, with no separators.`);

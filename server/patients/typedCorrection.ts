@@ -5,7 +5,7 @@ import { formTextOf, inputsOf, type FormText } from '@/lib/domain/form/formText'
 import type { Problem } from '@/lib/domain/form/problems';
 import { readForm, type ProblemPlace } from '@/lib/domain/form/readForm';
 import { LIMITS } from '@/lib/domain/limits';
-import { tidyLine, withAsciiDigits } from '@/lib/domain/text/tidy';
+import { tidyLine, tidyNumeral } from '@/lib/domain/text/tidy';
 import type { CalendarDate } from '@/lib/domain/time/calendar';
 
 import type { Database } from '../database/tables';
@@ -63,7 +63,7 @@ async function codeFor(db: Database, list: MasterList, typed: string, current: s
 
 /** The year must come first: 01/03/1988 is January in some countries and March in others. */
 function birthText(typed: string): Partial<FormText> {
-  const parts = /^(?:(\d{4})[-/. ](\d\d?)[-/. ](\d\d?))?$/.exec(withAsciiDigits(tidyLine(typed)));
+  const parts = /^(?:(\d{4})[-/. ](\d\d?)[-/. ](\d\d?))?$/.exec(tidyNumeral(typed));
   if (!parts) throw new InputError(`dateOfBirth ${quoted(typed)} must be year, month and day, like 1988-03-01.`);
   const [, birthYear = '', birthMonth = '', birthDay = ''] = parts;
   return { birthYear, birthMonth, birthDay };

@@ -88,6 +88,9 @@ describe('numbers', () => {
     ['pulseBpm', '७८', 78],
     ['pulseBpm', '৭৮', 78],
     ['pulseBpm', '072', 72],
+    ['pulseBpm', '६\u200C२', 62],
+    ['pulseBpm', '\u200D६\u200D२ \u200C', 62],
+    ['weightKg', '7\uFE0F0,\u20635', 70.5],
   ])('%s "%s" is %d', (name, typed, value) => {
     expect(read({ [name]: typed })).toMatchObject({ measured: { [name]: value }, problems: {} });
   });
@@ -161,6 +164,7 @@ describe('phones', () => {
     ['\u202A+256 700 000000\u202C', '+256700000000'],
     ['٠٧٠٠٠٠٠٠٠١', '0700000001'],
     ['1234567', '1234567'],
+    ['\u200C+977\u200D ९७१\u200C0000000', '+9779710000000'],
   ])('%s is kept as %s', (typed, phone) => {
     expect(read({ phone: typed })).toMatchObject({ details: { phone }, problems: {} });
   });
@@ -213,6 +217,11 @@ describe('birth', () => {
   });
 });
 
+test('a joiner in a date is dropped, and a box that holds nothing else is blank', () => {
+  expect(read(born('१\u200D४', '\u200C8', '19\u200C92')).details.dateOfBirth).toBe('1992-08-14');
+  expect(codes({ birthDay: '\u200C', phone: '\u200D', weightKg: '\u200C' })).toEqual({});
+});
+
 test('notes keep their line breaks and lose other control characters', () => {
   expect(read({ notes: 'One\r\nTwo\u0000\u0007 =SUM(A1) <b>' }).details.notes).toBe('One\nTwo =SUM(A1) <b>');
 });
@@ -239,10 +248,30 @@ test.each([
 test.each([
   [born('', '', '1982'), 45, null],
   [{ ...born('', '', '1982'), estimatedAgeYears: '40' }, 45, null],
+  [born('', '', '2024'), 3, null],
   [born('', '3', '1982'), 44, null],
   [born('', '11', '2026'), 0, 2],
 ])('%j offers the estimate that it gives', (text, years, months) => {
   expect(read(text).problems).toEqual({ birthYear: { code: 'year_only', years, months } });
+});
+
+test.each(['2027', '2026', '2025'])('the year %s alone offers no estimate, and asks for the month', (year) => {
+  expect(read(born('', '', year)).problems).toEqual({ birthYear: { code: 'needs_month' } });
+  expect(problemMessage('birthYear', { code: 'needs_month' })).toMatch(/add the month.*age with its months/);
+});
+
+test.each(['0.5', '1,5', '0.3333', '7 months', '7m', '6/12', '½', '3 weeks'])(
+  'an estimated age of "%s" says how to enter months',
+  (estimatedAgeYears) => {
+    const { details, problems } = read({ estimatedAgeYears });
+    expect(details.estimatedAgeYears).toBeNull();
+    expect(problemMessage('estimatedAgeYears', problems.estimatedAgeYears)).toContain('For months, enter 0 or 1');
+  },
+);
+
+test.each(['0.5', '3 weeks'])('"%s" as the months says what to enter for less than one', (estimatedAgeMonths) => {
+  const { problems } = read({ estimatedAgeYears: '0', estimatedAgeMonths });
+  expect(problemMessage('estimatedAgeMonths', problems.estimatedAgeMonths)).toContain('under 1 month, enter 0');
 });
 
 test.each([born('5', '4', '2055'), born('', '', '2055'), born('5', '4', '2540'), born('5', '4', '1403')])(

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { tidyLine } from '../text/tidy';
+import { tidyNumeral } from '../text/tidy';
 import {
   dateParts,
   isRealDate,
@@ -38,7 +38,11 @@ function yearProblem(year: number, thisYear: number): Problem | undefined {
 
 /** Asking for the day would invite an invented one. */
 function offerOfEstimate(year: number, month: number | null, today: DateParts): Problem {
-  if (month === null) return { code: 'year_only', years: today.year - year, months: null };
+  if (month === null) {
+    const years = today.year - year;
+    // The birthday may be still to come. For a baby, a year more or less changes what is normal.
+    return takesMonths(years - 1) ? { code: 'needs_month' } : { code: 'year_only', years, months: null };
+  }
   const months = 12 * (today.year - year) + today.month - month;
   if (months < 0) return { code: 'born_in_future' };
   const years = Math.floor(months / 12);
@@ -52,7 +56,7 @@ function dateProblems(date: CalendarDate, today: CalendarDate): Problems<BirthFi
 }
 
 export function readBirthDate(text: Pick<FormText, BirthField>, today: CalendarDate): BirthDateReading {
-  if (BIRTH_FIELDS.every((field) => tidyLine(text[field]) === '')) return { begun: false, date: null, problems: {} };
+  if (BIRTH_FIELDS.every((field) => tidyNumeral(text[field]) === '')) return { begun: false, date: null, problems: {} };
   const day = readPart(text.birthDay, (value) => rangeProblem(value, { min: 1, max: 31, whole: true }));
   const month = readPart(text.birthMonth, (value) => rangeProblem(value, { min: 1, max: 12, whole: true }));
   const year = readPart(text.birthYear, (value) => yearProblem(value, dateParts(today).year));

@@ -1,7 +1,7 @@
 import type { NumberRange } from '@/data/fields';
 
 import { LIMITS } from '../limits';
-import { tidyLine, withAsciiDigits } from '../text/tidy';
+import { tidyNumeral } from '../text/tidy';
 import type { Problem } from './problems';
 
 /** `value` is null when the text is blank or has a problem. */
@@ -15,7 +15,7 @@ const DECIMAL_POINTS = /[,\u066B\u060C\uFF0E\uFF0C]/g;
 const DECIMAL = /^(?=\.?\d)\d*(?:\.(\d*))?$/;
 
 export function parseNumber(typed: string): Parsed<number> {
-  const text = withAsciiDigits(tidyLine(typed)).replace(DECIMAL_POINTS, '.');
+  const text = tidyNumeral(typed).replace(DECIMAL_POINTS, '.');
   if (text === '') return { value: null };
   const match = DECIMAL.exec(text);
   if (!match || !Number.isFinite(Number(text))) return { value: null, problem: { code: 'not_a_number' } };

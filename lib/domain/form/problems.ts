@@ -16,6 +16,8 @@ export type Problem =
   | { code: 'not_gregorian'; thisYear: number }
   /** A year was typed with no day. This is the estimate that it gives. */
   | { code: 'year_only'; years: number; months: number | null }
+  /** A year alone says too little of a young child's age. */
+  | { code: 'needs_month' }
   | { code: 'no_such_date' }
   | { code: 'born_in_future' }
   | { code: 'born_too_long_ago' }

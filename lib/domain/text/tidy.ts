@@ -5,6 +5,9 @@ const OTHER_DIGITS = /(?![0-9])\p{Nd}/gu;
 // keyboards and copied text bring along. Joiners are not here: they spell words.
 const UNPRINTABLE = /(?!\n)[\p{Cc}\p{Cs}\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
 
+// Direction and spacing marks, and what only shapes letters: joiners and variation selectors.
+const INVISIBLE = /\p{Cf}|\u034F|[\uFE00-\uFE0F]/gu;
+
 /** Unicode lays every script's digits out in runs of ten that start at zero. */
 function digitValue(digit: string): string {
   const codePoint = digit.codePointAt(0) ?? 0;
@@ -23,6 +26,15 @@ export function tidyParagraphs(text: string): string {
 
 export function tidyLine(text: string): string {
   return tidyParagraphs(text).replace(/\s+/g, ' ');
+}
+
+export function withoutInvisibles(text: string): string {
+  return text.replace(INVISIBLE, '');
+}
+
+/** For a number, a date or a phone number, where a joiner spells nothing and staff can't see it to remove it. */
+export function tidyNumeral(text: string): string {
+  return withAsciiDigits(tidyLine(withoutInvisibles(text)));
 }
 
 /** A character that no database or spreadsheet should be handed. */
