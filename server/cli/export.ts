@@ -85,8 +85,8 @@ export function addExportCommand(patients: Command): void {
     .description('write out the records, in the order that the server stored them')
     .option('--output <file>', 'write this file, whole and for you alone, and not to standard output')
     .addOption(format.choices(EXPORT_FORMATS))
-    .option('--from <day>', 'only records registered on or after this local day', parseDay)
-    .option('--to <day>', 'only records registered on or before this local day', parseDay)
+    .option('--from <day>', 'only visits whose vitals were taken on or after this local day', parseDay)
+    .option('--to <day>', 'only visits whose vitals were taken on or before this local day', parseDay)
     .option(
       '--time-zone <zone>',
       "where the local day is, like Africa/Kampala; by default this machine's",

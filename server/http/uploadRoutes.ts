@@ -7,6 +7,7 @@ import {
   authorsSchema,
   receiptRequestSchema,
   withdrawnIdsSchema,
+  withdrawnLinksSchema,
   type AuthorsReply,
   type BatchReply,
   type ReceiptRequest,
@@ -26,11 +27,12 @@ const receipt = receiptRequestSchema.optional();
 
 const batchSchema = z.union([
   z.object({ receipt, patients }),
+  // Version 0.2.0 of the app sends added fields in this form.
   z
     .object({ receipt, extended: z.object({ patients, fields: z.array(z.enum(ADDED_FIELDS)) }) })
     .transform(({ extended, ...rest }) => ({ ...rest, patients: extended.patients })),
 ]);
-const withdrawalSchema = z.object({ receipt, localIds: withdrawnIdsSchema });
+const withdrawalSchema = z.object({ receipt, localIds: withdrawnIdsSchema, links: withdrawnLinksSchema });
 
 export function addUploadRoutes(scope: FastifyInstance, db: Database, storage: StorageProbe): void {
   /** A full disk is no fault of the records. A phone that asks for a receipt is declined, which costs it no attempt. */
@@ -54,7 +56,7 @@ export function addUploadRoutes(scope: FastifyInstance, db: Database, storage: S
 
   scope.post('/patients/withdraw', async (request): Promise<WithdrawalReply> => {
     const body = parseOrRefuse(withdrawalSchema, request.body, `{localIds} with at most ${LIMITS.batchSize} UUIDs`);
-    const stored = await withdraw(db, body.localIds, request.userId, body.receipt);
+    const stored = await withdraw(db, body.localIds, request.userId, body);
     return stored ? { localIds: body.localIds, receipt: body.receipt?.number } : { localIds: [], declined: true };
   });
 

@@ -17,13 +17,22 @@ export function absentRecord(typed: string): RecordIds {
   return { localId: storedId(localId.data), serverId: randomUUID(), personId: null };
 }
 
-/** Leaves each record's IDs and a withdrawal. It can be repeated, to finish the work on the files. */
+/** Leaves each record's IDs, its link among them, and a withdrawal. It can be repeated, to finish the work on the files. */
 export async function erasePatients(db: Database, records: RecordIds[]): Promise<void> {
   const localIds = records.map(({ localId }) => localId);
   await inWriteTurn(db, 'patients', async (trx, withdrawnAt) => {
+    // A device may have sent another link while the office was being asked.
+    const stored = await trx
+      .selectFrom('patients')
+      .select(['localId', 'serverId', 'personId'])
+      .where('localId', 'in', localIds)
+      .execute();
+    const latest = new Map(
+      [...records, ...stored].map(({ localId, serverId, personId }) => [localId, { localId, serverId, personId }]),
+    );
     await trx
       .insertInto('erasures')
-      .values(records.map(({ localId, serverId, personId }) => ({ localId, serverId, personId })))
+      .values([...latest.values()])
       .onConflict((conflict) => conflict.column('localId').doNothing())
       .execute();
     await storeWithdrawals(trx, localIds, { withdrawnAt, withdrawnBy: 'office' });

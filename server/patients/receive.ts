@@ -8,6 +8,7 @@ import { inWriteTurn } from '../database/transactions';
 import { entryId } from '../master/lists';
 import { existingEntryIds } from '../master/read';
 import { giveReceipt } from '../receipts/receipts';
+import { storeWithdrawnLinks, type WithdrawnLink } from './links';
 import { storedId } from './rows';
 import { storePatients, storeWithdrawals } from './store';
 
@@ -61,16 +62,26 @@ export async function receiveBatch(
   });
 }
 
-/** Resolves to false, and stores nothing, if the receipt can't be given. */
+/** A repeated withdrawal can add a link but takes none back: an earlier release forgot the links of what it deleted. */
+function linksToKeep(localIds: string[], added: string[], links: Record<string, string>): WithdrawnLink[] {
+  const given = new Map(Object.entries(links).map(([localId, personId]) => [storedId(localId), storedId(personId)]));
+  return [...new Set(localIds.map(storedId))]
+    .map((localId) => ({ localId, personId: given.get(localId) ?? null }))
+    .filter(({ localId, personId }) => personId !== null || added.includes(localId));
+}
+
+/** Resolves to false, and stores nothing, if the receipt can't be given. With no `links`, the stored ones stand. */
 export function withdraw(
   db: Database,
   localIds: string[],
   withdrawnBy: string,
-  receipt?: ReceiptRequest,
+  { receipt, links }: { receipt?: ReceiptRequest; links?: Record<string, string> } = {},
 ): Promise<boolean> {
   return inWriteTurn(db, 'patients', async (trx, withdrawnAt) => {
     if (receipt && !(await giveReceipt(trx, receipt))) return false;
-    if (localIds.length > 0) await storeWithdrawals(trx, localIds, { withdrawnAt, withdrawnBy });
+    if (localIds.length === 0) return true;
+    const added = await storeWithdrawals(trx, localIds, { withdrawnAt, withdrawnBy });
+    if (links) await storeWithdrawnLinks(trx, linksToKeep(localIds, added, links), withdrawnAt);
     return true;
   });
 }

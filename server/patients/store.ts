@@ -6,6 +6,8 @@ import type { WirePatient } from '@/lib/domain/wire/patient';
 import type { Database } from '../database/tables';
 import type { PatientRow } from '../database/tables/patients';
 import { correctionOf, keepingCorrection } from './corrections';
+import type { RecordIds } from './find';
+import { restampVisitsAfter } from './links';
 import { storedId, toRow, type Arrival } from './rows';
 
 /** Writes `current`, in place of those `superseded` versions that are stored. */
@@ -18,8 +20,24 @@ export async function writeVersions(trx: Database, current: PatientRow[], supers
   if (current.length > 0) await trx.insertInto('patients').values(current).execute();
 }
 
+/** A record may be erased before it arrives, as after a restore. Resolves to those that have gained their link. */
+async function keepLinksOfErased(trx: Database, erasures: RecordIds[], patients: WirePatient[]): Promise<string[]> {
+  const linked: string[] = [];
+  for (const { localId } of erasures.filter(({ personId }) => personId === null)) {
+    const link = patients.find((patient) => storedId(patient.localId) === localId)?.personId;
+    if (!link) continue;
+    await trx
+      .updateTable('erasures')
+      .set({ personId: storedId(link) })
+      .where('localId', '=', localId)
+      .execute();
+    linked.push(localId);
+  }
+  return linked;
+}
+
 /**
- * Keeps the newest version of each record, and what it replaces, and nothing of an erased one. Resolves to each
+ * Keeps the newest version of each record, and what it replaces, and only the link of an erased one. Resolves to each
  * record's `serverId`, by stored ID.
  */
 export async function storePatients(
@@ -53,18 +71,27 @@ export async function storePatients(
 
   const written = [...current.values()].filter((row) => !stored.includes(row));
   await writeVersions(trx, written, superseded);
+  const linkBefore = new Map(stored.map(({ localId, personId }) => [localId, personId]));
+  const relinked = written.filter(({ localId, personId }) => personId !== (linkBefore.get(localId) ?? null));
+  const erasedAndLinked = await keepLinksOfErased(trx, erasures, patients);
+  await restampVisitsAfter(trx, [...relinked.map(({ localId }) => localId), ...erasedAndLinked], storedAt);
   return new Map([...current, ...erased]);
 }
 
-/** Kept apart from the records, so that a withdrawal holds whether its record arrives before it, after it or never. */
+/**
+ * Kept apart from the records, so that a withdrawal holds whether its record arrives before it, after it or never.
+ * Resolves to the stored IDs of those that were not withdrawn already.
+ */
 export async function storeWithdrawals(
   trx: Database,
   localIds: string[],
   { withdrawnAt, withdrawnBy }: { withdrawnAt: Timestamp; withdrawnBy: string },
-): Promise<void> {
-  await trx
+): Promise<string[]> {
+  const added = await trx
     .insertInto('withdrawals')
     .values(localIds.map((localId) => ({ localId: storedId(localId), withdrawnAt, withdrawnBy })))
     .onConflict((conflict) => conflict.column('localId').doNothing())
+    .returning('localId')
     .execute();
+  return added.map(({ localId }) => localId);
 }

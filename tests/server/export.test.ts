@@ -173,6 +173,23 @@ describe.each(ENGINES)('the export on %s', (engine) => {
     await expect(jsonRows(db, { from: '2027-01-02', to: '2027-01-01' })).rejects.toThrow('is after --to');
   });
 
+  test('a visit’s day is the day of its vitals, not the day on which its draft was begun', async () => {
+    const { db } = await demoRegistry(engine);
+    const begun = { createdAt: '2027-01-06T09:00:00.000Z', dateOfBirth: '2026-11-07' };
+    await store(db, measured(begun, { takenAt: '2027-01-07T09:00:00.000Z', respRate: 55 }));
+    const on = (day) => jsonRows(db, { from: day, to: day, timeZone: 'UTC' });
+    expect(await on('2027-01-06')).toEqual([]);
+    expect(await on('2027-01-07')).toMatchObject([{ localDay: '2027-01-07', ageMonths: 2, flags: 'respRate high' }]);
+  });
+
+  test('xlsx names the first visit of a chain, as the other formats do', async () => {
+    const { db } = await demoRegistry(engine);
+    const first = aPatient();
+    const second = aPatient({ personId: first.localId });
+    await store(db, first, second, aPatient({ personId: second.localId }));
+    expect((await xlsxRows(db)).map(({ personId }) => personId)).toEqual([undefined, first.localId, first.localId]);
+  });
+
   test('a batch is exported in the order of registration, even if the phone’s clock went back', async () => {
     const { db } = await demoRegistry(engine);
     const sent = [...patients(130), aPatient({ createdAt: '2010-01-01T00:00:00.000Z' })];

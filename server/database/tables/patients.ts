@@ -24,5 +24,7 @@ export interface PatientTables {
   withdrawals: { localId: string; withdrawnAt: Timestamp; withdrawnBy: string };
   /** All that is left of an erased record, besides its withdrawal. */
   erasures: Pick<PatientRow, 'localId' | 'serverId' | 'personId'>;
+  /** Stands in place of the link in a withdrawn record's own row, if the server has one. */
+  withdrawnLinks: Pick<PatientRow, 'localId' | 'personId'>;
   devices: DeviceRow;
 }

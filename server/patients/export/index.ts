@@ -1,6 +1,7 @@
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
+import { visitDay } from '@/lib/domain/people/visitDay';
 import type { CalendarDate } from '@/lib/domain/time/calendar';
 
 import { reliableSince } from '../../database/clockReturns';
@@ -13,6 +14,7 @@ import { daysIn } from '../../moment';
 import { quoted } from '../../terminal';
 import { exportColumns } from './columns';
 import { countPatients, patientPages, withdrawnPages, type Selection } from './pages';
+import { firstVisitReader } from './people';
 import { additionsReader, type ExportRecord } from './records';
 import { asCsv, asJson } from './text';
 
@@ -20,9 +22,9 @@ export const EXPORT_FORMATS = ['csv', 'json', 'xlsx'] as const;
 
 export interface ExportRequest extends Selection {
   format: (typeof EXPORT_FORMATS)[number];
-  /** Decides the local day, and the day of measurement for ages and flags. By default the machine's. */
+  /** Decides a visit's day, and with it the ages and flags. By default the machine's. */
   timeZone?: string;
-  /** The first and the last local day of registration. */
+  /** The first and the last local day on which the vitals were taken. */
   from?: CalendarDate;
   to?: CalendarDate;
   onProgress?: (read: number, total: number) => void;
@@ -35,11 +37,12 @@ async function* pagesOf(trx: Database, request: ExportRequest): AsyncGenerator<E
 
   const dayOf = daysIn(request.timeZone);
   const additionsOf = await additionsReader(trx, dayOf);
+  const withFirstVisits = firstVisitReader(trx);
   const total = onProgress ? await countPatients(trx, request) : 0;
   let read = 0;
   for await (const page of patientPages(trx, request)) {
-    const wanted = page.filter(
-      ({ createdAt }) => (!from || dayOf(createdAt) >= from) && (!to || dayOf(createdAt) <= to),
+    const wanted = await withFirstVisits(
+      page.filter((row) => (!from || visitDay(row, dayOf) >= from) && (!to || visitDay(row, dayOf) <= to)),
     );
     if (wanted.length > 0) yield wanted.map((row) => ({ row, additions: additionsOf(row) }));
     read += page.length;

@@ -1,5 +1,6 @@
 import { CODED_FIELDS } from '@/lib/domain/form/fields';
-import { ageOn, birthFrom } from '@/lib/domain/people/age';
+import { ageAtMeasurement } from '@/lib/domain/people/age';
+import { visitDay, type DayOf } from '@/lib/domain/people/visitDay';
 import type { CalendarDate } from '@/lib/domain/time/calendar';
 import type { Timestamp } from '@/lib/domain/time/moments';
 import { flagsOf } from '@/lib/domain/vitals/flags';
@@ -31,14 +32,15 @@ export function cellOf(record: ExportRecord, column: string): Cell {
   return ('row' in record ? (cellIn(record.row) ?? cellIn(record.additions)) : cellIn(record)) ?? null;
 }
 
-function ageAndFlags(row: PatientRow, measuredOn: CalendarDate): Additions {
-  const age = ageOn(birthFrom(row, measuredOn), measuredOn);
-  const flags = Object.entries(flagsOf(row, row, measuredOn)).map(([name, { level }]) => `${name} ${level}`);
+function onVisitDay(row: PatientRow, localDay: CalendarDate): Additions {
+  const age = ageAtMeasurement(row, localDay);
+  const flags = Object.entries(flagsOf(row, row, localDay)).map(([name, { level }]) => `${name} ${level}`);
   return {
     ageYears: age?.years ?? null,
     // An estimate in years alone says nothing of the months.
     ageMonths: age && (!age.estimated || age.inMonths) ? age.months : null,
     flags: flags.join('; ') || null,
+    localDay,
   };
 }
 
@@ -49,10 +51,7 @@ function corrections(row: PatientRow): Additions {
 }
 
 /** Loads the lists and the accounts once, for every record of an export. */
-export async function additionsReader(
-  db: Database,
-  dayOf: (moment: Timestamp) => CalendarDate,
-): Promise<(row: PatientRow) => Additions> {
+export async function additionsReader(db: Database, dayOf: DayOf): Promise<(row: PatientRow) => Additions> {
   const entries = await db.selectFrom('masterEntries').select(['id', 'label']).execute();
   const users = await db.selectFrom('users').select(['id', 'email']).execute();
   const labels = new Map(entries.map(({ id, label }) => [id, label]));
@@ -64,8 +63,7 @@ export async function additionsReader(
     ...Object.fromEntries(CODED_FIELDS.map(({ name, list }) => [labelColumnOf(name), labelOf(list, row[name])])),
     createdByEmail: emails.get(row.createdBy) ?? null,
     uploadedByEmail: emails.get(row.uploadedBy) ?? null,
-    ...ageAndFlags(row, dayOf(row.takenAt)),
-    localDay: dayOf(row.createdAt),
+    ...onVisitDay(row, visitDay(row, dayOf)),
     withdrawnAt: null,
     ...corrections(row),
   });
