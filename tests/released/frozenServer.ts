@@ -10,19 +10,19 @@ import { connect, emptyLocation } from '../server/harness';
 import { CHEAP_PASSWORD_COST, officeOf } from '../support/server';
 import { frozenFile, frozenJson } from './frozen';
 
-/** Today's server on the released database, at the moment when that was frozen. */
-export async function frozenServer(engine) {
+/** Today's server on a release's database, at the moment when that was frozen. */
+export async function frozenServer(engine, release = 1) {
   const location = await emptyLocation(engine);
   if (location.databaseUrl) {
     const client = new Client(location.databaseUrl);
     await client.connect();
-    await client.query(readFileSync(frozenFile('server-postgres.sql'), 'utf8'));
+    await client.query(readFileSync(frozenFile('server-postgres.sql', release), 'utf8'));
     await client.end();
   } else {
     mkdirSync(location.dataDir);
-    copyFileSync(frozenFile('server.db'), sqliteFileIn(location.dataDir));
+    copyFileSync(frozenFile('server.db', release), sqliteFileIn(location.dataDir));
   }
-  const shown = frozenJson(location.databaseUrl ? 'server-postgres.json' : 'server-sqlite.json');
+  const shown = frozenJson(location.databaseUrl ? 'server-postgres.json' : 'server-sqlite.json', release);
   vi.useFakeTimers({ toFake: ['Date'], now: shown.time });
   onTestFinished(() => void vi.useRealTimers());
   const db = await connect(location);
