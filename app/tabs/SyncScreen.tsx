@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
 import { syncCenter } from '@/constants/strings/sync';
+import { useSession } from '@/contexts/SessionContext';
 import { useSyncStatus } from '@/hooks/syncQueries';
 import { STATUSES } from '@/lib/domain/queue/uploadState';
 
@@ -19,12 +20,13 @@ import type { TabProps } from '../routes';
 
 export function SyncScreen({ navigation }: TabProps<'Sync'>): ReactNode {
   const status = useSyncStatus();
+  const { email } = useSession();
   // Leaving the tab drops its messages, which would be out of date on return.
   const focused = useIsFocused();
   if (!status || !focused) return null;
   return (
     <Screen inTab title={syncCenter.title}>
-      <SyncBanner onSignIn={() => navigation.navigate('SwitchUser')} />
+      <SyncBanner onSignIn={() => navigation.navigate('SwitchUser', { email })} />
       <ScreenBody>
         <UploadNowButton online={status.online} />
         {status.elsewhere > 0 ? <OtherRegistryCard count={status.elsewhere} decided={status.keptBack} /> : null}

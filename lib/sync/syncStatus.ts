@@ -99,7 +99,10 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
   const [session, server, counts] = [await values.get('session'), await values.get('server'), await queue.counts()];
   const own = session ? await overview.counts({ userId: session.userId, role: 'registrar' }) : counts;
   const dropped = server ? fieldsDroppedBy(server.registry) : [];
-  const { waitingSince, nextRetryAt, awaitingUpgrade } = await queue.delays(dropped, timestamp(now - LONGEST_BELIEVED_WAIT));
+  const { waitingSince, nextRetryAt, awaitingUpgrade } = await queue.delays(
+    dropped,
+    timestamp(now - LONGEST_BELIEVED_WAIT),
+  );
   const resends = server?.registry && (await receipts.counts(server.registry.id));
   const heldEntries = await queue.entries(await holds.heldIds(repository));
   const refusals = await readRefusals(repository, session);

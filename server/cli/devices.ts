@@ -15,10 +15,14 @@ function localTime(moment: Timestamp): string {
 
 function list(): Promise<void> {
   return withDatabase({ create: false }, async (db) => {
-    const rows = (await listDevices(db)).map(({ deviceId, email, userId, contactedAt, appVersion, waiting, drafts }) => {
-      const daysSilent = Math.max(0, Math.floor((Date.now() - Date.parse(contactedAt)) / DAY));
-      return [deviceId, email ?? userId, localTime(contactedAt), daysSilent, appVersion, waiting, drafts ?? '?'].map(String);
-    });
+    const rows = (await listDevices(db)).map(
+      ({ deviceId, email, userId, contactedAt, appVersion, waiting, drafts }) => {
+        const daysSilent = Math.max(0, Math.floor((Date.now() - Date.parse(contactedAt)) / DAY));
+        return [deviceId, email ?? userId, localTime(contactedAt), daysSilent, appVersion, waiting, drafts ?? '?'].map(
+          String,
+        );
+      },
+    );
     console.log(rows.length > 0 ? table([HEADINGS, ...rows]) : 'No phone has reported yet.');
   });
 }

@@ -6,10 +6,7 @@ import type { DeviceRow } from '../database/tables/devices';
 export type DeviceContact = Omit<DeviceRow, 'contactedAt'>;
 
 /** Keeps what a device last said of itself. */
-export async function noteDeviceContact(
-  db: Database,
-  { deviceId, ...said }: DeviceContact,
-): Promise<void> {
+export async function noteDeviceContact(db: Database, { deviceId, ...said }: DeviceContact): Promise<void> {
   const latest = { ...said, contactedAt: timestamp(Date.now()) };
   await db
     .insertInto('devices')

@@ -22,13 +22,28 @@ const checkInSchema = z.object({
   'drafts-held': count.optional(),
 }) satisfies z.ZodType<CheckInHeaders>;
 
-/** Anyone is answered, since a restore can lose a token. Only a signed-in device is noted for the office. */
+/** Anyone is answered, so that a device whose token has ended still learns what is lost. Only a signed-in device is noted for the office. */
 async function answerCheckIn(db: Database, request: FastifyRequest): Promise<HealthReply> {
-  const headers = parseOrRefuse(checkInSchema, request.headers, 'Device-Id, App-Version and Records-Waiting, and perhaps Drafts-Held');
-  const { 'device-id': deviceId, 'app-version': appVersion, 'records-waiting': waiting, 'drafts-held': drafts } = headers;
+  const headers = parseOrRefuse(
+    checkInSchema,
+    request.headers,
+    'Device-Id, App-Version and Records-Waiting, and perhaps Drafts-Held',
+  );
+  const {
+    'device-id': deviceId,
+    'app-version': appVersion,
+    'records-waiting': waiting,
+    'drafts-held': drafts,
+  } = headers;
   const holder = await holderOfToken(db, bearerToken(request));
   if (holder?.enabled && holder.inDate) {
-    await noteDeviceContact(db, { deviceId, userId: holder.account.userId, appVersion, waiting: Number(waiting), drafts: drafts === undefined ? null : Number(drafts) });
+    await noteDeviceContact(db, {
+      deviceId,
+      userId: holder.account.userId,
+      appVersion,
+      waiting: Number(waiting),
+      drafts: drafts === undefined ? null : Number(drafts),
+    });
   }
   return {
     ok: true,

@@ -14,7 +14,12 @@ describe.each(ENGINES)('on %s', (engine) => {
     expect(await devices()).toMatchObject([{ deviceId: 'phone-1', userId: device.userId, waiting: 4, drafts: null }]);
     await device.send('/health', { headers: { ...HEADERS, 'drafts-held': '2' } });
     expect(await devices()).toMatchObject([{ waiting: 4, drafts: 2 }]);
-    for (const bad of [{ 'device-id': 'x'.repeat(65) }, { 'records-waiting': '-1' }, { 'records-waiting': '1e99' }, { 'drafts-held': 'x' }]) {
+    for (const bad of [
+      { 'device-id': 'x'.repeat(65) },
+      { 'records-waiting': '-1' },
+      { 'records-waiting': '1e99' },
+      { 'drafts-held': 'x' },
+    ]) {
       expect((await device.send('/health', { headers: { ...HEADERS, ...bad } })).status).toBe(400);
     }
   });

@@ -56,7 +56,9 @@ test('the watcher stores a jump by itself, though nothing reads the status', asy
   onTestFinished(clinic.app.startAutoSync());
   device.time += 2 * DAY;
   await wait(20 * SECOND);
-  await expect.poll(() => clinic.app.store.read(({ values }) => values.get('clockWatch'))).toMatchObject({ aheadBy: 2 * DAY });
+  await expect
+    .poll(() => clinic.app.store.read(({ values }) => values.get('clockWatch')))
+    .toMatchObject({ aheadBy: 2 * DAY });
   await clinic.relaunch();
   expect((await clinic.app.syncStatus()).clockWrong).toBe(true);
 });
@@ -74,9 +76,9 @@ test('a jump of 10 years while the app is closed is noticed, and no days are cou
 test('sleep, and months of daily use with no signal, are not jumps', async () => {
   const { clinic, device, wrong } = await offlineDevice();
   for (let month = 0; month < 6; month += 1) {
+    device.time += 31 * DAY;
     if (month % 2) await clinic.relaunch();
     else device.leftFront.emit();
-    device.time += 31 * DAY;
     expect(await wrong()).toBe(false);
   }
 });
@@ -85,8 +87,8 @@ test('setting a clock right that had reset to 2010 is not a jump', async () => {
   const { clinic, device, wrong } = await offlineDevice();
   device.time -= 17 * YEAR;
   expect(await wrong()).toBe(true);
-  await clinic.relaunch();
   device.time = NOON + 3 * DAY;
+  await clinic.relaunch();
   expect(await wrong()).toBe(false);
 });
 

@@ -25,7 +25,7 @@ describe('the grace period', () => {
     return { clinic, localId, wait, sent: async () => (await clinic.upload(localId)).everClaimed };
   }
 
-  test('are said in the banner, and end with the upload', async () => {
+  test('is said in the banner, and ends with the upload', async () => {
     const { clinic, wait, sent } = await running();
     await wait(29);
     expect(await sent()).toBe(false);
@@ -34,7 +34,7 @@ describe('the grace period', () => {
     expect(await sent()).toBe(true);
   });
 
-  test('start again after an edit', async () => {
+  test('starts again after an edit', async () => {
     const { clinic, localId, wait, sent } = await running();
     await wait(25);
     await clinic.edit(localId, { weightKg: '64' });
@@ -44,7 +44,7 @@ describe('the grace period', () => {
     expect(await sent()).toBe(true);
   });
 
-  test.each([10 * SECOND, 25 * SECOND, DAY])('are not stretched by a clock set back %i ms', async (jump) => {
+  test.each([10 * SECOND, 25 * SECOND, DAY])('is not stretched by a clock set back %i ms', async (jump) => {
     const { clinic, wait, sent } = await running();
     await wait(28);
     expect(await sent()).toBe(false);
@@ -53,7 +53,7 @@ describe('the grace period', () => {
     expect(await sent()).toBe(true);
   });
 
-  test('hold for a record that is saved at any point of a pass', async () => {
+  test('holds for a record that is saved at any point of a pass', async () => {
     const clinic = await openClinic();
     for (let point = 1; point <= 12; point += 1) {
       await clinic.register();
@@ -72,19 +72,19 @@ describe('the grace period', () => {
     }
   });
 
-  test('are cut short by "Upload now"', async () => {
+  test('is cut short by "Upload now"', async () => {
     const { clinic } = await running();
     expect((await clinic.uploadNow()).uploaded).toBe(1);
   });
 
-  test('are cut short by the app leaving the front', async () => {
+  test('is cut short by the app leaving the front', async () => {
     const { clinic, wait, sent } = await running();
     clinic.device.leftFront.emit();
     await wait(1);
     expect(await sent()).toBe(true);
   });
 
-  test('outlast a restart', async () => {
+  test('outlasts a restart', async () => {
     const clinic = await openClinic();
     await clinic.register();
     await clinic.relaunch();

@@ -5,27 +5,15 @@ import { MINUTE } from '@/lib/domain/time/moments';
 import { openClinic } from '../support/clinic';
 import { fakeTimers } from '../support/fakeTimers';
 import { json } from '../support/link';
-
-const CHANGES =
-  'list,code,label,active\nvillage,V12,Cedar Crossing,no\nvillage,V41,Willow Ford,yes\nsite,S9,New Site,yes';
-
-async function lists({ app }) {
-  const { version, lastPulledAt } = await app.masterSync.state();
-  return {
-    version,
-    lastPulledAt,
-    sites: (await app.lists.siteOptions('')).items,
-    villages: (await app.lists.options('village', '')).items,
-  };
-}
+import { cutOffPull, LIST_CHANGES, listsOn } from './sweeps';
 
 test('asks for changes since the server’s newest stamp, whatever the phone’s clock', async () => {
   const clinic = await openClinic();
-  const before = await lists(clinic);
+  const before = await listsOn(clinic);
   clinic.device.time = Date.parse('2010-01-01T00:00:00Z');
-  await clinic.server.importMaster(CHANGES);
+  await clinic.server.importMaster(LIST_CHANGES);
   await clinic.app.masterSync.pull('changes');
-  const after = await lists(clinic);
+  const after = await listsOn(clinic);
   expect(decodeURIComponent(clinic.sent('/master')[1].url)).toContain(`/master?since=${before.lastPulledAt}`);
   expect(after.lastPulledAt).toBe((await clinic.app.lists.item('village', 'V41')).updatedAt);
   expect(after.version).toBeGreaterThan(before.version);
@@ -35,34 +23,18 @@ test('asks for changes since the server’s newest stamp, whatever the phone’s
     lastSyncedAt: '2010-01-01T00:00:00.000Z',
   });
   await clinic.app.masterSync.pull('changes');
-  expect(await lists(clinic)).toEqual(after);
+  expect(await listsOn(clinic)).toEqual(after);
 });
 
-test('a reply cut off at any byte leaves the old lists, and registration goes on', async () => {
-  const clinic = await openClinic();
-  const before = await lists(clinic);
-  await clinic.server.importMaster(CHANGES);
-  let length = Infinity;
-  for (let cut = 0; cut < length; cut += 1) {
-    clinic.faults.set('/master', async ({ deliver }) => {
-      const reply = await deliver();
-      length = reply.body.length;
-      return { ...reply, body: reply.body.slice(0, cut) };
-    });
-    expect(await clinic.app.masterSync.pull('changes')).toBe(false);
-  }
-  expect(await lists(clinic)).toEqual(before);
-  expect(await clinic.app.masterSync.state()).toMatchObject({ status: 'failed', lastError: { code: 'unreadable' } });
-  expect((await clinic.trySave({ villageCode: 'V12' })).kind).toBe('saved');
-});
+test('a reply that is cut off leaves the old lists, and registration goes on', () => cutOffPull(50));
 
 test('a write cut off at any statement leaves the old lists', async () => {
   const clinic = await openClinic();
-  const before = await lists(clinic);
-  await clinic.server.importMaster(CHANGES);
+  const before = await listsOn(clinic);
+  await clinic.server.importMaster(LIST_CHANGES);
   let failAt = 0;
   for (let pulled = false; !pulled; failAt += 1) {
-    expect(await lists(clinic)).toEqual(before);
+    expect(await listsOn(clinic)).toEqual(before);
     let count = 0;
     clinic.beforeStatement = () => {
       if (count++ === failAt) throw new Error('disk I/O error');
@@ -71,7 +43,7 @@ test('a write cut off at any statement leaves the old lists', async () => {
     clinic.beforeStatement = undefined;
   }
   expect(failAt).toBeGreaterThan(6);
-  expect((await lists(clinic)).sites).toHaveLength(4);
+  expect((await listsOn(clinic)).sites).toHaveLength(4);
 });
 
 test('pulls at launch, on reconnecting and every 15 minutes, but not while offline', async ({ onTestFinished }) => {

@@ -100,7 +100,12 @@ describe('a batch that fails', () => {
     for (const path of ['/health', BATCH]) clinic.faults.set(path, serverError);
     expect(await clinic.uploadNow()).toEqual({ end: 'finished', uploaded: 0, failed: 45, causes: ['server_error'] });
     clinic.faults.set(BATCH, async () => (clinic.faults.set('/health', async () => null), null));
-    expect(await clinic.uploadNow()).toEqual({ end: 'unreachable', uploaded: 0, failed: 20, causes: ['no_connection'] });
+    expect(await clinic.uploadNow()).toEqual({
+      end: 'unreachable',
+      uploaded: 0,
+      failed: 20,
+      causes: ['no_connection'],
+    });
   });
 
   test('three times is split up, so that one record can’t block the others', async () => {

@@ -57,7 +57,11 @@ export function sqliteQueue(db: Database, announce: Announce): QueueRepository {
     refused: () => entriesWhere(REFUSED),
 
     refusedByAuthor: () =>
-      db.select({ createdBy: patients.createdBy, total: count() }).from(patients).where(REFUSED).groupBy(patients.createdBy),
+      db
+        .select({ createdBy: patients.createdBy, total: count() })
+        .from(patients)
+        .where(REFUSED)
+        .groupBy(patients.createdBy),
 
     entries: (localIds) => entriesWhere(inArray(patients.localId, localIds)),
 
