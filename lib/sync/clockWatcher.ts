@@ -77,10 +77,16 @@ export function createClockWatcher(dependencies: Dependencies): ClockWatcher {
     start() {
       const lookSoon = (): void => void enqueue(look).catch(report);
       const timer = setInterval(lookSoon, LOOK_EVERY);
-      const unsubscribe = network.subscribe(lookSoon);
+      const subscriptions = [
+        network.subscribe(lookSoon),
+        // The watch has started afresh, and needs a first look to measure from.
+        store.changes.subscribe(({ topic }) => {
+          if (topic === 'clockReading') lookSoon();
+        }),
+      ];
       return () => {
         clearInterval(timer);
-        unsubscribe();
+        subscriptions.forEach((unsubscribe) => unsubscribe());
       };
     },
   };
