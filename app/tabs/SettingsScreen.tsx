@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,6 +27,8 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
   const { email, role, deviceId } = useSession();
   const site = useCurrentSite();
   const wifiOnly = useWifiOnly();
+  // Leaving the tab drops the card's message, which would be out of date on return.
+  const focused = useIsFocused();
   const { run, error } = useAction();
   const switchUser = (): void => navigation.navigate('SwitchUser');
 
@@ -38,7 +41,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
           <Button variant="outline" label={words.switchUser} onPress={switchUser} />
           <SignOutButton onSwitchUser={switchUser} />
         </Card>
-        <HandedOverCard />
+        {focused ? <HandedOverCard /> : null}
         <Card title={words.site}>
           <Txt variant="strong">{site?.active ? site.name : words.noSite}</Txt>
           <Button variant="outline" label={words.changeSite} onPress={() => navigation.navigate('ChangeSite')} />

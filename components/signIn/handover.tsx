@@ -35,15 +35,14 @@ function DraftNames({ heading, drafts }: { heading: string; drafts: PatientSumma
 export function DraftsLeft({ handOver, disabled, onChange }: DraftsLeftProps): ReactNode {
   const drafts = useOwnDrafts();
   if (!drafts?.length) return null;
-  const note = handOver ? words.whenOn : words.whenOff;
   return (
     <View style={styles.left}>
-      <DraftNames heading={words.left(drafts.length)} drafts={drafts} />
+      <DraftNames heading={(handOver ? words.going : words.staying)(drafts.length)} drafts={drafts} />
       <Pressable
         role="checkbox"
         aria-checked={handOver}
         aria-label={words.handOver}
-        accessibilityHint={note}
+        accessibilityHint={words.canUndo}
         disabled={disabled}
         onPress={() => onChange(!handOver)}
         style={({ pressed }) => [styles.checkbox, (pressed || handOver) && styles.tinted]}
@@ -51,7 +50,7 @@ export function DraftsLeft({ handOver, disabled, onChange }: DraftsLeftProps): R
         <Icon name={handOver ? 'check-box' : 'check-box-outline-blank'} color={colors.primary} />
         <View style={styles.words}>
           <Txt variant="strong">{words.handOver}</Txt>
-          <Txt variant="small">{note}</Txt>
+          <Txt variant="small">{words.canUndo}</Txt>
         </View>
       </Pressable>
     </View>

@@ -22,7 +22,7 @@ export const signIn = {
   disabled: 'Account disabled',
   firstNeedsInternet: 'No connection – first sign-in needs internet',
   offlineRule: 'After that, your password works on this phone with no signal.',
-  newPasswordHelp: 'Is it a new password? It needs internet once. Until then, use your old one.',
+  newPasswordHelp: 'A new password needs internet once. Until then, use your old one.',
   disabledHelp: 'Every record is still on this phone. A colleague can sign in and upload them.',
   oldPasswordHelp: 'The office no longer accepts that password. Every record is still on this phone.',
   tooManyTries: (wait?: number): string =>
@@ -36,10 +36,10 @@ const NAMES_SHOWN = 5;
 
 export const handover = {
   handOver: 'Hand over drafts',
-  left: (count: number): string => `You are leaving ${counted(count, 'draft')}`,
+  staying: (count: number): string => `${counted(count, 'draft')} will stay with you`,
+  going: (count: number): string => `${counted(count, 'draft')} will go to the next user`,
   names: (names: string[]): string => firstFew(names, NAMES_SHOWN),
-  whenOff: 'They stay yours.',
-  whenOn: 'The next user gets them. You can take them back in Settings.',
+  canUndo: 'You can take them back in Settings.',
   title: 'Drafts you handed over',
   unfinished: (count: number): string => `${counted(count, 'draft')} not submitted yet`,
   takeBack: 'Take back drafts',

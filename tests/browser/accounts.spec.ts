@@ -240,7 +240,7 @@ test('found six months later, the phone asks for the password, and takes it with
   await expect(app.button('Continue offline')).toHaveCount(0);
   await app.signIn(REGISTRAR, 'a new password');
   await expect(app.text('Wrong credentials')).toBeVisible();
-  await expect(app.text('It needs internet once')).toBeVisible();
+  await expect(app.text('A new password needs internet once')).toBeVisible();
   await expect(app.page.getByText('Amina')).toHaveCount(0);
 
   await app.signIn();
