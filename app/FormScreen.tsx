@@ -24,7 +24,7 @@ export function FormScreen({ route, navigation }: StackProps<'Form'>): ReactNode
   }
 
   // Above this form, so that Back takes a wrong tap back.
-  function openMatch({ localId, opens }: ShownMatch): void {
+  function openMatch(localId: string, opens: ShownMatch['opens']): void {
     if (opens === 'form') navigation.push('Form', { request: { kind: 'edit', localId } });
     else navigation.push('Detail', { localId });
   }

@@ -7,18 +7,13 @@ import { formatMoment } from '@/constants/strings/dates';
 import { form } from '@/constants/strings/form';
 import { detail } from '@/constants/strings/patients';
 import { eventNames } from '@/constants/strings/sync';
-import { useStaffEmail } from '@/hooks/accountQueries';
 import { useSite } from '@/hooks/listQueries';
+import { useStaffName } from '@/hooks/useStaffName';
 import { useToday } from '@/hooks/useToday';
 import { hasTypedVital } from '@/lib/domain/form/formText';
 import { shortId, type StatusEvent } from '@/lib/domain/people/patient';
 import { textOf } from '@/lib/domain/people/returnVisit';
 import type { OpenedRecord } from '@/lib/registration/records';
-
-function useStaffName(userId: string | null): string {
-  const email = useStaffEmail(userId ?? '');
-  return email === undefined ? '' : (email ?? detail.unknownStaff);
-}
 
 function HistoryLine({ event: { at, toStatus, message, userId } }: { event: StatusEvent }): ReactNode {
   const who = useStaffName(userId);
@@ -36,11 +31,11 @@ function HistoryLine({ event: { at, toStatus, message, userId } }: { event: Stat
 export function Provenance({ patient, history }: Pick<OpenedRecord, 'patient' | 'history'>): ReactNode {
   const today = useToday();
   const site = useSite(patient.siteId);
-  const lastEditor =
-    history
-      .slice(1)
-      .filter(({ userId }) => userId)
-      .at(-1)?.userId ?? null;
+  const byStaff = history.filter(({ userId }) => userId);
+  const isEdit = ({ fromStatus, message }: StatusEvent): boolean => fromStatus !== null && message !== 'handed_over';
+  const lastEditor = byStaff.findLast(isEdit)?.userId ?? null;
+  const wasHandedOver = history.some(({ message }) => message === 'handed_over');
+  const beginner = useStaffName(byStaff.find(({ fromStatus }) => fromStatus === null)?.userId ?? null);
   const creator = useStaffName(patient.createdBy);
   const editor = useStaffName(lastEditor);
   return (
@@ -50,6 +45,7 @@ export function Provenance({ patient, history }: Pick<OpenedRecord, 'patient' | 
       {hasTypedVital(textOf(patient)) ? (
         <LabelledValue label={detail.measured} value={formatMoment(patient.vitals.takenAt, today)} />
       ) : null}
+      {wasHandedOver ? <LabelledValue label={form.begunBy} value={beginner} /> : null}
       <LabelledValue label={detail.by} value={creator} />
       {lastEditor ? <LabelledValue label={detail.editedBy} value={editor} /> : null}
       <LabelledValue label={detail.localId} value={shortId(patient.localId)} />

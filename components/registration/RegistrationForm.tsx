@@ -32,7 +32,7 @@ import { useQuestion } from './useQuestion';
 
 interface RegistrationFormProps {
   editor: Editor;
-  onOpenMatch(match: ShownMatch): void;
+  onOpenMatch(localId: string, opens: ShownMatch['opens']): void;
   onSaved(patient: Patient): void;
   onLeft(): void;
 }
@@ -115,9 +115,9 @@ export function RegistrationForm({ editor, onOpenMatch, onSaved, onLeft }: Regis
     });
   }
 
-  function openMatch(match: ShownMatch): void {
+  function openMatch({ patient, opens }: ShownMatch): void {
     backTo('identity');
-    onOpenMatch(match);
+    if (patient) onOpenMatch(patient.localId, opens);
   }
 
   function confirm(what: keyof Answered, thenSubmit: boolean): void {

@@ -58,6 +58,7 @@ export const form = {
   shortUnits: { years: 'y' } as Partial<Record<string, string>>,
   bmi: 'BMI',
   site: 'Site',
+  begunBy: 'Begun by',
   changeSite: 'Change',
   retiredMark: '(no longer in use)',
   flag: ({ level, forAge }: Flag): string =>

@@ -13,6 +13,7 @@ export interface FormOf {
 
 /** Someone who is on the device, as the user of a form may see them. */
 export interface KnownPerson {
+  localIds: string[];
   /** Oldest first. Empty if all are colleagues' or deleted. */
   visits: Patient[];
   /** Of the newest record, whoever made it. */
@@ -43,6 +44,7 @@ export async function visitsOf(repository: Repository, viewer: Viewer, localId: 
 export async function knownPerson(repository: Repository, form: FormOf, localId: string): Promise<KnownPerson> {
   const localIds = await recordsJoinedTo(repository, localId, form.localId);
   return {
+    localIds,
     visits: await repository.overview.among(form.viewer, localIds),
     lastSeen: await repository.links.lastSighting(localIds),
   };

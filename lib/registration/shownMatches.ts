@@ -47,10 +47,12 @@ export async function showMatches(
   const shown: ShownMatch[] = [];
   for (const { localId, reasons } of matches) {
     if (shown.length === MATCHES_SHOWN) break;
-    const { visits, lastSeen } = await knownPerson(repository, form, localId);
+    const { localIds, visits, lastSeen } = await knownPerson(repository, form, localId);
     const patient = visits.findLast(isDraft) ?? visits.at(-1) ?? null;
     const seen = patient ? { createdAt: patient.createdAt, siteId: patient.siteId } : lastSeen;
-    const linksTo = patient?.localId ?? localId;
+    // The office never sees a draft that is left unfinished, so a link through one could cut the person in two there.
+    const submitted = patient && !isDraft(patient) ? patient.localId : await repository.links.lastSubmitted(localIds);
+    const linksTo = submitted ?? patient?.localId ?? localId;
     if (!seen || shown.some((other) => other.localId === linksTo)) continue;
     const opens = patient && form.mayBeLeft ? await whereToOpen(repository, form, patient, today) : null;
     shown.push({ localId: linksTo, patient, seen, reasons, opens });

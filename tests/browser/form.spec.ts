@@ -10,7 +10,7 @@ test.beforeEach(({ app }) => app.start());
 
 async function typeThenKill(app, entries) {
   await app.fill(entries);
-  await app.page.waitForTimeout(1000);
+  await app.typingStored();
   await app.killAndReopen();
 }
 
@@ -110,8 +110,11 @@ test('a decimal comma and other scripts’ digits survive Next, Back and Submit'
     ]);
 });
 
-for (const timezoneId of ['Pacific/Tongatapu', 'America/Los_Angeles']) {
-  test.describe(`in ${timezoneId}`, () => {
+for (const [timezoneId, tag] of [
+  ['Pacific/Tongatapu', ['@slow']],
+  ['America/Los_Angeles', []],
+]) {
+  test.describe(`in ${timezoneId}`, { tag }, () => {
     test.use({ timezoneId });
 
     test('1 March 1988 is that day on screen and on the server', async ({ app, server }) => {
@@ -218,8 +221,14 @@ test('typing renders only that field', async ({ app }) => {
   await expect(app.radio('Female')).toBeVisible();
   await app.field('Phone').focus();
   // The first digit adds an error, which the footer and the step's tab show too.
-  await app.page.keyboard.type('0', { delay: 300 });
-  expect(await fieldsRenderedBy(app.page, () => app.page.keyboard.type('700', { delay: 300 }))).toEqual(['phone']);
+  async function type(keys) {
+    for (const key of keys) {
+      await app.page.keyboard.type(key);
+      await app.settled(500);
+    }
+  }
+  await type('0');
+  expect(await fieldsRenderedBy(app.page, () => type('700'))).toEqual(['phone']);
 });
 
 test('the screen stays awake only while the form is in front', async ({ app }) => {
@@ -229,7 +238,7 @@ test('the screen stays awake only while the form is in front', async ({ app }) =
   });
   const locks = () => app.page.evaluate(() => window.locks);
   await app.begin(patient('Amina'));
-  expect(await locks()).toBe(1);
+  await expect.poll(locks).toBe(1);
   await app.submit();
   await expect.poll(locks).toBe(0);
 });

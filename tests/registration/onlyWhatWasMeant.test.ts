@@ -118,6 +118,23 @@ describe('vitals count as taken when they were typed', () => {
     expect(JSON.stringify(await exportedFlags(clinic))).not.toMatch(/resp/i);
   });
 
+  test.each([
+    ['a further reading', { temperatureC: '40.1' }, 1],
+    ['a reading taken again', { pulseBpm: '120' }, 1],
+    ['a mistyped reading put right', { weightKg: '34.5' }, 0],
+    ['a name', { givenName: 'Baraka' }, 0],
+  ])('in yesterday’s draft with vitals, %s decides the visit’s day, and can be taken back', async (_, change, days) => {
+    const clinic = await openClinic();
+    const first = clinic.device.time;
+    const localId = await clinic.register({ temperatureC: '', pulseBpm: '70', weightKg: '3,4,5' }, 'draft');
+    clinic.device.time += DAY;
+    const editor = await clinic.openEdit(localId);
+    editor.type(change);
+    expect(editor.view().takenAt).toBe(timestamp(first + days * DAY));
+    editor.type(editor.opening);
+    expect(editor.view().takenAt).toBe(timestamp(first));
+  });
+
   test('vitals added to yesterday’s draft are today’s', async () => {
     const clinic = await openClinic();
     const localId = await clinic.register({ temperatureC: '' }, 'draft');

@@ -88,7 +88,7 @@ function patientSource(seed: number, mainUser: string = STAFF[0]): () => Patient
     const text = inventForm(random);
     const at = timestamp(FIRST_ENTRY + count * MINUTE);
     const status = random.weighted({ uploaded: 88, pending: 7, failed: 3, draft: 2 });
-    return storedPatient(text, {
+    const record = storedPatient(text, {
       localId: random.uuid(),
       siteId: random.weighted({ S1: 70, S2: 20, S3: 10 }),
       createdBy: random.weighted({ [mainUser]: 70, [STAFF[1]]: 28, [STAFF[2]]: 2 }),
@@ -97,6 +97,7 @@ function patientSource(seed: number, mainUser: string = STAFF[0]): () => Patient
       draftText: status === 'draft' ? text : null,
       upload: { ...DRAFT_STATE, status, retryAt: status === 'failed' ? FIRST_ENTRY : null },
     });
+    return { ...record, vitals: { ...record.vitals, takenAt: at } };
   };
 }
 

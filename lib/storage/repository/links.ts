@@ -10,6 +10,8 @@ export interface LinkRepository {
   around(localIds: string[]): Promise<Links>;
   /** Of the newest of these records. Null if all are deleted. */
   lastSighting(localIds: string[]): Promise<Sighting | null>;
+  /** The `localId` of the newest of these records that is no draft. */
+  lastSubmitted(localIds: string[]): Promise<string | null>;
   /** Keeps the link of a record that is being deleted, if any visit is joined through it. Says whether one is. */
   keepIfNeeded(localId: string, personId: string): Promise<boolean>;
   /** The kept links of these deleted records. */

@@ -1,6 +1,6 @@
-import { desc, inArray, sql } from 'drizzle-orm';
+import { and, inArray, ne, sql, type SQL } from 'drizzle-orm';
 
-import type { LinkRepository } from '../repository/links';
+import type { LinkRepository, Sighting } from '../repository/links';
 import type { Database } from './connection';
 import { each } from './each';
 import { patients } from './schema/patients';
@@ -19,6 +19,14 @@ const LINKS_OF_JOINED = LINK_TABLES.map(
 ).join(' UNION ALL ');
 
 export function sqliteLinks(db: Database): LinkRepository {
+  const newest = (where: SQL | undefined): Promise<(Sighting & { localId: string })[]> =>
+    db
+      .select({ localId: patients.localId, createdAt: patients.createdAt, siteId: patients.siteId })
+      .from(patients)
+      .where(where)
+      .orderBy(sql`+seq DESC`)
+      .limit(1);
+
   return {
     around: async (localIds) =>
       new Map(
@@ -28,13 +36,13 @@ export function sqliteLinks(db: Database): LinkRepository {
       ),
 
     async lastSighting(localIds) {
-      const [newest] = await db
-        .select({ createdAt: patients.createdAt, siteId: patients.siteId })
-        .from(patients)
-        .where(inArray(patients.localId, localIds))
-        .orderBy(desc(patients.seq))
-        .limit(1);
-      return newest ?? null;
+      const [row] = await newest(inArray(patients.localId, localIds));
+      return row ? { createdAt: row.createdAt, siteId: row.siteId } : null;
+    },
+
+    async lastSubmitted(localIds) {
+      const [row] = await newest(and(inArray(patients.localId, localIds), ne(patients.status, 'draft')));
+      return row?.localId ?? null;
     },
 
     async keepIfNeeded(localId, personId) {

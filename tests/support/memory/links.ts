@@ -12,6 +12,9 @@ export function memoryLinks(state: MemoryState): LinkRepository {
       const newest = state.rows.findLast(({ patient }) => localIds.includes(patient.localId))?.patient;
       return newest ? { createdAt: newest.createdAt, siteId: newest.siteId } : null;
     },
+    lastSubmitted: async (localIds) =>
+      state.rows.findLast(({ patient }) => localIds.includes(patient.localId) && patient.upload.status !== 'draft')
+        ?.patient.localId ?? null,
     async keepIfNeeded(localId, personId) {
       const needed = [...stored(), ...state.unsaved].some((row) => row.personId === localId);
       if (needed) state.deletedLinks = [...state.deletedLinks, { localId, personId }];

@@ -9,6 +9,7 @@ import { matching } from './matching';
 import { matchKeys } from './matchKeys';
 import { receipts } from './receipts';
 import { secondCopy } from './secondCopy';
+import { signInWithoutHash } from './signInWithoutHash';
 import { visitDays } from './visitDays';
 import { visits } from './visits';
 
@@ -23,6 +24,7 @@ export const MIGRATIONS: Migration[] = [
   damage,
   gracePeriod,
   links,
+  signInWithoutHash,
   visitDays,
   secondCopy,
   matchKeys,
