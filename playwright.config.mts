@@ -2,20 +2,29 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/chromium.mjs';
 
+const LONG = /(doubleTap|randomMoves|crashReports)\.spec/;
+
+// For the servers and the browsers alike.
+process.env.TZ = 'UTC';
+
 export default defineConfig({
   testDir: 'tests/browser',
+  // The longest start first.
+  projects: [
+    { name: 'long', testMatch: LONG },
+    { name: 'app', testIgnore: LONG },
+  ],
   fullyParallel: true,
   forbidOnly: true,
-  workers: '50%',
-  // A test that passes only the second time is listed as flaky. Find out why: the race may be the app's.
-  retries: 1,
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  workers: '100%',
+  // These end a test that hangs. None is meant to be reached, however busy the machine.
+  timeout: 300_000,
+  expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
     viewport: { width: 360, height: 640 },
     hasTouch: true,
-    actionTimeout: 20_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },

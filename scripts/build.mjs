@@ -8,7 +8,7 @@ import { ROOT, run } from './run.mjs';
 
 const COMMON_SOURCES = ['package-lock.json', 'scripts/build.mjs', 'constants', 'data', 'lib'];
 // prettier-ignore
-const APP_SOURCES = [
+export const APP_SOURCES = [
   ...COMMON_SOURCES, 'index.ts', 'app.json', 'app.config.js', 'babel.config.js', 'metro.config.js',
   'app', 'assets', 'components', 'contexts', 'hooks', 'utils',
 ];
@@ -20,7 +20,7 @@ function filesUnder(source) {
     .flatMap((name) => filesUnder(path.join(source, name)));
 }
 
-async function buildIfChanged(name, sources, settings, build) {
+export async function buildIfChanged(name, sources, settings, build) {
   const hash = createHash('sha256').update(JSON.stringify(settings));
   for (const file of sources.flatMap((source) => filesUnder(path.join(ROOT, source)))) {
     hash.update(path.relative(ROOT, file)).update(readFileSync(file));
@@ -36,7 +36,7 @@ async function buildIfChanged(name, sources, settings, build) {
 }
 
 /** `env` holds the build's settings, such as a Sentry DSN. */
-export function buildPreview(name, env) {
+function buildPreview(name, env) {
   return buildIfChanged(name, APP_SOURCES, env, (output) =>
     // To standard error, so that `npm pack` and `npm run -s` print only their own result.
     run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', output], { env, stdio: ['ignore', 2, 2] }),
@@ -64,4 +64,8 @@ export async function buildAll() {
   await buildPreview('web', { EXPO_PUBLIC_SENTRY_DSN: '' });
 }
 
-if (import.meta.url === pathToFileURL(process.argv[1]).href) await buildAll();
+if (import.meta.url === pathToFileURL(process.argv[1]).href) {
+  // A DSN is fixed when the app is built, so the crash-report tests need a build of their own.
+  const sentryDsn = process.argv[2];
+  await (sentryDsn ? buildPreview('web-with-sentry', { EXPO_PUBLIC_SENTRY_DSN: sentryDsn }) : buildAll());
+}

@@ -1,35 +1,44 @@
 // Runs the `quick` or the `slow` tests. docs/testing.md says which are which.
-import { buildPreview } from './build.mjs';
 import { ensureChromium } from './chromium.mjs';
-import { run } from './run.mjs';
+import { attemptBeside } from './run.mjs';
 import { buildSqlCipher } from './sqlcipher.mjs';
 
-ensureChromium();
-const env = { TEST_SQLCIPHER: buildSqlCipher() ?? '' };
-const npx = (...args) => run('npx', args, { env });
-const vitest = (...projects) => npx('vitest', 'run', ...projects.map((name) => `--project=${name}`));
-
-const suites = {
-  quick() {
-    vitest('quick', 'encryption');
-    npx('jest', '--selectProjects', 'Android');
-    npx('playwright', 'test', '--grep-invert', '@slow');
-  },
-  async slow() {
-    vitest('slow', 'sqlcipher', 'postgres');
-    npx('jest', '--selectProjects', 'iOS');
-    // A DSN is fixed when the app is built, so the crash-report tests need a build of their own.
-    await buildPreview('web-with-sentry', { EXPO_PUBLIC_SENTRY_DSN: 'http://public@sentry.test/1' });
-    npx('playwright', 'test', '--grep', '@slow');
-    if (!process.env.TEST_DATABASE_URL) {
-      console.log('Left out: the server on PostgreSQL. Run scripts/with-postgres.sh npm run test:slow');
-    }
-  },
+// Each suite has two lanes that run side by side, since a browser test spends much of its time waiting.
+const SUITES = {
+  quick: [
+    ['vitest run --project=quick --project=encryption', 'jest --selectProjects Android'],
+    ['playwright test --grep-invert @slow'],
+  ],
+  slow: [
+    ['vitest run --project=slow --project=sqlcipher --project=postgres', 'jest --selectProjects iOS'],
+    ['playwright test --grep @slow'],
+  ],
 };
 
-await suites[process.argv[2]]();
+const suite = process.argv[2];
+ensureChromium();
+const env = { TEST_SQLCIPHER: buildSqlCipher() ?? '' };
+const summary = [];
+
+async function runLane(commands) {
+  for (const command of commands) {
+    const [args, started] = [command.split(' '), performance.now()];
+    const passed = await attemptBeside(args[0], 'npx', args, env);
+    summary.push(
+      `${passed ? 'Passed' : 'FAILED'} in ${Math.round((performance.now() - started) / 1000)} s: ${command}`,
+    );
+    if (!passed) process.exitCode = 1;
+  }
+}
+
+await Promise.all(SUITES[suite].map(runLane));
+
 if (!env.TEST_SQLCIPHER) {
-  console.log(
+  summary.push(
     'Left out: the device’s database on SQLCipher, which needs Python, a C++ compiler and OpenSSL’s headers.',
   );
 }
+if (suite === 'slow' && !process.env.TEST_DATABASE_URL) {
+  summary.push('Left out: the server on PostgreSQL. Run scripts/with-postgres.sh npm run test:slow');
+}
+console.log(`\n${summary.join('\n')}`);

@@ -9,7 +9,7 @@ import { claimDatabaseFor, isSetUp } from '../database/purpose';
 import type { Database } from '../database/tables';
 import { builtPreviewDir } from '../demo/preview';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD, seedDemo } from '../demo/seed';
-import { buildApp, type AppOptions } from '../http/app';
+import type { AppOptions } from '../http/app';
 import { InputError } from '../inputError';
 import { databaseLocation, networkSettings, withDatabase } from './settings';
 
@@ -37,6 +37,8 @@ function run({ create, prepare, options, announce }: Service): Promise<void> {
   const { host, port, trustProxy } = networkSettings();
   return withDatabase({ create }, async (db) => {
     await prepare(db);
+    // Fastify is slow to load, and no other command needs it.
+    const { buildApp } = await import('../http/app');
     const app = buildApp(db, { ...options, trustProxy });
     const stop = stopRequested();
     await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {

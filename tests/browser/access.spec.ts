@@ -53,26 +53,30 @@ function layoutFaults() {
 
 async function check(app, screen, landmark) {
   await expect(landmark).toBeVisible();
+  await app.settled();
   // Sheets and dialogs move and fade as they open.
   await expect(async () => {
     expect(await app.page.evaluate(layoutFaults), screen).toEqual([]);
-    const { violations } = await new AxeBuilder({ page: app.page }).analyze();
+    const { violations } = await new AxeBuilder({ page: app.page })
+      // The app has no frames, and the other mode opens a second page for each check.
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
     const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect(
       grave.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
       screen,
     ).toEqual([]);
-  }).toPass({ timeout: 15_000 });
+  }).toPass({ timeout: 60_000 });
 }
 
-for (const viewport of [
-  { width: 360, height: 640 },
-  { width: 360, height: 352 },
-  { width: 320, height: 568 },
+for (const { tag, ...viewport } of [
+  { width: 360, height: 640, tag: [] },
+  { width: 360, height: 352, tag: '@slow' },
+  { width: 320, height: 568, tag: '@slow' },
 ]) {
-  test.describe(`at ${viewport.width} x ${viewport.height}`, () => {
+  test.describe(`at ${viewport.width} x ${viewport.height}`, { tag }, () => {
     test.use({ viewport });
-    test.slow();
 
     test('sign-in, sites and the form fit, and pass axe', async ({ app }) => {
       await app.open();
@@ -95,7 +99,7 @@ for (const viewport of [
       await app.goToStep('Identity');
       await app.tap('Back');
       await check(app, 'Keep a draft', app.dialog());
-      await app.page.waitForTimeout(500);
+      await app.typingStored();
       await app.page.reload();
       await check(app, 'Recovery', app.button('Resume'));
     });

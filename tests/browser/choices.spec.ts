@@ -61,6 +61,7 @@ test('no chip is chosen for the next patient, and none has moved', async ({ app 
     await app.tap('Register next');
     await expect(app.radio('Cedar Hill')).toBeVisible();
     await expect(app.page.getByRole('radio', { checked: true })).toHaveCount(0);
+    await app.settled();
     const found = [await app.radio('Cedar Hill').boundingBox(), await app.radio('Passport').boundingBox()];
     await app.goToStep('Administrative');
     await expect(app.radio('Emergency')).toBeVisible();
@@ -151,8 +152,7 @@ test('a long list opens ready for typing, tells namesakes apart, and has a way o
   server,
 }) => {
   await server.importMaster('list,code,label,region\nvillage,R1,Rampur,North\nvillage,R2,Rampur,South');
-  await app.goOffline();
-  await Promise.all([app.page.waitForResponse(/\/master/), app.goOnline()]);
+  await app.pullLists();
   await app.begin({ Notes: 'Cough' });
   await app.goToStep('Identity');
   await app.picker('Village').click();

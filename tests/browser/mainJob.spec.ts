@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
+import { environmentFor } from '../support/processes';
 import { patient } from './support/app';
 import { expect, test } from './support/fixtures';
 
@@ -18,6 +19,7 @@ test('a patient registered offline outlives a reload, uploads, and is in the exp
   await app.page.reload();
   await expect(app.row('Amina')).toContainText('Uploaded');
   const command = ['dist/server/main.js', 'patients', 'export', '--format', 'json'];
-  const printed = execFileSync(process.execPath, command, { env: { DATA_DIR: server.dataDir }, encoding: 'utf8' });
+  const env = environmentFor({ DATA_DIR: server.dataDir });
+  const printed = execFileSync(process.execPath, command, { env, encoding: 'utf8' });
   expect(JSON.parse(printed)).toMatchObject([{ givenName: 'Amina', vitals: { temperatureC: 37.2 } }]);
 });

@@ -4,9 +4,10 @@ import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
 
 import { formText } from '../support/device';
 import { storedPatient } from '../support/patients';
-import { seededRandom } from '../support/random';
+import { SEED, seededRandom } from '../support/random';
 import { expect, test } from './support/fixtures';
 import { holdBatches, reopenWith, wholeRows } from './support/records';
+import { withoutLongWaits } from './support/timers';
 
 const MOVES = { chip: 18, search: 14, scroll: 30, openAndBack: 10, edit: 6, remove: 6, upload: 10, uploadWhileOpen: 6 };
 const CHIPS = ['All', 'All', 'Draft', 'Pending', 'Pending', 'Uploading', 'Failed', 'Uploaded'];
@@ -19,133 +20,145 @@ const unlikeAnyOther = (at) => ({
   birthMonth: String(1 + (at % 11)),
   birthYear: String(1920 + Math.floor(at / 4)),
 });
-/** A batch that is held longer than this would count as stalled. */
-const LONGEST_HOLD = 15_000;
+/** The longest that the list waits before it reads again. */
+const REST_IN_A_BURST = 250;
 
-test('through 500 random moves over 400 records that upload slowly, the rows on screen are the store’s', async ({
-  app,
-}) => {
-  test.setTimeout(20 * 60_000);
-  const random = seededRandom(2027);
-  const records = Array.from({ length: 400 }, (_, at) => {
-    const text = formText({ givenName: random.pick(NAMES), familyName: '-', ...(at % 20 === 7 && unlikeAnyOther(at)) });
-    // A record with three attempts goes alone, which keeps the queue going to the end.
-    const upload = { ...DRAFT_STATE, status: 'pending', attemptCount: at % 4 === 0 ? 3 : 0 };
-    return storedPatient(text, {
-      localId: random.uuid(),
-      ...(at % 20 === 7 ? { draftText: text, upload: DRAFT_STATE } : { upload }),
+test(
+  'through 500 random moves over 400 records that upload slowly, the rows on screen are the store’s',
+  { tag: '@slow' },
+  async ({ app }) => {
+    test.setTimeout(30 * 60_000);
+    const random = seededRandom(SEED);
+    const records = Array.from({ length: 400 }, (_, at) => {
+      const text = formText({
+        givenName: random.pick(NAMES),
+        familyName: '-',
+        ...(at % 20 === 7 && unlikeAnyOther(at)),
+      });
+      // A record with three attempts goes alone, which keeps the queue going to the end.
+      const upload = { ...DRAFT_STATE, status: 'pending', attemptCount: at % 4 === 0 ? 3 : 0 };
+      return storedPatient(text, {
+        localId: random.uuid(),
+        ...(at % 20 === 7 ? { draftText: text, upload: DRAFT_STATE } : { upload }),
+      });
     });
-  });
-  // The test's own account of the store, newest first, which is checked against the database at the end.
-  let model = records
-    .map(({ localId, details, upload }) => ({ localId, name: details.givenName, fever: false, status: upload.status }))
-    .reverse();
-  let [chip, search, edited, releasedAt] = ['All', '', null, 0];
+    // The test's own account of the store, newest first, which is checked against the database at the end.
+    let model = records
+      .map(({ localId, details, upload }) => ({
+        localId,
+        name: details.givenName,
+        fever: false,
+        status: upload.status,
+      }))
+      .reverse();
+    let [chip, search, edited] = ['All', '', null];
 
-  await app.start();
-  const batch = await holdBatches(app);
-  await reopenWith(app, records);
+    await app.start();
+    await withoutLongWaits(app.context);
+    const batch = await holdBatches(app);
+    await reopenWith(app, records);
 
-  async function awaitBatch() {
-    await expect.poll(() => batch.ids.length, { intervals: [20] }).toBeGreaterThan(0);
-    for (const record of model) if (batch.ids.includes(record.localId)) record.status = 'uploading';
-    releasedAt = Date.now();
-  }
+    async function awaitBatch() {
+      await expect.poll(() => batch.ids.length, { intervals: [20] }).toBeGreaterThan(0);
+      for (const record of model) if (batch.ids.includes(record.localId)) record.status = 'uploading';
+      await app.settled(REST_IN_A_BURST);
+    }
 
-  async function upload() {
-    for (const record of model) if (record.status === 'uploading') record.status = 'uploaded';
-    await batch.next();
-    await awaitBatch();
-  }
+    async function upload() {
+      for (const record of model) if (record.status === 'uploading') record.status = 'uploaded';
+      await batch.next();
+      await awaitBatch();
+    }
 
-  async function withOneOpen(wanted, job) {
-    const along = random.next();
-    let record;
-    // The last move's scrolling may still be carrying rows out of view.
-    await expect(async () => {
+    async function withOneOpen(wanted, job) {
       const shown = (await wholeRows(app)).map(({ localId }) => model.find((other) => other.localId === localId));
-      const choices = shown.filter(wanted);
-      record = choices[Math.floor(along * choices.length)];
-      if (record) await app.page.getByTestId(`row-${record.localId}`).click({ timeout: 5000 });
-    }).toPass({ timeout: 30_000 });
-    if (record) await job(record);
-  }
+      const record = random.pick(shown.filter(wanted));
+      if (!record) return;
+      await app.page.getByTestId(`row-${record.localId}`).click();
+      await job(record);
+    }
 
-  const editable = ({ status }) => status === 'draft' || status === 'pending';
-  const moves = {
-    upload,
-    async chip() {
-      [chip, edited] = [random.pick(CHIPS), null];
-      await app.radio(chip).click();
-    },
-    async search() {
-      const next = random.pick(['', '', 'zzz', 'i', 'ph', ...NAMES]);
-      if (next !== search) [search, edited] = [next, null];
-      await app.field('Search patients').fill(search);
-    },
-    async scroll() {
-      await app.page.mouse.move(180, 300);
-      await app.page.mouse.wheel(0, random.between(-1500, 3000));
-    },
-    openAndBack: () => withOneOpen(Boolean, () => app.tap('Back')),
-    uploadWhileOpen: () => withOneOpen(Boolean, () => upload().then(() => app.tap('Back'))),
-    edit: () =>
-      withOneOpen(editable, async (record) => {
-        await app.tap('Edit');
-        record.fever = !record.fever;
-        await app.goToStep('Vitals');
-        await app.field('Temperature').fill(record.fever ? '39' : '37');
-        await app.submit();
-        record.status = 'pending';
-        edited = [...(edited ?? []), record];
-      }),
-    remove: () =>
-      withOneOpen(editable, async (record) => {
-        await app.tap('Delete');
-        await app.answer('Delete');
-        model = model.filter((other) => other !== record);
-      }),
-  };
+    const editable = ({ status }) => status === 'draft' || status === 'pending';
+    const moves = {
+      upload,
+      async chip() {
+        [chip, edited] = [random.pick(CHIPS), null];
+        await app.radio(chip).click();
+      },
+      async search() {
+        const next = random.pick(['', '', 'zzz', 'i', 'ph', ...NAMES]);
+        if (next !== search) [search, edited] = [next, null];
+        await app.field('Search patients').fill(search);
+      },
+      // A wheel's momentum would leave the list at another place in each run.
+      scroll: () =>
+        app.page
+          .getByTestId('patient-list')
+          .evaluate((list, by) => (list.scrollTop += by), random.between(-1500, 3000)),
+      openAndBack: () => withOneOpen(Boolean, () => app.tap('Back')),
+      uploadWhileOpen: () => withOneOpen(Boolean, () => upload().then(() => app.tap('Back'))),
+      edit: () =>
+        withOneOpen(editable, async (record) => {
+          await app.tap('Edit');
+          record.fever = !record.fever;
+          await app.goToStep('Vitals');
+          await app.field('Temperature').fill(record.fever ? '39' : '37');
+          await app.submit();
+          record.status = 'pending';
+          edited = [...(edited ?? []), record];
+        }),
+      remove: () =>
+        withOneOpen(editable, async (record) => {
+          await app.tap('Delete');
+          await app.answer('Delete');
+          model = model.filter((other) => other !== record);
+        }),
+    };
 
-  /** Runs in the page: the part of the list that is in view, and the rows drawn in it. */
-  function inView() {
-    const list = document.querySelector('[data-testid=patient-list]');
-    const frame = list.getBoundingClientRect();
-    const rows = [...list.querySelectorAll('[data-testid^=row-]')].filter((row) => {
-      const { top, bottom } = row.getBoundingClientRect();
-      return bottom > frame.top + 1 && top < frame.bottom - 1;
+    /** Runs in the page: the part of the list that is in view, and the rows drawn in it. */
+    function inView() {
+      const list = document.querySelector('[data-testid=patient-list]');
+      const frame = list.getBoundingClientRect();
+      const rows = [...list.querySelectorAll('[data-testid^=row-]')].filter((row) => {
+        const { top, bottom } = row.getBoundingClientRect();
+        return bottom > frame.top + 1 && top < frame.bottom - 1;
+      });
+      const read = (row) => [
+        row.dataset.testid.slice(4),
+        row.querySelector('[role=img]') !== null,
+        /Draft|Pending|Uploading|Uploaded|Failed/.exec(row.textContent)[0].toLowerCase(),
+      ];
+      return { from: list.scrollTop, height: frame.height, rows: rows.map(read) };
+    }
+
+    await awaitBatch();
+    for (let count = 1; count <= 500; count += 1) {
+      const move = random.weighted(MOVES);
+      await moves[move]();
+      await expect(async () => {
+        const { from, height, rows } = await app.page.evaluate(inView);
+        const passes = (record) =>
+          ['all', record.status].includes(chip.toLowerCase()) &&
+          record.name.toLowerCase().includes(search.toLowerCase());
+        const expected = model
+          .filter((record) => passes(record) || edited?.includes(record))
+          .slice(Math.floor((from + 1) / 56), Math.ceil((from + height - 1) / 56));
+        expect(height).toBeGreaterThan(0);
+        expect(rows, `move ${count}, ${move}`).toEqual(
+          expected.map(({ localId, fever, status }) => [localId, fever, status]),
+        );
+      }).toPass({ intervals: [30, 60, 120, 250], timeout: 60_000 });
+      // The next move depends on how much of the list has been loaded and drawn.
+      await app.settled(50);
+      if (process.env.TRACE)
+        require('fs').appendFileSync(process.env.TRACE, move + JSON.stringify(await app.page.evaluate(inView)) + '\n');
+    }
+
+    await app.reopenAfterChanging((file) => {
+      const database = new Sqlite(file);
+      const stored = database.prepare('SELECT local_id AS localId, status FROM patients ORDER BY seq DESC').all();
+      database.close();
+      expect(stored).toEqual(model.map(({ localId, status }) => ({ localId, status })));
     });
-    const read = (row) => [
-      row.dataset.testid.slice(4),
-      row.querySelector('[role=img]') !== null,
-      /Draft|Pending|Uploading|Uploaded|Failed/.exec(row.textContent)[0].toLowerCase(),
-    ];
-    return { from: list.scrollTop, height: frame.height, rows: rows.map(read) };
-  }
-
-  await awaitBatch();
-  for (let count = 1; count <= 500; count += 1) {
-    if (Date.now() - releasedAt > LONGEST_HOLD) await upload();
-    const move = random.weighted(MOVES);
-    await moves[move]();
-    await expect(async () => {
-      const { from, height, rows } = await app.page.evaluate(inView);
-      const passes = (record) =>
-        ['all', record.status].includes(chip.toLowerCase()) && record.name.toLowerCase().includes(search.toLowerCase());
-      const expected = model
-        .filter((record) => passes(record) || edited?.includes(record))
-        .slice(Math.floor((from + 1) / 56), Math.ceil((from + height - 1) / 56));
-      expect(height).toBeGreaterThan(0);
-      expect(rows, `move ${count}, ${move}`).toEqual(
-        expected.map(({ localId, fever, status }) => [localId, fever, status]),
-      );
-    }).toPass({ intervals: [30, 60, 120, 250], timeout: 10_000 });
-  }
-
-  await app.reopenAfterChanging((file) => {
-    const database = new Sqlite(file);
-    const stored = database.prepare('SELECT local_id AS localId, status FROM patients ORDER BY seq DESC').all();
-    database.close();
-    expect(stored).toEqual(model.map(({ localId, status }) => ({ localId, status })));
-  });
-});
+  },
+);

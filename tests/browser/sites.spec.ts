@@ -15,8 +15,7 @@ test('a site that closes asks for another, once the open form is saved', async (
   await app.start();
   await app.begin(patient('Amina'));
   await server.importMaster('list,code,label,active\nsite,S1,Riverbend Clinic,no');
-  await app.goOffline();
-  await Promise.all([app.page.waitForResponse(/\/master/), app.goOnline()]);
+  await app.pullLists();
   await app.tap('Submit');
   await expect(app.text('The office has closed Riverbend Clinic')).toBeVisible();
   await app.pickSite('Hilltop Outreach Camp');

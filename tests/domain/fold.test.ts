@@ -5,8 +5,6 @@ import { LETTER_GROUPS } from '@/data/letters';
 import { searchWords } from '@/lib/domain/search/search';
 import { fold } from '@/lib/domain/text/fold';
 
-import { SEEDED } from '../support/arbitraries';
-
 test.each([
   ['Latin', 'Þóra', 'Thora'],
   ['Latin, West African', 'Ɗanjuma Ɛfua Ŋgozi Ɲuma', 'Danjuma Efua Ngozi Nyuma'],
@@ -79,8 +77,5 @@ test('the joined Arabic shapes and the half-width kana fold as Unicode says they
 });
 
 test('composed and decomposed text fold alike', () => {
-  fc.assert(
-    fc.property(fc.unicodeString(), (text) => fold(text.normalize('NFD')) === fold(text.normalize('NFC'))),
-    SEEDED,
-  );
+  fc.assert(fc.property(fc.unicodeString(), (text) => fold(text.normalize('NFD')) === fold(text.normalize('NFC'))));
 });

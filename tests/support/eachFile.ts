@@ -1,4 +1,6 @@
 // Vitest runs this before each test file.
+import { setImmediate } from 'node:timers/promises';
+
 import fc from 'fast-check';
 import { afterAll, beforeEach, vi } from 'vitest';
 
@@ -6,7 +8,11 @@ import { SEED, seededRandom } from './random';
 
 fc.configureGlobal({ seed: SEED });
 
-beforeEach(() => {
+const nextTurn = setImmediate;
+
+beforeEach(async () => {
+  // Vitest fails a worker that reads no message for a minute, and tests on SQLite in memory never pause by themselves.
+  await nextTurn();
   Math.random = seededRandom(SEED).next;
 });
 

@@ -5,6 +5,8 @@ import { createInterface } from 'node:readline';
 
 import { build } from 'esbuild';
 
+import { clockSettings } from './clock.cjs';
+
 export const CHECKOUT = path.resolve(__dirname, '../..');
 
 /** Bundles a program as the package's build does, so that no TypeScript loader is measured with it. */
@@ -15,9 +17,10 @@ export async function bundle(entry: string, folder: string): Promise<string> {
   return outfile;
 }
 
-/** Nothing is inherited, so a DATABASE_URL in the caller's shell is never written to. */
+/** Only the date is inherited, so a DATABASE_URL in the caller's shell is never written to. */
 export function environmentFor(settings: Record<string, string>): NodeJS.ProcessEnv {
-  return { NODE_ENV: 'production', NODE_PATH: path.join(CHECKOUT, 'node_modules'), PORT: '0', ...settings };
+  const defaults = { NODE_ENV: 'production', NODE_PATH: path.join(CHECKOUT, 'node_modules'), PORT: '0' } as const;
+  return { ...defaults, ...settings, ...clockSettings(settings.NODE_OPTIONS) };
 }
 
 export interface RunningServer {

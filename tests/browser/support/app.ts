@@ -6,6 +6,7 @@ import { isCodedField } from '@/lib/domain/form/fields';
 import { FIELDS_OF_STEP } from '@/lib/domain/form/formText';
 
 import { PASSWORD, REGISTRAR } from '../../support/accounts';
+import { untilQuiet } from './activity';
 import { changeDatabaseFile } from './deviceDatabase';
 
 export const API_ROUTES = /\/(auth\/\w+|health|master|patients\/\w+)(\?|$)/;
@@ -57,19 +58,39 @@ export class App {
   tap = (name: string) => this.button(name).click();
   answer = (name: string) => this.button(name, this.dialog()).click();
   open = () => this.page.goto(this.url);
-  goOffline = () => this.context.setOffline(true);
-  goOnline = () => this.context.setOffline(false);
+  goOffline = () => this.setOnline(false);
+  goOnline = () => this.setOnline(true);
   cutApi = () => this.context.route(API_ROUTES, (route) => route.abort());
   restoreApi = () => this.context.unrouteAll({ behavior: 'ignoreErrors' });
 
+  /** The database is idle and the screen is still, and the app's timers of up to `ms` have had their turn. */
+  settled = (ms = 0) => untilQuiet(this.page, ms);
+  /** Typing must be on its way to the disk within half a second. */
+  typingStored = () => this.settled(500);
+
+  /** Waits for the page to hear, or it could miss the first of two changes. */
+  private async setOnline(online: boolean) {
+    await this.context.setOffline(!online);
+    await this.page.waitForFunction((wanted) => navigator.onLine === wanted, online);
+  }
+
   /** Sends the app behind another and brings it back, which uploads what was waiting its 30 seconds. */
   async leaveAndReturn() {
+    await this.settled();
     for (const value of ['hidden', 'visible']) {
       await this.page.evaluate((state) => {
         Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
         document.dispatchEvent(new Event('visibilitychange'));
       }, value);
     }
+  }
+
+  /** Loses the signal and finds it again, which fetches the lists. */
+  async pullLists() {
+    await this.goOffline();
+    const [reply] = await Promise.all([this.page.waitForResponse(/\/master/), this.goOnline()]);
+    await reply.finished();
+    await this.settled();
   }
 
   async signIn(email = REGISTRAR, password = PASSWORD) {
@@ -98,12 +119,18 @@ export class App {
   /** With the keyboard up the steps' tabs are out of sight, and Next and Back lead there. */
   async goToStep(name: string) {
     await this.button('Submit').waitFor();
-    if (await this.tab('Identity').isVisible()) return this.tab(name).click();
+    await this.settled();
+    if (await this.tab('Identity').isVisible()) {
+      await this.tab(name).click();
+      // A step takes or drops the focus as it opens, which would send typing astray.
+      return this.settled();
+    }
     for (;;) {
       const heading = await this.text(new RegExp(`^(${STEP_NAMES.join('|')}) · `)).textContent();
       const at = STEP_NAMES.findIndex((step) => heading!.startsWith(step));
       if (STEP_NAMES[at] === name) return;
       await this.tap(at < STEP_NAMES.indexOf(name) ? 'Next' : 'Back');
+      await this.settled();
     }
   }
 

@@ -1,17 +1,41 @@
-import { test as base } from '@playwright/test';
+import { test as base, type Page } from '@playwright/test';
 
+import { setDate, shiftDate } from '../../support/clock.cjs';
+import { SEED, seededRandom } from '../../support/random';
 import { startTestServer, type TestServer } from '../../support/server';
+import { watchActivity } from './activity';
 import { App } from './app';
 
 export { expect } from '@playwright/test';
 
-/** Each test gets its own real server and its own fresh install. */
-export const test = base.extend<{ server: TestServer; app: App }>({
+/** When each test begins, in the browser and on the server. */
+const START = Date.parse('2027-01-06T12:00:00Z');
+
+interface Fixtures {
+  clockOffset: number;
+  /** A fresh install in the page's context, with a real server of its own. */
+  install(page: Page): Promise<{ app: App; server: TestServer }>;
+  installed: { app: App; server: TestServer };
+  server: TestServer;
+  app: App;
+}
+
+export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  server: async ({}, provide) => {
-    const server = await startTestServer();
-    await provide(server);
-    await server.close();
+  clockOffset: ({}, provide) => provide(setDate(START)),
+  install: async ({ clockOffset }, provide) => {
+    const servers: TestServer[] = [];
+    await provide(async (page) => {
+      const [context, server] = [page.context(), await startTestServer()];
+      servers.push(server);
+      await context.addInitScript(shiftDate, clockOffset);
+      await context.addInitScript(`Math.random = (${seededRandom})(${SEED}).next`);
+      await watchActivity(context);
+      return { server, app: new App(page, server.url) };
+    });
+    for (const server of servers) await server.close();
   },
-  app: async ({ page, server }, provide) => provide(new App(page, server.url)),
+  installed: async ({ install, page }, provide) => provide(await install(page)),
+  server: ({ installed }, provide) => provide(installed.server),
+  app: ({ installed }, provide) => provide(installed.app),
 });

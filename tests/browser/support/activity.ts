@@ -1,0 +1,44 @@
+import type { BrowserContext, Page } from '@playwright/test';
+
+type Watched = typeof globalThis & { untilQuiet?(ms: number): Promise<void> };
+
+/** Runs in the page before the app. */
+function installWatch() {
+  let events = 0;
+  let unanswered = 0;
+  const note = () => void (events += 1);
+
+  // The database is in a worker, which answers each message once.
+  globalThis.Worker = class extends Worker {
+    constructor(...args: ConstructorParameters<typeof Worker>) {
+      super(...args);
+      this.addEventListener('message', () => ((unanswered -= 1), note()));
+    }
+    postMessage(message: unknown, options?: any) {
+      unanswered += 1;
+      super.postMessage(message, options);
+    }
+  };
+  // Attributes are left out, since a spinner changes its style for ever.
+  new MutationObserver(note).observe(document, { subtree: true, childList: true, characterData: true });
+  for (const type of ['scroll', 'focusin', 'resize']) addEventListener(type, note, { capture: true });
+
+  (globalThis as Watched).untilQuiet = async (ms) => {
+    for (let before = -1; before !== events || unanswered > 0;) {
+      before = events;
+      await new Promise(requestAnimationFrame);
+      // Timers fire in order, so this one comes after the app's, however busy the machine.
+      await new Promise((resolve) => setTimeout(resolve, ms));
+    }
+  };
+}
+
+/** The benchmarks go without this, and `untilQuiet` then returns at once. */
+export function watchActivity(context: BrowserContext) {
+  return context.addInitScript(installWatch);
+}
+
+/** Waits until the database is idle, the screen has stopped changing, and no timer of up to `ms` is left to fire. */
+export function untilQuiet(page: Page, ms: number) {
+  return page.evaluate((within) => (globalThis as Watched).untilQuiet?.(within), ms);
+}
