@@ -93,6 +93,8 @@ export function createTransport(options: TransportOptions): Transport {
     const { body, headers } = encode(data, compress);
     const abort = new AbortController();
     const stop = (): void => abort.abort();
+    // Not left to the adapter: if a link drops just after the headers, Expo's fetch hangs, and ignores its signal.
+    const aborted = new Promise<never>((_, reject) => abort.signal.addEventListener('abort', reject));
     // A body that is going up gives no sign of progress, since the system takes it all into its buffers at once.
     let timer = setTimeout(stop, deadline ?? Math.max(silence, (body?.length ?? 0) * SLOWEST_MS_PER_BYTE));
     function onDownloadProgress(): void {
@@ -108,14 +110,14 @@ export function createTransport(options: TransportOptions): Transport {
       failure: { code: abort.signal.aborted ? 'timeout' : 'no_connection' },
     });
     const authorization = token === undefined ? null : { Authorization: `Bearer ${token}` };
-    return http
-      .request({
-        ...request,
-        data: body,
-        headers: { ...request.headers, ...headers, ...authorization },
-        signal: abort.signal,
-        onDownloadProgress,
-      })
+    const answered = http.request({
+      ...request,
+      data: body,
+      headers: { ...request.headers, ...headers, ...authorization },
+      signal: abort.signal,
+      onDownloadProgress,
+    });
+    return Promise.race([answered, aborted])
       .then((response) => toReply(response, replySchema), noAnswer)
       .finally(() => {
         clearTimeout(timer);

@@ -2,8 +2,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { z } from 'zod';
 
 import { createHttpApi } from '@/lib/api/api';
+import { createTransport } from '@/lib/api/transport';
 
 async function clientOf(handler) {
   const server = createServer(handler).listen(0, '127.0.0.1');
@@ -64,4 +66,32 @@ test('a body that never ends is cut off at the deadline', async () => {
   await beginning;
   vi.advanceTimersByTime(5000);
   expect((await reply).failure.code).toBe('timeout');
+});
+
+/** A client whose requests never end, whatever their signal says, as Expo's `fetch` can leave them. */
+function deafClient() {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => vi.useRealTimers());
+  const send = createTransport({ baseURL: 'https://registry.test', adapter: () => new Promise(() => undefined) });
+  return (request) => send({ url: '/patients/batch', replySchema: z.unknown(), ...request });
+}
+
+test.each([{ deadline: 5000 }, { silence: 5000 }])(
+  'a request that ignores our abort still ends at %j',
+  async (limit) => {
+    const reply = deafClient()(limit);
+    await vi.advanceTimersByTimeAsync(5000);
+    expect(await reply).toEqual({ ok: false, failure: { code: 'timeout' } });
+  },
+);
+
+test('it also ends when its caller stops it, before it starts or after', async () => {
+  const send = deafClient();
+  const caller = new AbortController();
+  const early = send({ signal: caller.signal });
+  await vi.advanceTimersByTimeAsync(1);
+  caller.abort();
+  const replies = await Promise.all([early, send({ signal: caller.signal })]);
+  expect(replies.map(({ failure }) => failure.code)).toEqual(['timeout', 'timeout']);
+  expect(vi.getTimerCount()).toBe(0);
 });
