@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { PreviewStrip } from '@/components/PreviewStrip';
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { paperTheme } from '@/constants/theme';
 import { useKeyboardHeight } from '@/hooks/useCompact';
 import { useDoubleTapGuard } from '@/lib/platform/taps';
@@ -36,9 +37,11 @@ export function App(): ReactNode {
           <PreviewStrip />
           <SafeAreaProvider>
             <PaperProvider theme={paperTheme}>
-              <CrashBoundary>
-                <Launch />
-              </CrashBoundary>
+              <OverlayHost>
+                <CrashBoundary>
+                  <Launch />
+                </CrashBoundary>
+              </OverlayHost>
             </PaperProvider>
           </SafeAreaProvider>
         </Frame>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, hardShadow, radius, space, stroke } from '@/constants/tokens';
@@ -8,7 +8,7 @@ import { useAvailableHeight } from '@/hooks/useCompact';
 
 import { Announced } from './Announced';
 import { Button, type ButtonProps } from './Button';
-import { useOverlay } from './overlays';
+import { Overlay } from './OverlayHost';
 import { Row } from './Row';
 import { Txt } from './Txt';
 
@@ -23,12 +23,11 @@ interface PromptProps {
 
 /** A question over the screen, shown while it is mounted. */
 export function Prompt({ title, body, actions, onDismiss, children }: PromptProps): ReactNode {
-  useOverlay();
   const { top, bottom } = useSafeAreaInsets();
   // In dp, and inside the dialog: on iOS Paper measures a percentage against the dialog itself, and cuts off its end.
   const maxHeight = useAvailableHeight() - top - bottom - 2 * space.lg;
   return (
-    <Portal>
+    <Overlay>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
         <View role="dialog" aria-modal aria-label={title} style={[styles.frame, { maxHeight }]}>
           <ScrollView focusable contentContainerStyle={styles.content}>
@@ -45,7 +44,7 @@ export function Prompt({ title, body, actions, onDismiss, children }: PromptProp
           </Row>
         </View>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 

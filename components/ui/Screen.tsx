@@ -6,7 +6,6 @@ import { common } from '@/constants/strings/common';
 import { colors, space, TOUCH_TARGET } from '@/constants/tokens';
 
 import { Button } from './Button';
-import { useCoveredProps } from './overlays';
 import { Row } from './Row';
 import { ScrollArea } from './ScrollArea';
 import { Txt } from './Txt';
@@ -26,7 +25,7 @@ const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
 
 export function Screen({ title, onBack, aside, inTab, children }: ScreenProps): ReactNode {
   return (
-    <SafeAreaView {...useCoveredProps()} edges={inTab ? TAB_EDGES : undefined} style={styles.screen}>
+    <SafeAreaView edges={inTab ? TAB_EDGES : undefined} style={styles.screen}>
       {title || onBack ? (
         <Row style={[styles.header, onBack && styles.headerWithBack]}>
           {onBack ? <Button variant="plain" icon="arrow-back" iconOnly label={common.back} onPress={onBack} /> : null}

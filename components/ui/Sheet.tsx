@@ -1,7 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +9,7 @@ import { colors, radius, space, stroke } from '@/constants/tokens';
 import { useCompact } from '@/hooks/useCompact';
 
 import { Button } from './Button';
-import { useOverlay } from './overlays';
+import { Overlay } from './OverlayHost';
 import { Row } from './Row';
 import { Txt } from './Txt';
 
@@ -21,7 +20,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const SNAP_POINTS = { whole: ['100%'], tall: ['92%'], short: ['62%'] };
+// Not 100%: the library ignores a move to position 0, and the sheet would stay off the screen.
+const SNAP_POINTS = { whole: ['99.9%'], tall: ['92%'], short: ['62%'] };
 
 function Background({ style }: { style?: View['props']['style'] }): ReactNode {
   return <View style={[style, styles.background]} />;
@@ -29,7 +29,6 @@ function Background({ style }: { style?: View['props']['style'] }): ReactNode {
 
 /** A bottom sheet, open while it is mounted. */
 export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode {
-  useOverlay();
   const compact = useCompact();
   const { top } = useSafeAreaInsets();
   useEffect(() => {
@@ -42,7 +41,7 @@ export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode
   }, [onClose]);
 
   return (
-    <Portal>
+    <Overlay>
       {/* The library's backdrop takes its taps natively, out of the double-tap guard's sight. */}
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       <BottomSheet
@@ -68,7 +67,7 @@ export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode
           {children}
         </View>
       </BottomSheet>
-    </Portal>
+    </Overlay>
   );
 }
 
