@@ -8,8 +8,8 @@ function project(platform) {
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', { caller }] },
     roots: ['<rootDir>/tests/native'],
     testEnvironment: '<rootDir>/tests/native/support/environment.js',
-    // The app's timers keep pace with the real clock, and a test can move them on.
-    fakeTimers: { advanceTimers: true, doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] },
+    // tests/native/support/time.ts moves the app's clock on.
+    fakeTimers: { doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },

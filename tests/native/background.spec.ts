@@ -1,10 +1,13 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { expect, jest, test } from '@jest/globals';
 
-import { until, freshWorld } from './support/app';
+import { freshWorld } from './support/app';
 import { PLATFORM } from './support/device';
+import { until } from './support/time';
 
 const world = freshWorld();
-const { ReadableStream, Response, sleep } = globalThis.outside;
+const { ReadableStream, Response } = globalThis.outside;
 
 // The numbers are each library's own.
 const { registered, results, deadline, systemLimit } = {
@@ -65,7 +68,7 @@ test('at its deadline the task aborts its request, and ends only once the record
   // The reply drips in, so that nothing but the deadline can end it.
   while (!batch.signal.aborted && Date.now() - started < systemLimit) {
     reply.enqueue(Buffer.from(' '));
-    await sleep(1);
+    await nextTurn();
     jest.advanceTimersByTime(1000);
   }
   expect(Date.now() - started).toBeGreaterThanOrEqual(deadline - 1000);

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { expect, jest, test } from '@jest/globals';
 
-import { until, freshWorld } from './support/app';
+import { freshWorld } from './support/app';
+import { until } from './support/time';
 
 const world = freshWorld();
 

@@ -1,8 +1,9 @@
 import { expect, jest, test } from '@jest/globals';
 
 import appJson from '../../app.json';
-import { until, freshWorld } from './support/app';
+import { freshWorld } from './support/app';
 import { PLATFORM } from './support/device';
+import { until } from './support/time';
 
 const world = freshWorld();
 const { Response } = globalThis.outside;

@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 
-import { until, freshWorld } from './support/app';
+import { freshWorld } from './support/app';
+import { until } from './support/time';
 
 const world = freshWorld();
 
@@ -37,6 +38,23 @@ test('a screen reader hears a field’s error, and that a record is saved', asyn
   await app.begin('Ruma2');
   await app.tap('Submit');
   await until(() => expect(device.spoken).toContainEqual(expect.stringContaining('“2”')));
+});
+
+test('a screen reader can’t reach what a sheet or a dialog covers, the tabs and Submit included', async () => {
+  const { app } = world;
+  await app.start();
+  await app.register('Amina');
+  await app.tap(/^Today/);
+  await app.find('button', 'Close');
+  expect(['Sync', 'Register patient'].filter(app.canReach)).toEqual([]);
+  await app.tap('Close');
+  await until(() => expect(app.canReach('Sync')).toBe(true));
+
+  await app.begin('Baraka');
+  expect(app.canReach('Submit')).toBe(true);
+  await app.tap('Back');
+  await app.find('button', 'Keep draft');
+  expect(app.canReach('Submit')).toBe(false);
 });
 
 test('a dialog’s height is limited in dp, since iOS would measure a percentage against the dialog itself', async () => {

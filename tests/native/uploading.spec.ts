@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 
 import { freshWorld } from './support/app';
+import { tick, until } from './support/time';
 
 const world = freshWorld();
 const { Response } = globalThis.outside;
@@ -50,6 +51,25 @@ test('a network that came back while the app was behind is noticed on its return
   device.radio.type = 'WIFI';
   device.setAppState('active');
   await app.seesRow('Amina', 'Uploaded');
+});
+
+test('a link lost between a reply’s headers and its body fails that batch, and the queue goes on', async () => {
+  const { app, device, uploaded } = world;
+  await app.startWithPending('Amina');
+  jest.advanceTimersByTime(30_000);
+  device.radio.dropAfterHeaders('/patients/batch');
+  device.setNetwork('WIFI');
+  await until(async () => expect(await uploaded()).toEqual(['Amina']));
+  await app.seesRow('Amina', 'Uploading');
+  await tick();
+  jest.advanceTimersByTime(60_000);
+  await app.seesRow('Amina', 'Failed');
+
+  await app.register('Baraka');
+  jest.advanceTimersByTime(2 * 60_000);
+  await app.seesRow('Baraka', 'Uploaded');
+  await app.seesRow('Amina', 'Uploaded');
+  expect(await uploaded()).toEqual(['Amina', 'Baraka']);
 });
 
 test('a redirect is not followed, so the password goes to nobody else', async () => {

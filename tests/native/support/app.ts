@@ -1,40 +1,21 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 
-import { PASSWORD, REGISTRAR } from '../../support/accounts';
 import { Device } from './device';
+import { runClock, tick, until } from './time';
+import { fieldName, startsWith, User } from './user';
 
-const { sleep, startTestServer } = globalThis.outside;
+const { now, startTestServer } = globalThis.outside;
 
-const POLLS = 750;
-const POLL_MS = 20;
-const startsWith = (text) => new RegExp(`^${text}`);
-
-/** Waits for `check` to stop throwing, and gives its result. */
-export async function until(check) {
-  for (let poll = 0; poll < POLLS; poll++) {
-    try {
-      return await check();
-    } catch {
-      await sleep(POLL_MS);
-    }
-  }
-  return check();
-}
-
-/** The app as a user meets it, by accessible names. */
-class App {
+/** The app's screens, through Testing Library. */
+class App extends User {
   #library;
-
-  constructor(device) {
-    this.device = device;
-  }
 
   open(options) {
     this.device.start(options);
     // Loading this sets the fake clock back to the real one.
-    const now = Date.now();
+    const appTime = Date.now();
     this.#library = jest.requireActual('@testing-library/react-native/pure');
-    jest.setSystemTime(now);
+    jest.setSystemTime(appTime);
     this.screen = this.#library.render(jest.requireActual('react').createElement(jest.requireActual('@/app/App').App));
     this.device.screen = this.screen;
     // SQLite and the server answer in their own time, outside any `act`.
@@ -45,14 +26,15 @@ class App {
   async #last(query, ...args) {
     await until(() => expect(this.screen[`queryAllBy${query}`](...args).length).toBeGreaterThan(0)).catch(() => null);
     // A test is quicker than any finger, and would act before the effects of what it sees have run.
-    await sleep(POLL_MS);
+    await tick();
     return this.screen[`getAllBy${query}`](...args).at(-1);
   }
 
   find = (role, name) => this.#last('Role', role, { name });
-  field = (label) => this.#last('LabelText', new RegExp(`^${label}($|,| \\()`));
+  field = (label) => this.#last('LabelText', fieldName(label));
   sees = (text) => this.#last('Text', text);
   seesNo = (text) => until(() => expect(this.screen.queryAllByText(text).length).toBe(0));
+  canReach = (name) => this.screen.queryAllByLabelText(name).length > 0;
   seesRow = (name, status) =>
     until(() => {
       const rows = this.screen.queryAllByRole('button', { name: startsWith(name) });
@@ -68,8 +50,6 @@ class App {
 
   tap = async (name, role = 'button') => this.#library.fireEvent.press(await this.find(role, name));
   type = async (label, text) => this.#library.fireEvent.changeText(await this.field(label), text);
-  // On iOS, React Navigation calls its tabs buttons.
-  goTo = (name) => this.tap(new RegExp(`^${name}($|,)`), /^(tab|button)$/);
 
   /** Android's Back. Says whether the app dealt with it, where the system would have closed the app. */
   pressBack() {
@@ -88,58 +68,16 @@ class App {
     if (!taken) this.#library.fireEvent.press(button);
     for (const props of above) props.onTouchEnd?.(event);
   }
-
-  async signIn() {
-    await this.type('E-mail', REGISTRAR);
-    await this.type('Password', PASSWORD);
-    await this.tap('Sign in');
-  }
-
-  /** From a new install to the empty list. */
-  async start(options) {
-    this.open(options);
-    await this.signIn();
-    await this.tap(startsWith('Riverbend Clinic'), 'radio');
-    await this.find('button', 'Register patient');
-  }
-
-  /** Leaves one record Pending, with the phone offline. */
-  async startWithPending(name) {
-    await this.start();
-    this.device.setNetwork('NONE');
-    await this.register(name);
-  }
-
-  async chooseWifiOnly() {
-    await this.goTo('Settings');
-    await this.tap('On Wi-Fi only', 'radio');
-    await this.goTo('Patients');
-  }
-
-  async begin(name) {
-    await this.tap('Register patient');
-    await this.type('Given name', name);
-  }
-
-  async register(name) {
-    await this.begin(name);
-    await this.type('Family name', 'Testperson');
-    await this.tap('Female', 'radio');
-    await this.type('Estimated age', '30');
-    await this.goTo('Vitals');
-    await this.type('Temperature', '37.2');
-    await this.goTo('Administrative');
-    await this.tap('New visit', 'radio');
-    await this.tap('Submit');
-    await this.seesRow(name, 'Pending');
-  }
 }
 
-/** Gives each test a new phone, and the real server. */
+/** Gives each test a new device, and the real server. */
 export function freshWorld() {
   const world = {};
+  let stopClock;
   beforeEach(async () => {
     jest.useFakeTimers();
+    // By the server's clock, whatever year that says.
+    jest.setSystemTime(now());
     world.logged = [];
     jest.spyOn(console, 'error').mockImplementation((error) => world.logged.push(error.code ?? error));
     // expo-background-fetch warns that it is deprecated.
@@ -148,8 +86,10 @@ export function freshWorld() {
     world.uploaded = async () => [...(await world.server.exportPatients())].map(({ givenName }) => givenName);
     world.device = new Device(world.server.url);
     world.app = new App(world.device);
+    stopClock = runClock(world.device, jest.advanceTimersByTime);
   });
   afterEach(async () => {
+    stopClock();
     world.device.discard();
     jest.useRealTimers();
     jest.restoreAllMocks();

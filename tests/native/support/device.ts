@@ -1,61 +1,25 @@
-import { randomFillSync, randomUUID } from 'node:crypto';
-import { rmSync } from 'node:fs';
-
 import { jest } from '@jest/globals';
 
 import appJson from '../../../app.json';
-import { Disk, File } from './disk';
-import { Keystore } from './keystore';
-import { Radio, SERVER_ADDRESS } from './radio';
-import { Scheduler } from './scheduler';
+import { NativeSide } from './nativeSide';
+import { SERVER_ADDRESS } from './serverAddress';
 
 export const PLATFORM = process.env.EXPO_OS;
 
 const load = (name) => jest.requireActual(name);
-const emitting = (members) => Object.assign(new globalThis.expo.NativeModule(), members);
 
-/**
- * Stand-ins for the native modules, under the libraries' own JavaScript and a release build of the app. They are
- * written from the modules' source, so they show how our side behaves, not that a phone agrees. Nothing is laid out.
- */
-export class Device {
-  disk = new Disk();
-  keystore = new Keystore();
-  scheduler = new Scheduler();
-  preferences = new Map();
-  awake = new Set();
-  window = { secure: false, blurred: false };
+/** Runs the app and its libraries' own JavaScript in Jest, as a release build. Nothing is laid out. */
+export class Device extends NativeSide {
   /** What a screen reader has been told to say. */
   spoken = [];
   #appStateListeners = new Set();
 
   constructor(serverUrl) {
-    this.radio = new Radio(serverUrl);
-  }
-
-  #nativeModules() {
-    this.networkModule = emitting({ getNetworkStateAsync: async () => this.radio.state() });
-    return {
-      ...this.scheduler.modules(emitting),
-      ExpoGo: null,
-      ExpoSQLite: this.disk.sqlite(),
-      ExpoSecureStore: this.keystore.module,
-      ExpoNetwork: this.networkModule,
-      ExpoFetchModule: this.radio.fetchModule(globalThis.expo),
-      ExpoCrypto: { randomUUID, getRandomValues: randomFillSync },
-      ExpoKeepAwake: { activate: (tag) => this.awake.add(tag), deactivate: (tag) => this.awake.delete(tag) },
-      ExpoScreenCapture: {
-        preventScreenCapture: async () => {
-          if (this.native.AppState.currentState !== 'active') throw new Error('There is no window');
-          this.window.secure = true;
-        },
-        enableAppSwitcherProtection: PLATFORM === 'ios' ? async () => (this.window.blurred = true) : undefined,
-      },
-    };
+    super(PLATFORM, serverUrl);
   }
 
   #mockLibraries() {
-    jest.doMock('expo-file-system', () => ({ File, Directory: File }));
+    jest.dontMock('expo-file-system');
     jest.doMock('expo-constants', () => ({ expoConfig: appJson.expo }));
     jest.doMock('react-native-keyboard-controller', () => load('react-native-keyboard-controller/jest'));
     jest.doMock('react-native-safe-area-context', () => load('react-native-safe-area-context/jest/mock').default);
@@ -76,7 +40,7 @@ export class Device {
     Object.assign(process.env, { EXPO_PUBLIC_API_URL: address, EXPO_PUBLIC_SENTRY_DSN: dsn });
     this.#mockLibraries();
 
-    const modules = this.#nativeModules();
+    const modules = { ...this.expoModules(globalThis.expo), ExpoGo: null };
     const core = jest.requireMock('expo-modules-core');
     const { requireNativeModule } = core;
     core.requireNativeModule = (name) => (name in modules ? modules[name] : requireNativeModule(name));
@@ -84,7 +48,7 @@ export class Device {
     this.native = load('react-native');
     const { AccessibilityInfo, AppState } = this.native;
     AccessibilityInfo.announceForAccessibility = (message) => void this.spoken.push(message);
-    AppState.currentState = appState;
+    AppState.currentState = this.appState = appState;
     AppState.addEventListener = (_event, listener) => {
       this.#appStateListeners.add(listener);
       return { remove: () => this.#appStateListeners.delete(listener) };
@@ -119,18 +83,12 @@ export class Device {
   }
 
   setAppState(state) {
-    this.native.AppState.currentState = state;
+    this.native.AppState.currentState = this.appState = state;
     for (const listener of [...this.#appStateListeners]) listener(state);
-  }
-
-  /** `type` is WIFI, CELLULAR or NONE. */
-  setNetwork(type) {
-    this.radio.type = type;
-    this.networkModule?.emit('onNetworkStateChanged', this.radio.state());
   }
 
   discard() {
     this.kill();
-    rmSync(this.disk.folder, { recursive: true });
+    this.disk.discard();
   }
 }

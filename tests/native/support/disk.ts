@@ -4,42 +4,54 @@ import path from 'node:path';
 
 const { openUnkeyed, SQLCIPHER } = globalThis.outside;
 
-const killed = new WeakSet();
+class FileSystemFile {
+  #path;
 
-/** As a native call does, this answers on a later turn, with errors of the app's own realm, and never to a dead app. */
-async function natively(database, call) {
-  await new Promise(setImmediate);
-  if (killed.has(database)) await new Promise(() => undefined);
-  try {
-    return call();
-  } catch (error) {
-    throw new Error(error.message);
-  }
-}
-
-class NativeStatement {
-  runAsync({ database }, params) {
-    return natively(database, () => {
-      if (!SQLCIPHER && this.compiled.source === 'PRAGMA cipher_version') return { firstRowValues: ['pretended'] };
-      if (!this.compiled.reader) return this.compiled.run(Object.values(params));
-      const [firstRowValues, ...rest] = this.compiled.raw().all(Object.values(params));
-      this.rest = rest;
-      return { firstRowValues };
-    });
+  constructor(uri) {
+    this.#path = decodeURIComponent(uri.replace('file://', ''));
   }
 
-  getAllAsync = async () => this.rest ?? [];
-  getColumnNamesAsync = async () => [];
-  finalizeAsync = async () => undefined;
+  get exists() {
+    return existsSync(this.#path);
+  }
+
+  validatePath() {}
+
+  create() {
+    writeFileSync(this.#path, '', { flag: 'wx' });
+  }
+
+  delete() {
+    rmSync(this.#path);
+  }
 }
 
 /** The native sides of expo-sqlite and expo-file-system, on real SQLite and real files. */
 export class Disk {
   folder = mkdtempSync(path.join(tmpdir(), 'phone-'));
   connections = [];
+  #killed = new WeakSet();
+  #platform;
+  #calls;
+
+  constructor(platform, calls) {
+    this.#platform = platform;
+    this.#calls = calls;
+  }
+
+  /** A dead app gets no answer. */
+  async #use(database, call) {
+    const isDead = () => this.#killed.has(database);
+    const result = await this.#calls.make(() => isDead() || call());
+    return isDead() ? new Promise(() => undefined) : result;
+  }
 
   sqlite() {
     const { connections } = this;
+    const use = (database, call) => this.#use(database, call);
+    // Android binds a whole number as an integer. iOS binds every number as a double, as better-sqlite3 does.
+    const bound = (value) => (this.#platform === 'android' && Number.isInteger(value) ? BigInt(value) : value);
+
     class NativeDatabase {
       constructor(file) {
         this.database = openUnkeyed(file);
@@ -47,29 +59,51 @@ export class Disk {
       }
 
       initAsync = async () => undefined;
-      execAsync = (sql) => natively(this.database, () => void this.database.exec(sql));
-      closeAsync = () => natively(this.database, () => void this.database.close());
+      execAsync = (sql) => use(this.database, () => void this.database.exec(sql));
+      closeAsync = () => use(this.database, () => void this.database.close());
       prepareAsync = (statement, sql) =>
-        natively(this.database, () => void (statement.compiled = this.database.prepare(sql)));
+        use(this.database, () => void (statement.compiled = this.database.prepare(sql)));
     }
+
+    class NativeStatement {
+      runAsync({ database }, params) {
+        return use(database, () => {
+          if (!SQLCIPHER && this.compiled.source === 'PRAGMA cipher_version') return { firstRowValues: ['pretended'] };
+          const values = Object.values(params).map(bound);
+          if (!this.compiled.reader) return this.compiled.run(values);
+          // Copied into the app's realm, whose arrays may have fewer methods than Node's.
+          const [firstRowValues, ...rest] = Array.from(this.compiled.raw().all(values), (row) => [...row]);
+          this.rest = rest;
+          return { firstRowValues };
+        });
+      }
+
+      getAllAsync = async () => this.rest ?? [];
+      getColumnNamesAsync = async () => [];
+      finalizeAsync = async () => undefined;
+    }
+
     const ensureDatabasePathExistsAsync = async () => undefined;
     return { NativeDatabase, NativeStatement, ensureDatabasePathExistsAsync, defaultDatabaseDirectory: this.folder };
   }
 
+  fileSystem() {
+    // The library extends these as it loads.
+    class Unused {}
+    return {
+      FileSystemFile,
+      FileSystemDirectory: Unused,
+      FileSystemUploadTask: Unused,
+      FileSystemDownloadTask: Unused,
+    };
+  }
+
   closeAll() {
-    for (const database of this.connections.splice(0)) killed.add(database.close());
-  }
-}
-
-export class File {
-  constructor(...parts) {
-    this.path = path.join(...parts.map((part) => part.path ?? part.replace('file://', '')));
+    for (const database of this.connections.splice(0)) this.#killed.add(database.close());
   }
 
-  get exists() {
-    return existsSync(this.path);
+  discard() {
+    this.closeAll();
+    rmSync(this.folder, { recursive: true });
   }
-
-  create = () => writeFileSync(this.path, '', { flag: 'wx' });
-  delete = () => rmSync(this.path);
 }

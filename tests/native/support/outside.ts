@@ -1,7 +1,6 @@
-// Loaded by Node itself, not by Jest. Tests reach it as the global `outside`.
-export { setTimeout as sleep } from 'node:timers/promises';
-
+// Loaded by Node itself. Code in the app's realm reaches it as the global `outside`.
 export { openUnkeyed, SQLCIPHER } from '../../support/deviceDatabase';
 export { startTestServer } from '../../support/server';
 
 export const { AbortController, fetch, ReadableStream, Response } = globalThis;
+export const now = () => Date.now();
