@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SeenLine } from '@/components/patients/LinkedTo';
 import { PersonLine } from '@/components/patients/PersonLine';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
@@ -13,6 +13,7 @@ import { formatDate } from '@/constants/strings/dates';
 import { questions } from '@/constants/strings/form';
 import { describeMatch } from '@/constants/strings/matching';
 import { colors, radius, space } from '@/constants/tokens';
+import { useCompact } from '@/hooks/useCompact';
 import { fullName } from '@/lib/domain/form/names';
 import { summaryOf, type Patient } from '@/lib/domain/people/patient';
 import type { ShownMatch } from '@/lib/registration/shownMatches';
@@ -50,13 +51,17 @@ function Match({ match, onSame, onOpen }: MatchChoices & { match: ShownMatch }):
       </Txt>
       {opens ? (
         <>
-          <Button label={questions.openRecord} onPress={() => onOpen(match)} />
+          <Row style={styles.choices}>
+            <Button label={questions.openRecord} onPress={() => onOpen(match)} style={styles.choice} />
+            <Button variant="outline" label={questions.samePerson} onPress={() => onSame(match)} style={styles.choice} />
+          </Row>
           <Txt variant="small" style={styles.note}>
             {questions.openRecordNote}
           </Txt>
         </>
-      ) : null}
-      <Button variant={opens ? 'outline' : 'primary'} label={questions.samePerson} onPress={() => onSame(match)} />
+      ) : (
+        <Button label={questions.samePerson} onPress={() => onSame(match)} />
+      )}
     </View>
   );
 }
@@ -68,18 +73,24 @@ interface DuplicatePromptProps extends MatchChoices {
 }
 
 export function DuplicatePrompt({ matches, onSomeoneElse, onDismiss, ...choices }: DuplicatePromptProps): ReactNode {
+  // A low window has no room for every answer, and "No" must not be the only one in view.
+  const compact = useCompact();
+  const answers: ButtonProps[] = [
+    { label: questions.keepEditing, onPress: onDismiss, variant: 'plain' },
+    { label: questions.someoneElse, onPress: onSomeoneElse, variant: 'outline' },
+  ];
   return (
-    <Prompt
-      title={questions.duplicate}
-      onDismiss={onDismiss}
-      actions={[
-        { label: questions.keepEditing, onPress: onDismiss, variant: 'plain' },
-        { label: questions.someoneElse, onPress: onSomeoneElse },
-      ]}
-    >
+    <Prompt title={questions.duplicate} onDismiss={onDismiss} actions={compact ? [] : answers}>
       {matches.map((match) => (
         <Match key={match.localId} match={match} {...choices} />
       ))}
+      {compact ? (
+        <Row spread>
+          {answers.map((answer) => (
+            <Button key={answer.label} {...answer} />
+          ))}
+        </Row>
+      ) : null}
     </Prompt>
   );
 }
@@ -93,6 +104,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   name: { flex: 1 },
-  note: { textAlign: 'center', marginVertical: space.xs },
+  choices: { alignItems: 'stretch' },
+  choice: { flex: 1, paddingHorizontal: 0 },
+  note: { marginTop: space.xs },
   reasons: { fontWeight: '700', marginBottom: space.xs },
 });

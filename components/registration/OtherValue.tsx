@@ -63,6 +63,12 @@ export function OtherValue({ part }: { part: IdentityPart }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  offer: { marginTop: -space.xs, paddingLeft: space.sm, backgroundColor: colors.surface, borderRadius: radius.control },
+  offer: {
+    marginTop: -space.xs,
+    marginBottom: space.xs,
+    paddingLeft: space.sm,
+    backgroundColor: colors.surface,
+    borderRadius: radius.control,
+  },
   words: { flex: 1 },
 });

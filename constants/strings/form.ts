@@ -126,7 +126,7 @@ export const questions = {
   seen: (when: string, site: string): string => `Seen at ${site} · ${when}`,
   samePerson: 'Same person',
   openRecord: 'Open that record',
-  openRecordNote: 'This form won’t be saved.',
+  openRecordNote: 'If you open it, this form won’t be saved.',
   someoneElse: 'No, continue',
 
   size: 'Is this right?',

@@ -52,7 +52,7 @@ test('"Open that record" carries nothing across, Back undoes it, and finishing t
   await app.begin(HALIMA);
   await app.tap('Save draft');
   await typeHerAgain(app);
-  await expect(app.dialog()).toContainText('This form won’t be saved');
+  await expect(app.dialog()).toContainText('this form won’t be saved');
   await app.answer('Open that record');
   await expect(app.field('Temperature')).toBeVisible();
   await app.tap('Back');
@@ -85,7 +85,7 @@ test('a colleague’s record shows no value, and can be linked', { tag: '@slow' 
   await expect.poll(server.exportPatients).toMatchObject([{ localId: first }, { personId: first, phone: null }]);
 });
 
-test('a reading that is typed as the question arrives is taken whole, or not at all', async ({ app }) => {
+test('a reading that is typed as the question arrives is taken whole, or not at all', { tag: '@slow' }, async ({ app }) => {
   await app.register(patient('Halima', HALIMA));
   await app.begin(HALIMA);
   await app.field('ID number').focus();
@@ -121,7 +121,7 @@ test('typing that begins before the check ends puts the question off until the n
   await expect(app.dialog()).toContainText('Possible duplicate');
 });
 
-test('a return visit takes no more taps than a first one, by "New visit" or by "Same person"', async ({ app }) => {
+test('a return visit takes no more taps than a first one, by "New visit" or by "Same person"', { tag: '@slow' }, async ({ app }) => {
   await app.page.evaluate(() => addEventListener('pointerdown', () => (window.taps += 1), { capture: true }));
   async function tapsFor(identify) {
     await app.page.evaluate(() => void (window.taps = 0));
