@@ -96,6 +96,7 @@ test(
     const row = (name) => (app) => app.row(name).first();
     const picker = (name) => (app) => app.picker(name);
     const answer = (name) => (app) => app.button(name, app.dialog());
+    const firstDiscard = (app) => app.button('Discard').first();
     const fill = (entries) => onEach((app) => app.fill(entries));
     const typePassword = () => onEach((app) => app.page.getByLabel('Password', { exact: true }).fill(PASSWORD));
 
@@ -223,7 +224,10 @@ test(
       await expect(app.button('Discard')).toHaveCount(2);
     });
     await tap(
-      (app) => app.button('Discard').first(),
+      firstDiscard,
+      answer('Keep'),
+      firstDiscard,
+      answer('Discard'),
       'Register patient',
       answer('Close'),
       'Register patient',

@@ -51,7 +51,7 @@ test(
         status: upload.status,
       }))
       .reverse();
-    let [chip, search, edited] = ['All', '', null];
+    let [chip, search] = ['All', ''];
 
     await app.start();
     await withoutLongWaits(app.context);
@@ -82,12 +82,11 @@ test(
     const moves = {
       upload,
       async chip() {
-        [chip, edited] = [random.pick(CHIPS), null];
+        chip = random.pick(CHIPS);
         await app.radio(chip).click();
       },
       async search() {
-        const next = random.pick(['', '', 'zzz', 'i', 'ph', ...NAMES]);
-        if (next !== search) [search, edited] = [next, null];
+        search = random.pick(['', '', 'zzz', 'i', 'ph', ...NAMES]);
         await app.field('Search patients').fill(search);
       },
       // A wheel's momentum would leave the list at another place in each run.
@@ -105,7 +104,6 @@ test(
           await app.field('Temperature').fill(record.fever ? '39' : '37');
           await app.submit();
           record.status = 'pending';
-          edited = [...(edited ?? []), record];
         }),
       remove: () =>
         withOneOpen(editable, async (record) => {
@@ -140,9 +138,7 @@ test(
         const passes = (record) =>
           ['all', record.status].includes(chip.toLowerCase()) &&
           record.name.toLowerCase().includes(search.toLowerCase());
-        const expected = model
-          .filter((record) => passes(record) || edited?.includes(record))
-          .slice(Math.floor((from + 1) / 56), Math.ceil((from + height - 1) / 56));
+        const expected = model.filter(passes).slice(Math.floor((from + 1) / 56), Math.ceil((from + height - 1) / 56));
         expect(height).toBeGreaterThan(0);
         expect(rows, `move ${count}, ${move}`).toEqual(
           expected.map(({ localId, fever, status }) => [localId, fever, status]),
@@ -150,8 +146,6 @@ test(
       }).toPass({ intervals: [30, 60, 120, 250], timeout: 60_000 });
       // The next move depends on how much of the list has been loaded and drawn.
       await app.settled(50);
-      if (process.env.TRACE)
-        require('fs').appendFileSync(process.env.TRACE, move + JSON.stringify(await app.page.evaluate(inView)) + '\n');
     }
 
     await app.reopenAfterChanging((file) => {

@@ -9,8 +9,11 @@ function shiftDate(offset) {
     if (!new.target) return String(new Machine(now()));
     return Reflect.construct(Machine, parts.length > 0 ? parts : [now()], new.target);
   }
-  const { parse, UTC, prototype } = Machine;
-  globalThis.Date = Object.assign(Date, { now, parse, UTC, prototype, machine: Machine });
+  // Not enumerable, or Playwright's clock would copy them over its own.
+  for (const [name, value] of Object.entries({ now, parse: Machine.parse, UTC: Machine.UTC, machine: Machine })) {
+    Object.defineProperty(Date, name, { value, writable: true, configurable: true });
+  }
+  globalThis.Date = Object.assign(Date, { prototype: Machine.prototype });
 }
 
 const machineNow = (Date.machine ?? Date).now;
