@@ -48,7 +48,7 @@ export function failureMessage(failure: Failure): string {
 export const eventNames = {
   ...failures,
   edited: 'Edited',
-  handed_over: 'Handed over',
+  handed_over: 'Handed over to',
   damaged: 'Needs repair',
   interrupted: 'The upload was interrupted',
   postponed: 'Put off until the next upload',
