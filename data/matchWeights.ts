@@ -5,18 +5,26 @@
 export const WEIGHTS = {
   /** Added to a word's rarity, for none, one and two slips in it. */
   nameSlips: [0, -2.5, -4],
+  /** Likewise, for a short form or a wrong key, and for two words that only resemble each other. */
+  nameVariant: -3,
+  nameResemblance: -5,
   /** The most that a second agreeing word in one box adds. */
   furtherNameWord: 1.5,
   extraNameWords: -1,
   otherFamilyName: -7,
+  otherGivenName: -6,
 
   sameSex: 1,
+  otherSex: -9,
 
   sameBirthDate: 13,
   /** One wrong digit, two digits swapped, or the day and month swapped. */
   birthDateSlip: 5,
-  /** Two full dates that differ, though the ages are close. */
+  /** Two of the day, the month and the year. */
+  mostOfBirthDate: 1,
+  /** Two full dates that differ, where the ages are close and where they aren't. */
   otherBirthDate: -9,
+  distantBirthDate: -12,
   /** Where a birth is guessed: the ages lie within half the tolerance, within it, or within twice it. */
   sameAge: 4,
   nearAge: 2.5,
@@ -38,6 +46,12 @@ export const AGE_TOLERANCE = { years: 1.25, share: 0.1 };
 
 /** From this age a family name may have changed, by marriage. */
 export const YOUNGEST_TO_CHANGE_NAME = 15;
+
+/** Below this age, someone with the same birth date and another given name is taken for a twin. */
+export const ADULT_AGE = 18;
+
+/** From this age, "Baby" is taken for the patient's name. */
+export const AGE_WHEN_NAMED = 5;
 
 /** An ID number that more people than this have given is a stand-in, and proves nothing alone. */
 export const MOST_HOLDERS_OF_AN_ID = 3;

@@ -3,8 +3,13 @@ import type { MatchReason } from '@/lib/domain/matching/duplicates';
 const WORDS: Record<MatchReason, [degree: string, what: string]> = {
   same_name: ['same', 'name'],
   like_name: ['like', 'name'],
+  same_given_name: ['same', 'given name'],
+  like_given_name: ['like', 'given name'],
+  same_family_name: ['same', 'family name'],
+  like_family_name: ['like', 'family name'],
   same_birth_date: ['same', 'date of birth'],
   near_birth_date: ['close', 'date of birth'],
+  like_birth_date: ['like', 'date of birth'],
   same_age: ['same', 'age'],
   near_age: ['close', 'age'],
   same_village: ['same', 'village'],

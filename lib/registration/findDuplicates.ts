@@ -1,6 +1,5 @@
-import type { Viewer } from '@/lib/domain/accounts/session';
-import { isPlausible, weighMatch, type MatchReason } from '@/lib/domain/matching/duplicates';
-import { identityOf, traitsOf } from '@/lib/domain/matching/identity';
+import { shortlist, type MatchReason } from '@/lib/domain/matching/duplicates';
+import { identityOf } from '@/lib/domain/matching/identity';
 import { personOf, type Links } from '@/lib/domain/people/links';
 import type { Patient } from '@/lib/domain/people/patient';
 import type { CalendarDate } from '@/lib/domain/time/calendar';
@@ -11,11 +10,6 @@ export interface DuplicateMatch {
   localId: string;
   reasons: MatchReason[];
 }
-
-/** A match as the viewer may see it: of a colleague's record, only that there is one. */
-export type ShownMatch = { patient: Patient; reasons: MatchReason[] } | { patient: null };
-
-export const MATCHES_SHOWN = 3;
 
 export interface WhatStaffSaid {
   /** The form was opened by "Same household", so the patient's relatives are on the device. */
@@ -39,21 +33,16 @@ export async function findDuplicates(
   repository: Repository,
   patient: Entered,
   today: CalendarDate,
-  { notSame = [] }: WhatStaffSaid = {},
+  { sameHousehold = false, notSame = [] }: WhatStaffSaid = {},
 ): Promise<DuplicateMatch[]> {
   const entered = { ...identityOf(patient), siteId: patient.siteId };
-  const others = (await repository.matching.candidates(entered)).filter(
-    (other) => other.localId !== patient.localId && isPlausible(entered, other, today),
-  );
-  if (others.length === 0) return [];
+  const others = (await repository.matching.candidates(entered)).filter(({ localId }) => localId !== patient.localId);
+  const listed = shortlist(entered, others, today, sameHousehold);
+  if (listed.traits.length === 0) return [];
 
-  const census = await repository.matching.census([...new Set([entered, ...others].flatMap(traitsOf))]);
-  const strongestFirst = others
-    .flatMap((other) => {
-      const evidence = weighMatch(entered, other, census, today);
-      return evidence ? { localId: other.localId, ...evidence } : [];
-    })
-    .sort((a, b) => b.weight - a.weight);
+  const strongestFirst = listed
+    .matches(await repository.matching.census(listed.traits))
+    .map(({ candidate, reasons }) => ({ localId: candidate.localId, reasons }));
   if (strongestFirst.length === 0) return [];
 
   const settled = [patient.personId ?? patient.localId, ...notSame];
@@ -67,33 +56,4 @@ export async function findDuplicates(
     passed.add(person);
   }
   return matches;
-}
-
-/** If the record to open is a colleague's, the viewer may still have a visit of their own by that person. */
-async function visibleVisit(
-  { patients, matching }: Repository,
-  viewer: Viewer,
-  localId: string,
-): Promise<Patient | null> {
-  const patient = await patients.get(viewer, localId);
-  if (patient) return patient;
-  for (const visit of await matching.visitsOf([localId])) {
-    const own = await patients.get(viewer, visit.localId);
-    if (own) return own;
-  }
-  return null;
-}
-
-export async function showMatches(
-  repository: Repository,
-  viewer: Viewer,
-  matches: DuplicateMatch[],
-): Promise<ShownMatch[]> {
-  const shown: ShownMatch[] = [];
-  for (const { localId, reasons } of matches.slice(0, MATCHES_SHOWN)) {
-    const patient = await visibleVisit(repository, viewer, localId);
-    if (patient) shown.push({ patient, reasons });
-    else if (shown.every((match) => match.patient)) shown.push({ patient: null });
-  }
-  return shown;
 }

@@ -1,5 +1,6 @@
 import type { Patient } from '@/lib/domain/people/patient';
-import { findDuplicates, MATCHES_SHOWN, type DuplicateMatch } from '@/lib/registration/findDuplicates';
+import { findDuplicates, type DuplicateMatch } from '@/lib/registration/findDuplicates';
+import { MATCHES_SHOWN } from '@/lib/registration/shownMatches';
 
 import { storedPatient, TODAY } from './patients';
 import { openNodeStore } from './sqlite';

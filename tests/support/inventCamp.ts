@@ -9,6 +9,19 @@ export interface CampNames {
   families: string[];
 }
 
+const list = (names: string): string[] => names.split(/\s+/);
+
+/** Nearly one in five has the commonest given name, so some are true namesakes of one age. */
+export const FEW_NAMES: CampNames = {
+  women: list(`Mary Grace Fatuma Esther Amina Sarah Mercy Halima Agnes Joyce Zainab Florence Rose Aisha Beatrice Faith
+    Margaret Khadija Harriet Naomi Rehema Judith Lucy Mwanaisha Dorcas Eunice Salma Winnie Peninah Zawadi Irene Lydia`),
+  men: list(`John Mohamed Joseph Peter Ali David Hassan Samuel Moses Ibrahim James Yusuf Daniel Charles Omar Patrick
+    Emmanuel Juma Francis Baraka Stephen Richard Hussein Geoffrey Isaac Rashid Vincent Kennedy Wycliffe Godfrey Musa`),
+  families: list(`Okello Mwangi Abdi Otieno Kamau Banda Phiri Wanjala Ochieng Mutua Kiprop Njoroge Wafula Mugisha Farah
+    Odhiambo Chebet Kariuki Tumusiime Barasa Warsame Lokiru Ssemanda Mwale Tembo Kilonzo Nyambura Onyango Mushi Massawe
+    Kimaro Byaruhanga Opio Ekwueme Lemayian Gatluak Deng Nkurunziza Habimana Zulu Moyo Sibanda Chanda Mumba Kaggwa`),
+};
+
 interface Person {
   id: string;
   given: string[];

@@ -107,6 +107,11 @@ export function traitsOf({ nameKey, villageCode, phoneKey, idKey }: Identity): s
   ]);
 }
 
+/** The match keys that can warn by themselves. */
+export function decisiveKeysOf(identity: Identity): string[] {
+  return present([exactKeyOf(identity), identity.idKey && TRAITS.id(identity.idKey)]);
+}
+
 /** Two records are compared only if they share one of these. There are several, so that no one slip hides a match. */
 export function matchKeysOf(identity: Identity): string[] {
   const { nameKey, birth, villageCode, phoneKey, idKey } = identity;

@@ -1,16 +1,22 @@
 // Compares two names as sets of words, whichever box each word was typed in.
 import { consonantsOf, editsBetween, slipsBetween, soundOf } from '../text/spelling';
 import type { NameWord } from './identity';
+import { isVariant, resemble } from './nameVariants';
+import type { Name } from './placeholders';
 
 export interface WordPair {
   words: [NameWord, NameWord];
-  slips: number;
+  /**
+   * A number of slips, 0 if they sound the same. A variant is a short form, or a short name with a wrong key. Words
+   * that only resemble each other are as often two names.
+   */
+  likeness: number | 'variant' | 'resemblance';
 }
 
 export interface NameAgreement {
   pairs: WordPair[];
-  /** What the words that found no partner suggest. */
-  rest: 'none' | 'extra_words' | 'other_family_name' | 'other_person';
+  /** What the words that found no partner suggest. A resemblance doesn't count as a partner. */
+  rest: 'none' | 'extra_words' | 'other_family_name' | 'other_given_name' | 'no_given_name';
 }
 
 /** Up to this length, another consonant makes another name, as twins often have: Sita and Gita, Amina and Amira. */
@@ -45,32 +51,66 @@ function joinedLike(words: NameWord[], others: NameWord[]): NameWord[] {
   return words;
 }
 
-function restOf(names: NameWord[][], paired: Set<NameWord>): NameAgreement['rest'] {
+function unpairedIn(words: NameWord[], pairs: WordPair[]): NameWord[] {
+  return words.filter((word) => !pairs.some((pair) => pair.words.includes(word)));
+}
+
+function restOf(names: NameWord[][], pairs: WordPair[]): NameAgreement['rest'] {
+  if (!names.every((words) => words.some(({ given }) => given))) return 'no_given_name';
+  const paired = pairs.flatMap(({ words }) => words);
   const hasPaired = (words: NameWord[], given: boolean): boolean =>
-    words.some((word) => word.given === given && paired.has(word));
-  if (!names.every((words) => hasPaired(words, true))) return 'other_person';
-  const unpaired = names.map((words) => words.filter((word) => !paired.has(word)));
+    words.some((word) => word.given === given && paired.includes(word));
+  if (!names.every((words) => hasPaired(words, true))) return 'other_given_name';
+  const unpaired = names.map((words) => unpairedIn(words, pairs));
   if (unpaired.every((words) => words.length === 0)) return 'none';
   if (unpaired.some((words) => words.length === 0)) return 'extra_words';
   // Each has a word that the other lacks. That marks brothers and sisters, unless the whole family name has changed.
   const siblings =
     unpaired.every((words) => words.some(({ given }) => given)) || names.some((words) => hasPaired(words, false));
-  return siblings ? 'other_person' : 'other_family_name';
+  return siblings ? 'other_given_name' : 'other_family_name';
 }
 
-export function compareNames(a: NameWord[], b: NameWord[]): NameAgreement {
+function combinations(ours: NameWord[], theirs: NameWord[]): WordPair['words'][] {
+  return ours.flatMap((our) => theirs.map((their): WordPair['words'] => [our, their]));
+}
+
+function pairBySlips(ours: NameWord[], theirs: NameWord[]): WordPair[] {
+  const possible = combinations(ours, theirs)
+    .map((words) => ({ words, likeness: slipsInName(...words) }))
+    .filter(({ likeness }) => likeness < Infinity)
+    .sort((first, second) => first.likeness - second.likeness);
+  const pairs: WordPair[] = [];
+  for (const pair of possible) if (unpairedIn(pair.words, pairs).length === 2) pairs.push(pair);
+  return pairs;
+}
+
+function compareWords(a: NameWord[], b: NameWord[]): NameAgreement {
   const ours = joinedLike(a, b);
   const theirs = joinedLike(b, ours);
-  const possible = ours
-    .flatMap((our) => theirs.map((their): WordPair => ({ words: [our, their], slips: slipsInName(our, their) })))
-    .filter(({ slips }) => slips < Infinity)
-    .sort((first, second) => first.slips - second.slips);
-  const paired = new Set<NameWord>();
-  const pairs: WordPair[] = [];
-  for (const pair of possible) {
-    if (pair.words.some((word) => paired.has(word))) continue;
-    for (const word of pair.words) paired.add(word);
-    pairs.push(pair);
+  const pairs = pairBySlips(ours, theirs);
+  const rest = restOf([ours, theirs], pairs);
+  if (pairs.length === 0) return { pairs, rest };
+
+  const [oursLeft, theirsLeft] = [unpairedIn(ours, pairs), unpairedIn(theirs, pairs)];
+  const left = combinations(oursLeft, theirsLeft);
+  // A variant must be all that is left of its name: the Abdul of Abdul Karim is not short for Abdulrahman.
+  const variant = left.find(
+    ([our, their]) =>
+      (oursLeft.length === 1 && isVariant(our.spelling, their.spelling)) ||
+      (theirsLeft.length === 1 && isVariant(their.spelling, our.spelling)),
+  );
+  if (variant) {
+    pairs.push({ words: variant, likeness: 'variant' });
+    return { pairs, rest: restOf([ours, theirs], pairs) };
   }
-  return { pairs, rest: restOf([ours, theirs], paired) };
+  const alike = left.find(([our, their]) => resemble(our.spelling, their.spelling));
+  return { pairs: alike ? [...pairs, { words: alike, likeness: 'resemblance' }] : pairs, rest };
+}
+
+export function compareNames(a: Name, b: Name): NameAgreement {
+  const agreement = compareWords(a.words, b.words);
+  if (a.ofBaby === b.ofBaby || agreement.rest !== 'other_given_name') return agreement;
+  // What follows "Baby" is not the name that the child has now, so it was the mother's.
+  const ownWords = ({ words, ofBaby }: Name): NameWord[] => words.filter(({ given }) => !(ofBaby && given));
+  return compareWords(ownWords(a), ownWords(b));
 }

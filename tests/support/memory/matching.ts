@@ -1,8 +1,7 @@
-import { identityOf, matchKeysOf, traitsOf } from '@/lib/domain/matching/identity';
+import { decisiveKeysOf, identityOf, matchKeysOf, traitsOf } from '@/lib/domain/matching/identity';
 import type { Patient } from '@/lib/domain/people/patient';
-import { personIdOf } from '@/lib/domain/people/returnVisit';
 import { searchKeysOf, type SearchKeys, type SearchTerm } from '@/lib/domain/search/search';
-import { NEAREST_PER_KEY, type MatchingRepository, type Visit } from '@/lib/storage/repository/matching';
+import { NEAREST_PER_DECISIVE_KEY, NEAREST_PER_KEY, type MatchingRepository } from '@/lib/storage/repository/matching';
 
 import type { MemoryState } from './state';
 
@@ -18,21 +17,24 @@ export function matchesTerm(patient: Patient, { needles, word, idPrefix }: Searc
   );
 }
 
-const visitOf = (patient: Patient): Visit => ({ localId: patient.localId, person: personIdOf(patient) });
-
 export function memoryMatching(state: MemoryState): MatchingRepository {
   const records = (): Patient[] => state.rows.map(({ patient }) => patient);
   const bornOn = ({ birth }: Pick<Patient, 'birth'>): string => birth?.bornOn ?? '';
 
   return {
     async candidates(identity) {
-      const all = records().map((patient) => ({ ...identityOf(patient), ...visitOf(patient), siteId: patient.siteId }));
+      const all = records().map((patient) => ({
+        ...identityOf(patient),
+        localId: patient.localId,
+        siteId: patient.siteId,
+      }));
       const byBirth = all.toSorted((a, b) => bornOn(a).localeCompare(bornOn(b)));
       const keys = byBirth.map(matchKeysOf);
       const nearest = matchKeysOf(identity).flatMap((key) => {
         const sharing = byBirth.filter((_, at) => keys[at]?.includes(key));
         const later = sharing.filter((other) => bornOn(other) <= bornOn(identity)).length;
-        return sharing.slice(Math.max(0, later - NEAREST_PER_KEY), later + NEAREST_PER_KEY);
+        const most = decisiveKeysOf(identity).includes(key) ? NEAREST_PER_DECISIVE_KEY : NEAREST_PER_KEY;
+        return sharing.slice(Math.max(0, later - most), later + most);
       });
       return all.filter((other) => nearest.includes(other)).reverse();
     },
@@ -41,18 +43,6 @@ export function memoryMatching(state: MemoryState): MatchingRepository {
       const held = records().flatMap((patient) => (patient.personId === null ? traitsOf(identityOf(patient)) : []));
       const counts = traits.map((trait) => [trait, held.filter((other) => other === trait).length] as const);
       return new Map(counts.filter(([, people]) => people > 0));
-    },
-
-    async visitsOf(localIds) {
-      const persons = records().flatMap((patient) =>
-        localIds.includes(patient.localId) ? visitOf(patient).person : [],
-      );
-      const isDraft = ({ upload }: Patient): number => Number(upload.status === 'draft');
-      return records()
-        .reverse()
-        .sort((a, b) => isDraft(b) - isDraft(a))
-        .map(visitOf)
-        .filter(({ person }) => persons.includes(person));
     },
   };
 }
