@@ -35,6 +35,8 @@ export function Tabs(): ReactNode {
     tabBarActiveBackgroundColor: colors.blueTint,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarLabelPosition: compact ? 'beside-icon' : 'below-icon',
+    // A low window keeps the words, which wouldn't fit beside the icons.
+    tabBarIconStyle: compact && styles.hidden,
     tabBarLabelStyle: styles.label,
     tabBarStyle: [styles.bar, { height }, params?.hidesTabs && styles.hidden],
   });
@@ -51,5 +53,5 @@ export function Tabs(): ReactNode {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: stroke.thick, borderTopColor: colors.outline },
   hidden: { display: 'none' },
-  label: { ...capitals, fontSize: fontSize.xs },
+  label: { ...capitals, fontSize: fontSize.xs, marginStart: 0, marginEnd: 0 },
 });

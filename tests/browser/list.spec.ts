@@ -206,15 +206,14 @@ test('going back, or saving an edit, keeps the chip, the search and the place', 
   await expect.poll(async () => (await shown())[0]).toBe(place[0]);
 });
 
-test('an idle list that passes midnight shows yesterday’s date', async ({ app }) => {
-  await app.context.clock.install({ time: new Date(2031, 4, 6, 23, 50) });
+test('an idle list that passes midnight shows yesterday’s date', { tag: '@slow' }, async ({ app }) => {
+  await app.context.clock.install({ time: new Date(2027, 0, 6, 23, 50) });
   await app.cutApi();
   await app.page.reload();
-  await app.tap('Continue offline');
   await app.register(patient('Amina'));
   await expect(app.row('Amina')).toHaveText(/y\s*23:5\d$/);
   await app.context.clock.fastForward('15:00');
-  await expect(app.row('Amina')).toContainText('6 May 23:5');
+  await expect(app.row('Amina')).toContainText('6 Jan 23:5');
   await expect(app.button('Today')).toHaveText('0Today');
 });
 
