@@ -10,6 +10,7 @@ import { Device } from '../support/device';
 import { openDeviceCopy } from '../support/deviceDatabase';
 import { apiOver } from '../support/link';
 import { frozenFile, frozenJson } from './frozen';
+import { frozenDevice } from './frozenDevice';
 import { frozenServer } from './frozenServer';
 
 const { time, keystore, shown } = frozenJson('device.json');
@@ -74,4 +75,14 @@ test('one that is cut off doesn’t stop the upgrade, and its token is ended', a
   const { sessions, oldTokenGets } = await upgradedWith('{"userId":');
   await sessions.checkTokens();
   expect([await sessions.current(), await oldTokenGets()]).toEqual([null, 401]);
+});
+
+test('a phone from the second release asks for the password six months on, and takes it with no signal', async () => {
+  const { device, app } = await frozenDevice(2);
+  device.setConnection({ connected: false });
+  expect(await app.sessions.lockState()).toBe('open');
+  device.time += 180 * DAY;
+  expect(await app.sessions.lockState()).toBe('needs_password');
+  expect(await app.sessions.signIn(REGISTRAR, PASSWORD)).toBeNull();
+  expect(await app.sessions.lockState()).toBe('open');
 });
