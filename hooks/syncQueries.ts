@@ -12,7 +12,6 @@ const STATUS_TOPICS: Topic[] = [
   'records',
   'withdrawals',
   'unsaved',
-  'damage',
   'server',
   'keptFrom',
   'session',

@@ -110,7 +110,7 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
           header={
             <>
               {chipsScroll ? chips : null}
-              <DamageNotice onOpen={openDetail} />
+              <DamageNotice />
               {offers}
             </>
           }

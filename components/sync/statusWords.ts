@@ -54,10 +54,6 @@ export function listsLine({ master: { lastSyncedAt } }: SyncStatus, today: Calen
   return banner.lists(localDate(lastSyncedAt) === today ? timeOf(lastSyncedAt) : `${day} ${month}`);
 }
 
-function damageMessages({ damage: { lost, toRepair } }: SyncStatus): string[] {
-  return present([lost > 0 && notes.lost(lost), toRepair > 0 && notes.toRepair(toRepair)]);
-}
-
 /** What needs doing or knowing, the most pressing first. On a good day there is nothing. */
 export function statusNotes(status: SyncStatus, today: CalendarDate): Note[] {
   const { queueState, counts, refusals, held, awaitingUpgrade, resendsRefused, clockWrong, daysWaited } = status;
@@ -66,7 +62,6 @@ export function statusNotes(status: SyncStatus, today: CalendarDate): Note[] {
   // Days can't be counted by a wrong clock.
   const daysLeft = paused || clockWrong ? null : status.signInDaysLeft;
   const messages = present([
-    ...damageMessages(status),
     queueState === 'disk_full' && notes.diskFull,
     queueState === 'device_error' && notes.deviceError,
     ...refusals.map(({ count, colleague }) =>
@@ -102,7 +97,6 @@ export function uploadOutcome(result: PassResult, status: SyncStatus): { allSent
     held > 0 && banner.held(held),
     awaitingUpgrade > 0 && notes.awaitingUpgrade(awaitingUpgrade),
     withdrawals > 0 && banner.withdrawals(withdrawals),
-    ...damageMessages(status),
   ]);
   const allSent = left.length === 0 && failed === 0;
   const tally = result.uploaded + failed > 0 && syncCenter.passTally(result.uploaded, failed);

@@ -49,7 +49,7 @@ export const eventNames = {
   ...failures,
   edited: 'Edited',
   handed_over: 'Handed over to',
-  damaged: 'Needs repair',
+  damaged: 'Some values were lost',
   interrupted: 'The upload was interrupted',
   postponed: 'Put off until the next upload',
   uploaded: 'Uploaded',
@@ -108,8 +108,6 @@ export const notes = {
   waitedLong: (days: number): string => `A record has waited ${counted(days, 'day')} to upload.`,
   signInEnds: (days: number): string =>
     `Your sign-in ends in ${counted(days, 'day')}. Sign in again where there is signal.`,
-  lost: (count: number): string => `${records(count)} can’t be read.`,
-  toRepair: (count: number): string => `${records(count)} ${count === 1 ? 'needs' : 'need'} repair.`,
   clockWrong: (today: string): string => `${common.clockWrong} It says that today is ${today}.`,
   clockIsRight: 'The clock is right',
 };

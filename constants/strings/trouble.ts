@@ -23,7 +23,7 @@ export const trouble = {
   setAside: 'Start again',
   setAsideTitle: 'Set the old records aside?',
   setAsideBody:
-    'The old file is kept on the phone, but the app starts empty. Patients who were not uploaded must be registered again. You will need internet to sign in.',
+    'The app starts empty. Patients who were not uploaded must be registered again. You will need internet to sign in.',
   setAsideConfirm: 'Set aside',
   notRepaired: `The file of records is damaged, and could not be repaired. Restart the app, and tell your supervisor. ${KEEP_THE_APP}`,
   crashTitle: 'Something went wrong',
@@ -31,32 +31,14 @@ export const trouble = {
   reopen: 'Reopen the app',
 };
 
-const lostParts = {
-  records: 'Some records can’t be read, and the phone can’t tell which. Tell your supervisor.',
-  history: 'Some of the upload history was lost.',
-  typing: 'An unfinished form may have been lost.',
-  deletions: 'The office may still have a record that was deleted here. Tell your supervisor.',
-  lists: 'Some choices may be missing from the lists until the phone has been online. Save drafts meanwhile.',
-  settings: 'Some settings were lost.',
-};
-
 export const damage = {
-  title: 'Damaged file',
   repairing: 'Repairing the records',
   keepOpen: 'Keep the app open. With many records this can take a few minutes.',
-  headline(lost: number): string {
-    const cost = lost > 0 ? `${counted(lost, 'record')} can’t be read.` : 'See what was lost.';
-    return `The file of records was damaged, and has been repaired. ${cost}`;
-  },
-  view: 'See details',
+  repaired: 'The file of records was damaged, and is repaired.',
+  uploaded: (count: number) => `${counted(count, 'uploaded record')} can’t be read here. The office is not affected.`,
+  unsent: (count: number | null) =>
+    `${count === null ? 'Records may have been' : `${counted(count, 'record')} ${count === 1 ? 'was' : 'were'}`} lost before upload. Tell your supervisor.`,
+  awaitsRepair:
+    'Uploaded records are hidden until a damaged file is repaired. You can go on working. Delete some photos or videos, then restart the phone.',
   dismiss: 'I have noted this',
-  lost: (count: number) => `${counted(count, 'record')} can’t be read. Register again:`,
-  lostButUploaded: (count: number) => `${counted(count, 'uploaded record')} can’t be read here. The office has:`,
-  unnamed: (count: number) => `${counted(count, 'record')} with no readable name. Ask the office what it has.`,
-  lostParts,
-  toRepair: (count: number) =>
-    count === 1
-      ? '1 record needs repair: some of its values were lost. Edit it and submit it again, or delete it.'
-      : `${count} records need repair: some of their values were lost. Edit each and submit it again, or delete it.`,
-  open: (name: string) => `Open ${name}`,
 };

@@ -5,13 +5,13 @@ import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import type { Store } from '@/lib/storage/store';
 import { StoreError } from '@/lib/storage/storeError';
 
-import { expoConnection } from './expoConnection';
+import { expoConnection, openInMemory } from './expoConnection';
 
 const LOCK = 'patients.db';
 /** Long enough for the page before a reload to let go. */
 const WAIT_FOR_OTHER_TAB = 2000;
-/** What expo-sqlite starts with: enough for the database, its copy and the secrets, each with a journal. */
-const POOL_SIZE = 6;
+/** The database, its second copy, a repair's new file and the secrets, each with two journals. */
+const POOL_SIZE = 12;
 
 let ownership: Promise<void> | undefined;
 
@@ -36,16 +36,15 @@ async function namesIn(name: string): Promise<string[]> {
 }
 
 const folder: DatabaseFolder = {
-  async open(number) {
-    const file = expoConnection(await openDatabaseAsync(fileName(number)));
+  async open(id) {
+    const file = expoConnection(await openDatabaseAsync(fileName(id)));
     // The browser's file system has no shared memory, and without it SQLite allows WAL only in this mode.
     await file.exec('PRAGMA locking_mode = EXCLUSIVE');
-    // As on phones. The pool has no file to spare.
-    await file.exec('PRAGMA temp_store = MEMORY');
     return file;
   },
-  async remove(number) {
-    for (const suffix of ['-wal', '-journal', '']) await deleteDatabaseAsync(fileName(number) + suffix);
+  openInMemory,
+  async remove(id) {
+    for (const suffix of ['-wal', '-journal', '']) await deleteDatabaseAsync(fileName(id) + suffix);
   },
   isSetAside: async (number) => (await namesIn('set-aside')).includes(fileName(number)),
   async setAside(number) {
@@ -56,7 +55,6 @@ const folder: DatabaseFolder = {
 /** expo-sqlite's pool is the files that it finds in its folder at its start, and each database set aside keeps two. */
 async function makeRoom(): Promise<void> {
   const setAside = (await numberInUse(folder)) - 1;
-  if (setAside === 0) return;
   const pool = await directory('expo-sqlite');
   for (let count = (await namesIn('expo-sqlite')).length; count < POOL_SIZE + 2 * setAside; count += 1) {
     await pool.getFileHandle(crypto.randomUUID(), { create: true });

@@ -1,5 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
 
+import type { FileId } from '@/lib/storage/sqlite/files';
 import { StoreError } from '@/lib/storage/storeError';
 
 import type { Secret } from '@/lib/dependencies';
@@ -54,8 +55,8 @@ async function keyOfExistingFile(main: Secret, spare: Secret, missed: Marker): P
 }
 
 /** Each file has a key of its own, so that of a file set aside stays as it is. */
-export async function databaseKey(number: number, fileExists: boolean, missed: Marker): Promise<string> {
-  const name = number === 1 ? 'databaseKey' : `databaseKey.${number}`;
+export async function databaseKey(id: FileId, fileExists: boolean, missed: Marker): Promise<string> {
+  const name = id === 1 ? 'databaseKey' : `databaseKey.${id}`;
   const [main, spare] = [secret(name), secret(name, 'spare')];
   try {
     const key = await (fileExists ? keyOfExistingFile(main, spare, missed) : keyOfNewFile(main));

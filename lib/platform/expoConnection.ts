@@ -1,4 +1,4 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlValue } from '@/lib/storage/sqlite/connection';
 import type { DatabaseFile } from '@/lib/storage/sqlite/files';
@@ -18,4 +18,8 @@ export function expoConnection(database: SQLiteDatabase): DatabaseFile {
       }
     },
   };
+}
+
+export async function openInMemory(): Promise<DatabaseFile> {
+  return expoConnection(await openDatabaseAsync(':memory:', { useNewConnection: true }));
 }

@@ -1,15 +1,14 @@
 import type { Dependencies } from '@/lib/dependencies';
-import type { Viewer } from '@/lib/domain/accounts/session';
-import type { DamageReport } from '@/lib/storage/repository/damage';
+import type { Losses } from '@/lib/storage/repository/damage';
 
 export interface Damage {
-  report(viewer: Viewer): Promise<DamageReport>;
-  dismiss(viewer: Viewer): Promise<void>;
+  losses(): Promise<Losses | null>;
+  dismiss(): Promise<void>;
 }
 
 export function createDamage({ store }: Dependencies): Damage {
   return {
-    report: (viewer) => store.read(({ damage }) => damage.report(viewer)),
-    dismiss: (viewer) => store.write(({ damage }) => damage.dismiss(viewer)),
+    losses: () => store.read(({ values }) => values.get('losses')),
+    dismiss: () => store.write(({ values }) => values.set('losses', null)),
   };
 }

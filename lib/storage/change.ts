@@ -3,10 +3,10 @@ import type { StoredValues } from './repository/values';
 /** What a write touched, so that only what shows it is read again. A stored value's topic is its key. */
 export type StoreChange =
   | { topic: 'records'; localIds: string[] }
-  | { topic: 'withdrawals' | 'unsaved' | 'master' | 'log' | 'damage' | keyof StoredValues }
+  | { topic: 'withdrawals' | 'unsaved' | 'master' | 'log' | keyof StoredValues }
   /** Something was deleted that must leave no trace in the files. */
   | { topic: 'erased' }
-  /** The file is being copied, and every job waits. */
+  /** The file is being repaired, and every job waits. */
   | { topic: 'repairing'; underWay: boolean }
   /** Damage was repaired, so anything may have changed. */
   | { topic: 'repaired' };

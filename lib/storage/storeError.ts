@@ -40,6 +40,10 @@ export function isDiskFull(error: unknown): boolean {
   return error instanceof StoreError && error.code === 'disk_full';
 }
 
+export function isUnreadable(error: unknown): boolean {
+  return isDamage(error) || (error instanceof StoreError && error.code === 'key_lost');
+}
+
 export function isDamage(error: unknown): boolean {
   return error instanceof StoreError && error.code === 'damaged';
 }

@@ -5,7 +5,6 @@ import { DAY, timestamp } from '@/lib/domain/time/moments';
 import { fieldsDroppedBy, type AddedField } from '@/lib/domain/wire/addedFields';
 import { countNotUploaded } from '@/lib/storage/notUploaded';
 import type { Repository } from '@/lib/storage/repository';
-import type { DamageCounts } from '@/lib/storage/repository/damage';
 import type { QueueCounts } from '@/lib/storage/repository/queue';
 
 import type { ClockWatcher } from './clockWatcher';
@@ -16,14 +15,7 @@ import type { Uploader, UploaderActivity } from './uploader';
 
 /** What the queue is doing, or the first reason why it isn't moving. */
 export type QueueState =
-  | Obstacle
-  | NonNullable<UploaderActivity['trouble']>
-  | 'all_sent'
-  | 'damaged'
-  | 'uploading'
-  | 'stalled'
-  | 'retrying'
-  | 'waiting';
+  Obstacle | NonNullable<UploaderActivity['trouble']> | 'all_sent' | 'uploading' | 'stalled' | 'retrying' | 'waiting';
 
 /** Failed records that the server refused for what they hold. */
 export interface Refusals {
@@ -54,7 +46,6 @@ interface StoredStatus {
   /** Uploaded records that went to another registry, and whether a supervisor chose to keep them from this one. */
   elsewhere: number;
   keptBack: boolean;
-  damage: DamageCounts;
   /** When Failed records are next tried by themselves, if that lies ahead. */
   nextRetryAt: number | null;
   /** Of the oldest queued record. */
@@ -122,7 +113,6 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
     resendsRefused: resends?.refused ?? 0,
     elsewhere: resends?.elsewhere ?? 0,
     keptBack: (await values.get('keptFrom')) === server?.registry?.id,
-    damage: await repository.damage.counts(),
     nextRetryAt: nextRetryAt !== null && nextRetryAt > now && counts.failed > refused ? nextRetryAt : null,
     daysWaited: waitingSince ? Math.floor((now - Date.parse(waitingSince)) / DAY) : 0,
     signInDaysLeft: session && Math.ceil(OFFLINE_DAYS - (now - Date.parse(session.lastOnlineAuthAt)) / DAY),
@@ -130,12 +120,12 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
 }
 
 function queueStateFor(
-  { counts, notUploaded, withdrawals, damage }: StoredStatus,
+  { counts, notUploaded, withdrawals }: StoredStatus,
   obstacle: Obstacle | null,
   { progress, trouble }: UploaderActivity,
 ): QueueState {
   if (obstacle === 'sign_in') return obstacle;
-  if (notUploaded + withdrawals === 0) return damage.lost + damage.toRepair > 0 ? 'damaged' : 'all_sent';
+  if (notUploaded + withdrawals === 0) return 'all_sent';
   if (progress) return 'uploading';
   return obstacle ?? trouble ?? (counts.stalled > 0 ? 'stalled' : counts.failed > 0 ? 'retrying' : 'waiting');
 }

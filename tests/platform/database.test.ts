@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 
 import { expect, test } from 'vitest';
 
@@ -19,12 +19,20 @@ async function usedDevice() {
   return device;
 }
 
-test('a first launch makes a random key and a spare, applies the key first, and discards an old token', async () => {
+test('a first launch makes a random key and a spare for each file, applies the key first, and discards an old token', async () => {
   const device = fakeDevice();
   device.keystore.set('token', 'from before a reinstall');
   await open();
   const key = device.keystore.get('databaseKey');
-  expect(Object.fromEntries(device.keystore)).toEqual({ databaseKey: key, 'spare/databaseKey': key });
+  const copyKey = device.keystore.get('databaseKey.copy');
+  expect(Object.fromEntries(device.keystore)).toEqual({
+    databaseKey: key,
+    'spare/databaseKey': key,
+    'databaseKey.copy': copyKey,
+    'spare/databaseKey.copy': copyKey,
+  });
+  expect(copyKey).not.toBe(key);
+  expect(device.statements).toContain(`PRAGMA key = "x'${copyKey}'"`);
   expect(key).toMatch(/^[\da-f]{64}$/);
   expect(new Set(key).size).toBeGreaterThan(4);
   expect(device.statements[0]).toBe(`PRAGMA key = "x'${key}'"`);
@@ -36,7 +44,7 @@ test('a later launch keeps the key and the token, and doesn’t read the spare',
   const before = new Map(device.keystore.set('token', 'current'));
   expect(await storedValue()).toBe('kept');
   expect(device.keystore).toEqual(before);
-  expect(device.keystoreReads).toEqual(['databaseKey']);
+  expect(device.keystoreReads).toEqual(['databaseKey', 'databaseKey.copy']);
 });
 
 test('a phone from before there was a spare gets one', async () => {
@@ -70,7 +78,7 @@ test('the spare is read on the try after each miss, never on the same one', asyn
   }
 });
 
-test('with both keys gone no new one is made, and the file is set aside whole only when asked', async () => {
+test('with every key gone no new one is made, and the file is set aside whole only when asked', async () => {
   const device = await usedDevice();
   const content = readFileSync(device.file);
   for (let times = 0; times < 2; times += 1) {
@@ -83,15 +91,43 @@ test('with both keys gone no new one is made, and the file is set aside whole on
     expect(await storedValue()).toBeNull();
     device.restart();
   }
-  expect(readdirSync(device.folder).filter((name) => name.endsWith('.db'))).toHaveLength(3);
+  expect(readdirSync(device.folder).filter((name) => name.endsWith('.db'))).toHaveLength(4);
   expect(readFileSync(device.file).equals(content)).toBe(true);
 });
 
-test('a file that won’t open is set aside as it is, and its key and spare are never written over', async () => {
+test('with the main file gone, the copy gives it back and the token stays', async () => {
+  const device = await usedDevice();
+  device.keystore.set('token', 'current');
+  rmSync(device.file);
+  expect(await storedValue()).toBe('kept');
+  expect(device.keystore.get('token')).toBe('current');
+});
+
+test('the copy stands in for a main file whose key and spare are gone', async () => {
+  const device = await usedDevice();
+  for (const name of ['databaseKey', 'spare/databaseKey']) device.keystore.delete(name);
+  await failsWith('key_unavailable');
+  expect(await storedValue()).toBe('kept');
+});
+
+test.each([[['databaseKey.copy']], [['databaseKey.copy', 'spare/databaseKey.copy']]])(
+  'losing %j asks nothing of the user, and leaves a copy that works',
+  async (names) => {
+    const device = await usedDevice();
+    for (const name of names) device.keystore.delete(name);
+    await open();
+    device.restart();
+    rmSync(device.file);
+    expect(await storedValue()).toBe('kept');
+  },
+);
+
+test('a file that won’t open and has no copy is set aside as it is, and its key and spare are never written over', async () => {
   const device = await usedDevice();
   const keys = Object.fromEntries(device.keystore);
   const content = readFileSync(device.file).fill(0, 0, 4096);
   writeFileSync(device.file, content);
+  rmSync(device.file.replace('.db', '-copy.db'));
   writeFileSync(device.file.replace('.db', '-2.db'), 'Half a copy, from a repair that was killed');
   await failsWith('damaged');
   await setAside();
@@ -100,7 +136,7 @@ test('a file that won’t open is set aside as it is, and its key and spare are 
   expect(readFileSync(device.file).equals(content)).toBe(true);
 });
 
-test('a repaired copy has a key and a spare of its own, and the token stays', async () => {
+test('a repaired file has a key and a spare of its own, and the token stays', async () => {
   const device = await usedDevice();
   device.keystore.set('token', 'current');
   const old = openUnkeyed(device.file).exec(`PRAGMA key = "x'${device.keystore.get('databaseKey')}'"`);

@@ -71,7 +71,7 @@ export function fakeDevice() {
   }
 
   async function openDatabaseAsync(name: string) {
-    const database = openUnkeyed(path.join(folder, name));
+    const database = openUnkeyed(name === ':memory:' ? name : path.join(folder, name));
     databases.push(database);
     const connection = nodeConnection(database, (sql) => void device.statements.push(sql));
     const prepareAsync = async (sql: string) => ({

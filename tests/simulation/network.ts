@@ -42,6 +42,8 @@ export class UnreliableNetwork {
   readonly inFlight: InFlight[] = [];
   /** Requests that the phone has given up on, and that the server will still get. */
   readonly late: LinkRequest[] = [];
+  /** Whether an error reply has told the device that its user is disabled. */
+  saidDisabled = false;
 
   constructor(private readonly random: Random) {}
 
@@ -61,7 +63,11 @@ export class UnreliableNetwork {
     const { random } = this;
     if (fate === 'late') this.late.push(request);
     if (fate === 'late' || fate === 'dropped') return null;
-    if (fate === 'error') return random.pick(ERRORS);
+    if (fate === 'error') {
+      const error = random.pick(ERRORS);
+      this.saidDisabled ||= error.status === 403;
+      return error;
+    }
     const sent = request.body ? JSON.parse(request.body) : {};
     if (fate === 'falseAck') {
       return json(200, {

@@ -1,14 +1,16 @@
 import { setImmediate as idle } from 'node:timers/promises';
 
-import { pauseOf } from '@/lib/domain/accounts/session';
-import { DAY } from '@/lib/domain/time/moments';
+import { hasExpired, pauseOf } from '@/lib/domain/accounts/session';
+import { DAY, MINUTE } from '@/lib/domain/time/moments';
 
+import { NOON } from '../support/device';
 import { seededRandom } from '../support/random';
 import { startInProcessServer } from '../support/server';
-import { checkEnd, checkStep } from './checks';
-import { World } from './world';
+import { checkEnd, checkStep, versionOf } from './checks';
+import { ANYONE, World } from './world';
 
 const STEPS = 70;
+const HOURS_LEFT_OPEN = 3;
 const BATCH = '/patients/batch';
 const SECOND_DEVICES_SHARE = 0.3;
 const SERVER_CLOCK_JUMP = 3650 * DAY;
@@ -34,6 +36,10 @@ const WEIGHTS = {
   restoreUnderBatch: 1.5,
   killWhileEditing: 1.5,
   restore: 1.5,
+  signInThenRestore: 1,
+  damageFile: 2,
+  killBetweenFiles: 2,
+  failBetweenFiles: 0.5,
   jumpServerClock: 0.3,
   lateArrival: 3,
   kill: 2,
@@ -41,7 +47,7 @@ const WEIGHTS = {
   freeze: 2,
   failWrite: 2,
   signIn: 3,
-  revokeTokens: 0.5,
+  changePasswords: 0.3,
   jumpClock: 5,
   changeNetwork: 1,
 };
@@ -50,7 +56,11 @@ const WEIGHTS = {
 interface Office {
   /** The server's database as it was at each earlier step, also in pasts that a restore has undone. */
   backups: Buffer[];
+  /** Each version of a record that the server held when it was restored. */
+  beforeRestores: Set<string>;
+  seenUploaded: Set<string>;
   clockAhead: number;
+  passwordsChanged: boolean;
 }
 
 function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, () => Promise<unknown> | void> {
@@ -58,9 +68,14 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
   const register = () => world.openNew().then(() => world.save());
   const editAndSave = () => world.openEdit().then(() => world.save());
   const upload = () => world.app.uploader.run(random.pick(['automatic', 'background', 'manual']));
-  const restore = () => server.restore(random.pick(office.backups.slice(random.chance(0.6) ? -12 : 0)));
   const letRun = () => world.act(async () => undefined);
   let deadline: AbortController | null = null;
+
+  async function restore(backup = random.pick(office.backups.slice(random.chance(0.6) ? -12 : 0))) {
+    for (const { localId, notes } of await server.exportPatients())
+      office.beforeRestores.add(versionOf(localId, notes));
+    await server.restore(backup);
+  }
 
   /** "Upload now", by someone who first sees to the signal and the sign-in. */
   async function startUpload() {
@@ -160,28 +175,51 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
     },
     lateArrival: () => network.deliverOneLate(),
 
-    restore,
+    restore: () => restore(),
+    async signInThenRestore() {
+      const backup = server.backUp();
+      await world.signIn();
+      await world.act(register);
+      await startUpload();
+      await deliver(4);
+      await checkStep(world, office.seenUploaded);
+      await restore(backup);
+    },
     jumpServerClock: () => void (office.clockAhead = office.clockAhead ? 0 : SERVER_CLOCK_JUMP),
 
     kill: () => world.act(async () => world.life.kill()),
     killSoon: () => world.life.plan('kill', random.between(1, 40)),
-    async freeze() {
-      world.life.freeze();
-      await world.launch();
+    freeze: () => world.freeze(),
+    killBetweenFiles: () => world.life.plan('kill', 'between the files'),
+    failBetweenFiles: () => world.life.plan('disk_full', 'between the files'),
+    async damageFile() {
+      world.damageDue = true;
+      if (random.chance(0.6)) await world.act(async () => world.life.kill());
     },
     failWrite: () => world.life.plan('disk_full', random.between(1, 30)),
 
     signIn: () => world.signIn(),
-    revokeTokens: () => server.revokeTokens(),
+    async changePasswords() {
+      office.passwordsChanged = true;
+      await server.revokeTokens();
+    },
     jumpClock: () => world.act(() => world.jumpClock()),
     changeNetwork: () => device.setConnection({ connected: random.chance(0.8), wifi: random.chance(0.5) }),
   };
 }
 
-/** The network heals, editors close, someone signs in and presses "Upload now", once. */
-async function heal(world: World) {
-  const { network, device } = world;
+/** The only reasons for which the app may ask for a password. A restore is not one, and nor is damage. */
+async function mayNeedSignIn({ app, device, network, tokenInDoubt }: World, office: Office) {
+  const session = await app.sessions.current();
+  if (office.passwordsChanged || tokenInDoubt || network.saidDisabled) return true;
+  return session !== null && hasExpired(session, device.time);
+}
+
+/** The network heals, forms are closed, and the app is left open for some hours. */
+async function heal(world: World, office: Office, tell: (event: string) => void) {
+  const { network, device, files } = world;
   world.life.calm();
+  world.damageDue = false;
   device.setConnection({ connected: true });
   while (network.inFlight.length > 0) {
     const { request, reply } = network.inFlight.shift()!;
@@ -190,25 +228,54 @@ async function heal(world: World) {
     await idle();
   }
   world.healthy = true;
-  await world.signIn();
-  for (const { localId } of await world.app.forms.unsaved(world.viewer))
-    await world.app.forms.discardUnsaved(world.viewer, localId);
-  await world.app.uploader.run('manual');
+  await world.closeEditor();
+  // A repair that found no room waits for a launch.
+  if (files.current !== files.inUse()) await world.act(async () => world.life.kill());
+  const { app } = world;
+  for (const { localId } of await app.forms.unsaved(world.viewer))
+    await app.forms.discardUnsaved(world.viewer, localId);
+  // This finds any damage that the checks would.
+  for (const localId of world.saved.keys()) await app.records.open(ANYONE, localId);
+
+  for (let hour = 0; hour < HOURS_LEFT_OPEN; hour += 1) {
+    device.time += 61 * MINUTE;
+    await app.sessions.checkTokens();
+    await app.uploader.run('automatic');
+    const { queueState, counts } = await app.syncStatus();
+    if (queueState === 'sign_in' && (await mayNeedSignIn(world, office))) {
+      tell('has to sign in');
+      await world.signIn();
+    } else if (counts.stalled > 0) {
+      tell('has to tap Upload now, after 10 attempts');
+      await app.uploader.run('manual');
+    }
+  }
   while (network.late.length > 0) await network.deliverOneLate();
 }
 
 /** Rejects if the run finds a fault. Resolves to the story of the run, which `onStep` also gets line by line. */
 export async function simulate(seed: number, onStep?: (line: string) => void) {
+  await World.prepare();
   const server = await startInProcessServer();
   const random = seededRandom(seed);
-  const office: Office = { backups: [], clockAhead: 0 };
-  const worlds = [new World(random, server), new World(random, server)];
-  const actions = worlds.map((world) => actionsIn(world, office));
-  const seen = new Set<string>();
+  const office: Office = {
+    backups: [],
+    seenUploaded: new Set(),
+    beforeRestores: new Set(),
+    clockAhead: 0,
+    passwordsChanged: false,
+  };
   const story: string[] = [];
+  const tellOf = (at: number) => (event: string) => {
+    story.push(`Phone ${at + 1}: ${event}`);
+    onStep?.(story.at(-1)!);
+  };
+  const worlds = [0, 1].map((at) => new World(random, server, () => office.clockAhead > 0, tellOf(at)));
+  const actions = worlds.map((world) => actionsIn(world, office));
   // The phones have clocks of their own, so this is the server's.
   const trueNow = Date.now;
-  Date.now = () => trueNow() + office.clockAhead;
+  const start = trueNow();
+  Date.now = () => NOON + trueNow() - start + office.clockAhead;
   try {
     for (const world of worlds) await world.begin();
     for (let step = 0; step < STEPS; step += 1) {
@@ -216,16 +283,17 @@ export async function simulate(seed: number, onStep?: (line: string) => void) {
       const at = random.chance(SECOND_DEVICES_SHARE) ? 1 : 0;
       const name = random.weighted(WEIGHTS);
       const outcome = await actions[at]![name]();
-      story.push(`Phone ${at + 1}: ${typeof outcome === 'string' ? outcome : name}`);
-      onStep?.(story.at(-1)!);
-      await checkStep(worlds[at]!, seen);
+      tellOf(at)(typeof outcome === 'string' ? outcome : name);
+      worlds[at]!.files.noteStates();
+      await checkStep(worlds[at]!, office.seenUploaded);
     }
-    for (const world of worlds) await heal(world);
-    await checkEnd(worlds);
+    office.clockAhead = 0;
+    for (const [at, world] of worlds.entries()) await heal(world, office, tellOf(at));
+    await checkEnd(worlds, office.beforeRestores);
     return story;
   } finally {
     Date.now = trueNow;
-    for (const { device } of worlds) device.database.close();
+    for (const { files } of worlds) files.close();
     await server.close();
   }
 }

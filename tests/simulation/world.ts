@@ -7,6 +7,8 @@ import type { StaffSession } from '@/lib/domain/accounts/session';
 import type { FormText } from '@/lib/domain/form/formText';
 import { DAY, MINUTE } from '@/lib/domain/time/moments';
 import type { Editor } from '@/lib/registration/editor';
+import { migrate } from '@/lib/storage/sqlite/migrate';
+import { MIGRATIONS } from '@/lib/storage/sqlite/migrations';
 import { StoreError } from '@/lib/storage/storeError';
 
 import { PASSWORD, REGISTRAR, SECOND_REGISTRAR, SUPERVISOR } from '../support/accounts';
@@ -14,6 +16,8 @@ import { formText, NOON, Device, type Launched } from '../support/device';
 import { apiOver, type Link } from '../support/link';
 import type { Random } from '../support/random';
 import type { InProcessServer } from '../support/server';
+import { nodeConnection } from '../support/sqlite';
+import { SimulatedFiles } from './files';
 import { Life } from './life';
 import { UnreliableNetwork } from './network';
 
@@ -32,16 +36,9 @@ const CLOCK_JUMPS = [
   10 * YEAR,
 ];
 
-let migrated: Buffer | undefined;
+export const ANYONE = { userId: '', role: 'supervisor' } as const;
 
-/** Migrating, and preparing the same statements again, would take a third of a run's time. */
-function quickDatabase() {
-  const database = new Sqlite(migrated ?? ':memory:');
-  const prepare = database.prepare.bind(database);
-  const statements = new Map();
-  database.prepare = (sql) => statements.get(sql) ?? statements.set(sql, prepare(sql)).get(sql);
-  return database;
-}
+let migrated: Buffer | undefined;
 
 /** What the user was told is saved. It is kept apart from the app, and is the measure of both databases. */
 export interface Saved {
@@ -52,6 +49,7 @@ export interface Saved {
 
 /** One phone, its users and its link to the server, and all that can happen to them. */
 export class World {
+  readonly files = new SimulatedFiles(migrated);
   readonly device: Device;
   readonly network: UnreliableNetwork;
   readonly saved = new Map<string, Saved>();
@@ -62,7 +60,15 @@ export class World {
   viewer!: StaffSession;
   editor: Editor | null = null;
   healthy = true;
-  private deleting: string | null = null;
+  /** Set while damage waits for the next kill. */
+  damageDue = false;
+  /** Set while the server can't be expected to take the user's token. */
+  tokenInDoubt = false;
+  /** Set when damage has hidden the statuses from the checks. */
+  unwatched = false;
+  /** A save or, with null, a deletion of which the user has yet to hear. */
+  private underWay: { localId: string; result: Saved | null } | null = null;
+  private frozen: Life[] = [];
   private siteId = '';
   private versions = 0;
   private failure: unknown;
@@ -70,14 +76,23 @@ export class World {
   constructor(
     readonly random: Random,
     readonly server: InProcessServer,
+    private readonly isServerClockWrong: () => boolean,
+    private readonly tell: (event: string) => void,
   ) {
-    this.device = new Device(quickDatabase(), this.random.uuid);
+    this.device = new Device(this.files, this.random.uuid);
     this.network = new UnreliableNetwork(this.random);
+  }
+
+  /** Migrating would take much of a run's time, so every run starts from one migrated file. */
+  static async prepare() {
+    if (migrated) return;
+    const database = new Sqlite(':memory:');
+    await migrate(nodeConnection(database), MIGRATIONS);
+    migrated = database.serialize();
   }
 
   async begin() {
     await this.launch();
-    migrated ??= this.device.database.serialize();
     await this.signIn();
     await this.app.masterSync.pull('changes');
     this.siteId = (await this.app.lists.siteOptions('')).items[0]!.id;
@@ -86,7 +101,12 @@ export class World {
   }
 
   async launch() {
-    const life = new Life(this.device);
+    if (this.damageDue && this.life.dead) {
+      this.damageDue = false;
+      this.frozen.splice(0).forEach((each) => each.kill());
+      this.tell(this.files.damage(this.random));
+    }
+    const life = new Life(this.files);
     const link: Link = (request) => {
       if (life.dead) return Promise.resolve(null);
       return this.healthy
@@ -97,16 +117,43 @@ export class World {
     this.editor = null;
     this.app = await this.device.launch(apiOver(link, this.server), life.beforeStatement);
     assert.ok(!this.statuses().some(({ status }) => status === 'uploading'), 'Launch leaves nothing Uploading');
-    // A kill can come after a deletion has committed and before the user is told, while the -wal file is emptied.
-    if (this.deleting && !this.statuses().some(({ localId }) => localId === this.deleting)) {
-      this.saved.delete(this.deleting);
+    // A kill can come after a write has reached a file and before the user is told. Either outcome is right.
+    if (this.underWay) {
+      const { localId, result } = this.underWay;
+      const notes = (await this.app.records.open(ANYONE, localId))?.patient.details.notes;
+      if (notes === result?.text.notes) this.keep(localId, result);
     }
-    this.deleting = null;
+    this.underWay = null;
+  }
+
+  /** Two runs at once share connections here, which a repair would close under one of them. */
+  async freeze() {
+    if (this.files.sound) {
+      this.life.freeze();
+      this.frozen.push(this.life);
+    } else this.life.kill();
+    await this.launch();
+  }
+
+  private keep(localId: string, result: Saved | null) {
+    if (result) this.saved.set(localId, result);
+    else this.saved.delete(localId);
+  }
+
+  /** Reads past the app, so that damage is left for the app to find. */
+  peek<Row>(query: string, ...params: string[]) {
+    try {
+      return this.files.current.prepare(query).all(params) as Row[];
+    } catch (error) {
+      if (this.files.sound) throw error;
+      this.unwatched = true;
+      return [];
+    }
   }
 
   statuses() {
     const query = 'SELECT local_id AS localId, status, server_id AS serverId FROM patients';
-    return this.device.database.prepare(query).all() as { localId: string; status: string; serverId: string }[];
+    return this.peek<{ localId: string; status: string; serverId: string }>(query);
   }
 
   /** Lets a job run as far as it can. It may never end, since the app can die under it. */
@@ -131,6 +178,8 @@ export class World {
     const viewer = (await this.app.sessions.current())!;
     if (viewer.userId !== this.viewer?.userId) this.edited.clear();
     this.viewer = viewer;
+    this.network.saidDisabled = false;
+    this.tokenInDoubt = this.isServerClockWrong();
   }
 
   async jumpClock() {
@@ -175,14 +224,12 @@ export class World {
     if (!editor) return;
     const text = this.type(editor);
     const draft = editor.subject !== 'submitted' && this.random.chance(0.15);
-    const result = await editor.save(draft ? 'draft' : 'submit_confirmed');
-    assert.equal(result.kind, 'saved', 'An open editor must be able to save');
     const { localId } = editor.target;
-    this.saved.set(localId, {
-      text,
-      submitted: !draft,
-      createdBy: this.saved.get(localId)?.createdBy ?? this.viewer.userId,
-    });
+    const result = { text, submitted: !draft, createdBy: this.saved.get(localId)?.createdBy ?? this.viewer.userId };
+    this.underWay = { localId, result };
+    const { kind } = await editor.save(draft ? 'draft' : 'submit_confirmed').finally(() => (this.underWay = null));
+    assert.equal(kind, 'saved', 'An open editor must be able to save');
+    this.keep(localId, result);
     this.editor = null;
   }
 
@@ -195,8 +242,10 @@ export class World {
 
   async remove(localId = this.anyRecord()) {
     if (this.editor?.target.localId === localId) return;
-    this.deleting = localId;
-    const removed = await this.app.records.remove(this.viewer, localId).finally(() => (this.deleting = null));
-    if (removed) this.saved.delete(localId);
+    const record = await this.app.records.open(ANYONE, localId);
+    if (!record || record.patient.upload.status === 'uploaded') return;
+    this.underWay = { localId, result: null };
+    const removed = await this.app.records.remove(this.viewer, localId).finally(() => (this.underWay = null));
+    if (removed) this.keep(localId, null);
   }
 }

@@ -6,10 +6,10 @@ import { ADDED_FIELDS, type WirePatient } from '@/lib/domain/wire/patient';
 import type { SaveIntent } from '@/lib/registration/savePatient';
 
 import { PASSWORD, REGISTRAR } from './accounts';
+import type { BeforeFileStatement } from './databaseFolder';
 import { formText, Device, type Launched } from './device';
 import { apiOver, json, type Link, type LinkRequest } from './link';
 import { startInProcessServer, type InProcessServer } from './server';
-import type { BeforeStatement } from './sqlite';
 
 export const BATCH = '/patients/batch';
 
@@ -21,7 +21,7 @@ export class Clinic {
   readonly device = new Device();
   readonly requests: LinkRequest[] = [];
   readonly faults = new Map<string, Link>();
-  beforeStatement?: BeforeStatement;
+  beforeStatement?: BeforeFileStatement;
   app!: Launched;
   viewer!: StaffSession;
   siteId = '';
@@ -33,7 +33,7 @@ export class Clinic {
       this.requests.push(request);
       return (this.faults.get(request.path) ?? delivered)(request);
     };
-    this.app = await this.device.launch(apiOver(link, this.server), (sql) => this.beforeStatement?.(sql));
+    this.app = await this.device.launch(apiOver(link, this.server), (sql, file) => this.beforeStatement?.(sql, file));
   }
 
   async signIn(email: string) {

@@ -1,5 +1,6 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { createHash, randomBytes } from 'node:crypto';
+
+import type Sqlite from 'better-sqlite3';
 
 import type { Api } from '@/lib/api/api';
 import type { Connection, Dependencies } from '@/lib/dependencies';
@@ -8,9 +9,9 @@ import { launchServices } from '@/lib/services';
 import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import { createSignal } from '@/utils/signal';
 
-import { DatabaseFiles } from './databaseFolder';
+import { DatabaseFiles, type BeforeFileStatement } from './databaseFolder';
 import { openDeviceDatabase } from './deviceDatabase';
-import { nodeConnection, openSqliteStore, type BeforeStatement } from './sqlite';
+import { nextTestId } from './random';
 
 export const NOON = new Date(2027, 0, 6, 12).getTime();
 
@@ -41,10 +42,10 @@ export class Device {
   readonly files: DatabaseFiles;
 
   constructor(
-    database = openDeviceDatabase(),
-    readonly newId: () => string = randomUUID,
+    database: Sqlite.Database | DatabaseFiles = openDeviceDatabase(),
+    readonly newId: () => string = nextTestId,
   ) {
-    this.files = new DatabaseFiles(database);
+    this.files = database instanceof DatabaseFiles ? database : new DatabaseFiles(database);
   }
 
   get database() {
@@ -56,12 +57,10 @@ export class Device {
     this.networkChanged.emit();
   }
 
-  async launch(api: Api, beforeStatement?: BeforeStatement) {
+  async launch(api: Api, beforeStatement?: BeforeFileStatement) {
     const dependencies: Dependencies = {
       api,
-      store: await (existsSync(this.files.path(1))
-        ? openStoreIn(this.files.folder(beforeStatement))
-        : openSqliteStore(nodeConnection(this.database, beforeStatement))),
+      store: await openStoreIn(this.files.folder(beforeStatement)),
       network: { current: async () => this.connection, subscribe: this.networkChanged.subscribe },
       leftFront: this.leftFront,
       inFront: () => this.inFront,

@@ -20,8 +20,8 @@ function openNameless() {
 
 /** For the app's own code to key. */
 export function openUnkeyed(file: string) {
-  // SQLCipher would print each page that a test has damaged.
-  return new Sqlite(file, { nativeBinding: SQLCIPHER }).exec('PRAGMA cipher_log_level = NONE');
+  // A phone's SQLite is not in defensive mode either. SQLCipher would print each page that a test has damaged.
+  return new Sqlite(file, { nativeBinding: SQLCIPHER }).unsafeMode().exec('PRAGMA cipher_log_level = NONE');
 }
 
 export function openDeviceDatabase(file = ':memory:'): Sqlite.Database {

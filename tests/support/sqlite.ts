@@ -1,9 +1,7 @@
-import type Sqlite from 'better-sqlite3';
+import Sqlite from 'better-sqlite3';
 
 import type { SqlConnection, SqlValue } from '@/lib/storage/sqlite/connection';
-import { openedOnDemand } from '@/lib/storage/sqlite/files';
-import { repairRows } from '@/lib/storage/sqlite/repair/repairRows';
-import { openStore } from '@/lib/storage/sqlite/sqliteStore';
+import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 
 import { openDeviceDatabase } from './deviceDatabase';
 
@@ -26,10 +24,20 @@ export function nodeConnection(database: Sqlite.Database, before?: BeforeStateme
   };
 }
 
-/** A store on one open connection. Damaged rows are repaired; damaged pages need `openStoreIn`. */
+export async function openInMemory(before?: BeforeStatement) {
+  const database = new Sqlite(':memory:');
+  return { ...nodeConnection(database, before), close: async () => void database.close() };
+}
+
+/** A store on one open connection, with its second copy in memory. For damage, use a `Device`. */
 export function openSqliteStore(driver: SqlConnection) {
-  const connection = openedOnDemand(async () => ({ ...driver, close: async () => undefined }));
-  return openStore(connection, () => repairRows(connection));
+  return openStoreIn({
+    open: async (id) => (id === 1 ? { ...driver, close: async () => undefined } : openInMemory()),
+    openInMemory,
+    remove: async () => undefined,
+    isSetAside: async () => false,
+    setAside: () => Promise.reject(new Error('There is only one file')),
+  });
 }
 
 export function openNodeStore(file = ':memory:') {

@@ -1,4 +1,3 @@
-import type { DamageRepository } from './damage';
 import type { LinkRepository } from './links';
 import type { MasterRepository } from './master';
 import type { MatchingRepository } from './matching';
@@ -23,5 +22,4 @@ export interface Repository {
   master: MasterRepository;
   log: UploadLogRepository;
   values: ValueRepository;
-  damage: DamageRepository;
 }

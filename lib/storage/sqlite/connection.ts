@@ -25,6 +25,18 @@ export function databaseOver(connection: SqlConnection): Database {
   );
 }
 
+export async function firstColumn<Value extends SqlValue>(connection: SqlConnection, sql: string): Promise<Value[]> {
+  return (await connection.query(sql, [])).map(([value]) => value as Value);
+}
+
+/** Moves all that the -wal file holds into the database file. Says whether it could. */
+export function emptyWal(connection: SqlConnection): Promise<boolean> {
+  return firstColumn(connection, 'PRAGMA wal_checkpoint(TRUNCATE)').then(
+    ([busy]) => !busy,
+    () => false,
+  );
+}
+
 /**
  * Not expo-sqlite's own helpers, which roll back each other's work or open a second connection
  * without the key, nor Drizzle's, whose ROLLBACK can hide the real error.

@@ -5,21 +5,25 @@ export interface DatabaseFile extends SqlConnection {
   close(): Promise<void>;
 }
 
+/** A main file's number, or the second copy of what the office lacks. */
+export type FileId = number | 'copy';
+
 /**
- * A device's database files, numbered from 1. The first that is not set aside is in use. One that is set aside
- * stays where it is, so changing over is a single step that a kill can't split.
+ * A device's database files. Main files are numbered from 1, and the first that is not set aside is in use. So
+ * changing over is a single step that a kill can't split.
  */
 export interface DatabaseFolder {
   /** Creates the file if there is none, and applies its key. */
-  open(number: number): Promise<DatabaseFile>;
-  /** Only for a copy that was never put to use. */
-  remove(number: number): Promise<void>;
+  open(id: FileId): Promise<DatabaseFile>;
+  openInMemory(): Promise<DatabaseFile>;
+  /** Only for a file that is closed. One that was set aside still counts as such. */
+  remove(id: FileId): Promise<void>;
   isSetAside(number: number): Promise<boolean>;
   setAside(number: number): Promise<void>;
 }
 
-export function fileName(number: number): string {
-  return number === 1 ? 'patients.db' : `patients-${number}.db`;
+export function fileName(id: FileId): string {
+  return id === 1 ? 'patients.db' : `patients-${id}.db`;
 }
 
 export async function numberInUse(folder: DatabaseFolder): Promise<number> {
@@ -37,16 +41,17 @@ export async function startAfresh(folder: DatabaseFolder): Promise<void> {
 }
 
 // FULL, because "Saved" must outlive a dead battery. secure_delete, because a deleted patient must be gone.
-const PRAGMAS = `
+export const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA busy_timeout = 5000;
   PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -8000;`;
 
 /** Opens the file for its first statement, and again after each `close`. Every failure is a `StoreError`. */
-export function openedOnDemand(open: () => Promise<DatabaseFile>): DatabaseFile {
+export function openedOnDemand(open: () => Promise<DatabaseFile>, setUp = PRAGMAS): DatabaseFile {
   let current: DatabaseFile | null = null;
 
   async function close(): Promise<void> {
@@ -58,7 +63,7 @@ export function openedOnDemand(open: () => Promise<DatabaseFile>): DatabaseFile 
   async function run<Result>(statement: (file: DatabaseFile) => Promise<Result>): Promise<Result> {
     if (!current) {
       current = await open();
-      await current.exec(PRAGMAS).catch((error: unknown) => close().then(() => Promise.reject(error)));
+      await current.exec(setUp).catch((error: unknown) => close().then(() => Promise.reject(error)));
     }
     return statement(current);
   }

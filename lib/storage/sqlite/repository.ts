@@ -1,7 +1,6 @@
 import type { Announce } from '../change';
 import type { Repository } from '../repository';
 import type { Database } from './connection';
-import { sqliteDamage } from './damage';
 import { sqliteLinks } from './links';
 import { sqliteMaster } from './master';
 import { sqliteMatching } from './matching';
@@ -27,6 +26,5 @@ export function sqliteRepository(db: Database, announce: Announce): Repository {
     master: sqliteMaster(db, announce),
     log: sqliteUploadLog(db, announce),
     values: sqliteValues(db, announce),
-    damage: sqliteDamage(db, announce),
   };
 }

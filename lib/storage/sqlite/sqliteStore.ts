@@ -1,85 +1,92 @@
-import { createSignal, type Signal } from '@/utils/signal';
+import { createSignal } from '@/utils/signal';
 
 import type { StoreChange } from '../change';
 import { createStore, type Store } from '../store';
-import { isDamage, rethrowAsStoreError } from '../storeError';
-import { databaseOver, inTransaction, type SqlConnection } from './connection';
-import { numberInUse, openedOnDemand, type DatabaseFolder } from './files';
+import { isUnreadable, rethrowAsStoreError } from '../storeError';
+import { databaseOver, emptyWal } from './connection';
+import { numberInUse, openedOnDemand, type DatabaseFile, type DatabaseFolder } from './files';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
-import { copyFile } from './repair/copyFile';
-import { repairRows } from './repair/repairRows';
+import { repair } from './repair/repair';
 import { tryRead } from './repair/tryRead';
 import { sqliteRepository } from './repository';
+import { secondCopyIn, soundStamp } from './secondCopy/file';
+import { mirror, type MirroredWrite } from './secondCopy/mirror';
 
-/** Nothing is checked at launch. A job that meets damage has it repaired, and runs once more. */
-export async function openStore(
-  connection: SqlConnection,
-  repair: (changes: Signal<StoreChange>) => Promise<void>,
-): Promise<Store> {
+/** 0 for a file that is empty, unreadable, or from before the second copy. */
+async function writesIn(main: DatabaseFile): Promise<number> {
+  const stamped = await tryRead(main, `SELECT 1 FROM sqlite_master WHERE name = 'copy_stamp'`);
+  return (stamped?.[0] && (await tryRead<[number]>(main, 'SELECT writes FROM copy_stamp'))?.[0]?.[0]) ?? 0;
+}
+
+/** A launch only compares the two files. A job that meets damage has it repaired, and runs once more. */
+export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
   const changes = createSignal<StoreChange>();
+  const main = openedOnDemand(async () => folder.open(await numberInUse(folder)));
+  const copy = secondCopyIn(folder);
+  let inUse = main;
+  let mirrored: MirroredWrite | null = null;
 
-  async function despiteDamage<Result>(job: () => Promise<Result>): Promise<Result> {
-    const attempt = (): Promise<Result> => job().catch(rethrowAsStoreError);
+  async function open(damaged: boolean): Promise<MirroredWrite> {
+    const writes = await writesIn(main);
+    const found = await soundStamp(copy);
+    // A copy that is behind could bring back a deleted patient, or an older version.
+    const stamp = found && found.writes >= writes ? found : null;
+    const dropCopy = (): Promise<void> => copy.close().then(() => folder.remove('copy'));
+    if (found && !stamp) await dropCopy();
+    const repairing = damaged || (stamp !== null && (stamp.writes > writes || writes === 0));
+    if (repairing) changes.emit({ topic: 'repairing', underWay: true });
     try {
-      return await attempt();
+      inUse = repairing ? await repair({ folder, main, copy }, stamp) : main;
+    } finally {
+      if (repairing) changes.emit({ topic: 'repairing', underWay: false });
+    }
+    await migrate(inUse, MIGRATIONS);
+    await emptyWals();
+    if (!found) await dropCopy();
+    return mirror(inUse, copy, { inStep: !repairing && stamp?.version === MIGRATIONS.length, durable: inUse === main });
+  }
+
+  async function close(): Promise<void> {
+    mirrored = null;
+    for (const file of [inUse, main, copy]) await file.close();
+  }
+
+  async function despiteDamage<Result>(job: (write: MirroredWrite) => Promise<Result>): Promise<Result> {
+    const attempt = async (damaged: boolean): Promise<Result> => job((mirrored ??= await open(damaged)));
+    try {
+      return await attempt(false).catch(rethrowAsStoreError);
     } catch (error) {
-      if (!isDamage(error)) throw error;
-      await repair(changes).catch(rethrowAsStoreError);
-      const result = await attempt();
+      if (!isUnreadable(error)) throw error;
+      // What failed may have been one bad read, which SQLCipher never forgets.
+      await close();
+      const result = await attempt(true).catch(rethrowAsStoreError);
       // Only now, or screens that read again and fail again would never rest.
       changes.emit({ topic: 'repaired' });
       return result;
     }
   }
 
-  // secure_delete clears the file, but the -wal file keeps pages as they were. What was asked for is done either
-  // way, so a failure here waits for the next launch.
-  const emptyWal = (): Promise<void> => connection.exec('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
+  // secure_delete clears a file, but its -wal file keeps pages as they were.
+  async function emptyWals(): Promise<void> {
+    for (const file of [copy, inUse]) await emptyWal(file);
+  }
 
-  await despiteDamage(() => migrate(connection, MIGRATIONS));
-  await emptyWal();
-  const db = databaseOver(connection);
+  /** What was asked for is done either way, so a failure here waits for the next launch or deletion. */
+  async function erase(): Promise<void> {
+    await emptyWals();
+    for (let number = 1; await folder.isSetAside(number); number += 1) await folder.remove(number);
+  }
+
+  await despiteDamage(async () => undefined).catch((error: unknown) => close().then(() => Promise.reject(error)));
+  const db = databaseOver({ exec: (sql) => inUse.exec(sql), query: (sql, params) => inUse.query(sql, params) });
   return createStore(
     (announce) => sqliteRepository(db, announce),
-    { read: despiteDamage, write: (job) => despiteDamage(() => inTransaction(connection, job)), erase: emptyWal },
+    {
+      read: (job) => despiteDamage(() => job()),
+      write: (job) => despiteDamage((write) => write(job)),
+      erase: () => erase().catch(() => undefined),
+    },
     changes,
   );
-}
-
-/** Opens the file in use. If its pages prove damaged, it is set aside for a copy of all that can be read. */
-export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
-  let number = await numberInUse(folder);
-  const file = openedOnDemand(() => folder.open(number));
-
-  async function replaceFile(): Promise<void> {
-    const copy = openedOnDemand(() => folder.open(number + 1));
-    // A kill may have left one half made.
-    await folder.remove(number + 1);
-    try {
-      await copyFile(file, copy).finally(copy.close);
-    } catch (error) {
-      await folder.remove(number + 1);
-      throw error;
-    }
-    await file.close();
-    // The next launch goes by the folder, so this one must too, even if the call fails.
-    await folder.setAside(number).finally(async () => (number = await numberInUse(folder)));
-  }
-
-  async function repair(changes: Signal<StoreChange>): Promise<void> {
-    // What failed may have been one bad read, which SQLCipher never forgets.
-    await file.close();
-    const sound = (await tryRead(file, 'PRAGMA integrity_check(1)'))?.[0]?.[0] === 'ok';
-    if (sound) return repairRows(file);
-    changes.emit({ topic: 'repairing', underWay: true });
-    await replaceFile().finally(() => changes.emit({ topic: 'repairing', underWay: false }));
-  }
-
-  try {
-    return await openStore(file, repair);
-  } catch (error) {
-    await file.close();
-    throw error;
-  }
 }

@@ -49,14 +49,19 @@ async function countSetAside() {
   return (await Array.fromAsync(folder.keys())).length;
 }
 
-/** Hands `change` a copy of the closed preview's database file, and puts the file back afterwards. */
-export async function changeDatabaseFile(context: BrowserContext, url: string, change: (file: string) => unknown) {
+/** Hands `change` the closed preview's main file, or its second copy, and puts the file back afterwards. */
+export async function changeDatabaseFile(
+  context: BrowserContext,
+  url: string,
+  change: (file: string) => unknown,
+  which: 'main' | 'copy' = 'main',
+) {
   const folder = mkdtempSync(path.join(tmpdir(), 'preview-'));
   const page = await context.newPage();
   await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto(`${url}/blank`);
   await page.evaluate((name) => navigator.locks.request(name, () => undefined), fileName(1));
-  const inUse = fileName((await page.evaluate(countSetAside)) + 1);
+  const inUse = fileName(which === 'copy' ? which : (await page.evaluate(countSetAside)) + 1);
   const file = path.join(folder, inUse);
   for (const name of [inUse, `${inUse}-wal`])
     writeFileSync(path.join(folder, name), await page.evaluate(inBrowser, { name, header: HEADER }), 'base64');

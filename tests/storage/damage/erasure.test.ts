@@ -1,45 +1,49 @@
-import { readFileSync, statSync } from 'node:fs';
-
 import { expect, test } from 'vitest';
 
 import { formText } from '../../support/device';
-import { deviceWithHundred } from './support';
+import { clinicOnDisk, diskFull, leavesOf, spoiling } from './support';
 
-async function launched() {
-  const clinic = await deviceWithHundred();
-  await clinic.relaunch();
-  return clinic;
-}
+const walSize = (clinic) =>
+  Object.entries(clinic.files()).reduce((sum, [name, { length }]) => sum + (name.endsWith('-wal') ? length : 0), 0);
 
-const walSize = ({ file }) => statSync(`${file}-wal`).size;
-
-// An encrypted file hides the name either way, so the -wal file must also be empty.
+// An encrypted file hides the name either way, so the -wal files must also be empty.
 function expectNoTrace(clinic) {
   expect(walSize(clinic)).toBe(0);
-  expect(readFileSync(clinic.file, 'latin1')).not.toMatch(/goneperson/i);
+  expect(/goneperson/i.test(Buffer.concat(Object.values(clinic.files())).toString('latin1'))).toBe(false);
 }
 
 async function typing(clinic) {
   const editor = await clinic.openNew();
   editor.type(formText({ givenName: 'Goneperson' }));
-  await expect.poll(() => walSize(clinic), { timeout: 10_000 }).toBeGreaterThan(0);
+  await editor.flush();
   return editor;
 }
 
-test('a deleted patient is in neither the file nor its -wal file', async () => {
-  const clinic = await launched();
+test('a deleted patient is in neither file, nor in their -wal files', async () => {
+  const clinic = await clinicOnDisk();
   await clinic.app.records.remove(clinic.viewer, await clinic.register({ givenName: 'Goneperson' }));
   expectNoTrace(clinic);
 });
 
+test('nor in a file that was set aside', async () => {
+  const clinic = await clinicOnDisk();
+  const localId = await clinic.register({ givenName: 'Goneperson' });
+  clinic.damage('main', spoiling(leavesOf(clinic.device, 'status_events')));
+  await clinic.relaunchWithout('copy');
+  expect([clinic.isReplaced(), clinic.hasFile(1)]).toEqual([true, true]);
+  await clinic.app.records.remove(clinic.viewer, localId);
+  expect(clinic.hasFile(1)).toBe(false);
+  expectNoTrace(clinic);
+});
+
 test('nor is typing that was discarded in the form', async () => {
-  const clinic = await launched();
+  const clinic = await clinicOnDisk();
   await (await typing(clinic)).discard();
   expectNoTrace(clinic);
 });
 
 test('nor is recovered typing that was discarded', async () => {
-  const clinic = await launched();
+  const clinic = await clinicOnDisk();
   await typing(clinic);
   await clinic.relaunch();
   const [{ localId }] = await clinic.app.forms.unsaved(clinic.viewer);
@@ -47,11 +51,10 @@ test('nor is recovered typing that was discarded', async () => {
   expectNoTrace(clinic);
 });
 
-test('if the -wal file can’t be emptied, the deletion stands and the next launch empties it', async () => {
-  const clinic = await launched();
+test('if the -wal files can’t be emptied, the deletion stands and the next launch empties them', async () => {
+  const clinic = await clinicOnDisk();
   const localId = await clinic.register({ givenName: 'Goneperson' });
-  clinic.beforeStatement = (sql) =>
-    sql.includes('checkpoint') ? Promise.reject(new Error('disk is full')) : undefined;
+  clinic.beforeStatement = (sql) => (sql.includes('checkpoint') ? diskFull() : undefined);
   expect(await clinic.app.records.remove(clinic.viewer, localId)).toBe(true);
   expect(walSize(clinic)).toBeGreaterThan(0);
   clinic.beforeStatement = undefined;
@@ -60,7 +63,10 @@ test('if the -wal file can’t be emptied, the deletion stands and the next laun
 });
 
 test('a save doesn’t pay for that', async () => {
-  const clinic = await launched();
-  expect(await (await typing(clinic)).save('submit')).toMatchObject({ kind: 'saved' });
-  expect(walSize(clinic)).toBeGreaterThan(0);
+  const clinic = await clinicOnDisk();
+  const editor = await typing(clinic);
+  const statements = [];
+  clinic.beforeStatement = (sql) => void statements.push(sql);
+  expect(await editor.save('submit')).toMatchObject({ kind: 'saved' });
+  expect(statements.join()).not.toContain('checkpoint');
 });

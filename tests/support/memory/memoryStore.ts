@@ -54,11 +54,6 @@ export function createMemoryStore(): Store {
     withdrawals: memoryWithdrawals(state),
     receipts: memoryReceipts(state),
     log: memoryUploadLog(state),
-    damage: {
-      counts: async () => ({ lost: 0, toRepair: 0 }),
-      report: async () => ({ lost: [], toRepair: [], parts: [] }),
-      dismiss: async () => undefined,
-    },
     values: {
       get: async (key) => (state.values[key] ?? null) as StoredValues[typeof key] | null,
       set: async (key, value) => void (state.values = { ...state.values, [key]: value }),

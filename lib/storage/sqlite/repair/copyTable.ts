@@ -7,12 +7,6 @@ const ROWS_AT_ONCE = 256;
 const ROWS_TRIED_SINGLY = 64;
 const MOST_ROWS = 2 ** 24;
 
-export interface CopiedTable {
-  intact: boolean;
-  /** The rowids of rows that were copied with NULL for a value that can't be read. */
-  partlyRead: number[];
-}
-
 /** SQL that spells out the columns' values as SQL. Drivers round large integers, and cut text at a zero byte. */
 function spelt(columns: string[]): string {
   return columns
@@ -21,7 +15,7 @@ function spelt(columns: string[]): string {
 }
 
 /** Copies each row that can be read, into a table of the same shape. */
-export async function copyTable(from: DatabaseFile, to: SqlConnection, table: string): Promise<CopiedTable> {
+export async function copyTable(from: DatabaseFile, to: SqlConnection, table: string): Promise<void> {
   const namesWhere = async (condition: string): Promise<string[]> =>
     (await to.query(`SELECT name FROM pragma_table_info(?) WHERE ${condition}`, [table])).map(([name]) => `"${name}"`);
   const columns = await namesWhere('1 ORDER BY cid');
@@ -35,10 +29,11 @@ export async function copyTable(from: DatabaseFile, to: SqlConnection, table: st
   /** Copies from the key `last` on, to the end of the table or to the first row that can't be read. */
   async function copyRun(order: 'ASC' | 'DESC', last: string | null): Promise<{ ended: boolean; last: string | null }> {
     for (let limit = ROWS_AT_ONCE; limit >= 1;) {
-      const beyond = last === null ? '1' : `(${key}) ${order === 'ASC' ? '>' : '<'} (${last})`;
+      // A search for what follows a rowid would visit that row's own page, which may be dead.
+      const beyond = withoutRowid ? `(${key}) ${order === 'ASC' ? '>' : '<'} (${last})` : `rowid >= ${last} + 1`;
       const rows = await tryRead<[key: string, values: string]>(
         from,
-        `SELECT ${spelt(key)}, ${spelt(columns)} FROM ${source} WHERE ${beyond}
+        `SELECT ${spelt(key)}, ${spelt(columns)} FROM ${source} WHERE ${last === null ? '1' : beyond}
          ORDER BY ${key.map((name) => `${name} ${order}`)} LIMIT ${limit}`,
       );
       if (!rows) limit /= 2;
@@ -70,26 +65,13 @@ export async function copyTable(from: DatabaseFile, to: SqlConnection, table: st
     return null;
   }
 
-  /** A long row runs on into other pages, so its first values may be good though its last are not. */
-  async function copyByColumn(rowid: number): Promise<{ whole: boolean }> {
-    const values: (string | undefined)[] = [];
-    for (const name of columns) {
-      const rows = await tryRead<[string]>(from, `SELECT ${spelt([name])} FROM ${source} WHERE rowid = ${rowid}`);
-      values.push(rows?.[0]?.[0]);
-    }
-    await insert([values.map((value) => value ?? 'NULL').join()]);
-    return { whole: !values.includes(undefined) };
-  }
-
   let run = await copyRun('ASC', null);
-  const copied: CopiedTable = { intact: run.ended, partlyRead: [] };
   // There is no counting past a key that is text, so such a table is read from its other end.
   if (withoutRowid && !run.ended) await copyRun('DESC', null);
-  while (!withoutRowid && !run.ended) {
-    const rowid = await nextRowid(Number(run.last), await highestRowid());
-    if (rowid === null) break;
-    if (!(await copyByColumn(rowid)).whole) copied.partlyRead.push(rowid);
-    run = await copyRun('ASC', String(rowid));
+  for (let passed = 0; !withoutRowid && !run.ended;) {
+    const rowid = await nextRowid(Math.max(passed, Number(run.last)), await highestRowid());
+    if (rowid === null) return;
+    run = await copyRun('ASC', String(rowid - 1));
+    passed = rowid;
   }
-  return copied;
 }

@@ -1,77 +1,85 @@
-import { databaseOver, inTransaction, type SqlConnection } from '../connection';
+import type { Losses } from '../../repository/damage';
+import { databaseOver, firstColumn, type SqlConnection } from '../connection';
 import { migrate } from '../migrate';
 import { MIGRATIONS } from '../migrations';
+import { ADD_MISSING_RECEIPTS } from '../migrations/receipts';
+import { addKeys, keyedRow, removeKeys } from '../patientKeys';
 import { IS_BROKEN } from '../patientRows';
-import { losses } from '../schema/damage';
-import type { Loss } from './lostRecords';
-import { TABLES } from './tables';
+import { entriesIn, inChunks, NEEDED_IDS } from '../secondCopy/entries';
+import { sqliteValues } from '../values';
 
-/** What copying a file has cost. */
-interface CopyLosses {
-  /** Those that lost rows. */
-  tables: string[];
-  records: Loss[];
-  /** The `seq` of each record that lost values. */
-  partlyRead: number[];
-}
+export type Totals = [uploaded: number, unsent: number];
 
-/** Empties each cut value, or drops its row if it can't be empty. Gives the tables that had any. */
-async function dropCutJson(connection: SqlConnection): Promise<string[]> {
-  const tables: string[] = [];
-  for (const [table, { json = [] }] of Object.entries(TABLES)) {
-    // The file may be from before a column.
-    const columns = await connection.query('SELECT name, "notnull" FROM pragma_table_info(?)', [table]);
-    for (const [column, required] of columns.filter(([name]) => json.includes(String(name)))) {
+export const SELECT_TOTALS = `
+  SELECT total(total * (status = 'uploaded')), total(total * (status != 'uploaded')) FROM status_counts`;
+
+/** The columns that Drizzle parses. */
+export const JSON_COLUMNS = [
+  ['patients', 'last_error'],
+  ['upload_log', 'short_ids'],
+  ['stored_values', 'value'],
+  ['master_pages', 'sites'],
+  ['master_pages', 'items'],
+];
+
+// Entries of the lists may be gone, and a pull brings only what has changed, unless it is told to start over.
+const PULL_EVERYTHING = `
+  DELETE FROM stored_values WHERE key = 'masterDownload';
+  UPDATE stored_values SET value = json_remove(json_set(value, '$.lastPulledAt', NULL), '$.cursor')
+    WHERE key = 'masterState';`;
+
+/** First empties each cut value, or drops its row if it can't be empty, since a migration may read them. */
+export async function migrateDespiteCutJson(database: SqlConnection): Promise<void> {
+  for (const [table, column] of JSON_COLUMNS) {
+    const info = `SELECT "notnull" FROM pragma_table_info('${table}') WHERE name = '${column}'`;
+    for (const required of await firstColumn(database, info)) {
       const drop = required ? `DELETE FROM ${table}` : `UPDATE ${table} SET ${column} = NULL`;
-      const dropped = await connection.query(`${drop} WHERE NOT json_valid(coalesce(${column}, 0)) RETURNING 1`, []);
-      if (dropped.length > 0) tables.push(table);
+      await database.exec(`${drop} WHERE NOT json_valid(coalesce(${column}, 0))`);
     }
   }
-  return tables;
+  await migrate(database, MIGRATIONS);
 }
 
-/**
- * A record that lost values must not upload as if it were whole, so it becomes a draft with no text, which opens
- * with the values that are left. A draft whose text is whole has lost nothing, and the office has an Uploaded one.
- */
-function repairRecords(seqs: number[]): string {
-  const broken = `seq IN (${seqs})`;
-  const needsRepair = `${broken} AND status != 'uploaded' AND json_valid(draft_text) IS NOT 1`;
-  return `
-    INSERT INTO losses (local_id, name, created_by, status)
-      SELECT local_id, given_name || ' ' || family_name, created_by, status FROM patients
-      WHERE ${broken} AND status = 'uploaded';
-    INSERT INTO status_events (id, patient_local_id, from_status, to_status, at, message)
-      SELECT hex(randomblob(16)), local_id, status, 'draft', strftime('%Y-%m-%dT%H:%M:%fZ'), 'damaged' FROM patients
-      WHERE ${needsRepair};
-    UPDATE patients SET status = 'draft', draft_text = '', retry_at = NULL, grace_ends_at = NULL, claim = NULL WHERE ${needsRepair};
-    INSERT OR IGNORE INTO vital_signs (patient_seq, id, taken_at)
-      SELECT seq, local_id, created_at FROM patients WHERE ${broken};
-    -- substr stops at a zero byte.
-    UPDATE patients SET notes = substr(notes, 1), person_id = nullif(substr(person_id, 1), '') WHERE ${broken};`;
+/** A record that lost values must not pass for a whole one. Says whether there was any. */
+export async function dropBrokenRecords(database: SqlConnection): Promise<boolean> {
+  const broken = `SELECT seq FROM patients LEFT JOIN vital_signs ON patient_seq = seq WHERE ${IS_BROKEN}`;
+  return (await firstColumn(database, `DELETE FROM patients WHERE seq IN (${broken}) RETURNING 1`)).length > 0;
 }
 
-/** Migrates a file whose pages are sound, repairs the rows that are not, and notes what was lost. */
-export async function repairRows(
-  connection: SqlConnection,
-  { tables, records, partlyRead }: CopyLosses = { tables: [], records: [], partlyRead: [] },
+/** The second copy is right about all that it has, and an unsent record that it lacks was deleted. */
+export async function restoreEntries(unpacked: SqlConnection, database: SqlConnection): Promise<void> {
+  const [from, to, db] = [await entriesIn(unpacked), await entriesIn(database), databaseOver(database)];
+  const ids = new Set([
+    ...(await firstColumn<string>(unpacked, `SELECT local_id FROM patients UNION ${NEEDED_IDS}`)),
+    ...(await firstColumn<string>(
+      database,
+      `${NEEDED_IDS} EXCEPT SELECT local_id FROM patients WHERE status = 'uploaded'`,
+    )),
+  ]);
+  for (const chunk of inChunks([...ids])) {
+    const present = await to.read(chunk);
+    const differing = (await from.read(chunk)).filter(([, rows], at) => rows !== present[at]?.[1]);
+    for (const [id] of differing) await keyedRow(db, id).then((row) => row && removeKeys(db, row));
+    await to.write(differing);
+    for (const [id] of differing) await keyedRow(db, id).then((row) => row && addKeys(db, [row]));
+  }
+}
+
+/** Gets back what can be had again, and counts the records that can't. `expected` is null if nothing can tell. */
+export async function settleLosses(
+  database: SqlConnection,
+  expected: Totals | null,
+  awaitsRepair: boolean,
 ): Promise<void> {
-  // First, since a migration may read them.
-  const cut = await dropCutJson(connection);
-  await migrate(connection, MIGRATIONS);
-  await inTransaction(connection, async () => {
-    const broken = await connection.query(
-      `SELECT seq FROM patients LEFT JOIN vital_signs ON patient_seq = seq WHERE ${IS_BROKEN}`,
-      [],
-    );
-    await connection.exec(repairRecords([...partlyRead, ...broken.flat().map(Number)]));
-    const db = databaseOver(connection);
-    for (const record of records) await db.insert(losses).values(record);
-    for (const table of new Set([...tables, ...cut])) {
-      const { part, remedy } = TABLES[table] ?? {};
-      // Lost records have been told of one by one.
-      if (part && (table !== 'patients' || cut.includes(table))) await db.insert(losses).values({ part });
-      if (remedy) await connection.exec(remedy);
-    }
-  });
+  await database.exec(ADD_MISSING_RECEIPTS + PULL_EVERYTHING);
+  const values = sqliteValues(databaseOver(database), () => undefined);
+  const earlier = (await values.get('losses')) ?? { uploaded: 0, unsent: 0 };
+  const [uploaded, unsent] = (await database.query(SELECT_TOTALS, []))[0] as Totals;
+  const losses: Losses = {
+    // While a repair waited, all that the old file holds was counted as unreadable.
+    uploaded: Math.max(0, earlier.uploaded + (expected?.[0] ?? uploaded) - uploaded),
+    unsent: expected && earlier.unsent !== null ? earlier.unsent + Math.max(0, expected[1] - unsent) : null,
+    awaitsRepair,
+  };
+  await values.set('losses', losses.uploaded > 0 || losses.unsent !== 0 || awaitsRepair ? losses : null);
 }

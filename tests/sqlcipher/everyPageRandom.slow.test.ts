@@ -1,0 +1,4 @@
+import { sweep } from '../storage/damage/sweep';
+
+sweep('main', 'random bytes');
+sweep('copy', 'random bytes');
