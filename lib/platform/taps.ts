@@ -30,7 +30,7 @@ function noteTap({ nativeEvent: touch, target }: GestureResponderEvent): void {
 export function useDoubleTapGuard(): ViewProps {
   return {
     onStartShouldSetResponderCapture: isSecondTap,
-    // Keeps native views, such as a text box, from getting the touch.
+    // On Android this keeps the touch from native views too. iOS ignores it, so there a text box may still take focus.
     onResponderGrant: () => true,
     onTouchEnd: noteTap,
   };

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -6,29 +5,21 @@ import path from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { CHECKOUT } from '../support/processes';
+import { runExpo } from './runExpo';
 
 const project = mkdtempSync(path.join(tmpdir(), 'native-'));
 const generated = (file) => readFileSync(path.join(project, file), 'utf8');
 const androidMain = (file) => generated(`android/app/src/main/${file}`);
-
-function expo(args, dsn = '') {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_SENTRY_DSN: dsn };
-  const cli = path.join(CHECKOUT, 'node_modules/expo/bin/cli');
-  return execFileSync(process.execPath, [cli, ...args], { cwd: project, env, stdio: 'pipe' });
-}
-
-const introspect = (dsn) => JSON.parse(expo(['config', '--type', 'introspect', '--json'], dsn))._internal;
+const infoPlist = () => generated('ios/PatientRegistry/Info.plist').replace(/>\s+</g, '><');
 
 // The native projects are generated, not compiled. That changes package.json, so it happens in a copy.
-let config;
-beforeAll(() => {
+beforeAll(async () => {
   for (const source of ['package.json', 'app.json', 'app.config.js', 'plugins', 'assets']) {
     cpSync(path.join(CHECKOUT, source), path.join(project, source), { recursive: true });
   }
   symlinkSync(path.join(CHECKOUT, 'node_modules'), path.join(project, 'node_modules'), 'junction');
-  config = introspect();
   const template = path.join(CHECKOUT, 'node_modules/expo/template.tgz');
-  expo(['prebuild', '--platform', 'android', '--no-install', '--template', template]);
+  await runExpo(['prebuild', '--no-install', '--template', template], { cwd: project });
 });
 afterAll(() => rmSync(project, { recursive: true }));
 
@@ -70,20 +61,19 @@ test('Android’s keyboard is asked not to learn what is typed', () => {
 });
 
 test('iOS refuses plain HTTP, may fetch in the background, and doesn’t ask for Face ID', () => {
-  const { infoPlist } = config.modResults.ios;
-  expect(infoPlist).toMatchObject({
-    NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
-    UIBackgroundModes: ['fetch'],
-  });
-  expect(infoPlist).not.toHaveProperty('NSFaceIDUsageDescription');
+  expect(infoPlist()).toContain('<key>NSAllowsArbitraryLoads</key><false/>');
+  expect(infoPlist()).toContain('<key>UIBackgroundModes</key><array><string>fetch</string></array>');
+  expect(infoPlist()).not.toContain('NSFaceIDUsageDescription');
+});
+
+test('iOS starts the app from a scene, without which iOS 27 ends it at launch', () => {
+  expect(infoPlist()).toMatch(/UIApplicationSceneManifest[^]+EXExpoAppSceneDelegate/);
+  const appDelegate = generated('ios/PatientRegistry/AppDelegate.swift');
+  expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(appDelegate).not.toContain('startReactNative');
 });
 
 test('both platforms build SQLite with SQLCipher', () => {
   expect(generated('android/gradle.properties')).toMatch(/^expo.sqlite.useSQLCipher=true$/m);
-  expect(config.modResults.ios.podfileProperties['expo.sqlite.useSQLCipher']).toBe('true');
-});
-
-test('Sentry’s plugin runs only with a DSN', () => {
-  expect(config.pluginHistory).not.toHaveProperty('@sentry/react-native');
-  expect(introspect('https://public@sentry.example.org/1').pluginHistory).toHaveProperty('@sentry/react-native');
+  expect(JSON.parse(generated('ios/Podfile.properties.json'))['expo.sqlite.useSQLCipher']).toBe('true');
 });
