@@ -37,11 +37,13 @@ export function Prompt({ title, body, actions, onDismiss, children }: PromptProp
             {body ? <Txt>{body}</Txt> : null}
             {children}
           </ScrollView>
-          <Row wrap style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} variant="outline" style={styles.action} {...action} />
-            ))}
-          </Row>
+          {actions.length > 0 ? (
+            <Row wrap style={styles.actions}>
+              {actions.map((action) => (
+                <Button key={action.label} variant="outline" style={styles.action} {...action} />
+              ))}
+            </Row>
+          ) : null}
         </View>
       </Dialog>
     </Overlay>
