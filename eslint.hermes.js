@@ -1,21 +1,7 @@
-// What TypeScript, Node and Chromium accept, and the phones' engine lacks even with React Native's and Expo's polyfills.
-// From include/hermes/VM/NativeFunctions.def, in the Hermes release that react-native/sdks names.
+// The release bundles' test takes the same built-ins out of its engine.
+const { GLOBALS, INTL, METHODS, STATICS } = require('./tests/bundle/support/hermesLacks');
 
 const message = 'Hermes lacks this, so it would fail only on a phone.';
-
-// prettier-ignore
-const GLOBALS = [
-  'crypto', 'Buffer', 'Iterator', 'Temporal', 'FinalizationRegistry', 'SharedArrayBuffer', 'Atomics', 'WebAssembly',
-  'Float16Array', 'DisposableStack', 'AsyncDisposableStack', 'CompressionStream', 'DecompressionStream',
-];
-// prettier-ignore
-const STATICS = [
-  'Object.groupBy', 'Map.groupBy', 'Array.fromAsync', 'RegExp.escape', 'Math.sumPrecise', 'Math.f16round',
-  'Uint8Array.fromBase64', 'Uint8Array.fromHex', 'JSON.rawJSON', 'AbortSignal.abort',
-  ...GLOBALS.map((name) => `globalThis.${name}`),
-];
-const METHODS = ['toSorted', 'toArray', 'toBase64', 'toHex', 'getOrInsert', 'getOrInsertComputed', 'throwIfAborted'];
-const INTL = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
 
 const ITERATOR = [
   'CallExpression[callee.property.name=/^(keys|values|entries)$/][arguments.length=0]',

@@ -1,0 +1,71 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+
+import { GRACE_PERIOD } from '@/lib/domain/queue/uploadState';
+import { MINUTE } from '@/lib/domain/time/moments';
+
+import { tick, until } from '../native/support/time';
+import { install } from './support/app';
+import { buildReleaseBundle } from './support/build';
+
+const namesAt = async (server) => (await server.exportPatients()).map(({ givenName }) => givenName);
+
+describe.each(['android', 'ios'])('the release bundle for %s', (platform) => {
+  let bundle: string;
+  beforeAll(async () => void (bundle = await buildReleaseBundle(platform)), 20 * MINUTE);
+
+  test('goes from launch to an upload, and on through the other screens', async () => {
+    const { app, device, server, clock } = await install(platform, bundle);
+    await app.start();
+    await app.register('Ámina');
+    clock.tick(GRACE_PERIOD);
+    await app.seesRow('Ámina', 'Uploaded');
+    expect(await server.exportPatients()).toMatchObject([{ givenName: 'Ámina', familyName: 'Testperson' }]);
+    expect([device.window.secure, device.scheduler.tasks.size]).toEqual([true, 1]);
+
+    await app.goTo('Sync');
+    await app.find('button', 'Upload now');
+    await app.chooseWifiOnly();
+    await app.type('Search patients', 'amnia');
+    await app.sees(/Near spellings/);
+    await app.tap(/^Ámina/);
+    await app.sees(/37\.2/);
+  });
+
+  test('fails a batch whose link drops after the headers, and goes on with the queue', async () => {
+    const { app, device, server, clock } = await install(platform, bundle);
+    await app.startWithPending('Amina');
+    clock.tick(GRACE_PERIOD);
+    device.radio.dropAfterHeaders('/patients/batch');
+    device.setNetwork('WIFI');
+    await until(async () => expect(await namesAt(server)).toEqual(['Amina']));
+    await app.seesRow('Amina', 'Uploading');
+    await tick();
+    clock.tick(MINUTE);
+    await app.seesRow('Amina', 'Failed');
+
+    await app.register('Baraka');
+    clock.tick(2 * MINUTE);
+    await app.seesRow('Baraka', 'Uploaded');
+    await app.seesRow('Amina', 'Uploaded');
+    expect(await namesAt(server)).toEqual(['Amina', 'Baraka']);
+  });
+
+  test('keeps a screen reader inside an open sheet or dialog', async () => {
+    const { app } = await install(platform, bundle);
+    const reachable = () =>
+      app.views.map(({ name }) => name).filter((name) => /^(Sync|Register patient|Submit)$/.test(name));
+    await app.start();
+    await app.register('Amina');
+    await app.tap(/^Today/);
+    await app.find('button', 'Close');
+    expect(reachable()).toEqual([]);
+    await app.tap('Close');
+
+    await app.begin('Baraka');
+    await app.tap('Back');
+    await app.find('button', 'Keep draft');
+    expect(reachable()).toEqual([]);
+    await app.tap('Keep draft');
+    await app.goTo('Sync');
+  });
+});
