@@ -138,7 +138,3 @@ export function otherValue(
 export function hasDifferences(form: Linkable, earlier: FormText, today: CalendarDate): boolean {
   return IDENTITY_PARTS.some((part) => otherValue(form, earlier, part, today)?.from === 'earlier');
 }
-
-export function personIdOf({ personId, localId }: Pick<Patient, 'personId' | 'localId'>): string {
-  return personId ?? localId;
-}

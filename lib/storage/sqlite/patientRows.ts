@@ -37,7 +37,7 @@ export const uploadColumns = {
 
 /** Of `patients` left-joined to `vital_signs`. Zero bytes are what a dead page leaves in long notes. */
 export const IS_BROKEN = `(
-  patient_seq IS NULL OR instr(CAST(notes AS BLOB), X'00') OR (draft_text != '' AND NOT json_valid(draft_text)))`;
+  patient_seq IS NULL OR instr(CAST(notes AS BLOB), X'00') OR NOT json_valid(coalesce(draft_text, 0)))`;
 
 const patientColumns = {
   broken: sql.raw(IS_BROKEN),
@@ -74,7 +74,6 @@ export async function selectPatients(db: Database, where: SQL | undefined): Prom
       vitals,
       birth: toBirth(birth),
       origins: parseOrigins(origins),
-      // A draft that needs repair has no text, only the values that are left.
       draftText: draftText === null ? null : (parseStoredForm(draftText) ?? formTextOf(rest.details, vitals)),
     };
   });
