@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { expect, jest, test } from '@jest/globals';
@@ -83,14 +84,15 @@ test('at its deadline the task aborts its request, and ends only once the record
   expect([await device.wake(), await uploaded()]).toEqual([results.uploaded, ['Amina']]);
 });
 
-test('the task and the screens share one connection, and send a record once', async () => {
+test('the task and the screens share one connection to each file, and send a record once', async () => {
   const { app, device } = world;
   await app.startWithPending('Amina');
   device.setAppState('background');
   device.setNetwork('WIFI');
   await device.scheduler.run();
   await app.seesRow('Amina', 'Uploaded');
-  expect(device.disk.connections).toHaveLength(1);
+  const openFiles = device.disk.connections.filter(({ open }) => open).map(({ name }) => path.basename(name));
+  expect(openFiles).toEqual(['patients.db', 'patients-copy.db']);
   expect(device.radio.requests.filter(({ url }) => url.endsWith('/patients/batch'))).toHaveLength(1);
 });
 

@@ -66,6 +66,15 @@ test('with both keys gone, as after a restore to another phone, the user may sta
   expect(logged.splice(0)).toEqual(['key_unavailable', 'key_lost']);
 });
 
+test.each(['patients.db', 'patients-copy.db'])('with %s gone, a launch still has the unsent record', async (name) => {
+  const { app, device } = world;
+  await app.startWithPending('Amina');
+  device.kill();
+  rmSync(path.join(device.disk.folder, name));
+  app.open();
+  await app.seesRow('Amina', 'Pending');
+});
+
 test('a keystore that refuses the first key leaves no database, and a second try works', async () => {
   const { app, device, logged } = world;
   device.keystore.state = 'broken';
