@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Links } from '@/lib/domain/people/links';
 import type { Timestamp } from '@/lib/domain/time/moments';
@@ -8,6 +8,11 @@ import type { PatientTables } from '../database/tables/patients';
 
 export type WithdrawnLink = PatientTables['withdrawnLinks'];
 
+/** Not a join, for which PostgreSQL reads the whole table at each step. */
+function linkIn(table: string): RawBuilder<string | null> {
+  return sql`(select person_id from ${sql.table(table)} where local_id = followed.person_id)`;
+}
+
 /** Every link on the way from these records to their first visits, through deleted and erased records too. */
 export async function linksFrom(db: Database, localIds: string[]): Promise<Links> {
   if (localIds.length === 0) return new Map();
@@ -15,15 +20,9 @@ export async function linksFrom(db: Database, localIds: string[]): Promise<Links
     with recursive followed (local_id, person_id) as (
       select cast(null as text), column1 from (values ${sql.join(localIds.map((id) => sql`(${id})`))}) as starts
       union
-      select
-        followed.person_id,
-        case when withdrawn.local_id is null then coalesce(patients.person_id, erasures.person_id)
-          else withdrawn.person_id end
-      from followed
-        left join withdrawn_links as withdrawn on withdrawn.local_id = followed.person_id
-        left join patients on patients.local_id = followed.person_id
-        left join erasures on erasures.local_id = followed.person_id
-      where followed.person_id is not null
+      select person_id, case when exists ${linkIn('withdrawn_links')} then ${linkIn('withdrawn_links')}
+        else coalesce(${linkIn('patients')}, ${linkIn('erasures')}) end
+      from followed where person_id is not null
     )
     select local_id, person_id from followed where local_id is not null and person_id is not null`.execute(db);
   return new Map(rows.map(({ localId, personId }) => [localId, personId]));
