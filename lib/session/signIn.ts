@@ -77,7 +77,8 @@ export function createSignIns(dependencies: Dependencies, accounts: Accounts): S
       const known = await knownAccount(repository, email);
       if (!known) return null;
       const { account, password, wrongTries } = known;
-      const wait = (lastTryAt.get(account.userId) ?? launchedAt) + waitAfter(wrongTries) - uptime();
+      const waited = Math.max(uptime() - (lastTryAt.get(account.userId) ?? launchedAt), 0);
+      const wait = waitAfter(wrongTries) - waited;
       if (wait <= 0) {
         lastTryAt.set(account.userId, uptime());
         await putKnownAccount(repository, email, { ...known, wrongTries: wrongTries + 1 });

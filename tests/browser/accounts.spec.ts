@@ -268,9 +268,9 @@ test('an app left running asks for the password, but not over an open form', asy
 
 test('the button by "Your sign-in ends in 2 days" leads to her own sign-in', async ({ app }) => {
   await app.start();
-  await app.goOffline();
+  await app.cutApi();
   await passDays(app, 28.5);
-  await app.leaveAndReturn();
+  await app.page.reload();
   await expect(app.banner()).toContainText('ends in 2 days');
   await app.tap('Sign in');
   await expect(app.field('E-mail')).toHaveValue(REGISTRAR);
