@@ -8,6 +8,8 @@ export const WEIGHTS = {
   /** Likewise, for a short form or a wrong key, and for two words that only resemble each other. */
   nameVariant: -3,
   nameResemblance: -5,
+  /** The most that each letter of a short form adds, since an initial says little. */
+  letterOfShortForm: 3,
   /** The most that a second agreeing word in one box adds. */
   furtherNameWord: 1.5,
   extraNameWords: -1,

@@ -59,7 +59,7 @@ const ONE_PERSON = [
   [HALIMA, person('Other', 'Name', 70, { idDocNumber: 'CM880122' }), 'Same ID number'],
   // Short forms and wrong keys, at any age.
   ...[BORN, CHILD].flatMap((born) =>
-    ['Tim/Timothy', 'Rosie/Rosalind', 'Judith/Jufith', 'Jenny/Jennifer'].flatMap((names) => {
+    ['Tim/Timothy', 'Rosie/Rosalind', 'Judith/Jufith', 'Jenny/Jennifer', 'Kathy/Katherine', 'J./Joseph', 'Manua/Mrnua'].flatMap((names) => {
       const [first, second] = names.split('/').map((name) => person(name, 'Hartley', born));
       return [[first, second, LIKE], [second, first, LIKE]];
     })),
@@ -133,8 +133,8 @@ const TWO_PEOPLE = [
   [HALIMA, person('Yusra', 'Abdi', 37, HOME)],
   [person('Abdi', 'Hassan', 40, HOME), person('Omar', 'Abdi', 38, HOME)],
   [person('Halima', 'Abdi', 64, HOME), person('Halima', 'Abdi', 7, HOME)],
-  [HALIMA, person('Yusra', 'Abdi', '1985-03-01', HOME)],
-  [HALIMA, person('Halima', 'Abdi', CHILD, HOME)],
+  [HALIMA, person('Yusra', 'Abdi', '1985-07-19', HOME)],
+  [HALIMA, person('Yusra Halima', 'Abdi', CHILD, HOME)],
   ['Halima', 'Yusra'].map((name) => person(name, 'Abdi', '1982-01-01', HOME)),
   [HALIMA, person('', 'Abdi', null, HOME)],
   [HALIMA, person('', '', null, { sexCode: '' })],
@@ -143,7 +143,8 @@ const TWO_PEOPLE = [
 // Each of these is warned of, unless staff have said that the patient is of the same household.
 const PERHAPS_RELATIVES = [
   [HALIMA, person('Yusra', 'Abdi', BORN, HOME)],
-  [HALIMA, person('Halima', 'Abdi', '1961-11-23', HOME)],
+  [HALIMA, person('Yusra', 'Abdi', '1985-03-01', HOME)],
+  [HALIMA, person('Halima', 'Abdi', CHILD, HOME)],
   [person('Daniel', 'Banda', BORN, { ...HOME, ...MALE }), person('Daniela', 'Banda', BORN, HOME)],
   [person('Abdi', 'Hassan', 6, HOME), person('Abdirahman', 'Hassan', 7, HOME)],
   twins('Rami/Said', 'Rani/Said'),

@@ -44,7 +44,9 @@ function weighPair({ words, likeness }: WordPair, census: Census): number {
     typeof likeness === 'number'
       ? (WEIGHTS.nameSlips[likeness] ?? 0)
       : { variant: WEIGHTS.nameVariant, resemblance: WEIGHTS.nameResemblance }[likeness];
-  return Math.max(0, asName + cost - Math.log2(Math.min(...counts)));
+  const bits = Math.max(0, asName + cost - Math.log2(Math.min(...counts)));
+  const letters = Math.min(...words.map(({ spelling }) => spelling.length));
+  return likeness === 'variant' ? Math.min(bits, letters * WEIGHTS.letterOfShortForm) : bits;
 }
 
 /** Words in one box often go together, as in Abdul Rahman, so only the rarest of them counts in full. */

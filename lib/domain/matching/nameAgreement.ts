@@ -1,7 +1,7 @@
 // Compares two names as sets of words, whichever box each word was typed in.
 import { consonantsOf, editsBetween, slipsBetween, soundOf } from '../text/spelling';
 import type { NameWord } from './identity';
-import { isVariant, resemble } from './nameVariants';
+import { isVariant, LONGEST_RHYMING_NAME, resemble } from './nameVariants';
 import type { Name } from './placeholders';
 
 export interface WordPair {
@@ -18,9 +18,6 @@ export interface NameAgreement {
   /** What the words that found no partner suggest. A resemblance doesn't count as a partner. */
   rest: 'none' | 'extra_words' | 'other_family_name' | 'other_given_name' | 'no_given_name';
 }
-
-/** Up to this length, another consonant makes another name, as twins often have: Sita and Gita, Amina and Amira. */
-const LONGEST_RHYMING_NAME = 5;
 
 function slipsInName(a: NameWord, b: NameWord): number {
   const slips = slipsBetween(a, b);
@@ -74,36 +71,41 @@ function combinations(ours: NameWord[], theirs: NameWord[]): WordPair['words'][]
   return ours.flatMap((our) => theirs.map((their): WordPair['words'] => [our, their]));
 }
 
-function pairBySlips(ours: NameWord[], theirs: NameWord[]): WordPair[] {
-  const possible = combinations(ours, theirs)
+/** Adds each pair in turn, unless one of its words is taken. */
+function withPairs(pairs: WordPair[], possible: WordPair[]): WordPair[] {
+  const taken = [...pairs];
+  for (const pair of possible) if (unpairedIn(pair.words, taken).length === 2) taken.push(pair);
+  return taken;
+}
+
+function pairsBySlips(ours: NameWord[], theirs: NameWord[]): WordPair[] {
+  return combinations(ours, theirs)
     .map((words) => ({ words, likeness: slipsInName(...words) }))
     .filter(({ likeness }) => likeness < Infinity)
     .sort((first, second) => first.likeness - second.likeness);
-  const pairs: WordPair[] = [];
-  for (const pair of possible) if (unpairedIn(pair.words, pairs).length === 2) pairs.push(pair);
-  return pairs;
+}
+
+function pairsOfVariants(ours: NameWord[], theirs: NameWord[]): WordPair[] {
+  // A variant must be all that is left in its box: the Abdul of Abdul Karim is not short for Abdulrahman.
+  const standsFor = (word: NameWord, left: NameWord[], name: NameWord): boolean =>
+    word.given === name.given &&
+    isVariant(word.spelling, name.spelling) &&
+    left.every((other) => other === word || other.given !== word.given);
+  return combinations(ours, theirs)
+    .filter(([our, their]) => standsFor(our, ours, their) || standsFor(their, theirs, our))
+    .map((words) => ({ words, likeness: 'variant' }));
 }
 
 function compareWords(a: NameWord[], b: NameWord[]): NameAgreement {
   const ours = joinedLike(a, b);
   const theirs = joinedLike(b, ours);
-  const pairs = pairBySlips(ours, theirs);
+  const bySlips = withPairs([], pairsBySlips(ours, theirs));
+  const pairs = withPairs(bySlips, pairsOfVariants(unpairedIn(ours, bySlips), unpairedIn(theirs, bySlips)));
   const rest = restOf([ours, theirs], pairs);
   if (pairs.length === 0) return { pairs, rest };
-
-  const [oursLeft, theirsLeft] = [unpairedIn(ours, pairs), unpairedIn(theirs, pairs)];
-  const left = combinations(oursLeft, theirsLeft);
-  // A variant must be all that is left of its name: the Abdul of Abdul Karim is not short for Abdulrahman.
-  const variant = left.find(
-    ([our, their]) =>
-      (oursLeft.length === 1 && isVariant(our.spelling, their.spelling)) ||
-      (theirsLeft.length === 1 && isVariant(their.spelling, our.spelling)),
+  const alike = combinations(unpairedIn(ours, pairs), unpairedIn(theirs, pairs)).find(([our, their]) =>
+    resemble(our.spelling, their.spelling),
   );
-  if (variant) {
-    pairs.push({ words: variant, likeness: 'variant' });
-    return { pairs, rest: restOf([ours, theirs], pairs) };
-  }
-  const alike = left.find(([our, their]) => resemble(our.spelling, their.spelling));
   return { pairs: alike ? [...pairs, { words: alike, likeness: 'resemblance' }] : pairs, rest };
 }
 

@@ -3,13 +3,10 @@
 import { ADULT_AGE, YOUNGEST_TO_CHANGE_NAME } from '@/data/matchWeights';
 
 import type { Comparison, FieldComparison } from './comparison';
+import type { WordPair } from './nameAgreement';
 
 function isEitherUnder(age: number, { subjects }: FieldComparison): boolean {
   return subjects.some(({ birth }) => birth !== null && birth.years < age);
-}
-
-function hasLikeness(likeness: 'variant' | 'resemblance', { names }: Comparison): boolean {
-  return names.pairs.some((pair) => pair.likeness === likeness && pair.words.some(({ given }) => given));
 }
 
 export function areBirthsDistant({ births }: Pick<FieldComparison, 'births'>): boolean {
@@ -17,22 +14,32 @@ export function areBirthsDistant({ births }: Pick<FieldComparison, 'births'>): b
   return births?.dates === 'guessed' && births.ages === 'distant';
 }
 
-/** With no given name to go by, it takes the birth date and something of the family. */
-function isUnnamedMatch({ names, births, phones }: Comparison): boolean {
+const doDatesAgree = ({ births }: Comparison): boolean => births?.dates === 'same' || births?.dates === 'slip';
+
+/** Any one of these may be a mistake. Two are not. */
+function countDifferences(fields: FieldComparison): number {
+  return [fields.sexes === 'other', areBirthsDistant(fields), fields.ids === 'other'].filter(Boolean).length;
+}
+
+function givenNamePairs({ names }: Comparison): WordPair[] {
+  return names.pairs.filter(({ words }) => words.some(({ given }) => given));
+}
+
+/** With no given name to go by, it takes the birth and something of the family. */
+function doesRestAgree(comparison: Comparison): boolean {
+  const { names, births, phones } = comparison;
+  if (countDifferences(comparison) > 0) return false;
   if (births?.dates === 'same') return names.pairs.length > 0 || phones === 'same';
+  if (names.rest === 'other_given_name') return births?.dates === 'slip' && names.pairs.length > 0;
   return names.asRead.some(({ ofBaby }) => ofBaby) && births?.ages === 'same' && phones === 'same';
 }
 
-function doNamesDivide(comparison: Comparison, relativesLikely: boolean): boolean {
-  const { names, births } = comparison;
-  switch (names.rest) {
+function doNamesDivide(comparison: Comparison, twinsLikely: boolean): boolean {
+  switch (comparison.names.rest) {
     case 'no_given_name':
-      return countDifferences(comparison) > 0 || !isUnnamedMatch(comparison);
-    case 'other_given_name': {
-      const datesAgree =
-        births?.dates === 'same' || (births?.dates === 'slip' && hasLikeness('resemblance', comparison));
-      return relativesLikely || !datesAgree || countDifferences(comparison) > 0 || names.pairs.length === 0;
-    }
+      return !doesRestAgree(comparison);
+    case 'other_given_name':
+      return twinsLikely || !doesRestAgree(comparison);
     case 'other_family_name':
       return isEitherUnder(YOUNGEST_TO_CHANGE_NAME, comparison);
     default:
@@ -40,29 +47,19 @@ function doNamesDivide(comparison: Comparison, relativesLikely: boolean): boolea
   }
 }
 
-/** One letter parts Daniel from Daniela, so a wrong tap is believed only of the very same given name. */
-function doSexesDivide({ names, births, sexes }: Comparison, relativesLikely: boolean): boolean {
-  if (sexes !== 'other') return false;
-  const sameGivenName = names.pairs.every(({ words, likeness }) => likeness === 0 || !words.some(({ given }) => given));
-  if (names.rest === 'none' && sameGivenName) return false;
-  return relativesLikely || births?.dates !== 'same';
-}
-
-function areRelativesLikely(fields: FieldComparison, sameHousehold: boolean): boolean {
-  return sameHousehold || isEitherUnder(ADULT_AGE, fields);
-}
-
-/** Any one of these may be a mistake. Two are not. */
-function countDifferences(fields: FieldComparison): number {
-  return [fields.sexes === 'other', areBirthsDistant(fields), fields.ids === 'other'].filter(Boolean).length;
+/** One letter parts Daniel from Daniela, so a wrong tap is readily believed only of the very same given name. */
+function doSexesDivide(comparison: Comparison, twinsLikely: boolean): boolean {
+  if (comparison.sexes !== 'other') return false;
+  const sameGivenName = givenNamePairs(comparison).every(({ likeness }) => likeness === 0);
+  if (sameGivenName && comparison.names.rest === 'none') return false;
+  return twinsLikely || !doDatesAgree(comparison);
 }
 
 /** The part of `areTwoPeople` that needs no names. */
 export function doFieldsDivide(fields: FieldComparison, sameHousehold: boolean): boolean {
   if (countDifferences(fields) > 1) return true;
   // Children are named after their elders. And staff may mistype a date, but don't misjudge an age by that much.
-  const estimated = fields.subjects.some(({ birth }) => birth?.estimated);
-  return areBirthsDistant(fields) && (estimated || areRelativesLikely(fields, sameHousehold));
+  return areBirthsDistant(fields) && (sameHousehold || fields.subjects.some(({ birth }) => birth?.estimated));
 }
 
 /** Whether the two are to be taken for two people, whatever else they agree in. */
@@ -71,11 +68,14 @@ export function areTwoPeople(comparison: Comparison, sameHousehold: boolean): bo
   const babies = names.asRead.filter(({ ofBaby }) => ofBaby).length;
   // "Baby of Sunita" is not Sunita, even before an age is typed.
   if (babies > 0 && subjects.some(({ birth }) => birth !== null && birth.years >= ADULT_AGE)) return true;
-  if (sameHousehold && (babies === 2 || hasLikeness('variant', comparison))) return true;
-  const relativesLikely = areRelativesLikely(comparison, sameHousehold);
+  const byVariant = givenNamePairs(comparison).some(({ likeness }) => likeness === 'variant');
+  if (sameHousehold && (babies === 2 || byVariant)) return true;
+  // A child who bears an elder's name among others is no sign of a wrong date.
+  if (areBirthsDistant(comparison) && names.rest !== 'none' && isEitherUnder(ADULT_AGE, comparison)) return true;
+  const twinsLikely = sameHousehold || isEitherUnder(ADULT_AGE, comparison);
   return (
     doFieldsDivide(comparison, sameHousehold) ||
-    doNamesDivide(comparison, relativesLikely) ||
-    doSexesDivide(comparison, relativesLikely)
+    doNamesDivide(comparison, twinsLikely) ||
+    doSexesDivide(comparison, twinsLikely)
   );
 }
