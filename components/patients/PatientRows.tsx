@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
 import { list } from '@/constants/strings/patients';
 import { colors, space } from '@/constants/tokens';
+import { useCompact } from '@/hooks/useCompact';
 import { usePatientList } from '@/hooks/usePatientList';
 import { nameIn } from '@/lib/domain/form/names';
 import type { NewPatient } from '@/lib/registration/forms';
@@ -68,6 +69,7 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
   const { state, loadMore } = usePatientList(filter);
   const rowHeight = useRowHeight();
   const headingHeight = Math.round(NEAR_HEADING_HEIGHT * useWindowDimensions().fontScale);
+  const compact = useCompact();
   const scroller = useRef<FlatList<ListRow>>(null);
   const scroll = useRef({ offset: 0, height: 0, headerHeight: 0 });
   const rows = state ? [...state.rows, ...state.near] : [];
@@ -79,11 +81,12 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
     return scroll.current.headerHeight + index * rowHeight + (index > firstNear ? headingHeight : 0);
   }
 
-  /** Moves as little as brings the row that was just saved into view. */
+  /** Moves as little as brings the row that was just saved into view. A low window has room for no header beside a new row. */
   function showSavedRow(): void {
     const { offset, height } = scroll.current;
     if (savedAt === -1 || height === 0) return;
-    const wanted = Math.min(topOf(savedAt), Math.max(savedAt === 0 ? 0 : offset, topOf(savedAt + 1) - height));
+    const nearest = Math.max(savedAt === 0 ? 0 : offset, topOf(savedAt + 1) - height);
+    const wanted = compact && savedAt === 0 ? topOf(0) : Math.min(topOf(savedAt), nearest);
     if (wanted !== offset) scroller.current?.scrollToOffset({ offset: wanted, animated: false });
   }
 

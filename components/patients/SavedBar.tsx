@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   },
   flagged: { backgroundColor: colors.amberTint, borderColor: colors.amber },
   top: { minHeight: TOUCH_TARGET },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
   headline: { fontWeight: '700' },
   waits: { fontWeight: '400' },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 0 },

@@ -87,7 +87,7 @@ function Day({ view, onChange, onOpen }: Omit<TallySheetProps, 'onClose'>): Reac
       <View style={styles.counts}>
         <Totals {...work} />
         <TallySites allSites={allSites} chosen={view.siteId} onChoose={(siteId) => onChange({ ...view, siteId })} />
-        {tally.visits > 0 ? <TallyTable tally={tally} /> : null}
+        {tally.visits > 0 ? <TallyTable tally={tally} /> : <Txt style={styles.centred}>{words.none}</Txt>}
       </View>
       {flagged.length > 0 ? (
         <View role="group" aria-label={words.flagged}>
@@ -121,6 +121,7 @@ export function TallySheet({ onClose, ...props }: TallySheetProps): ReactNode {
           iconOnly
           label={words.later}
           disabled={day >= today}
+          style={day >= today && styles.spent}
           onPress={() => step(1)}
         />
       </Row>
@@ -130,10 +131,11 @@ export function TallySheet({ onClose, ...props }: TallySheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  days: { paddingHorizontal: space.sm },
+  days: { paddingHorizontal: space.sm, borderBottomWidth: 1, borderColor: colors.divider },
+  spent: { backgroundColor: colors.ground, opacity: 0.4 },
   day: { flex: 1 },
   centred: { textAlign: 'center' },
-  body: { gap: space.md, paddingTop: space.xs, paddingBottom: space.xl + space.sm },
+  body: { gap: space.md, paddingTop: space.sm, paddingBottom: space.xl + space.sm },
   counts: { gap: space.md, paddingHorizontal: space.md },
   totals: { gap: space.xs },
   tiles: { alignItems: 'stretch', columnGap: space.xs },

@@ -60,6 +60,7 @@ export const tally = {
   yours: 'Your records',
   everyones: 'All records on this phone',
   drafts: (count: number): string => `${counted(count, 'draft')} not counted`,
+  none: 'No submitted visits on this day.',
   allSites: 'All sites',
   ageBand: 'Age in years',
   flagged: 'Flagged',

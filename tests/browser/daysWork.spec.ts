@@ -38,6 +38,8 @@ test('Today counts people and visits, and an earlier day is as it was after a fl
   await app.answer('Earlier day');
   const peter = app.dialog().getByRole('button', { name: /^Peter/ });
   await expect(peter).toContainText('Temperature 40.1');
+  await peter.scrollIntoViewIfNeeded();
+  await app.settled();
   await peter.click();
   await expect(app.text('High – recheck')).toBeVisible();
   await expect(app.dialog()).toHaveCount(0);

@@ -59,7 +59,7 @@ test('six people who make eight visits are 6 and 8, and each counts once by sex 
   expect([tally.sexCode, tally.ageBand, tally.visitTypeCode, tally.programCode].map(table)).toEqual([
     [['F', 4, 5], ['M', 2, 3]],
     [['5–14', 1, 2], ['15–49', 4, 5], ['50 and over', 1, 1]],
-    [['NEW', 6, 6], ['EMERGENCY', 2, 2]],
+    [['EMERGENCY', 2, 2], ['NEW', 6, 6]],
     [['MCH', 1, 1], [null, 5, 7]],
   ]);
 });
@@ -78,7 +78,8 @@ test('visits are one person’s through an earlier day’s record, a deleted one
 
 test('a registrar’s tally is her own, a supervisor’s is everyone’s by site, and drafts are only flagged', async () => {
   const clinic = await openClinic(SECOND_REGISTRAR);
-  const [first, second] = (await clinic.app.lists.siteOptions('')).items.map(({ id }) => id);
+  const [first, second] = ['S1', 'S2'];
+  clinic.siteId = first;
   const [traveller] = await clinic.registerMany(3);
   await clinic.signIn(REGISTRAR);
   clinic.siteId = second;

@@ -58,7 +58,7 @@ function countOf(seen: Seen[]): Count {
   return { people: new Set(seen.map(({ latest }) => latest)).size, visits: seen.length };
 }
 
-/** Most visits first. Equals go by their keys, so that lines don't swap places as visits are added elsewhere. */
+/** In the order of their keys, so that a line is in the same place each day when it is copied to paper. */
 function linesOf(seen: Seen[], keyOf: (one: Seen) => string | null): Line[] {
   const groups = new Map<string | null, Seen[]>();
   for (const one of seen) {
@@ -69,7 +69,7 @@ function linesOf(seen: Seen[], keyOf: (one: Seen) => string | null): Line[] {
   }
   return [...groups]
     .map(([key, group]) => ({ key, ...countOf(group) }))
-    .sort((a, b) => (a.key === null ? 1 : b.key === null ? -1 : b.visits - a.visits || (a.key < b.key ? -1 : 1)));
+    .sort((a, b) => (b.key === null || (a.key !== null && a.key < b.key) ? -1 : 1));
 }
 
 function ageBandOf(visit: CountedVisit, dayOf?: DayOf): string | null {
