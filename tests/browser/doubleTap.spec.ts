@@ -1,15 +1,17 @@
 import { fieldValuesOf } from '@/lib/domain/wire/patient';
 
-import { PASSWORD, SUPERVISOR } from '../support/accounts';
+import { PASSWORD, REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { expect, test } from './support/fixtures';
 import { allowTimersToBeHeld, twice } from './support/timers';
 
 const GAPS = [null, 80, 200, 300];
 
-/** Runs in the page. The rows, and the radios of one group, are each one kind of control. */
+/** Runs in the page. The rows, the "Use" buttons, and the radios of one group, are each one kind of control. */
 function kindOf(control) {
   const role = control.getAttribute('role');
   if (control.dataset.testid?.startsWith('row-')) return 'row';
+  if (control.closest('[role=dialog] [role=group]')) return 'row of the tally';
+  if (control.textContent === 'Use') return 'use the other value';
   const place = control.closest('[role=dialog]') ? 'dialog ' : '';
   return (
     place +
@@ -23,7 +25,11 @@ function kindOf(control) {
 function controls(kindOfSource) {
   const kind = eval(`(${kindOfSource})`);
   const root = document.querySelector('[role=dialog]') ?? document.body;
-  return [...root.querySelectorAll('[role=button], [role=radio], [role=tab], [role=heading], input, textarea')]
+  return [
+    ...root.querySelectorAll(
+      '[role=button], [role=radio], [role=checkbox], [role=tab], [role=heading], input, textarea',
+    ),
+  ]
     .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
     .map((control) => ({
       kind: control.matches('[role=heading], input, textarea, [aria-disabled=true]') ? null : kind(control),
@@ -122,6 +128,7 @@ test(
     await onEach((app) => app.field('Search this list').fill('nowhere'));
     await tap(
       answer('Put it in Notes'),
+      'Remove village from Notes',
       picker('Village'),
       radio('Acacia Hill'),
       radio('Passport'),
@@ -179,7 +186,7 @@ test(
     await tap('Back', answer('Keep changes'), 'Register next');
 
     await fill({
-      'Given name': 'Amina',
+      'Given name': 'Aminah',
       'Family name': 'Example',
       Sex: 'Female',
       'Estimated age': '45',
@@ -188,26 +195,23 @@ test(
     await tap('Next', answer('Keep editing'), 'Next', answer('No, continue'), 'Back');
     await tap(
       radio('Acacia Hill'),
-      'Next',
+      'Check again',
+      answer('Open that record'),
+      'Back',
+      'Check again',
       answer('Same person'),
-      'Submit',
-      row('Amina'),
-      'New visit',
-      'Not the same',
-      'Back',
-      answer('Discard'),
-      'Back',
     );
+    await tap('Use Amina', 'Use Aminah', 'Not the same', 'Check again', answer('Same person'));
+    await fill({ Temperature: '37', 'Visit type': 'Follow-up' });
+    await tap('Submit', row('Aminah'), 'New visit', 'Not the same');
+    await fill({ Phone: '0700000005' });
+    await tap('Back', answer('Discard'), 'Back');
 
+    await tap(radio('Pending'), radio('All'), 'Today', answer('Earlier day'), answer('Later day'));
     await tap(
-      radio('Pending'),
-      radio('All'),
-      'Today',
-      answer('Earlier day'),
-      answer('Later day'),
-      row('Amina'),
+      (app) => app.dialog().getByRole('radio', { name: 'Riverbend Clinic' }),
+      (app) => app.dialog().getByRole('button', { name: /^Amina/ }),
       'Back',
-      'Today',
       answer('Close'),
     );
     await onEach((app) => app.field('Search patients').fill('Zed Nobody'));
@@ -235,6 +239,16 @@ test(
     );
     await onEach((app) => app.page.reload());
     await tap('Resume', 'Back', answer('Discard'));
+
+    await tap(tab('Settings'), 'Switch user', (app) => app.page.getByRole('checkbox'));
+    await onEach(async (app) => {
+      await app.signIn(REGISTRAR);
+      await app.pickSite();
+      await expect(app.row('Baraka')).toBeVisible();
+      await app.switchUser(SUPERVISOR);
+      await expect(app.row('Amina Example')).toBeVisible();
+    });
+    await tap(tab('Settings'), 'Take back drafts', tab('Patients'));
     await tap(row('Baraka'), 'Delete', answer('Keep'), 'Delete', answer('Delete'));
 
     await tap(
@@ -263,6 +277,7 @@ test(
     const [single, ...doubles] = await onEach(async (_app, server) => (await server.exportPatients()).map(entered));
     expect(single).toMatchObject([
       { givenName: 'Amina', sexCode: 'F', villageCode: 'V3', visitTypeCode: 'EMERGENCY', programCode: null },
+      { givenName: 'Aminah', villageCode: 'V3', visitTypeCode: 'FOLLOW_UP' },
     ]);
     for (const stored of doubles) expect(stored).toEqual(single);
     await onEach((app) => app.context.close());

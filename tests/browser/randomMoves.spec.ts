@@ -9,7 +9,17 @@ import { expect, test } from './support/fixtures';
 import { holdBatches, reopenWith, wholeRows } from './support/records';
 import { withoutLongWaits } from './support/timers';
 
-const MOVES = { chip: 18, search: 14, scroll: 30, openAndBack: 10, edit: 6, remove: 6, upload: 10, uploadWhileOpen: 6 };
+const MOVES = {
+  chip: 18,
+  search: 14,
+  scroll: 30,
+  openAndBack: 10,
+  edit: 6,
+  remove: 6,
+  upload: 10,
+  uploadWhileOpen: 6,
+  tally: 3,
+};
 const CHIPS = ['All', 'All', 'Draft', 'Pending', 'Pending', 'Uploading', 'Failed', 'Uploaded'];
 // Too unlike each other to be near spellings.
 const NAMES = ['Amina', 'Chipo', 'Joseph', 'Wekesu', 'Lindiwe'];
@@ -96,6 +106,11 @@ test(
           .evaluate((list, by) => (list.scrollTop += by), random.between(-1500, 3000)),
       openAndBack: () => withOneOpen(Boolean, () => app.tap('Back')),
       uploadWhileOpen: () => withOneOpen(Boolean, () => upload().then(() => app.tap('Back'))),
+      async tally() {
+        await app.tap('Today');
+        await upload();
+        await app.answer('Close');
+      },
       edit: () =>
         withOneOpen(editable, async (record) => {
           await app.tap('Edit');

@@ -29,7 +29,7 @@ export async function holdBatches(app: App) {
   await app.context.route(BATCH_ROUTE, (route) => {
     const bytes = route.request().postDataBuffer()!;
     const body = JSON.parse(String(route.request().headers()['content-encoding'] ? gunzipSync(bytes) : bytes));
-    held.ids = (body.extended ?? body).patients.map(({ localId }: Patient) => localId);
+    held.ids = body.patients.map(({ localId }: Patient) => localId);
     held.next = () => {
       held.ids = [];
       return route.continue();
