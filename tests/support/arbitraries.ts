@@ -2,10 +2,6 @@ import fc from 'fast-check';
 
 import { FORM_FIELDS, type FormText } from '@/lib/domain/form/formText';
 
-import { SEED } from './random';
-
-export const SEEDED = { seed: SEED };
-
 const TRICKY = [...'0123456789.,-+ e%_\'"\\/()\n\t\u0000\u200D\u200F\uD800٣٫७李ẹ́🙂'];
 
 /** Any text at all, broken Unicode included, and text that comes close to being valid. */
