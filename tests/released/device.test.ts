@@ -133,6 +133,18 @@ describe('what release 2 added to the device', () => {
     }
   });
 
+  test('the end of a chain, which showed only the visit before it, shows them all', async () => {
+    const { app } = await frozenDevice(2);
+    const { otherVisits } = await app.records.open(viewer, named('Chipoh')[0].localId);
+    expect(idsOf(otherVisits)).toEqual(idsOf(named('Chipo')));
+  });
+
+  test('a loss that nobody had noted is still told, now as a count', async () => {
+    const { app } = await frozenDevice(2);
+    expect(registrar.damage.lost).toMatchObject([{ uploaded: true }]);
+    expect(await app.damage.losses()).toMatchObject({ uploaded: 1, unsent: 0 });
+  });
+
   test('a record that needed repair is a draft with the values that were left, and uploads once it is whole', async () => {
     const { app, server } = await frozenDevice(2);
     const [{ localId }] = registrar.damage.toRepair;
