@@ -50,6 +50,8 @@ export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode
         enableDynamicSizing={false}
         // What it holds scrolls by itself, and its search box takes the focus at once.
         enableContentPanningGesture={false}
+        // Otherwise it is padded below the screen, and a browser that brings the focus into view scrolls Close away.
+        overDragResistanceFactor={0}
         animateOnMount={false}
         overrideReduceMotion={ReduceMotion.Always}
         backgroundComponent={Background}
