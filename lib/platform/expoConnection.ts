@@ -2,21 +2,21 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlValue } from '@/lib/storage/sqlite/connection';
 import type { DatabaseFile } from '@/lib/storage/sqlite/files';
+import { createStatementCache } from '@/utils/statementCache';
 
 export function expoConnection(database: SQLiteDatabase): DatabaseFile {
+  const statements = createStatementCache(
+    (sql) => database.prepareAsync(sql),
+    // Finalizing a statement that failed fails again, with text that would hide the cause.
+    (statement) => statement.finalizeAsync().catch(() => undefined),
+  );
   return {
-    close: () => database.closeAsync(),
+    close: () => statements.clear().then(() => database.closeAsync()),
     exec: (sql) => database.execAsync(sql),
-    async query(sql, params) {
-      const statement = await database.prepareAsync(sql);
-      try {
-        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-        return await result.getAllAsync();
-      } finally {
-        // Finalizing a statement that failed fails again, with text that would hide the cause.
-        await statement.finalizeAsync().catch(() => undefined);
-      }
-    },
+    query: (sql, params) =>
+      statements.use(sql, async (statement) =>
+        (await statement.executeForRawResultAsync<Record<string, SqlValue>>(params)).getAllAsync(),
+      ),
   };
 }
 

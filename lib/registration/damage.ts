@@ -1,8 +1,8 @@
 import type { Dependencies } from '@/lib/dependencies';
-import type { Losses } from '@/lib/storage/repository/damage';
+import type { StoredValues } from '@/lib/storage/repository/values';
 
 export interface Damage {
-  losses(): Promise<Losses | null>;
+  losses(): Promise<StoredValues['losses'] | null>;
   dismiss(): Promise<void>;
 }
 

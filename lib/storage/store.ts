@@ -1,4 +1,4 @@
-import { createSerialQueue, type SerialQueue } from '@/utils/serialQueue';
+import { createSerialQueue } from '@/utils/serialQueue';
 import { createSignal, type Source } from '@/utils/signal';
 
 import type { Announce, StoreChange } from './change';
@@ -14,12 +14,14 @@ export interface Store {
   changes: Source<StoreChange>;
 }
 
+export type Runner = <Result>(job: () => Promise<Result>) => Promise<Result>;
+
 /** How an implementation runs jobs. It may run one again, so a job should change nothing but the store. */
 interface Around {
-  read: SerialQueue;
+  read: Runner;
   /** Makes the job atomic. */
-  write: SerialQueue;
-  /** Follows a write that announced 'erased'. */
+  write: Runner;
+  /** Follows a write that announced 'erased'. That write stands even if this fails. */
   erase?(): Promise<void>;
 }
 
@@ -40,7 +42,7 @@ export function createStore(
           touched = [];
           return work(repository);
         });
-        if (touched.some(({ topic }) => topic === 'erased')) await around.erase?.();
+        if (touched.some(({ topic }) => topic === 'erased')) await around.erase?.().catch(() => undefined);
         touched.forEach(changes.emit);
         return result;
       }),

@@ -235,13 +235,14 @@ async function heal(world: World, office: Office, tell: (event: string) => void)
   for (const { localId } of await app.forms.unsaved(world.viewer))
     await app.forms.discardUnsaved(world.viewer, localId);
   // This finds any damage that the checks would.
-  for (const localId of world.saved.keys()) await app.records.open(ANYONE, localId);
+  for (const localId of files.sound ? [] : world.saved.keys()) await app.records.open(ANYONE, localId);
 
   for (let hour = 0; hour < HOURS_LEFT_OPEN; hour += 1) {
     device.time += 61 * MINUTE;
     await app.sessions.checkTokens();
     await app.uploader.run('automatic');
     const { queueState, counts } = await app.syncStatus();
+    if (queueState === 'all_sent') break;
     if (queueState === 'sign_in' && (await mayNeedSignIn(world, office))) {
       tell('has to sign in');
       await world.signIn();

@@ -2,13 +2,18 @@ import Sqlite from 'better-sqlite3';
 
 import type { SqlConnection, SqlValue } from '@/lib/storage/sqlite/connection';
 import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
+import { createStatementCache } from '@/utils/statementCache';
 
 import { openDeviceDatabase } from './deviceDatabase';
 
 export type BeforeStatement = (sql: string) => void | Promise<void>;
 
-/** Real SQLite behind the app's connection. Like the app's own, it prepares each statement anew. */
+/** Real SQLite behind the app's connection. It keeps prepared statements just as the app's own does. */
 export function nodeConnection(database: Sqlite.Database, before?: BeforeStatement): SqlConnection {
+  const statements = createStatementCache(
+    async (sql) => database.prepare(sql),
+    async () => undefined,
+  );
   return {
     async exec(sql) {
       await before?.(sql);
@@ -16,10 +21,9 @@ export function nodeConnection(database: Sqlite.Database, before?: BeforeStateme
     },
     async query(sql, params) {
       await before?.(sql);
-      const statement = database.prepare(sql);
-      if (statement.reader) return statement.raw().all(params) as SqlValue[][];
-      statement.run(params);
-      return [];
+      return statements.use(sql, async (statement) =>
+        statement.reader ? (statement.raw().all(params) as SqlValue[][]) : (statement.run(params), []),
+      );
     },
   };
 }

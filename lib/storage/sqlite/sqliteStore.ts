@@ -1,7 +1,7 @@
 import { createSignal } from '@/utils/signal';
 
 import type { StoreChange } from '../change';
-import { createStore, type Store } from '../store';
+import { createStore, type Runner, type Store } from '../store';
 import { isUnreadable, rethrowAsStoreError } from '../storeError';
 import { databaseOver, emptyWal } from './connection';
 import { numberInUse, openedOnDemand, type DatabaseFile, type DatabaseFolder } from './files';
@@ -10,8 +10,8 @@ import { MIGRATIONS } from './migrations';
 import { repair } from './repair/repair';
 import { tryRead } from './repair/tryRead';
 import { sqliteRepository } from './repository';
-import { secondCopyIn, soundStamp } from './secondCopy/file';
-import { mirror, type MirroredWrite } from './secondCopy/mirror';
+import { COPY_SET_UP, soundStamp } from './secondCopy/file';
+import { mirror } from './secondCopy/mirror';
 
 /** 0 for a file that is empty, unreadable, or from before the second copy. */
 async function writesIn(main: DatabaseFile): Promise<number> {
@@ -23,11 +23,11 @@ async function writesIn(main: DatabaseFile): Promise<number> {
 export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
   const changes = createSignal<StoreChange>();
   const main = openedOnDemand(async () => folder.open(await numberInUse(folder)));
-  const copy = secondCopyIn(folder);
+  const copy = openedOnDemand(() => folder.open('copy'), COPY_SET_UP);
   let inUse = main;
-  let mirrored: MirroredWrite | null = null;
+  let mirrored: Runner | null = null;
 
-  async function open(damaged: boolean): Promise<MirroredWrite> {
+  async function open(damaged: boolean): Promise<Runner> {
     const writes = await writesIn(main);
     const found = await soundStamp(copy);
     // A copy that is behind could bring back a deleted patient, or an older version.
@@ -35,16 +35,13 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
     const dropCopy = (): Promise<void> => copy.close().then(() => folder.remove('copy'));
     if (found && !stamp) await dropCopy();
     const repairing = damaged || (stamp !== null && (stamp.writes > writes || writes === 0));
-    if (repairing) changes.emit({ topic: 'repairing', underWay: true });
-    try {
-      inUse = repairing ? await repair({ folder, main, copy }, stamp) : main;
-    } finally {
-      if (repairing) changes.emit({ topic: 'repairing', underWay: false });
-    }
+    const showRepair = (underWay: boolean): void => changes.emit({ topic: 'repairing', underWay });
+    if (repairing) showRepair(true);
+    inUse = repairing ? await repair(folder, main, copy, stamp).finally(() => showRepair(false)) : main;
     await migrate(inUse, MIGRATIONS);
     await emptyWals();
     if (!found) await dropCopy();
-    return mirror(inUse, copy, { inStep: !repairing && stamp?.version === MIGRATIONS.length, durable: inUse === main });
+    return mirror(inUse, copy, !repairing && stamp?.version === MIGRATIONS.length, inUse === main);
   }
 
   async function close(): Promise<void> {
@@ -52,7 +49,7 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
     for (const file of [inUse, main, copy]) await file.close();
   }
 
-  async function despiteDamage<Result>(job: (write: MirroredWrite) => Promise<Result>): Promise<Result> {
+  async function despiteDamage<Result>(job: (write: Runner) => Promise<Result>): Promise<Result> {
     const attempt = async (damaged: boolean): Promise<Result> => job((mirrored ??= await open(damaged)));
     try {
       return await attempt(false).catch(rethrowAsStoreError);
@@ -72,7 +69,6 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
     for (const file of [copy, inUse]) await emptyWal(file);
   }
 
-  /** What was asked for is done either way, so a failure here waits for the next launch or deletion. */
   async function erase(): Promise<void> {
     await emptyWals();
     for (let number = 1; await folder.isSetAside(number); number += 1) await folder.remove(number);
@@ -80,13 +76,7 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
 
   await despiteDamage(async () => undefined).catch((error: unknown) => close().then(() => Promise.reject(error)));
   const db = databaseOver({ exec: (sql) => inUse.exec(sql), query: (sql, params) => inUse.query(sql, params) });
-  return createStore(
-    (announce) => sqliteRepository(db, announce),
-    {
-      read: (job) => despiteDamage(() => job()),
-      write: (job) => despiteDamage((write) => write(job)),
-      erase: () => erase().catch(() => undefined),
-    },
-    changes,
-  );
+  const read: Runner = (job) => despiteDamage(() => job());
+  const write: Runner = (job) => despiteDamage((toBothFiles) => toBothFiles(job));
+  return createStore((announce) => sqliteRepository(db, announce), { read, write, erase }, changes);
 }

@@ -54,7 +54,7 @@ test('the repair knows every column that Drizzle parses', () => {
     .filter((value) => is(value, SQLiteTable))
     .map(getTableConfig)
     .flatMap(({ name, columns }) =>
-      columns.filter(({ dataType }) => dataType === 'json').map((column) => [name, toSnakeCase(column.name)]),
+      columns.filter(({ dataType }) => dataType === 'json').map((column) => `${name}.${toSnakeCase(column.name)}`),
     );
   expect(JSON_COLUMNS.toSorted()).toEqual(parsed.sort());
 });

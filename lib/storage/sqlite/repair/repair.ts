@@ -1,99 +1,51 @@
 import { StoreError } from '../../storeError';
-import { databaseOver, inTransaction, type SqlConnection } from '../connection';
 import { numberInUse, openedOnDemand, type DatabaseFile, type DatabaseFolder } from '../files';
-import { rebuildPatientKeys } from '../patientKeys';
 import { unpack, type Stamp } from '../secondCopy/file';
 import { copyFile } from './copyFile';
-import {
-  dropBrokenRecords,
-  migrateDespiteCutJson,
-  restoreEntries,
-  SELECT_TOTALS,
-  settleLosses,
-  type Totals,
-} from './repairRows';
+import { migrateDespiteCutJson, repairRows, type Unpacked } from './repairRows';
 import { tryRead } from './tryRead';
 
-export interface Files {
-  folder: DatabaseFolder;
-  main: DatabaseFile;
-  copy: DatabaseFile;
-}
-
-/** The second copy, as a database in memory. */
-type Unpacked = { database: DatabaseFile; stamp: Stamp };
-
-const countersOf = ({ writes, lastSeq }: Stamp): string => `
-  REPLACE INTO copy_stamp VALUES (1, ${writes});
-  DELETE FROM sqlite_sequence WHERE name = 'patients';
-  INSERT INTO sqlite_sequence VALUES ('patients', ${lastSeq});`;
-
-async function mendRows(
-  file: SqlConnection,
-  unpacked: Unpacked | null,
-  expected: Totals | null,
-  isNew: boolean,
-): Promise<void> {
-  await migrateDespiteCutJson(file);
-  await inTransaction(file, async () => {
-    if ((await dropBrokenRecords(file)) || isNew) await rebuildPatientKeys(databaseOver(file));
-    if (unpacked) {
-      await restoreEntries(unpacked.database, file);
-      await file.exec(countersOf(unpacked.stamp));
-    }
-    await settleLosses(file, expected, false);
-  });
-}
-
-/** Mends the main file where its pages are sound, and otherwise puts a new one in its place. */
-async function mendFile({ folder, main }: Files, unpacked: Unpacked | null): Promise<void> {
-  const number = await numberInUse(folder);
-  const sound = (await tryRead(main, 'PRAGMA integrity_check(1)'))?.[0]?.[0] === 'ok';
+/** Mends the main file if its pages are sound, and otherwise puts a new one in its place. */
+async function repairFile(folder: DatabaseFolder, main: DatabaseFile, copy: Unpacked | null): Promise<void> {
+  if ((await tryRead(main, 'PRAGMA integrity_check(1)'))?.[0]?.[0] === 'ok') return repairRows(main, main, copy);
   await main.close();
+  const number = await numberInUse(folder);
   // Without this, SQLite reads nothing of a file that was cut short.
   const old = openedOnDemand(() => folder.open(number), 'PRAGMA writable_schema = ON');
   const next = openedOnDemand(() => folder.open(number + 1));
+  // A kill may have left one half made.
+  await folder.remove(number + 1);
   try {
-    const hasTables = (await tryRead(old, 'SELECT count(sql) FROM sqlite_master'))?.[0]?.[0];
-    // Opening it says whether its key is lost.
-    if (!hasTables && !unpacked) throw await main.exec('SELECT 1').then(() => new StoreError('damaged'));
-    const expected: Totals | null = unpacked
-      ? [unpacked.stamp.uploaded, 0]
-      : ((await tryRead<Totals>(old, SELECT_TOTALS))?.[0] ?? null);
-    if (sound) return await old.close().then(() => mendRows(main, unpacked, expected, false));
-    // A kill may have left one half made.
-    await folder.remove(number + 1);
-    if (hasTables) await copyFile(old, next);
-    await mendRows(next, unpacked, expected, true);
-    await next.close();
+    if ((await tryRead(old, 'SELECT count(sql) FROM sqlite_master'))?.[0]?.[0]) await copyFile(old, next);
+    // If its key is lost, opening it says so.
+    else if (!copy) throw await old.exec('SELECT 1').then(() => new StoreError('damaged'));
+    await repairRows(next, old, copy);
   } catch (error) {
     await next.close().finally(() => folder.remove(number + 1));
     throw error;
   } finally {
-    await old.close();
+    await old.close().finally(next.close);
   }
   await folder.setAside(number);
-  if (unpacked) await folder.remove(number);
+  if (copy) await folder.remove(number);
 }
 
 /**
  * `stamp` is the second copy's, if that can be trusted. Resolves to the database to work on: the main file, or, if
  * there is no room to mend that, the copy's rows in memory until the next launch.
  */
-export async function repair(files: Files, stamp: Stamp | null): Promise<DatabaseFile> {
-  if (!stamp) return mendFile(files, null).then(() => files.main);
-  const database = openedOnDemand(files.folder.openInMemory);
-  await unpack(files.copy, stamp, database);
+export async function repair(
+  folder: DatabaseFolder,
+  main: DatabaseFile,
+  copy: DatabaseFile,
+  stamp: Stamp | null,
+): Promise<DatabaseFile> {
+  if (!stamp) return repairFile(folder, main, null).then(() => main);
+  const database = openedOnDemand(folder.openInMemory);
+  await unpack(copy, stamp, database);
   await migrateDespiteCutJson(database);
-  try {
-    await mendFile(files, { database, stamp });
-  } catch (error) {
-    if (error instanceof StoreError && error.code === 'newer_format') throw error;
-    await database.exec(countersOf(stamp));
-    await rebuildPatientKeys(databaseOver(database));
-    await settleLosses(database, [stamp.uploaded, 0], true);
-    return database;
-  }
-  await database.close();
-  return files.main;
+  return repairFile(folder, main, { database, stamp }).then(
+    () => database.close().then(() => main),
+    () => repairRows(database, main, { database, stamp }).then(() => database),
+  );
 }

@@ -7,6 +7,7 @@ import { IS_BROKEN } from '../patientRows';
 export type Entry = [id: string, rows: string | null, leaving: number];
 
 const ENTRIES_AT_ONCE = 256;
+export const EACH = '(SELECT value FROM json_each(?))';
 
 /** The column that holds the entry's ID, and which rows need a second copy. Parents come before their children. */
 const OWN_ROWS: Record<string, [column: string, needed: string]> = {
@@ -47,19 +48,17 @@ export const WATCH_ENTRIES = [
   ]),
 ].join('');
 
-export const NEEDED_IDS = own
-  .map(([table, [column, needed]]) => `SELECT ${column} FROM ${table} WHERE ${needed} UNION `)
-  .join('')
-  .concat(`SELECT 'lists'`);
+const neededIn = (table: string): string =>
+  `SELECT ${OWN_ROWS[table]?.[0]} FROM ${table} WHERE (${OWN_ROWS[table]?.[1]})`;
 
-const IS_LEAVING = `record.status IS 'uploaded' AND NOT EXISTS (${own
-  .filter(([table]) => ['receipts', 'unsaved_forms'].includes(table))
-  .map(([table, [column, needed]]) => `SELECT 1 FROM ${table} WHERE ${column} = entry.value AND (${needed})`)
-  .join(' UNION ALL ')})`;
+export const NEEDED_IDS = [...Object.keys(OWN_ROWS).map(neededIn), `SELECT 'lists'`].join(' UNION ');
 
-export function inChunks(ids: string[]): string[][] {
-  const length = Math.ceil(ids.length / ENTRIES_AT_ONCE);
-  return Array.from({ length }, (_, at) => ids.slice(at * ENTRIES_AT_ONCE, (at + 1) * ENTRIES_AT_ONCE));
+const IS_LEAVING = `record.status IS 'uploaded' AND NOT EXISTS (
+  ${neededIn('receipts')} AND local_id = entry.value UNION ALL ${neededIn('unsaved_forms')} AND local_id = entry.value)`;
+
+export function* inChunks(ids: string[]): Generator<string[]> {
+  const distinct = [...new Set(ids)];
+  for (let at = 0; at < distinct.length; at += ENTRIES_AT_ONCE) yield distinct.slice(at, at + ENTRIES_AT_ONCE);
 }
 
 export interface Entries {
@@ -70,18 +69,17 @@ export interface Entries {
 
 /** Rows travel as arrays, so an entry fits only a database of the version that it came from. */
 export async function entriesIn(database: SqlConnection): Promise<Entries> {
-  const tables: { table: string; where: string; columns: string[] }[] = [];
-  for (const [table, [column, where]] of [...own, ...joined]) {
+  const tables: { table: string; columns: string[] }[] = [];
+  let select = `SELECT entry.value, record.seq AND ${IS_BROKEN}, ${IS_LEAVING}`;
+  for (const [table, [column, joinedBy]] of [...own, ...joined]) {
     // Only a record's own number matters. Another row's could be taken by the time that it comes back.
     const names = `SELECT name FROM pragma_table_info('${table}') WHERE name != 'seq' OR '${table}' = 'patients'`;
     const columns = await firstColumn<string>(database, names);
-    if (columns.length > 0) tables.push({ table, columns, where: OWN_ROWS[table] ? `${column} = entry.value` : where });
+    const where = OWN_ROWS[table] ? `${column} = entry.value` : joinedBy;
+    if (columns.length > 0) tables.push({ table, columns });
+    select += `, (SELECT json_group_array(json_array(${columns})) FROM ${table} WHERE ${where})`;
   }
-  const select = `
-    SELECT entry.value, record.seq AND ${IS_BROKEN}, ${IS_LEAVING}, ${tables.map(
-      ({ table, where, columns }) => `(SELECT json_group_array(json_array(${columns})) FROM ${table} WHERE ${where})`,
-    )}
-    FROM json_each(?) AS entry LEFT JOIN patients AS record ON local_id = entry.value
+  select += ` FROM json_each(?) AS entry LEFT JOIN patients AS record ON local_id = entry.value
     LEFT JOIN vital_signs ON patient_seq = seq`;
 
   return {
@@ -97,8 +95,7 @@ export async function entriesIn(database: SqlConnection): Promise<Entries> {
       const contents = `[${entries.flatMap(([, rows]) => rows ?? [])}]`;
       for (const { table, columns } of tables) {
         const [idColumn] = OWN_ROWS[table] ?? [];
-        if (idColumn)
-          await database.query(`DELETE FROM ${table} WHERE ${idColumn} IN (SELECT value FROM json_each(?))`, [ids]);
+        if (idColumn) await database.query(`DELETE FROM ${table} WHERE ${idColumn} IN ${EACH}`, [ids]);
         await database.query(
           `INSERT ${idColumn ? '' : 'OR IGNORE'} INTO ${table} (${columns})
            SELECT ${columns.map((_, at) => `copied.value ->> ${at}`)}

@@ -1,50 +1,35 @@
 import { StoreError } from '../../storeError';
 import { firstColumn, inTransaction, type SqlConnection } from '../connection';
-import { openedOnDemand, PRAGMAS, type DatabaseFile, type DatabaseFolder } from '../files';
+import { PRAGMAS, type DatabaseFile } from '../files';
 import { migrate } from '../migrate';
 import { MIGRATIONS } from '../migrations';
 import { tryRead } from '../repair/tryRead';
-import { entriesIn, inChunks, type Entry } from './entries';
+import { EACH, entriesIn, inChunks, type Entry } from './entries';
 
 /** The main file's state at the copy's last write. */
-export interface Stamp {
-  version: number;
-  writes: number;
-  lastSeq: number;
-  uploaded: number;
-}
+export type Stamp = Record<'version' | 'writes' | 'lastSeq' | 'uploaded', number>;
 
 // These never change, whatever the main file's tables become. The stamp is the entry with an empty ID.
-const TABLES = `
+export const COPY_SET_UP = `${PRAGMAS}
   CREATE TABLE IF NOT EXISTS entries (id TEXT PRIMARY KEY, rows TEXT NOT NULL, leaving INTEGER NOT NULL);
   CREATE INDEX IF NOT EXISTS entries_leaving ON entries (leaving) WHERE leaving;`;
 
 export const COPIED_IDS = `SELECT id FROM entries WHERE id != '' ORDER BY rowid`;
 
-export function secondCopyIn(folder: DatabaseFolder): DatabaseFile {
-  return openedOnDemand(() => folder.open('copy'), PRAGMAS + TABLES);
-}
-
 export async function putEntries(copy: SqlConnection, entries: Entry[]): Promise<void> {
   const gone = entries.flatMap(([id, rows]) => (rows === null ? id : []));
-  if (gone.length > 0)
-    await copy.query('DELETE FROM entries WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(gone)]);
   const kept = entries.filter(([, rows]) => rows !== null);
+  if (gone.length > 0) await copy.query(`DELETE FROM entries WHERE id IN ${EACH}`, [JSON.stringify(gone)]);
   if (kept.length > 0) await copy.query(`REPLACE INTO entries VALUES ${kept.map(() => '(?, ?, ?)')}`, kept.flat());
 }
 
-export function putStamp(copy: SqlConnection, json: string): Promise<void> {
-  return putEntries(copy, [['', json, 0]]);
-}
+const STAMP_IF_SOUND = `
+  SELECT rows FROM entries WHERE id = '' AND (SELECT * FROM pragma_integrity_check LIMIT 1) = 'ok'
+  AND NOT EXISTS (SELECT 1 FROM entries WHERE NOT json_valid(rows))`;
 
 /** Null unless the whole copy is sound. This reads all of it, since nothing else would find damage in time. */
 export async function soundStamp(copy: DatabaseFile): Promise<Stamp | null> {
-  const rows = await tryRead<[string]>(
-    copy,
-    `SELECT rows FROM entries WHERE id = '' AND (SELECT * FROM pragma_integrity_check LIMIT 1) = 'ok'
-     AND NOT EXISTS (SELECT 1 FROM entries WHERE NOT json_valid(rows))`,
-  );
-  const stamp: Stamp | null = JSON.parse(rows?.[0]?.[0] ?? 'null');
+  const stamp: Stamp | null = JSON.parse((await tryRead<[string]>(copy, STAMP_IF_SOUND))?.[0]?.[0] ?? 'null');
   if (stamp && stamp.version > MIGRATIONS.length) throw new StoreError('newer_format');
   return stamp;
 }
@@ -54,7 +39,7 @@ export async function unpack(copy: SqlConnection, { version }: Stamp, database: 
   await migrate(database, MIGRATIONS.slice(0, version));
   const entries = await entriesIn(database);
   for (const ids of inChunks(await firstColumn<string>(copy, COPIED_IDS))) {
-    const chunk = await copy.query(`SELECT * FROM entries WHERE id IN (${ids.map(() => '?')}) ORDER BY rowid`, ids);
+    const chunk = await copy.query(`SELECT * FROM entries WHERE id IN ${EACH} ORDER BY rowid`, [JSON.stringify(ids)]);
     await inTransaction(database, () => entries.write(chunk as Entry[]));
   }
 }

@@ -1,10 +1,8 @@
+import type { Runner } from '../../store';
 import { isDiskFull } from '../../storeError';
 import { emptyWal, firstColumn, inTransaction, type SqlConnection } from '../connection';
 import { entriesIn, inChunks, NEEDED_IDS, WATCH_ENTRIES } from './entries';
-import { COPIED_IDS, putEntries, putStamp } from './file';
-
-/** Runs a job as one transaction, which reaches both files. */
-export type MirroredWrite = <Result>(job: () => Promise<Result>) => Promise<Result>;
+import { COPIED_IDS, putEntries } from './file';
 
 const SELECT_STAMP = `SELECT json_object(
   'version', (SELECT user_version FROM pragma_user_version),
@@ -13,14 +11,16 @@ const SELECT_STAMP = `SELECT json_object(
   'uploaded', (SELECT total(total) FROM status_counts WHERE status = 'uploaded'))`;
 
 /**
+ * Runs each job as one transaction, which reaches both files.
  * The copy commits first, so it never lacks what the main file has, and a write that it has no room for fails whole.
  * `durable` is false for a main database that is only in memory.
  */
 export async function mirror(
   main: SqlConnection,
   copy: SqlConnection,
-  { inStep, durable }: { inStep: boolean; durable: boolean },
-): Promise<MirroredWrite> {
+  inStep: boolean,
+  durable: boolean,
+): Promise<Runner> {
   const entries = await entriesIn(main);
   /** The entries that the copy may have wrong. */
   let owed: string[] = [];
@@ -28,28 +28,25 @@ export async function mirror(
   // A failed write's number is skipped, in case the copy still has it.
   let step = 1;
 
-  async function updateCopy(): Promise<void> {
-    await inTransaction(copy, async () => {
+  const updateCopy = (): Promise<void> =>
+    inTransaction(copy, async () => {
       for (const ids of inChunks(owed)) {
         const changed = await entries.read(ids);
         anyLeaving ||= changed.some(([, , leaving]) => leaving);
         await putEntries(copy, changed);
       }
       // Last, since SQLCipher fails only the read after that of a bad page.
-      await putStamp(copy, String(await firstColumn(main, SELECT_STAMP)));
+      await putEntries(copy, [['', String(await firstColumn(main, SELECT_STAMP)), 0]]);
     });
-  }
 
   /** Uploaded records leave only when the main file itself has them: with its -wal file they could turn back. */
   async function dropUploaded(): Promise<void> {
     if (!anyLeaving || !durable || !(await emptyWal(main))) return;
-    anyLeaving = await copy.exec('DELETE FROM entries WHERE leaving').then(
-      () => false,
-      () => true,
-    );
+    await copy.exec('DELETE FROM entries WHERE leaving');
+    anyLeaving = false;
   }
 
-  const write: MirroredWrite = async (job) => {
+  const write: Runner = async (job) => {
     let copyIsAhead = false;
     const result = await inTransaction(main, async () => {
       const outcome = await job();
@@ -65,13 +62,12 @@ export async function mirror(
       throw error;
     });
     owed = [];
-    await dropUploaded();
+    await dropUploaded().catch(() => undefined);
     return result;
   };
 
   await main.exec(WATCH_ENTRIES);
-  if (!inStep)
-    owed = [...(await firstColumn<string>(main, NEEDED_IDS)), ...(await firstColumn<string>(copy, COPIED_IDS))];
+  if (!inStep) owed = (await firstColumn<string>(main, NEEDED_IDS)).concat(await firstColumn<string>(copy, COPIED_IDS));
   // On a full disk the app must still open. No write succeeds until the copy is whole.
   await write(async () => undefined).catch((error: unknown) => isDiskFull(error) || Promise.reject(error));
   return write;
