@@ -19,7 +19,8 @@ export const WEIGHTS = {
   sameSex: 1,
   otherSex: -9,
 
-  sameBirthDate: 13,
+  /** Two people share one of some 20,000 days by chance. */
+  sameBirthDate: 14,
   /** One wrong digit, two digits swapped, or the day and month swapped. */
   birthDateSlip: 5,
   /** Two of the day, the month and the year. */
