@@ -184,10 +184,19 @@ describe('a server that has lost a village, and the records that cite it', () =>
     expect((await clinic.sync()).end).toBe('nothing_due');
   });
 
-  test('gets them with no tap once the office has imported it, even one that had used its attempts', async () => {
-    const { clinic, ids } = await withoutVillage(1, 1);
+  test('does not get one that has used its attempts until "Upload now"', async () => {
+    const { clinic } = await withoutVillage(0, 1);
     for (let tries = 0; tries < 10; tries += 1) await clinic.uploadNow();
-    expect(await clinic.counts()).toMatchObject({ stalled: 1 });
+    await addVillage(clinic);
+    await clinic.app.masterSync.pull('changes');
+    expect((await clinic.sync()).end).toBe('nothing_due');
+    expect((await clinic.uploadNow()).uploaded).toBe(1);
+  });
+
+  test('gets them with no tap once the office has imported it', async () => {
+    const { clinic, ids } = await withoutVillage(1, 1);
+    await clinic.uploadNow();
+    expect(await clinic.counts()).toMatchObject({ failed: 1 });
     await addVillage(clinic);
     // With the timers still, only the new lists can start the upload.
     fakeTimers();
