@@ -40,7 +40,7 @@ export class Disk {
   }
 
   /** A dead app gets no answer. */
-  async #use(database, call) {
+  async #ask(database, call) {
     const isDead = () => this.#killed.has(database);
     const result = await this.#calls.make(() => isDead() || call());
     return isDead() ? new Promise(() => undefined) : result;
@@ -48,7 +48,7 @@ export class Disk {
 
   sqlite() {
     const { connections } = this;
-    const use = (database, call) => this.#use(database, call);
+    const ask = (database, call) => this.#ask(database, call);
     // Android binds a whole number as an integer. iOS binds every number as a double, as better-sqlite3 does.
     const bound = (value) => (this.#platform === 'android' && Number.isInteger(value) ? BigInt(value) : value);
 
@@ -59,15 +59,15 @@ export class Disk {
       }
 
       initAsync = async () => undefined;
-      execAsync = (sql) => use(this.database, () => void this.database.exec(sql));
-      closeAsync = () => use(this.database, () => void this.database.close());
+      execAsync = (sql) => ask(this.database, () => void this.database.exec(sql));
+      closeAsync = () => ask(this.database, () => void this.database.close());
       prepareAsync = (statement, sql) =>
-        use(this.database, () => void (statement.compiled = this.database.prepare(sql)));
+        ask(this.database, () => void (statement.compiled = this.database.prepare(sql)));
     }
 
     class NativeStatement {
       runAsync({ database }, params) {
-        return use(database, () => {
+        return ask(database, () => {
           if (!SQLCIPHER && this.compiled.source === 'PRAGMA cipher_version') return { firstRowValues: ['pretended'] };
           const values = Object.values(params).map(bound);
           if (!this.compiled.reader) return this.compiled.run(values);
