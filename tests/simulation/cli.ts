@@ -7,6 +7,8 @@ import { simulate } from './simulate';
 
 /** Short-lived workers, since a killed app's jobs never end and so are never freed. */
 const SEEDS_PER_WORKER = 250;
+// Most of what a run makes is soon garbage.
+const execArgv = [...process.execArgv, '--max-semi-space-size=64'];
 
 function readOptions() {
   const { values } = parseArgs({ options: { runs: { type: 'string' }, seed: { type: 'string' } } });
@@ -38,7 +40,7 @@ async function runInWorkers(first: number, runs: number) {
   async function work() {
     while (clean && next < first + runs) {
       const share = Math.min(SEEDS_PER_WORKER, first + runs - next);
-      const worker = fork(__filename, [`--seed=${next}`, `--runs=${share}`]);
+      const worker = fork(__filename, [`--seed=${next}`, `--runs=${share}`], { execArgv });
       next += share;
       const [code] = await once(worker, 'exit');
       clean &&= code === 0;
