@@ -65,9 +65,7 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
   }
 
   // secure_delete clears a file, but its -wal file keeps pages as they were.
-  async function emptyWals(): Promise<void> {
-    for (const file of [copy, inUse]) await emptyWal(file);
-  }
+  const emptyWals = (): Promise<boolean> => emptyWal(copy).then(() => emptyWal(inUse));
 
   async function erase(): Promise<void> {
     await emptyWals();

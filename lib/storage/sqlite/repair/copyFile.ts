@@ -34,10 +34,15 @@ async function copyTable(from: DatabaseFile, to: SqlConnection, table: string, w
     return rows && (rows.at(-1)?.[0] ?? '');
   }
 
+  const top = async (column: string, source: string): Promise<number | undefined> =>
+    (await tryRead<[number]>(from, `SELECT max(${column}) FROM ${source}`))?.[0]?.[0];
+
   /** The first rowid after `dead` from which reading can go on. */
   async function pastDeadRows(dead: number): Promise<number> {
-    for (let tried = dead, step = 1; tried < MOST_ROWS; tried += step) {
-      step = 1 + Math.floor((tried - dead) / ROWS_TRIED_SINGLY);
+    // If the table's last page is dead too, the newest record's number will do for all that matters.
+    const highest = (await top('rowid', `${table} NOT INDEXED`)) ?? (await top('seq', 'sqlite_sequence')) ?? MOST_ROWS;
+    for (let tried = dead, step = 1; tried < highest; tried += step) {
+      step = Math.min(1 + Math.floor((tried - dead) / ROWS_TRIED_SINGLY), highest - tried);
       if ((await copyRows(`rowid >= ${tried + step}`, 1)) !== null) return step === 1 ? tried + 1 : pastDeadRows(tried);
     }
     return MOST_ROWS;
