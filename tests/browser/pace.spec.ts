@@ -145,7 +145,7 @@ test.describe('above the keyboard', () => {
       await app.dialog().hover({ position: { x: 180, y: 250 } });
       await app.page.mouse.wheel(0, 2000);
       await expect(app.radio('Tamarind Valley')).toBeInViewport({ ratio: 1, timeout: 500 });
-    }).toPass({ intervals: [0] });
+    }).toPass({ intervals: [100], timeout: 60_000 });
   });
 });
 

@@ -19,6 +19,9 @@ function installWatch() {
       super.postMessage(message, options);
     }
   };
+  // Lists draw more rows when the page is idle, which one that is polled on a busy machine may never be. Without this
+  // function react-native-web uses a timer.
+  Reflect.deleteProperty(globalThis, 'requestIdleCallback');
   // Attributes are left out, since a spinner changes its style for ever.
   new MutationObserver(note).observe(document, { subtree: true, childList: true, characterData: true });
   for (const type of ['scroll', 'focusin', 'resize']) addEventListener(type, note, { capture: true });
