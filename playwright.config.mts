@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './scripts/chromium.mjs';
+import { findQuickestChromium } from './scripts/chromium.mjs';
 
 const LONG = /(doubleTap|randomMoves|crashReports)\.spec/;
 
@@ -26,6 +26,6 @@ export default defineConfig({
     hasTouch: true,
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findQuickestChromium() },
   },
 });

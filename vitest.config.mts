@@ -9,6 +9,7 @@ const SLOW = 'tests/**/*.slow.test.ts';
 const ONLY_ON_SQLCIPHER = 'tests/sqlcipher/**/*.test.ts';
 const ONLY_ON_POSTGRES = 'tests/server/postgres.test.ts';
 const DEVICE_DATABASE = [
+  'tests/sqlcipher/**/*.slow.test.ts',
   'tests/storage/**/*.test.ts',
   'tests/released/device*.test.ts',
   'tests/platform/database*.test.ts',
@@ -33,7 +34,7 @@ const onSqlite = [
   project('slow', [SLOW], { exclude: [ONLY_ON_SQLCIPHER] }),
 ];
 const onSqlCipher = [
-  project('encryption', [ONLY_ON_SQLCIPHER], { env: { TEST_SQLCIPHER } }),
+  project('encryption', [ONLY_ON_SQLCIPHER], { exclude: [SLOW], env: { TEST_SQLCIPHER } }),
   project('sqlcipher', DEVICE_DATABASE, { env: { TEST_SQLCIPHER } }),
 ];
 const onPostgres = [
