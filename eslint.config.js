@@ -57,7 +57,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [...FRAMEWORKS, 'node:*'] }] },
   },
   {
-    files: ['*.js', 'scripts/**', 'plugins/**'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    files: ['*.js', '**/*.cjs', 'scripts/**', 'plugins/**'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
   },
 ]);

@@ -42,7 +42,7 @@ function setDate(time) {
 
 /** The settings with which a child process keeps this one's date. */
 function clockSettings(nodeOptions) {
-  const { TEST_CLOCK_OFFSET } = process.env;
+  const TEST_CLOCK_OFFSET = process.env.TEST_CLOCK_OFFSET;
   if (!TEST_CLOCK_OFFSET) return {};
   return { TEST_CLOCK_OFFSET, NODE_OPTIONS: `${nodeOptions ?? ''} --require ${JSON.stringify(__filename)}` };
 }
