@@ -6,7 +6,6 @@ import { gracePeriod } from './gracePeriod';
 import { links } from './links';
 import { masterLists } from './masterLists';
 import { matching } from './matching';
-import { matchKeys } from './matchKeys';
 import { receipts } from './receipts';
 import { secondCopy } from './secondCopy';
 import { signInWithoutHash } from './signInWithoutHash';
@@ -27,5 +26,4 @@ export const MIGRATIONS: Migration[] = [
   signInWithoutHash,
   visitDays,
   secondCopy,
-  matchKeys,
 ];

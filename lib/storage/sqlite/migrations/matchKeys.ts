@@ -1,3 +1,0 @@
-import type { Migration } from '../migrate';
-
-export const matchKeys: Migration = 'SELECT 1';
