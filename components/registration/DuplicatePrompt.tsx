@@ -53,7 +53,12 @@ function Match({ match, onSame, onOpen }: MatchChoices & { match: ShownMatch }):
         <>
           <Row style={styles.choices}>
             <Button label={questions.openRecord} onPress={() => onOpen(match)} style={styles.choice} />
-            <Button variant="outline" label={questions.samePerson} onPress={() => onSame(match)} style={styles.choice} />
+            <Button
+              variant="outline"
+              label={questions.samePerson}
+              onPress={() => onSame(match)}
+              style={styles.choice}
+            />
           </Row>
           <Txt variant="small" style={styles.note}>
             {questions.openRecordNote}

@@ -23,7 +23,7 @@ export const trouble = {
   setAside: 'Start again',
   setAsideTitle: 'Set the old records aside?',
   setAsideBody:
-    'The app starts empty. Patients who were not uploaded must be registered again. You will need internet to sign in.',
+    'The old file is kept on the phone, but the app starts empty. Patients who were not uploaded must be registered again. You will need internet to sign in.',
   setAsideConfirm: 'Set aside',
   notRepaired: `The file of records is damaged, and could not be repaired. Restart the app, and tell your supervisor. ${KEEP_THE_APP}`,
   crashTitle: 'Something went wrong',

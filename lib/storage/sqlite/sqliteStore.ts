@@ -65,16 +65,13 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
   }
 
   // secure_delete clears a file, but its -wal file keeps pages as they were.
-  const emptyWals = (): Promise<boolean> => emptyWal(copy).then(() => emptyWal(inUse));
-
-  async function erase(): Promise<void> {
-    await emptyWals();
-    for (let number = 1; await folder.isSetAside(number); number += 1) await folder.remove(number);
+  async function emptyWals(): Promise<void> {
+    for (const file of [copy, inUse]) await emptyWal(file);
   }
 
   await despiteDamage(async () => undefined).catch((error: unknown) => close().then(() => Promise.reject(error)));
   const db = databaseOver({ exec: (sql) => inUse.exec(sql), query: (sql, params) => inUse.query(sql, params) });
   const read: Runner = (job) => despiteDamage(() => job());
   const write: Runner = (job) => despiteDamage((toBothFiles) => toBothFiles(job));
-  return createStore((announce) => sqliteRepository(db, announce), { read, write, erase }, changes);
+  return createStore((announce) => sqliteRepository(db, announce), { read, write, erase: emptyWals }, changes);
 }

@@ -25,15 +25,23 @@ test('a deleted patient is in neither file, nor in their -wal files', async () =
   expectNoTrace(clinic);
 });
 
-test('nor in a file that was set aside', async () => {
+test('nor in a file that a repair has replaced', async () => {
   const clinic = await clinicOnDisk();
   const localId = await clinic.register({ givenName: 'Goneperson' });
   clinic.damage('main', spoiling(leavesOf(clinic.device, 'status_events')));
-  await clinic.relaunchWithout('copy');
-  expect([clinic.isReplaced(), clinic.hasFile(1)]).toEqual([true, true]);
+  await clinic.relaunch();
   await clinic.app.records.remove(clinic.viewer, localId);
-  expect(clinic.hasFile(1)).toBe(false);
+  expect([clinic.isReplaced(), clinic.hasFile(1)]).toEqual([true, false]);
   expectNoTrace(clinic);
+});
+
+test('but a file that may hold the only trace of other records is kept', async () => {
+  const clinic = await clinicOnDisk();
+  const localId = await clinic.register();
+  clinic.damage('main', spoiling(leavesOf(clinic.device, 'status_events')));
+  await clinic.relaunchWithout('copy');
+  await clinic.app.records.remove(clinic.viewer, localId);
+  expect([clinic.isReplaced(), clinic.hasFile(1)]).toEqual([true, true]);
 });
 
 test('nor is typing that was discarded in the form', async () => {

@@ -27,6 +27,7 @@ async function repairFile(folder: DatabaseFolder, main: DatabaseFile, copy: Unpa
     await old.close().finally(next.close);
   }
   await folder.setAside(number);
+  // With no second copy, it may hold the only trace of an unsent record.
   if (copy) await folder.remove(number);
 }
 
