@@ -5,7 +5,7 @@ import { copyFile } from './copyFile';
 import { migrateDespiteCutJson, repairRows, type Unpacked } from './repairRows';
 import { tryRead } from './tryRead';
 
-/** Mends the main file if its pages are sound, and otherwise puts a new one in its place. */
+/** Repairs the main file if its pages are sound, and otherwise puts a new one in its place. */
 async function repairFile(folder: DatabaseFolder, main: DatabaseFile, copy: Unpacked | null): Promise<void> {
   if ((await tryRead(main, 'PRAGMA integrity_check(1)'))?.[0]?.[0] === 'ok') return repairRows(main, main, copy);
   await main.close();
@@ -33,7 +33,7 @@ async function repairFile(folder: DatabaseFolder, main: DatabaseFile, copy: Unpa
 
 /**
  * `stamp` is the second copy's, if that can be trusted. Resolves to the database to work on: the main file, or, if
- * there is no room to mend that, the copy's rows in memory until the next launch.
+ * there is no room to repair that, the copy's rows in memory until the next launch.
  */
 export async function repair(
   folder: DatabaseFolder,
