@@ -3,6 +3,7 @@ import { CodedError } from '@/utils/codedError';
 export type StoreErrorCode =
   | 'disk_full'
   | 'damaged'
+  | 'io_error'
   | 'newer_format'
   | 'key_unavailable'
   | 'key_lost'
@@ -28,6 +29,7 @@ function toStoreError(error: unknown): StoreError {
   if (error instanceof Error && error.cause instanceof StoreError) return error.cause;
   const text = error instanceof Error ? error.message : '';
   if (/disk is full|quota/i.test(text)) return new StoreError('disk_full');
+  if (/disk I\/O error/.test(text)) return new StoreError('io_error');
   // A SyntaxError is Drizzle parsing JSON that was cut short.
   return new StoreError(error instanceof SyntaxError || SIGNS_OF_DAMAGE.test(text) ? 'damaged' : 'failed');
 }

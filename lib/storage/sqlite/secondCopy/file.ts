@@ -29,7 +29,10 @@ const STAMP_IF_SOUND = `
 
 /** Null unless the whole copy is sound. This reads all of it, since nothing else would find damage in time. */
 export async function soundStamp(copy: DatabaseFile): Promise<Stamp | null> {
-  const stamp: Stamp | null = JSON.parse((await tryRead<[string]>(copy, STAMP_IF_SOUND))?.[0]?.[0] ?? 'null');
+  // Plain SQLite gives an I/O error for a long value on a page that was cut short.
+  const ifCut = (error: StoreError): Promise<null> | null => (error.code === 'io_error' ? null : Promise.reject(error));
+  const rows = await tryRead<[string]>(copy, STAMP_IF_SOUND).catch(ifCut);
+  const stamp: Stamp | null = JSON.parse(rows?.[0]?.[0] ?? 'null');
   if (stamp && stamp.version > MIGRATIONS.length) throw new StoreError('newer_format');
   return stamp;
 }
