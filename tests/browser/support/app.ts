@@ -32,6 +32,22 @@ export function patient(given: string, changes: Entries = {}): Entries {
   };
 }
 
+/** Runs in the page. Playwright can't tell this pull from an earlier one, and never says that a cut reply has ended. */
+function watchNextPull() {
+  const usualFetch = fetch;
+  const arrived = new Promise<void>((resolve) => {
+    globalThis.fetch = async (...request) => {
+      const reply = await usualFetch(...request);
+      if (!String(request[0]).includes('/master')) return reply;
+      await reply.clone().arrayBuffer();
+      globalThis.fetch = usualFetch;
+      resolve();
+      return reply;
+    };
+  });
+  return { arrived };
+}
+
 /** The app as a user meets it. */
 export class App {
   constructor(
@@ -88,8 +104,9 @@ export class App {
   /** Loses the signal and finds it again, which fetches the lists. */
   async pullLists() {
     await this.goOffline();
-    const [reply] = await Promise.all([this.page.waitForResponse(/\/master/), this.goOnline()]);
-    await reply.finished();
+    const pull = await this.page.evaluateHandle(watchNextPull);
+    await this.goOnline();
+    await pull.evaluate(({ arrived }) => arrived);
     await this.settled();
   }
 
