@@ -45,3 +45,11 @@ export function watchActivity(context: BrowserContext) {
 export function untilQuiet(page: Page, ms: number) {
   return page.evaluate((within) => (globalThis as Watched).untilQuiet?.(within), ms);
 }
+
+/** Stops the database between two jobs. A close between the two files' commits would have the next launch repair one. */
+export function haltDatabase(page: Page) {
+  return page.evaluate(async () => {
+    await (globalThis as Watched).untilQuiet?.(0);
+    Worker.prototype.postMessage = () => undefined;
+  });
+}

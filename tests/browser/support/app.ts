@@ -6,7 +6,7 @@ import { isCodedField } from '@/lib/domain/form/fields';
 import { FIELDS_OF_STEP } from '@/lib/domain/form/formText';
 
 import { PASSWORD, REGISTRAR } from '../../support/accounts';
-import { untilQuiet } from './activity';
+import { haltDatabase, untilQuiet } from './activity';
 import { changeDatabaseFile } from './deviceDatabase';
 
 export const API_ROUTES = /\/(auth\/\w+|health|master|patients\/\w+)(\?|$)/;
@@ -213,6 +213,7 @@ export class App {
   }
 
   async closeAndReopen(meanwhile?: () => Promise<unknown>) {
+    if (meanwhile) await haltDatabase(this.page);
     await this.page.close();
     await meanwhile?.();
     this.page = await this.context.newPage();
