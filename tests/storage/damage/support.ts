@@ -1,6 +1,7 @@
 import { createDecipheriv } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 
 import { expect, onTestFinished } from 'vitest';
 
@@ -26,6 +27,12 @@ class ClinicOnDisk extends Clinic {
     this.putBack(files);
     this.device = new Device(openDeviceDatabase(path.join(this.folder, 'patients.db')));
     onTestFinished(() => (this.device.files.close(), server.close()));
+  }
+
+  /** Vitest fails a worker whose event loop stands for a minute, as it can over many launches on a busy machine. */
+  async relaunch() {
+    await setImmediate();
+    await super.relaunch();
   }
 
   /** The files as a kill would leave them. */
