@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { expect, test } from 'vitest';
 
 import { contentsOf, released } from './released';
@@ -12,6 +14,7 @@ test.each([1, 2])(
     const [whole, before] = [await contentsOf(app), await app.damage.losses()];
     let refusals = 0;
     for (let page = 1; page <= pages; page += 1) {
+      await setImmediate();
       const { launch, damage } = released(release);
       damage(spoiling([page]));
       const opened = await launch().catch((error) => void expect(error.code, `Page ${page}`).toBe('damaged'));
