@@ -10,6 +10,7 @@ import * as office from './migrations/0006_office';
 import * as signedTokens from './migrations/0007_signed_tokens';
 import * as deviceCounts from './migrations/0008_device_counts';
 import * as withdrawnLinks from './migrations/0009_withdrawn_links';
+import * as mistakes from './migrations/0010_mistakes';
 import type { Database } from './tables';
 
 /** Add to the end. A migration that has been released is never edited. */
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0007_signed_tokens': signedTokens,
   '0008_device_counts': deviceCounts,
   '0009_withdrawn_links': withdrawnLinks,
+  '0010_mistakes': mistakes,
 };
 
 export async function migrate(db: Database): Promise<void> {
