@@ -6,12 +6,12 @@ import { InvalidArgumentError, Option, type Command } from 'commander';
 import { isRealDate, type CalendarDate } from '@/lib/domain/time/calendar';
 import { SECOND, type Timestamp } from '@/lib/domain/time/moments';
 
-import { sqliteFileIn } from '../database/sqlite';
-import { InputError } from '../inputError';
-import { daysIn, momentSchema } from '../moment';
-import { EXPORT_FORMATS, exportPatients, type ExportRequest } from '../patients/export';
-import { standardOutput, streamInto, writeWholeFile } from './output';
-import { databaseLocation, typedPath, withDatabase } from './settings';
+import { sqliteFileIn } from '../../database/sqlite';
+import { InputError } from '../../inputError';
+import { daysIn, momentSchema } from '../../moment';
+import { EXPORT_FORMATS, exportPatients, type ExportRequest } from '../../patients/export';
+import { standardOutput, streamInto, writeWholeFile } from '../output';
+import { databaseLocation, typedPath, withDatabase } from '../settings';
 
 type ExportOptions = Partial<ExportRequest> & { output?: string };
 

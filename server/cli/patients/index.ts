@@ -1,0 +1,12 @@
+import type { Command } from 'commander';
+
+import { addCorrectCommand } from './correct';
+import { addEraseCommand } from './erase';
+import { addExportCommand } from './export';
+
+export function addPatientCommands(program: Command): void {
+  const patients = program.command('patients').description('work with the records that phones upload');
+  addExportCommand(patients);
+  addCorrectCommand(patients);
+  addEraseCommand(patients);
+}
