@@ -1,0 +1,2 @@
+export const LANGUAGES = ['en', 'fr', 'es', 'sw', 'bn'] as const;
+export type Language = (typeof LANGUAGES)[number];
