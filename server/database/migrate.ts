@@ -11,6 +11,7 @@ import * as signedTokens from './migrations/0007_signed_tokens';
 import * as deviceCounts from './migrations/0008_device_counts';
 import * as withdrawnLinks from './migrations/0009_withdrawn_links';
 import * as mistakes from './migrations/0010_mistakes';
+import * as recordChanges from './migrations/0011_record_changes';
 import type { Database } from './tables';
 
 /** Add to the end. A migration that has been released is never edited. */
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0008_device_counts': deviceCounts,
   '0009_withdrawn_links': withdrawnLinks,
   '0010_mistakes': mistakes,
+  '0011_record_changes': recordChanges,
 };
 
 export async function migrate(db: Database): Promise<void> {
