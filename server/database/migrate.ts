@@ -12,6 +12,7 @@ import * as deviceCounts from './migrations/0008_device_counts';
 import * as withdrawnLinks from './migrations/0009_withdrawn_links';
 import * as mistakes from './migrations/0010_mistakes';
 import * as recordChanges from './migrations/0011_record_changes';
+import * as officeLinks from './migrations/0012_office_links';
 import type { Database } from './tables';
 
 /** Add to the end. A migration that has been released is never edited. */
@@ -27,6 +28,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0009_withdrawn_links': withdrawnLinks,
   '0010_mistakes': mistakes,
   '0011_record_changes': recordChanges,
+  '0012_office_links': officeLinks,
 };
 
 export async function migrate(db: Database): Promise<void> {

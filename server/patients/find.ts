@@ -1,3 +1,5 @@
+import { sql, type RawBuilder } from 'kysely';
+
 import { personOf } from '@/lib/domain/people/links';
 
 import type { Database } from '../database/tables';
@@ -14,20 +16,22 @@ export type FoundRecord = PatientRow | RecordIds;
 
 /** A phone's Detail screen shows this much of a local ID. */
 const SHORTEST_ID = 8;
+const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+const HIGHEST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 export function isStored(record: FoundRecord): record is PatientRow {
   return 'storedAt' in record;
 }
 
 async function recordsWithId(db: Database, id: string): Promise<FoundRecord[]> {
-  const inTable = (table: 'patients' | 'erasures'): Promise<FoundRecord[]> =>
-    db
-      .selectFrom(table)
-      .selectAll()
-      .where((eb) => eb('localId', 'like', `${id}%`).or('serverId', '=', id))
-      .orderBy('localId')
-      .execute();
-  return [...(await inTable('patients')), ...(await inTable('erasures'))];
+  const where = async (condition: RawBuilder<boolean>): Promise<FoundRecord[]> => [
+    ...(await db.selectFrom('patients').selectAll().where(condition).orderBy('localId').execute()),
+    ...(await db.selectFrom('erasures').selectAll().where(condition).orderBy('localId').execute()),
+  ];
+  // The range lets the key's index serve. `serverId` has none, so it is tried last.
+  const [lowest, highest] = [LOWEST_ID, HIGHEST_ID].map((bound) => id + bound.slice(id.length));
+  const found = await where(sql`local_id between ${lowest} and ${highest} and local_id like ${`${id}%`}`);
+  return found.length > 0 ? found : where(sql`server_id = ${id}`);
 }
 
 /** By the start of a `localId`, or a whole `serverId`. */
@@ -44,6 +48,29 @@ export async function findRecord(db: Database, typed: string): Promise<FoundReco
     throw new InputError(`${found.length} records start with ${id}. Give one in full: ${localIds}.`);
   }
   return found[0];
+}
+
+/** As `findRecord`, but it must be one that the export shows. */
+export async function findVisit(db: Database, typed: string): Promise<PatientRow> {
+  const record = await findRecord(db, typed);
+  if (!record) throw new InputError(`No record has the ID ${typed}.`);
+  if (!isStored(record)) throw new InputError(`The record ${typed} was erased.`);
+  const [visit] = await visitsAmong(db, [record.localId]);
+  if (!visit) throw new InputError(`The record ${typed} was deleted on its phone.`);
+  return visit;
+}
+
+/** Those of these records that the export shows, earliest first. */
+export async function visitsAmong(db: Database, localIds: string[]): Promise<PatientRow[]> {
+  if (localIds.length === 0) return [];
+  return db
+    .selectFrom('patients')
+    .selectAll()
+    .where('localId', 'in', localIds)
+    .where('localId', 'not in', db.selectFrom('withdrawals').select('localId').where('localId', 'in', localIds))
+    .orderBy('takenAt')
+    .orderBy('localId')
+    .execute();
 }
 
 /**

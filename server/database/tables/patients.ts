@@ -26,5 +26,9 @@ export interface PatientTables {
   erasures: Pick<PatientRow, 'localId' | 'serverId' | 'personId'>;
   /** Stands in place of the link in a withdrawn record's own row, if the server has one. */
   withdrawnLinks: Pick<PatientRow, 'localId' | 'personId'>;
+  /** Each `link` of two records by the office, or with no `otherId` each `unlink`. They are numbered in order. */
+  linkDecisions: { decision: number; localId: string; otherId: string | null };
+  /** The links that each decision set. A record's latest stands in place of any that a device sends. */
+  officeLinks: Pick<PatientRow, 'localId' | 'personId'> & { decision: number };
   devices: DeviceRow;
 }
