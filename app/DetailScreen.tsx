@@ -6,7 +6,7 @@ import { LinkedTo } from '@/components/patients/LinkedTo';
 import { PatientRow } from '@/components/patients/PatientRow';
 import { PersonLine } from '@/components/patients/PersonLine';
 import { RecordNotices } from '@/components/patients/RecordNotices';
-import { NotGiven, RecordValues } from '@/components/patients/RecordValues';
+import { RecordValues } from '@/components/patients/RecordValues';
 import { VitalTiles } from '@/components/patients/VitalTiles';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -16,9 +16,8 @@ import { Row } from '@/components/ui/Row';
 import { Screen, ScreenFooter, screenStyles } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { detail } from '@/constants/strings/patients';
 import { fontSize, space } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite } from '@/hooks/accountQueries';
@@ -44,6 +43,7 @@ function RecordBody({
   otherVisits,
   onOpen,
 }: OpenedRecord & { onOpen(localId: string): void }): ReactNode {
+  const t = useWords();
   const text = textOf(patient);
   const { status } = patient.upload;
   const linkedTo = useLinkedPerson(patient.localId, patient.personId);
@@ -55,11 +55,13 @@ function RecordBody({
       <RecordNotices patient={patient} />
       <RecordValues fields={LISTED_FIELDS} text={text} />
       <Provenance patient={patient} history={history} />
-      <NotGiven text={text} />
-      <Notice tone="info" message={status === 'uploading' || status === 'uploaded' ? detail.locked[status] : null} />
+      <Notice
+        tone="info"
+        message={status === 'uploading' || status === 'uploaded' ? t(`detail.locked.${status}`) : null}
+      />
       {otherVisits.length > 0 ? (
         <>
-          <Txt variant="heading">{detail.otherVisits}</Txt>
+          <Txt variant="heading">{t('detail.otherVisits')}</Txt>
           <View style={styles.fullWidth}>
             {otherVisits.map((visit) => (
               <PatientRow key={visit.localId} patient={visit} onOpen={onOpen} />
@@ -73,6 +75,7 @@ function RecordBody({
 }
 
 export function DetailScreen({ route, navigation }: StackProps<'Detail'>): ReactNode {
+  const t = useWords();
   const { localId } = route.params;
   const { records } = useServices();
   const viewer = useSession();
@@ -82,7 +85,7 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
   const [deleting, setDeleting] = useState<'asking' | 'agreed' | 'refused' | null>(null);
   const { run, error } = useAction();
   const patient = record?.patient;
-  const name = patient && (fullName(patient.details) || common.noName);
+  const name = patient && (fullName(patient.details) || t('common.noName'));
   const editable = patient !== undefined && isEditable(patient.upload.status);
   const deciding = deleting === 'asking' || deleting === 'agreed';
 
@@ -107,36 +110,40 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
     >
       <ScrollArea key={localId} style={styles.body}>
         <View style={styles.fullWidth}>{offers}</View>
-        <Notice tone="info" message={record === null ? detail.gone : null} />
+        <Notice tone="info" message={record === null ? t('detail.gone') : null} />
         {record ? <RecordBody {...record} onOpen={(other) => navigation.push('Detail', { localId: other })} /> : null}
       </ScrollArea>
       <ScreenFooter>
-        <Notice tone="error" message={error ?? (deleting === 'refused' ? detail.deleteRefused : null)} />
+        <Notice tone="error" message={error ?? (deleting === 'refused' ? t('detail.deleteRefused') : null)} />
         <Row wrap>
           {editable && !deciding ? (
-            <Button variant="danger" label={detail.delete} onPress={() => setDeleting('asking')} />
+            <Button variant="danger" label={t('detail.delete')} onPress={() => setDeleting('asking')} />
           ) : null}
           {patient && !patient.draftText && site?.active ? (
             <Button
               variant={editable ? 'outline' : 'primary'}
-              label={detail.newVisit}
+              label={t('detail.newVisit')}
               onPress={() => open({ kind: 'return_visit', siteId: site.id, of: localId })}
               style={!editable && screenStyles.grow}
             />
           ) : null}
           {editable ? (
-            <Button label={detail.edit} onPress={() => open({ kind: 'edit', localId })} style={screenStyles.grow} />
+            <Button
+              label={t('detail.edit')}
+              onPress={() => open({ kind: 'edit', localId })}
+              style={screenStyles.grow}
+            />
           ) : null}
         </Row>
       </ScreenFooter>
       {deleting === 'asking' && name ? (
         <Prompt
-          title={detail.deleteTitle}
-          body={detail.deleteBody(name)}
+          title={t('detail.deleteTitle')}
+          body={t('detail.deleteBody', { name })}
           onDismiss={() => setDeleting(null)}
           actions={[
-            { label: detail.keep, onPress: () => setDeleting(null) },
-            { label: detail.delete, onPress: () => run(remove), variant: 'danger' },
+            { label: t('detail.keep'), onPress: () => setDeleting(null) },
+            { label: t('detail.delete'), onPress: () => run(remove), variant: 'danger' },
           ]}
         />
       ) : null}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { RegistrationForm } from '@/components/registration/RegistrationForm';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
-import { form } from '@/constants/strings/form';
+import { useWords } from '@/contexts/LanguageContext';
 import { useEditor } from '@/hooks/useEditor';
 import type { Patient } from '@/lib/domain/people/patient';
 import { lightBuzz } from '@/lib/platform/haptics';
@@ -14,6 +14,7 @@ import type { ShownMatch } from '@/lib/registration/shownMatches';
 import type { StackProps } from './routes';
 
 export function FormScreen({ route, navigation }: StackProps<'Form'>): ReactNode {
+  const t = useWords();
   const editor = useEditor(route.params.request);
   useFocusEffect(keepScreenAwake);
 
@@ -40,9 +41,9 @@ export function FormScreen({ route, navigation }: StackProps<'Form'>): ReactNode
       />
     );
   return (
-    <Screen title={form.titles.submitted} onBack={() => navigation.goBack()}>
+    <Screen title={t('form.titles.submitted')} onBack={() => navigation.goBack()}>
       <ScreenBody>
-        <Notice tone="warning" message={form.cannotOpen} />
+        <Notice tone="warning" message={t('form.cannotOpen')} />
       </ScreenBody>
     </Screen>
   );

@@ -6,9 +6,8 @@ import { ActivityIndicator } from 'react-native-paper';
 import { RepairingPrompt } from '@/components/RepairingPrompt';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { damage } from '@/constants/strings/trouble';
 import { space } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { getServices } from '@/lib/deviceServices';
 import { SECOND } from '@/lib/domain/time/moments';
@@ -37,6 +36,7 @@ const SLOW_LAUNCH = 3 * SECOND;
 
 /** An upgrade or a repair can take minutes, and starts over if someone takes it for a hang and closes the app. */
 function Opening(): ReactNode {
+  const t = useWords();
   const [slow, setSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSlow(true), SLOW_LAUNCH);
@@ -44,8 +44,8 @@ function Opening(): ReactNode {
   }, []);
   return (
     <View style={styles.opening}>
-      <ActivityIndicator aria-label={common.loading} size="large" />
-      {slow ? <Txt style={styles.words}>{damage.keepOpen}</Txt> : null}
+      <ActivityIndicator aria-label={t('common.loading')} size="large" />
+      {slow ? <Txt style={styles.words}>{t('damage.keepOpen')}</Txt> : null}
     </View>
   );
 }

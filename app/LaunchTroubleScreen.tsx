@@ -5,12 +5,15 @@ import { Notice } from '@/components/ui/Notice';
 import { Prompt } from '@/components/ui/Prompt';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { launchTroubles, trouble } from '@/constants/strings/trouble';
+import en from '@/constants/languages/en.json';
+import { useWords } from '@/contexts/LanguageContext';
 import { useAction } from '@/hooks/useAction';
 import { setDeviceStoreAside } from '@/lib/platform/database';
 
+const isExplained = (code: string): code is keyof typeof en.launchTroubles => code in en.launchTroubles;
+
 export function LaunchTroubleScreen({ code, onRetry }: { code: string; onRetry(): void }): ReactNode {
+  const t = useWords();
   const [asking, setAsking] = useState(false);
   const { run, error } = useAction();
 
@@ -21,23 +24,23 @@ export function LaunchTroubleScreen({ code, onRetry }: { code: string; onRetry()
   }
 
   return (
-    <Screen title={trouble.launchTitle}>
+    <Screen title={t('trouble.launchTitle')}>
       <ScreenBody>
-        <Txt>{launchTroubles[code] ?? launchTroubles.failed}</Txt>
+        <Txt>{t(`launchTroubles.${isExplained(code) ? code : 'failed'}`)}</Txt>
         <Notice tone="error" message={error} />
-        <Button label={common.tryAgain} onPress={onRetry} />
+        <Button label={t('common.tryAgain')} onPress={onRetry} />
         {code === 'key_lost' || code === 'damaged' ? (
-          <Button variant="danger" label={trouble.setAside} onPress={() => setAsking(true)} />
+          <Button variant="danger" label={t('trouble.setAside')} onPress={() => setAsking(true)} />
         ) : null}
       </ScreenBody>
       {asking ? (
         <Prompt
-          title={trouble.setAsideTitle}
-          body={trouble.setAsideBody}
+          title={t('trouble.setAsideTitle')}
+          body={t('trouble.setAsideBody')}
           onDismiss={() => setAsking(false)}
           actions={[
-            { label: common.cancel, onPress: () => setAsking(false) },
-            { label: trouble.setAsideConfirm, onPress: () => run(setAside), variant: 'danger' },
+            { label: t('common.cancel'), onPress: () => setAsking(false) },
+            { label: t('trouble.setAsideConfirm'), onPress: () => run(setAside), variant: 'danger' },
           ]}
         />
       ) : null}

@@ -12,15 +12,16 @@ import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { settings, signIn } from '@/constants/strings/account';
-import { common } from '@/constants/strings/common';
-import { failureMessage } from '@/constants/strings/sync';
 import { space } from '@/constants/tokens';
+import type { Words } from '@/constants/words/translator';
+import { failureMessage } from '@/constants/words/uploads';
+import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSignOutReason } from '@/hooks/accountQueries';
 import { useAction } from '@/hooks/useAction';
 import { useCompact } from '@/hooks/useCompact';
-import type { SignOutReason } from '@/lib/domain/accounts/session';
+import { OFFLINE_DAYS, type SignOutReason } from '@/lib/domain/accounts/session';
+import { MINUTE, SECOND } from '@/lib/domain/time/moments';
 import { tidyEmail } from '@/lib/domain/wire/accounts';
 import type { LockState } from '@/lib/session/lock';
 import type { SignInFailure } from '@/lib/session/signIn';
@@ -38,37 +39,54 @@ interface SignInMessage {
   help?: string;
 }
 
-const SIGNED_OUT: Record<SignOutReason, SignInMessage> = {
-  account_disabled: { message: signIn.disabled, help: signIn.disabledHelp },
-  wrong_password: { message: signIn.wrongCredentials, help: signIn.oldPasswordHelp },
-};
+function whySignedOut(t: Words, reason: SignOutReason): SignInMessage {
+  return reason === 'account_disabled'
+    ? { message: t('signIn.disabled'), help: t('signIn.disabledHelp') }
+    : { message: t('signIn.wrongCredentials'), help: t('signIn.oldPasswordHelp') };
+}
 
-const WHY_LOCKED = { needs_password: signIn.needsPassword, may_continue_offline: signIn.mayContinueOffline };
+function whyLocked(t: Words, lock: SignInScreenProps['lock']): string {
+  return lock === 'needs_password'
+    ? t('signIn.needsPassword')
+    : t('signIn.mayContinueOffline', { count: OFFLINE_DAYS });
+}
 
-/** Brings the progress into view, as each refusal brings itself. */
+function tooManyTries(t: Words, wait: number | undefined): string {
+  if (!wait) return t('signIn.tooManyTries');
+  return wait > MINUTE
+    ? t('signIn.waitMinutes', { count: Math.ceil(wait / MINUTE) })
+    : t('signIn.waitSeconds', { count: Math.ceil(wait / SECOND) });
+}
+
+// These bring the outcome into view, as each refusal brings itself.
 const UNDER_WAY = {};
+const SIGNED_OUT = {};
 
-function messageFor(failure: SignInFailure): SignInMessage {
+function messageFor(t: Words, failure: SignInFailure): SignInMessage {
   switch (failure.code) {
     case 'unauthorized':
     case 'bad_request':
-      return { message: signIn.wrongCredentials, help: failure.checkedOffline && signIn.newPasswordHelp };
+      return {
+        message: t('signIn.wrongCredentials'),
+        help: failure.checkedOffline ? t('signIn.newPasswordHelp') : t('signIn.wrongCredentialsHelp'),
+      };
     case 'forbidden':
-      return { message: signIn.disabled };
+      return { message: t('signIn.disabled') };
     case 'rate_limited':
-      return { message: signIn.tooManyTries(failure.wait) };
+      return { message: tooManyTries(t, failure.wait) };
     // The last two are what a Wi-Fi login page gives.
     case 'no_connection':
     case 'timeout':
     case 'unreadable':
     case 'unexpected_status':
-      return { message: signIn.firstNeedsInternet, help: signIn.offlineRule };
+      return { message: t('signIn.firstNeedsInternet'), help: t('signIn.offlineRule') };
     default:
-      return { message: failureMessage(failure) };
+      return { message: failureMessage(t, failure) };
   }
 }
 
 export function SignInScreen({ email: firstEmail = '', switching, lock }: SignInScreenProps): ReactNode {
+  const t = useWords();
   const { sessions } = useServices();
   const compact = useCompact();
   const signOutReason = useSignOutReason();
@@ -77,7 +95,7 @@ export function SignInScreen({ email: firstEmail = '', switching, lock }: SignIn
   const [passwordShown, setPasswordShown] = useState(false);
   const [handOver, setHandOver] = useState(false);
   const [tried, setTried] = useState(false);
-  const [message, setMessage] = useState<SignInMessage>();
+  const [failure, setFailure] = useState<SignInFailure | null>(null);
   const passwordInput = useRef<TextInput>(null);
   const attempt = useRef<AbortController>(null);
   const { run, busy, error } = useAction();
@@ -89,40 +107,40 @@ export function SignInScreen({ email: firstEmail = '', switching, lock }: SignIn
 
   async function submit(): Promise<void> {
     setTried(true);
-    setMessage(undefined);
+    setFailure(null);
     if (!email.trim() || !password) return;
     attempt.current = new AbortController();
-    const failure = await sessions.signIn(email, password, { abandoned: attempt.current.signal, handOver });
-    if (failure) setMessage(messageFor(failure));
+    setFailure(await sessions.signIn(email, password, { abandoned: attempt.current.signal, handOver }));
   }
 
   function chooseUser(chosen: string): void {
     setEmail(chosen);
     setPassword('');
     setTried(false);
-    setMessage(undefined);
+    setFailure(null);
     passwordInput.current?.focus();
   }
 
-  const shown = !tried && signOutReason ? SIGNED_OUT[signOutReason] : message;
-  const title = isOwnSignIn ? signIn.title : settings.switchUser;
+  const signedOut = tried ? null : signOutReason;
+  const shown = signedOut ? whySignedOut(t, signedOut) : failure && messageFor(t, failure);
+  const title = isOwnSignIn ? t('signIn.title') : t('settings.switchUser');
   const noEmail = tried && !email.trim();
   const noPassword = tried && !password;
 
   return (
-    <Screen title={switching ? title : compact && common.appName} onBack={switching?.onBack}>
+    <Screen title={switching ? title : compact && t('common.appName')} onBack={switching?.onBack}>
       <ScreenBody>
         {compact || switching ? null : (
           <View style={styles.belowTop}>
             <Brand />
           </View>
         )}
-        <Notice tone="info" message={lock && WHY_LOCKED[lock]} />
+        <Notice tone="info" message={lock && whyLocked(t, lock)} />
         {switching && !isOwnSignIn ? <DraftsLeft handOver={handOver} disabled={busy} onChange={setHandOver} /> : null}
         {compact ? null : <KnownUsers typed={email} onChoose={chooseUser} />}
-        <Field error={noEmail ? signIn.enterEmail : undefined}>
+        <Field error={noEmail ? t('signIn.enterEmail') : undefined}>
           <Input
-            label={signIn.email}
+            label={t('signIn.email')}
             invalid={noEmail}
             value={email}
             onChangeText={setEmail}
@@ -133,10 +151,10 @@ export function SignInScreen({ email: firstEmail = '', switching, lock }: SignIn
             onSubmitEditing={() => passwordInput.current?.focus()}
           />
         </Field>
-        <Field error={noPassword ? signIn.enterPassword : undefined}>
+        <Field error={noPassword ? t('signIn.enterPassword') : undefined}>
           <Input
             ref={passwordInput}
-            label={signIn.password}
+            label={t('signIn.password')}
             invalid={noPassword}
             value={password}
             onChangeText={setPassword}
@@ -147,28 +165,28 @@ export function SignInScreen({ email: firstEmail = '', switching, lock }: SignIn
             trailing={
               <Button
                 variant="plain"
-                label={passwordShown ? signIn.hidePassword : signIn.showPassword}
+                label={passwordShown ? t('signIn.hidePassword') : t('signIn.showPassword')}
                 onPress={() => setPasswordShown(!passwordShown)}
               />
             }
           />
         </Field>
-        <Field showNow={busy ? UNDER_WAY : shown}>
+        <Field showNow={busy ? UNDER_WAY : signedOut ? SIGNED_OUT : (failure ?? undefined)}>
           <View style={styles.outcome}>
             <Notice tone="error" message={error ?? shown?.message}>
               {shown?.help ? <Txt variant="small">{shown.help}</Txt> : null}
             </Notice>
-            <Button label={signIn.title} disabled={busy} onPress={() => run(submit)} />
+            <Button label={t('signIn.title')} disabled={busy} onPress={() => run(submit)} />
             {busy ? (
-              <Announced message={signIn.busy} style={styles.progress}>
-                <ActivityIndicator aria-label={signIn.busy} />
-                <Txt variant="strong">{signIn.busy}</Txt>
+              <Announced message={t('signIn.busy')} style={styles.progress}>
+                <ActivityIndicator aria-label={t('signIn.busy')} />
+                <Txt variant="strong">{t('signIn.busy')}</Txt>
               </Announced>
             ) : null}
           </View>
         </Field>
         {lock === 'may_continue_offline' ? (
-          <Button variant="outline" label={signIn.continueOffline} onPress={() => run(sessions.continueOffline)} />
+          <Button variant="outline" label={t('signIn.continueOffline')} onPress={() => run(sessions.continueOffline)} />
         ) : null}
       </ScreenBody>
     </Screen>

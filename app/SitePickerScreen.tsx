@@ -7,11 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { settings as settingsWords } from '@/constants/strings/account';
-import { common } from '@/constants/strings/common';
-import { sitePicker } from '@/constants/strings/sites';
-import { failureMessage } from '@/constants/strings/sync';
 import { space } from '@/constants/tokens';
+import { failureMessage } from '@/constants/words/uploads';
+import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite } from '@/hooks/accountQueries';
@@ -20,28 +18,30 @@ import { useSyncStatus } from '@/hooks/syncQueries';
 import { useAction } from '@/hooks/useAction';
 
 function NoSites({ onSignIn }: { onSignIn(): void }): ReactNode {
+  const t = useWords();
   const { masterSync } = useServices();
   const master = useSyncStatus()?.master;
   if (!master || master.status === 'pulling') {
     return (
       <>
-        <Notice tone="info" message={sitePicker.downloading} />
+        <Notice tone="info" message={t('sitePicker.downloading')} />
         <PullProgress />
       </>
     );
   }
   return (
     <>
-      <Notice tone="warning" message={master.lastSyncedAt ? sitePicker.noOpenSite : sitePicker.notDownloaded}>
-        {master.lastError ? <Txt variant="small">{failureMessage(master.lastError)}</Txt> : null}
+      <Notice tone="warning" message={master.lastSyncedAt ? t('sitePicker.noOpenSite') : t('sitePicker.notDownloaded')}>
+        {master.lastError ? <Txt variant="small">{failureMessage(t, master.lastError)}</Txt> : null}
       </Notice>
-      <Button label={common.tryAgain} onPress={() => void masterSync.pull('everything')} />
-      <Button variant="outline" label={settingsWords.switchUser} onPress={onSignIn} />
+      <Button label={t('common.tryAgain')} onPress={() => void masterSync.pull('everything')} />
+      <Button variant="outline" label={t('settings.switchUser')} onPress={onSignIn} />
     </>
   );
 }
 
 export function SitePickerScreen({ onDone, onSignIn }: { onDone?(): void; onSignIn(): void }): ReactNode {
+  const t = useWords();
   const { settings } = useServices();
   const { userId } = useSession();
   const current = useCurrentSite();
@@ -54,7 +54,7 @@ export function SitePickerScreen({ onDone, onSignIn }: { onDone?(): void; onSign
   }
 
   return (
-    <Screen title={sitePicker.title} onBack={onDone}>
+    <Screen title={t('sitePicker.title')} onBack={onDone}>
       {sites?.items.length === 0 ? (
         <ScreenBody>
           <NoSites onSignIn={onSignIn} />
@@ -62,7 +62,10 @@ export function SitePickerScreen({ onDone, onSignIn }: { onDone?(): void; onSign
       ) : (
         <>
           <View style={styles.notices}>
-            <Notice tone="warning" message={current?.active === false ? sitePicker.closed(current.name) : null} />
+            <Notice
+              tone="warning"
+              message={current?.active === false ? t('sitePicker.closed', { site: current.name }) : null}
+            />
             <Notice tone="error" message={error} />
           </View>
           <SiteList chosen={current?.id} onChoose={(siteId) => run(() => choose(siteId))} />

@@ -3,9 +3,21 @@ import { Component, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { trouble } from '@/constants/strings/trouble';
+import { useWords } from '@/contexts/LanguageContext';
 import { reportError, safeToLog } from '@/lib/platform/crashReports';
 import { watchUncaughtErrors } from '@/lib/platform/uncaughtErrors';
+
+function Crashed({ onReopen }: { onReopen(): void }): ReactNode {
+  const t = useWords();
+  return (
+    <Screen title={t('trouble.crashTitle')}>
+      <ScreenBody>
+        <Txt>{t('trouble.crashBody')}</Txt>
+        <Button label={t('trouble.reopen')} onPress={onReopen} />
+      </ScreenBody>
+    </Screen>
+  );
+}
 
 interface State {
   crashed: boolean;
@@ -35,13 +47,6 @@ export class CrashBoundary extends Component<{ children: ReactNode }, State> {
 
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
-    return (
-      <Screen title={trouble.crashTitle}>
-        <ScreenBody>
-          <Txt>{trouble.crashBody}</Txt>
-          <Button label={trouble.reopen} onPress={() => this.setState({ crashed: false })} />
-        </ScreenBody>
-      </Screen>
-    );
+    return <Crashed onReopen={() => this.setState({ crashed: false })} />;
   }
 }

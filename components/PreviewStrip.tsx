@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
 import { colors, fontSize } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useCompact } from '@/hooks/useCompact';
 import { IS_PREVIEW } from '@/lib/platform/serverAddress';
 
 export function PreviewStrip(): ReactNode {
+  const t = useWords();
   const compact = useCompact();
-  return IS_PREVIEW && !compact ? <Txt style={styles.strip}>{common.preview}</Txt> : null;
+  return IS_PREVIEW && !compact ? <Txt style={styles.strip}>{t('common.preview')}</Txt> : null;
 }
 
 const styles = StyleSheet.create({

@@ -4,9 +4,7 @@ import { UploadNowButton } from '@/components/sync/UploadNowButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Prompt } from '@/components/ui/Prompt';
-import { settings as words } from '@/constants/strings/account';
-import { common } from '@/constants/strings/common';
-import { banner } from '@/constants/strings/sync';
+import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useOfflineEmails } from '@/hooks/accountQueries';
@@ -18,6 +16,7 @@ interface SignOutProps {
 }
 
 function SignOutQuestion({ onSwitchUser, onClose }: SignOutProps & { onClose(): void }): ReactNode {
+  const t = useWords();
   const { sessions } = useServices();
   const { email } = useSession();
   const status = useSyncStatus();
@@ -33,10 +32,10 @@ function SignOutQuestion({ onSwitchUser, onClose }: SignOutProps & { onClose(): 
 
   const blocked = notUploaded > 0;
   const question = blocked
-    ? { title: words.notUploaded(notUploaded), body: words.blockedBody }
+    ? { title: t('settings.notUploaded', { count: notUploaded }), body: t('settings.blockedBody') }
     : {
-        title: words.signOutTitle,
-        body: offlineEmails.includes(email) ? words.canReturnOffline : words.needsInternetToReturn,
+        title: t('settings.signOutTitle'),
+        body: offlineEmails.includes(email) ? t('settings.canReturnOffline') : t('settings.needsInternetToReturn'),
       };
 
   return (
@@ -44,26 +43,33 @@ function SignOutQuestion({ onSwitchUser, onClose }: SignOutProps & { onClose(): 
       {...question}
       onDismiss={onClose}
       actions={[
-        { label: blocked ? common.close : common.cancel, onPress: onClose },
+        { label: blocked ? t('common.close') : t('common.cancel'), onPress: onClose },
         blocked
-          ? { label: words.switchUser, onPress: switchUser }
-          : { label: words.signOut, onPress: () => run(sessions.signOut), variant: 'danger' },
+          ? { label: t('settings.switchUser'), onPress: switchUser }
+          : { label: t('settings.signOut'), onPress: () => run(sessions.signOut), variant: 'danger' },
       ]}
     >
       <Notice tone="error" message={error} />
-      <Notice tone="warning" message={held > 0 ? banner.held(held) : null} />
-      <Notice tone="info" message={!blocked && counts.draft > 0 ? words.draftsStay(counts.draft) : null} />
-      <Notice tone="warning" message={!blocked && withdrawals > 0 ? words.deletionsWait(withdrawals) : null} />
+      <Notice tone="warning" message={held > 0 ? t('notes.held', { count: held }) : null} />
+      <Notice
+        tone="info"
+        message={!blocked && counts.draft > 0 ? t('settings.draftsStay', { count: counts.draft }) : null}
+      />
+      <Notice
+        tone="warning"
+        message={!blocked && withdrawals > 0 ? t('settings.deletionsWait', { count: withdrawals }) : null}
+      />
       {blocked || withdrawals > 0 ? <UploadNowButton online={online} /> : null}
     </Prompt>
   );
 }
 
 export function SignOutButton({ onSwitchUser }: SignOutProps): ReactNode {
+  const t = useWords();
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button variant="danger" label={words.signOut} onPress={() => setAsking(true)} />
+      <Button variant="danger" label={t('settings.signOut')} onPress={() => setAsking(true)} />
       {asking ? <SignOutQuestion onSwitchUser={onSwitchUser} onClose={() => setAsking(false)} /> : null}
     </>
   );

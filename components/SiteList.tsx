@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { SearchableList } from '@/components/ui/SearchableList';
-import { sitePicker } from '@/constants/strings/sites';
+import { useWords } from '@/contexts/LanguageContext';
 import { useSiteOptions } from '@/hooks/listQueries';
 
 /** The open sites, for Site Picker and for the form. */
@@ -12,12 +12,13 @@ export function SiteList({
   chosen: string | undefined;
   onChoose(siteId: string): void;
 }): ReactNode {
+  const t = useWords();
   const [search, setSearch] = useState('');
   const options = useSiteOptions(search);
   const entries = options?.items.map(({ id, name, region }) => ({ key: id, label: name, region })) ?? [];
   return (
     <SearchableList
-      label={sitePicker.sites}
+      label={t('sitePicker.sites')}
       search={search}
       onSearch={setSearch}
       found={options && { entries, more: options.more }}

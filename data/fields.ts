@@ -4,6 +4,9 @@ export type Step = (typeof STEPS)[number];
 export const LIST_TYPES = ['sex', 'village', 'id_doc_type', 'visit_type', 'program', 'payer'] as const;
 export type ListType = (typeof LIST_TYPES)[number];
 
+/** Each language's file says how these are written. */
+export type Unit = 'years' | 'months' | 'kg' | 'cm' | 'celsius' | 'mmHg' | 'perMinute' | 'percent';
+
 export interface NumberRange {
   min: number;
   max: number;
@@ -19,7 +22,7 @@ export type FieldKind =
   /** Typed as a day, a month and a year. */
   | { kind: 'birthDate' }
   | { kind: 'code'; list: ListType }
-  | ({ kind: 'number'; unit: string } & NumberRange);
+  | ({ kind: 'number'; unit: Unit } & NumberRange);
 
 export type FieldRow = FieldKind & {
   /** On the wire, in the export and, in snake case, in both databases. */
@@ -45,12 +48,12 @@ export const FIELDS = [
   { name: 'idDocNumber',        step: 'identity',       kind: 'line', max: 64, everyBackend: true },
   { name: 'weightKg',           step: 'vitals',         kind: 'number', min: 0.5, max: 300, whole: false, unit: 'kg', everyBackend: true },
   { name: 'heightCm',           step: 'vitals',         kind: 'number', min: 30, max: 250, whole: false, unit: 'cm', everyBackend: true },
-  { name: 'temperatureC',       step: 'vitals',         kind: 'number', min: 30, max: 45, whole: false, unit: '°C', everyBackend: true },
+  { name: 'temperatureC',       step: 'vitals',         kind: 'number', min: 30, max: 45, whole: false, unit: 'celsius', everyBackend: true },
   { name: 'systolic',           step: 'vitals',         kind: 'number', min: 50, max: 260, whole: true, unit: 'mmHg', everyBackend: true },
   { name: 'diastolic',          step: 'vitals',         kind: 'number', min: 30, max: 160, whole: true, unit: 'mmHg', everyBackend: true },
-  { name: 'pulseBpm',           step: 'vitals',         kind: 'number', min: 20, max: 250, whole: true, unit: '/min', everyBackend: true },
-  { name: 'spo2Pct',            step: 'vitals',         kind: 'number', min: 50, max: 100, whole: true, unit: '%', everyBackend: true },
-  { name: 'respRate',           step: 'vitals',         kind: 'number', min: 5, max: 80, whole: true, unit: '/min', everyBackend: true },
+  { name: 'pulseBpm',           step: 'vitals',         kind: 'number', min: 20, max: 250, whole: true, unit: 'perMinute', everyBackend: true },
+  { name: 'spo2Pct',            step: 'vitals',         kind: 'number', min: 50, max: 100, whole: true, unit: 'percent', everyBackend: true },
+  { name: 'respRate',           step: 'vitals',         kind: 'number', min: 5, max: 80, whole: true, unit: 'perMinute', everyBackend: true },
   { name: 'visitTypeCode',      step: 'administrative', kind: 'code', list: 'visit_type', required: true, everyBackend: true },
   { name: 'programCode',        step: 'administrative', kind: 'code', list: 'program', everyBackend: true },
   { name: 'payerCode',          step: 'administrative', kind: 'code', list: 'payer', everyBackend: true },

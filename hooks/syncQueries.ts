@@ -4,7 +4,7 @@ import { toWire, type Patient } from '@/lib/domain/people/patient';
 import { isQueued } from '@/lib/domain/queue/uploadState';
 import { addedFieldsIn } from '@/lib/domain/wire/addedFields';
 import type { UploadLogEntry } from '@/lib/storage/repository/uploadLog';
-import type { SyncStatus } from '@/lib/sync/syncStatus';
+import type { QueueState, SyncStatus } from '@/lib/sync/syncStatus';
 
 import { newQueryKey, useDeviceQuery } from './useDeviceQuery';
 
@@ -33,6 +33,11 @@ export function useSyncStatus(): SyncStatus | undefined {
 export function useClockWrong(): boolean {
   const select = (status: SyncStatus): boolean => status.clockWrong;
   return useDeviceQuery(syncStatusKey(), STATUS_TOPICS, useServices().syncStatus, { select }) ?? false;
+}
+
+export function useQueueState(): QueueState | undefined {
+  const select = (status: SyncStatus): QueueState => status.queueState;
+  return useDeviceQuery(syncStatusKey(), STATUS_TOPICS, useServices().syncStatus, { select });
 }
 
 /** Whether the record waits because the server would drop one of its values. */

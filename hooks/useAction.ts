@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { common } from '@/constants/strings/common';
-import { trouble } from '@/constants/strings/trouble';
+import type { Words } from '@/constants/words/translator';
+import { useWords } from '@/contexts/LanguageContext';
 import { reportError } from '@/lib/platform/crashReports';
 import { isDamage, isDiskFull } from '@/lib/storage/storeError';
 
@@ -13,25 +13,26 @@ export interface Action {
   error: string | null;
 }
 
-function messageFor(error: unknown): string {
-  if (isDamage(error)) return trouble.notRepaired;
-  return isDiskFull(error) ? common.diskFull : common.deviceError;
+function messageFor(t: Words, error: unknown): string {
+  if (isDamage(error)) return t('trouble.notRepaired');
+  return isDiskFull(error) ? t('common.diskFull') : t('common.deviceError');
 }
 
 /** Runs what a tap asks for, and shows a failure instead of dropping it. */
 export function useAction(): Action {
+  const t = useWords();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ thrown: unknown } | null>(null);
 
   function run(job: () => Promise<unknown>): void {
     if (running.current) return;
     running.current = true;
     setBusy(true);
-    setError(null);
+    setFailure(null);
     job()
       .catch((thrown: unknown) => {
-        setError(messageFor(thrown));
+        setFailure({ thrown });
         reportError(thrown);
       })
       .finally(() => {
@@ -40,5 +41,5 @@ export function useAction(): Action {
       });
   }
 
-  return { run, busy, error };
+  return { run, busy, error: failure && messageFor(t, failure.thrown) };
 }

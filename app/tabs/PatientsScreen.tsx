@@ -15,10 +15,8 @@ import { Row } from '@/components/ui/Row';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { list } from '@/constants/strings/patients';
-import { sitePicker } from '@/constants/strings/sites';
 import { fontSize, space } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite } from '@/hooks/accountQueries';
 import { useCompact } from '@/hooks/useCompact';
@@ -43,6 +41,7 @@ function SiteAndUser({ site, email }: { site: string | undefined; email: string 
 }
 
 export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): ReactNode {
+  const t = useWords();
   const saved = route.params?.saved;
   const { email } = useSession();
   const site = useCurrentSite();
@@ -82,7 +81,7 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
   return (
     <Screen
       inTab={!needsAllRoom}
-      title={compact ? null : common.tabs.Patients}
+      title={compact ? null : t('tabs.Patients')}
       aside={<SiteAndUser site={site?.name} email={email} />}
     >
       <View style={styles.work}>
@@ -90,8 +89,8 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
         <Row style={styles.tools}>
           <View style={styles.search}>
             <SearchBox
-              label={list.search}
-              placeholder={list.searchPlaceholder}
+              label={t('list.search')}
+              placeholder={t('list.searchPlaceholder')}
               value={filter.search}
               onChange={(search) => narrow({ search })}
               onFocus={() => setSearchFocused(true)}
@@ -100,7 +99,7 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
           </View>
           <TodayButton onPress={(today) => setTally(tallyViewOf(today))} />
           {register && (compact || saved) ? (
-            <Button icon="add" iconOnly label={list.register} onPress={register} style={styles.plus} />
+            <Button icon="add" iconOnly label={t('list.register')} onPress={register} style={styles.plus} />
           ) : null}
         </Row>
         {chipsScroll ? null : chips}
@@ -123,12 +122,12 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
       ) : null}
       {register && !saved && !compact ? (
         <ScreenFooter>
-          <Button icon="add" label={list.register} onPress={register} />
+          <Button icon="add" label={t('list.register')} onPress={register} />
         </ScreenFooter>
       ) : null}
       {site === undefined || register ? null : (
         <ScreenFooter>
-          <Notice tone="warning" message={sitePicker.noOpenSite} />
+          <Notice tone="warning" message={t('sitePicker.noOpenSite')} />
         </ScreenFooter>
       )}
       {/* A sheet is drawn over every screen, so it waits out of sight while a patient of its own is open. */}

@@ -11,9 +11,8 @@ import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { settings as words } from '@/constants/strings/account';
-import { common } from '@/constants/strings/common';
 import { space } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite, useWifiOnly } from '@/hooks/accountQueries';
@@ -23,6 +22,7 @@ import { shortId } from '@/lib/domain/people/patient';
 import type { TabProps } from '../routes';
 
 export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode {
+  const t = useWords();
   const { settings } = useServices();
   const { email, role, deviceId } = useSession();
   const site = useCurrentSite();
@@ -33,28 +33,32 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
   const switchUser = (): void => navigation.navigate('SwitchUser');
 
   return (
-    <Screen inTab title={common.tabs.Settings}>
+    <Screen inTab title={t('tabs.Settings')}>
       <ScreenBody>
-        <Card title={words.account}>
-          <LabelledValue label={words.roles[role]} value={email} />
-          <LabelledValue label={words.device} value={shortId(deviceId)} />
-          <Button variant="outline" label={words.switchUser} onPress={switchUser} />
+        <Card title={t('settings.account')}>
+          <LabelledValue label={t(`settings.roles.${role}`)} value={email} />
+          <LabelledValue label={t('settings.device')} value={shortId(deviceId)} />
+          <Button variant="outline" label={t('settings.switchUser')} onPress={switchUser} />
           <SignOutButton onSwitchUser={switchUser} />
         </Card>
         {focused ? <HandedOverCard /> : null}
-        <Card title={words.site}>
-          <Txt variant="strong">{site?.active ? site.name : words.noSite}</Txt>
-          <Button variant="outline" label={words.changeSite} onPress={() => navigation.navigate('ChangeSite')} />
+        <Card title={t('settings.site')}>
+          <Txt variant="strong">{site?.active ? site.name : t('settings.noSite')}</Txt>
+          <Button
+            variant="outline"
+            label={t('settings.changeSite')}
+            onPress={() => navigation.navigate('ChangeSite')}
+          />
         </Card>
-        <Card title={words.autoUpload}>
-          <View role="radiogroup" aria-label={words.autoUpload} style={styles.choices}>
+        <Card title={t('settings.autoUpload')}>
+          <View role="radiogroup" aria-label={t('settings.autoUpload')} style={styles.choices}>
             <Choice
-              label={words.anyConnection}
+              label={t('settings.anyConnection')}
               chosen={wifiOnly === false}
               onChoose={() => run(() => settings.setWifiOnly(false))}
             />
             <Choice
-              label={words.wifiOnly}
+              label={t('settings.wifiOnly')}
               chosen={wifiOnly === true}
               onChoose={() => run(() => settings.setWifiOnly(true))}
             />

@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { common } from '@/constants/strings/common';
 import { capitals, colors, fontSize, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useCompact } from '@/hooks/useCompact';
 import { lightBuzz } from '@/lib/platform/haptics';
 
@@ -21,6 +21,7 @@ const LABEL_HEIGHT = 16;
 const ICONS: Record<keyof TabRoutes, IconName> = { Patients: 'people', Sync: 'sync', Settings: 'settings' };
 
 export function Tabs(): ReactNode {
+  const t = useWords();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const compact = useCompact();
@@ -28,8 +29,8 @@ export function Tabs(): ReactNode {
 
   const optionsFor = ({ name, params }: RouteProp<TabRoutes>): BottomTabNavigationOptions => ({
     headerShown: false,
-    title: common.tabs[name],
-    tabBarAccessibilityLabel: common.tabs[name],
+    title: t(`tabs.${name}`),
+    tabBarAccessibilityLabel: t(`tabs.${name}`),
     tabBarIcon: ({ color }) => <Icon name={ICONS[name]} size={28} color={String(color)} />,
     tabBarActiveTintColor: colors.primary,
     tabBarActiveBackgroundColor: colors.blueTint,

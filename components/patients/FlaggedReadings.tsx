@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
-import { flagged } from '@/constants/strings/patients';
 import { space } from '@/constants/tokens';
+import { formatReading, spokenReading } from '@/constants/words/vitals';
+import { useWords } from '@/contexts/LanguageContext';
 import type { FlaggedReading } from '@/lib/domain/people/patient';
 
 import { FLAG_ICONS, FlagPill } from './FlagPill';
 
 export function FlaggedReadings({ readings }: { readings: FlaggedReading[] }): ReactNode {
+  const t = useWords();
   if (readings.length === 0) return null;
   return (
     <Row wrap style={styles.pills}>
@@ -16,8 +18,8 @@ export function FlaggedReadings({ readings }: { readings: FlaggedReading[] }): R
         <FlagPill
           key={reading.name}
           icon={FLAG_ICONS[reading.level]}
-          text={flagged.reading(reading)}
-          label={flagged.spoken(reading)}
+          text={formatReading(t, reading.name, reading.value)}
+          label={spokenReading(t, reading)}
         />
       ))}
     </Row>

@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 
 import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Txt } from '@/components/ui/Txt';
-import { statusNames } from '@/constants/strings/common';
-import { formatMoment } from '@/constants/strings/dates';
-import { form } from '@/constants/strings/form';
-import { detail } from '@/constants/strings/patients';
-import { eventNames } from '@/constants/strings/sync';
+import { formatMoment } from '@/constants/words/dates';
+import { eventName } from '@/constants/words/uploads';
+import { useWords } from '@/contexts/LanguageContext';
 import { useSite } from '@/hooks/listQueries';
 import { useStaffName } from '@/hooks/useStaffName';
 import { useToday } from '@/hooks/useToday';
@@ -16,11 +14,12 @@ import { textOf } from '@/lib/domain/people/returnVisit';
 import type { OpenedRecord } from '@/lib/registration/records';
 
 function HistoryLine({ event: { at, toStatus, message, userId } }: { event: StatusEvent }): ReactNode {
+  const t = useWords();
   const who = useStaffName(userId);
   return (
     <LabelledValue
-      label={formatMoment(at, useToday())}
-      value={statusNames[toStatus] + (message ? ` – ${eventNames[message]}` : '')}
+      label={formatMoment(t, at, useToday())}
+      value={t(`statuses.${toStatus}`) + (message ? ` – ${eventName(t, message)}` : '')}
     >
       {userId ? <Txt variant="hint">{who}</Txt> : null}
     </LabelledValue>
@@ -29,6 +28,7 @@ function HistoryLine({ event: { at, toStatus, message, userId } }: { event: Stat
 
 /** Where, when and by whom a record was made and last changed. */
 export function Provenance({ patient, history }: Pick<OpenedRecord, 'patient' | 'history'>): ReactNode {
+  const t = useWords();
   const today = useToday();
   const site = useSite(patient.siteId);
   const byStaff = history.filter(({ userId }) => userId);
@@ -40,23 +40,24 @@ export function Provenance({ patient, history }: Pick<OpenedRecord, 'patient' | 
   const editor = useStaffName(lastEditor);
   return (
     <>
-      <LabelledValue label={form.site} value={site?.name ?? ''} />
-      <LabelledValue label={detail.registered} value={formatMoment(patient.createdAt, today)} />
+      <LabelledValue label={t('fields.siteId')} value={site?.name ?? ''} />
+      <LabelledValue label={t('detail.registered')} value={formatMoment(t, patient.createdAt, today)} />
       {hasTypedVital(textOf(patient)) ? (
-        <LabelledValue label={detail.measured} value={formatMoment(patient.vitals.takenAt, today)} />
+        <LabelledValue label={t('detail.measured')} value={formatMoment(t, patient.vitals.takenAt, today)} />
       ) : null}
-      {wasHandedOver ? <LabelledValue label={form.begunBy} value={beginner} /> : null}
-      <LabelledValue label={detail.by} value={creator} />
-      {lastEditor ? <LabelledValue label={detail.editedBy} value={editor} /> : null}
-      <LabelledValue label={detail.localId} value={shortId(patient.localId)} />
+      {wasHandedOver ? <LabelledValue label={t('detail.begunBy')} value={beginner} /> : null}
+      <LabelledValue label={t('detail.by')} value={creator} />
+      {lastEditor ? <LabelledValue label={t('detail.editedBy')} value={editor} /> : null}
+      <LabelledValue label={t('detail.localId')} value={shortId(patient.localId)} />
     </>
   );
 }
 
 export function History({ events }: { events: StatusEvent[] }): ReactNode {
+  const t = useWords();
   return (
     <>
-      <Txt variant="heading">{detail.history}</Txt>
+      <Txt variant="heading">{t('detail.history')}</Txt>
       {events.map((event) => (
         <HistoryLine key={event.id} event={event} />
       ))}

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Announced } from '@/components/ui/Announced';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { formatMoment } from '@/constants/strings/dates';
-import { questions, returnVisit } from '@/constants/strings/form';
+import { formatMoment } from '@/constants/words/dates';
+import type { Words } from '@/constants/words/translator';
+import { useWords } from '@/contexts/LanguageContext';
 import { useSite } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
 import { fullName } from '@/lib/domain/form/names';
@@ -13,18 +13,21 @@ import type { LinkedPerson } from '@/lib/registration/people';
 import type { Sighting } from '@/lib/storage/repository/links';
 
 export function SeenLine({ seen: { createdAt, siteId } }: { seen: Sighting }): ReactNode {
+  const t = useWords();
   const site = useSite(siteId);
-  return <Txt variant="small">{questions.seen(formatMoment(createdAt, useToday()), site?.name ?? '')}</Txt>;
+  const when = formatMoment(t, createdAt, useToday());
+  return <Txt variant="small">{t('questions.seen', { site: site?.name ?? '', when })}</Txt>;
 }
 
-function nameOf({ visit, seen }: LinkedPerson): string {
-  if (visit) return fullName(visit.details) || common.noName;
-  return seen ? returnVisit.colleagues : returnVisit.deleted;
+function describeLink(t: Words, { visit, seen }: LinkedPerson): string {
+  if (visit) return t('returnVisit.linkedTo', { name: fullName(visit.details) || t('common.noName') });
+  return seen ? t('returnVisit.linkedToColleagues') : t('returnVisit.linkedToDeleted');
 }
 
 /** Whom a record is linked to. `brief` leaves out when and where they were seen. */
 export function LinkedTo({ person, brief }: { person: LinkedPerson; brief?: boolean }): ReactNode {
-  const message = returnVisit.of(nameOf(person));
+  const t = useWords();
+  const message = describeLink(t, person);
   return (
     <Announced message={message}>
       <Txt variant="small" style={styles.name}>

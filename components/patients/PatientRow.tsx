@@ -4,11 +4,11 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { common, dotted } from '@/constants/strings/common';
-import { formatMomentBriefly } from '@/constants/strings/dates';
-import { list } from '@/constants/strings/patients';
-import { whatIsLacking } from '@/constants/strings/problems';
 import { colors, fontSize, space } from '@/constants/tokens';
+import { formatMomentBriefly } from '@/constants/words/dates';
+import { dotted } from '@/constants/words/lines';
+import { whatIsLacking } from '@/constants/words/problems';
+import { useWords } from '@/contexts/LanguageContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useSite } from '@/hooks/listQueries';
 import { useStaffName } from '@/hooks/useStaffName';
@@ -54,11 +54,12 @@ function WhoseAndWhere({ patient }: { patient: PatientSummary }): ReactNode {
 }
 
 function RowText({ patient, at, pill }: { patient: PatientSummary; at: Timestamp; pill?: ReactNode }): ReactNode {
+  const t = useWords();
   const today = useToday();
   const seesEveryone = useSeesEveryone();
   const { status, draftText } = patient;
-  const name = fullName(patient) || common.noName;
-  const lacking = draftText && (whatIsLacking(readForm(draftText, today).problems, 2) ?? list.readyToSubmit);
+  const name = fullName(patient) || t('common.noName');
+  const lacking = draftText && (whatIsLacking(t, readForm(draftText, today).problems, 2) ?? t('list.readyToSubmit'));
   return (
     <>
       <Row>
@@ -77,7 +78,7 @@ function RowText({ patient, at, pill }: { patient: PatientSummary; at: Timestamp
       <Row>
         <PersonLine patient={patient} instead={lacking} numberOfLines={1} style={styles.person} />
         <Txt variant="hint" style={styles.time}>
-          {formatMomentBriefly(at, today)}
+          {formatMomentBriefly(t, at, today)}
         </Txt>
       </Row>
       {seesEveryone ? <WhoseAndWhere patient={patient} /> : null}
@@ -86,9 +87,12 @@ function RowText({ patient, at, pill }: { patient: PatientSummary; at: Timestamp
 }
 
 export const PatientRow = memo(function PatientRow({ patient, onOpen }: RowProps<PatientSummary>): ReactNode {
+  const t = useWords();
   const height = useRowHeight();
   const { localId, flagCount, createdAt } = patient;
-  const pill = flagCount > 0 && <FlagPill icon="warning" text={String(flagCount)} label={list.flags(flagCount)} />;
+  const pill = flagCount > 0 && (
+    <FlagPill icon="warning" text={String(flagCount)} label={t('list.flags', { count: flagCount })} />
+  );
   return (
     <Pressable
       role="button"

@@ -3,8 +3,8 @@ import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View, type Scrol
 
 import { Button } from '@/components/ui/Button';
 import { Txt } from '@/components/ui/Txt';
-import { list } from '@/constants/strings/patients';
 import { colors, space } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useCompact } from '@/hooks/useCompact';
 import { usePatientList } from '@/hooks/usePatientList';
 import { nameIn } from '@/lib/domain/form/names';
@@ -31,17 +31,21 @@ function NotFound({
   state: { filter, near },
   onRegister,
 }: Pick<PatientRowsProps, 'onRegister'> & { state: ListState }): ReactNode {
+  const t = useWords();
   const { search, status } = filter;
-  if (!isSearching(filter)) return <Txt style={styles.message}>{status ? list.noneWithStatus : list.empty}</Txt>;
+  if (!isSearching(filter))
+    return <Txt style={styles.message}>{status ? t('list.noneWithStatus') : t('list.empty')}</Txt>;
   const [underAll, underChip] =
-    near.length > 0 ? [list.noneOfThese, list.noneOfTheseWithStatus] : [list.noMatch, list.noMatchWithStatus];
+    near.length > 0
+      ? [t('list.noneOfThese'), t('list.noneOfTheseWithStatus')]
+      : [t('list.noMatch'), t('list.noMatchWithStatus')];
   // Under a chip the patient may well be there, and registering would make a duplicate.
   const name = status ? null : nameIn(search);
   return (
     <View style={styles.noMatch}>
       <Txt style={styles.centred}>{status ? underChip : underAll}</Txt>
       {name && onRegister ? (
-        <Button variant="outline" label={list.registerNamed} onPress={() => onRegister({ filled: name })} />
+        <Button variant="outline" label={t('list.registerNamed')} onPress={() => onRegister({ filled: name })} />
       ) : null}
     </View>
   );
@@ -66,6 +70,7 @@ function scrollerThatIgnoresHiding({
 
 /** The rows that pass the filter, then any near spellings. */
 export function PatientRows({ filter, saved, header, onOpen, onRegister }: PatientRowsProps): ReactNode {
+  const t = useWords();
   const { state, loadMore } = usePatientList(filter);
   const rowHeight = useRowHeight();
   const headingHeight = Math.round(NEAR_HEADING_HEIGHT * useWindowDimensions().fontScale);
@@ -114,7 +119,7 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
           {index === firstNear ? (
             <View style={[styles.near, { height: headingHeight }]}>
               <Txt variant="caps" role="heading">
-                {list.near}
+                {t('list.near')}
               </Txt>
             </View>
           ) : null}

@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { detail, flagged, saved as words } from '@/constants/strings/patients';
 import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { spokenReading } from '@/constants/words/vitals';
+import { useWords } from '@/contexts/LanguageContext';
 import { useRecord } from '@/hooks/recordQueries';
-import { useInGracePeriod } from '@/hooks/useInGracePeriod';
+import { useUploadOutlook } from '@/hooks/useUploadOutlook';
 import { fullName } from '@/lib/domain/form/names';
 import { flaggedReadingsOf, type Patient } from '@/lib/domain/people/patient';
 import { householdOf } from '@/lib/domain/people/returnVisit';
@@ -38,36 +38,38 @@ function SavedRecord({
   onEdit,
   onRegister,
 }: SavedBarProps & { patient: Patient }): ReactNode {
+  const t = useWords();
   const { upload } = patient;
-  const waits = useInGracePeriod(upload);
-  const headline = words.headlines[upload.status === 'draft' ? 'draft' : subject === 'submitted' ? 'edited' : 'new'];
-  const message = headline(fullName(patient.details) || common.noName);
+  const outlook = useUploadOutlook(upload);
+  const kind = upload.status === 'draft' ? 'draft' : subject === 'submitted' ? 'edited' : 'new';
+  const message = t(`saved.headlines.${kind}`, { name: fullName(patient.details) || t('common.noName') });
   const readings = flaggedReadingsOf(patient);
+  const spoken = [message, ...readings.map((reading) => spokenReading(t, reading))];
   return (
     <View testID="saved-bar" style={[styles.bar, readings.length > 0 && styles.flagged]}>
       <Row style={styles.top}>
         <Icon name="check-circle" size={20} />
-        <Announced message={[message, ...readings.map(flagged.spoken)].join('. ')} style={styles.words}>
+        <Announced message={spoken.join('. ')} style={styles.words}>
           <Txt variant="small" numberOfLines={2} style={styles.headline}>
             {message}
           </Txt>
-          {waits ? (
+          {outlook ? (
             <Txt variant="label" style={styles.waits}>
-              {words.waits}
+              {outlook}
             </Txt>
           ) : null}
         </Announced>
-        {isEditable(upload.status) ? <Button variant="plain" label={detail.edit} onPress={onEdit} /> : null}
+        {isEditable(upload.status) ? <Button variant="plain" label={t('detail.edit')} onPress={onEdit} /> : null}
       </Row>
       <FlaggedReadings readings={readings} />
       <Row>
         <Button
           variant="outline"
-          label={words.sameHousehold}
+          label={t('saved.sameHousehold')}
           onPress={() => onRegister({ filled: householdOf(patient), sameHousehold: true })}
           style={styles.button}
         />
-        <Button label={words.registerNext} onPress={() => onRegister()} style={styles.button} />
+        <Button label={t('saved.registerNext')} onPress={() => onRegister()} style={styles.button} />
       </Row>
     </View>
   );

@@ -3,9 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Choice } from '@/components/ui/Choice';
 import { screenStyles } from '@/components/ui/Screen';
-import { statusNames } from '@/constants/strings/common';
-import { list } from '@/constants/strings/patients';
 import { space } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useOwnCounts } from '@/hooks/recordQueries';
 import { STATUSES, type Status } from '@/lib/domain/queue/uploadState';
 import { isSearching } from '@/lib/registration/patientList';
@@ -18,6 +17,7 @@ interface StatusChipsProps {
 
 /** Each count stands under its word, so that all six fit a 360 dp screen and Failed is never out of sight there. */
 export function StatusChips({ filter, onChoose }: StatusChipsProps): ReactNode {
+  const t = useWords();
   const counts = useOwnCounts();
   const countOf = (status: Status | null): string =>
     counts ? String(status ? counts[status] : STATUSES.reduce((sum, each) => sum + counts[each], 0)) : ' ';
@@ -25,7 +25,7 @@ export function StatusChips({ filter, onChoose }: StatusChipsProps): ReactNode {
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={list.filters}
+      aria-label={t('list.filters')}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
@@ -35,7 +35,7 @@ export function StatusChips({ filter, onChoose }: StatusChipsProps): ReactNode {
         <Choice
           key={status ?? 'all'}
           variant="filter"
-          label={status ? statusNames[status] : list.all}
+          label={status ? t(`statuses.${status}`) : t('list.all')}
           // The counts are of all records, and over a search's rows they would mislead.
           note={isSearching(filter) ? undefined : countOf(status)}
           chosen={status === filter.status}

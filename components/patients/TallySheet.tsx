@@ -6,10 +6,10 @@ import { ResumedScroll } from '@/components/ui/ResumedScroll';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
-import { dotted } from '@/constants/strings/common';
-import { formatDate } from '@/constants/strings/dates';
-import { tally as words } from '@/constants/strings/patients';
 import { colors, fontSize, radius, space } from '@/constants/tokens';
+import { formatDate } from '@/constants/words/dates';
+import { dotted } from '@/constants/words/lines';
+import { useWords } from '@/contexts/LanguageContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useSite } from '@/hooks/listQueries';
 import { useDaysWork } from '@/hooks/recordQueries';
@@ -50,24 +50,34 @@ function Total({ count, noun, flagged }: { count: number; noun: string; flagged?
 }
 
 function Totals({ tally, drafts, flagged }: DaysWork): ReactNode {
+  const t = useWords();
   const everyones = ownerShownTo(useSession()) === null;
   const [first, second] = tally.siteId;
   const onlySite = useSite(first && !second ? (first.key ?? '') : '');
   return (
     <View style={styles.totals}>
       <Row style={styles.tiles}>
-        <Total count={tally.people} noun={words.peopleNoun(tally.people)} />
-        <Total count={tally.visits} noun={words.visitsNoun(tally.visits)} />
-        <Total count={flagged.length} noun={words.flaggedNoun} flagged={flagged.length > 0} />
+        <Total count={tally.people} noun={t('tally.peopleTile', { count: tally.people })} />
+        <Total count={tally.visits} noun={t('tally.visitsTile', { count: tally.visits })} />
+        <Total
+          count={flagged.length}
+          noun={t('tally.flaggedTile', { count: flagged.length })}
+          flagged={flagged.length > 0}
+        />
       </Row>
       <Txt variant="hint">
-        {dotted(everyones ? words.everyones : words.yours, onlySite?.name, drafts > 0 && words.drafts(drafts))}
+        {dotted(
+          everyones ? t('tally.everyones') : t('tally.yours'),
+          onlySite?.name,
+          drafts > 0 && t('tally.drafts', { count: drafts }),
+        )}
       </Txt>
     </View>
   );
 }
 
 function Day({ view, onChange, onOpen }: Omit<TallySheetProps, 'onClose'>): ReactNode {
+  const t = useWords();
   const work = useDaysWork(view);
   const scrolledTo = useRef(view.scrolledTo);
   if (!work) return null;
@@ -87,12 +97,12 @@ function Day({ view, onChange, onOpen }: Omit<TallySheetProps, 'onClose'>): Reac
       <View style={styles.counts}>
         <Totals {...work} />
         <TallySites allSites={allSites} chosen={view.siteId} onChoose={(siteId) => onChange({ ...view, siteId })} />
-        {tally.visits > 0 ? <TallyTable tally={tally} /> : <Txt style={styles.centred}>{words.none}</Txt>}
+        {tally.visits > 0 ? <TallyTable tally={tally} /> : <Txt style={styles.centred}>{t('tally.none')}</Txt>}
       </View>
       {flagged.length > 0 ? (
-        <View role="group" aria-label={words.flagged}>
+        <View role="group" aria-label={t('tally.flagged')}>
           <Txt variant="caps" role="heading" style={styles.flaggedTitle}>
-            {words.flagged}
+            {t('tally.flagged')}
           </Txt>
           {flagged.map((patient) => (
             <FlaggedRow key={patient.localId} patient={patient} onOpen={open} />
@@ -105,21 +115,22 @@ function Day({ view, onChange, onOpen }: Omit<TallySheetProps, 'onClose'>): Reac
 
 /** A day's count, in place of a paper tally. */
 export function TallySheet({ onClose, ...props }: TallySheetProps): ReactNode {
+  const t = useWords();
   const today = useToday();
   const { day } = props.view;
   const step = (days: number): void => props.onChange(tallyViewOf(localDate(localMidnight(day, days))));
   return (
-    <Sheet title={day === today ? words.today : words.earlier} tall onClose={onClose}>
+    <Sheet title={day === today ? t('tally.today') : t('tally.earlier')} tall onClose={onClose}>
       <Row style={styles.days}>
-        <Button variant="plain" icon="chevron-left" iconOnly label={words.earlier} onPress={() => step(-1)} />
+        <Button variant="plain" icon="chevron-left" iconOnly label={t('tally.earlier')} onPress={() => step(-1)} />
         <Txt variant="strong" style={[styles.day, styles.centred]}>
-          {formatDate(day)}
+          {formatDate(t, day)}
         </Txt>
         <Button
           variant="plain"
           icon="chevron-right"
           iconOnly
-          label={words.later}
+          label={t('tally.later')}
           disabled={day >= today}
           style={day >= today && styles.spent}
           onPress={() => step(1)}

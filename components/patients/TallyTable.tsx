@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { fieldLabels } from '@/constants/strings/form';
-import { tally as words } from '@/constants/strings/patients';
 import { colors, space, stroke } from '@/constants/tokens';
+import { ageBandName } from '@/constants/words/ages';
+import { formatCount } from '@/constants/words/tally';
+import { useWords } from '@/contexts/LanguageContext';
 import { useMasterItem } from '@/hooks/listQueries';
 import { LIST_OF_FIELD } from '@/lib/domain/form/fields';
 import type { Count, Line, Tally } from '@/lib/domain/people/tally';
@@ -25,9 +25,10 @@ function Cell({ variant, children }: { variant: 'label' | 'strong' | 'body'; chi
 }
 
 function CountLine({ label, count }: { label: string | null; count: Count }): ReactNode {
-  const name = label ?? common.notGiven;
+  const t = useWords();
+  const name = label ?? t('common.notGiven');
   return (
-    <Row accessible role="listitem" aria-label={`${name}: ${words.count(count)}`} style={styles.line}>
+    <Row accessible role="listitem" aria-label={`${name}: ${formatCount(t, count)}`} style={styles.line}>
       <Txt style={styles.label}>{name}</Txt>
       <Cell variant="strong">{count.people}</Cell>
       <Cell variant="body">{count.visits}</Cell>
@@ -41,14 +42,15 @@ function CodeLine({ field, line }: { field: CountedField; line: Line }): ReactNo
 }
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const t = useWords();
   return (
     <View role="group" aria-label={title}>
       <Row style={styles.head}>
         <Txt variant="caps" role="heading" style={styles.label}>
           {title}
         </Txt>
-        <Cell variant="label">{words.people}</Cell>
-        <Cell variant="label">{words.visits}</Cell>
+        <Cell variant="label">{t('tally.people')}</Cell>
+        <Cell variant="label">{t('tally.visits')}</Cell>
       </Row>
       <View role="list">{children}</View>
     </View>
@@ -57,8 +59,9 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
 
 /** People and visits by sex, age, visit type and program. */
 export function TallyTable({ tally }: { tally: Tally }): ReactNode {
+  const t = useWords();
   const byCode = (field: CountedField): ReactNode => (
-    <Group title={fieldLabels[field]}>
+    <Group title={t(`fields.${field}`)}>
       {tally[field].map((line) => (
         <CodeLine key={line.key} field={field} line={line} />
       ))}
@@ -67,9 +70,9 @@ export function TallyTable({ tally }: { tally: Tally }): ReactNode {
   return (
     <>
       {byCode('sexCode')}
-      <Group title={words.ageBand}>
+      <Group title={t('tally.ageBand')}>
         {tally.ageBand.map((line) => (
-          <CountLine key={line.key} label={line.key} count={line} />
+          <CountLine key={line.key} label={line.key && ageBandName(t, line.key)} count={line} />
         ))}
       </Group>
       {byCode('visitTypeCode')}

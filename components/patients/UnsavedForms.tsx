@@ -7,10 +7,8 @@ import { Prompt } from '@/components/ui/Prompt';
 import { Row } from '@/components/ui/Row';
 import { screenStyles } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { formatMoment } from '@/constants/strings/dates';
-import { recovery } from '@/constants/strings/form';
-import { discarding } from '@/constants/strings/patients';
+import { formatMoment } from '@/constants/words/dates';
+import { useWords } from '@/contexts/LanguageContext';
 import { useToday } from '@/hooks/useToday';
 import { ALL_FIELDS } from '@/lib/domain/form/fields';
 import { fullName } from '@/lib/domain/form/names';
@@ -24,13 +22,19 @@ interface UnsavedProps {
   onDiscard(): void;
 }
 
-const HEADLINES = { resumable: recovery.resumable, not_sent: recovery.notSent, unreadable: recovery.unreadable };
+const HEADLINES = {
+  resumable: 'recovery.resumable',
+  not_sent: 'recovery.notSent',
+  unreadable: 'recovery.unreadable',
+} as const;
+const BODIES = { ...HEADLINES, resumable: 'recovery.finishFirst', not_sent: 'recovery.notSentBody' } as const;
 
 function NameAndTime({ unsaved }: { unsaved: UnsavedForm }): ReactNode {
+  const t = useWords();
   return (
     <View>
-      {unsaved.state === 'unreadable' ? null : <Txt variant="name">{fullName(unsaved.text) || common.noName}</Txt>}
-      <Txt variant="small">{formatMoment(unsaved.typedAt, useToday())}</Txt>
+      {unsaved.state === 'unreadable' ? null : <Txt variant="name">{fullName(unsaved.text) || t('common.noName')}</Txt>}
+      <Txt variant="small">{formatMoment(t, unsaved.typedAt, useToday())}</Txt>
     </View>
   );
 }
@@ -42,16 +46,17 @@ export function UnsavedPrompt({
   onDiscard,
   onDismiss,
 }: UnsavedProps & { onDismiss(): void }): ReactNode {
+  const t = useWords();
   const resumable = unsaved.state === 'resumable';
   return (
     <Prompt
-      title={unsaved.state === 'not_sent' ? recovery.notSent : recovery.resumable}
-      body={{ ...HEADLINES, resumable: recovery.finishFirst, not_sent: recovery.notSentBody }[unsaved.state]}
+      title={unsaved.state === 'not_sent' ? t('recovery.notSent') : t('recovery.resumable')}
+      body={t(BODIES[unsaved.state])}
       onDismiss={onDismiss}
       actions={[
-        ...(resumable ? [{ label: recovery.resume, onPress: onResume, variant: 'primary' as const }] : []),
-        { label: recovery.discard, onPress: onDiscard, variant: 'danger' },
-        { label: common.close, onPress: onDismiss },
+        ...(resumable ? [{ label: t('recovery.resume'), onPress: onResume, variant: 'primary' as const }] : []),
+        { label: t('recovery.discard'), onPress: onDiscard, variant: 'danger' },
+        { label: t('common.close'), onPress: onDismiss },
       ]}
     >
       <NameAndTime unsaved={unsaved} />
@@ -65,14 +70,15 @@ export function DiscardPrompt({
   onDiscard,
   onKeep,
 }: Omit<UnsavedProps, 'onResume'> & { onKeep(): void }): ReactNode {
+  const t = useWords();
   return (
     <Prompt
-      title={discarding.title}
-      body={discarding.body}
+      title={t('discarding.title')}
+      body={t('discarding.body')}
       onDismiss={onKeep}
       actions={[
-        { label: discarding.keep, onPress: onKeep, variant: 'primary' },
-        { label: recovery.discard, onPress: onDiscard, variant: 'danger' },
+        { label: t('discarding.keep'), onPress: onKeep, variant: 'primary' },
+        { label: t('recovery.discard'), onPress: onDiscard, variant: 'danger' },
       ]}
     >
       <NameAndTime unsaved={unsaved} />
@@ -81,17 +87,18 @@ export function DiscardPrompt({
 }
 
 export function UnsavedNotice({ unsaved, onResume, onDiscard, onView }: UnsavedProps & { onView(): void }): ReactNode {
+  const t = useWords();
   return (
-    <Notice tone="warning" message={HEADLINES[unsaved.state]}>
+    <Notice tone="warning" message={t(HEADLINES[unsaved.state])}>
       <NameAndTime unsaved={unsaved} />
       <Row>
         {unsaved.state === 'resumable' ? (
-          <Button label={recovery.resume} onPress={onResume} style={screenStyles.grow} />
+          <Button label={t('recovery.resume')} onPress={onResume} style={screenStyles.grow} />
         ) : null}
         {unsaved.state === 'not_sent' ? (
-          <Button label={recovery.view} onPress={onView} style={screenStyles.grow} />
+          <Button label={t('recovery.view')} onPress={onView} style={screenStyles.grow} />
         ) : null}
-        <Button variant="danger" label={recovery.discard} onPress={onDiscard} style={screenStyles.grow} />
+        <Button variant="danger" label={t('recovery.discard')} onPress={onDiscard} style={screenStyles.grow} />
       </Row>
     </Notice>
   );

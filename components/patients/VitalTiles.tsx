@@ -4,8 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { fieldLabels, fieldUnits, form } from '@/constants/strings/form';
 import { colors, fontSize, radius, space } from '@/constants/tokens';
+import { unitOf } from '@/constants/words/fields';
+import { flagAdvice } from '@/constants/words/vitals';
+import { useWords } from '@/contexts/LanguageContext';
 import { VITAL_NAMES } from '@/lib/domain/form/fields';
 import { hasTypedVital, isTyped } from '@/lib/domain/form/formText';
 import type { Patient } from '@/lib/domain/people/patient';
@@ -14,6 +16,7 @@ import { visitDay } from '@/lib/domain/people/visitDay';
 import { flagsOf, type Flag } from '@/lib/domain/vitals/flags';
 
 function Tile({ label, value, unit, flag }: { label: string; value: string; unit?: string; flag?: Flag }): ReactNode {
+  const t = useWords();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.tile, { flexBasis: `${30 * fontScale}%` }, flag && styles.flagged]}>
@@ -22,13 +25,14 @@ function Tile({ label, value, unit, flag }: { label: string; value: string; unit
         {value}
         {unit ? <Txt style={styles.small}>{` ${unit}`}</Txt> : null}
       </Txt>
-      {flag ? <Txt variant="label">{form.flag(flag)}</Txt> : null}
+      {flag ? <Txt variant="label">{flagAdvice(t, flag)}</Txt> : null}
     </View>
   );
 }
 
 /** The vitals that were typed, with their flags. */
 export function VitalTiles({ patient }: { patient: Patient }): ReactNode {
+  const t = useWords();
   const { details, vitals } = patient;
   const text = textOf(patient);
   const flags = flagsOf(details, vitals, visitDay(vitals));
@@ -37,9 +41,9 @@ export function VitalTiles({ patient }: { patient: Patient }): ReactNode {
     <Card dense>
       <Row wrap style={styles.tiles}>
         {VITAL_NAMES.filter((name) => isTyped(text[name])).map((name) => (
-          <Tile key={name} label={fieldLabels[name]} value={text[name]} unit={fieldUnits[name]} flag={flags[name]} />
+          <Tile key={name} label={t(`fields.${name}`)} value={text[name]} unit={unitOf(t, name)} flag={flags[name]} />
         ))}
-        {vitals.bmi === null ? null : <Tile label={form.bmi} value={vitals.bmi.toFixed(1)} />}
+        {vitals.bmi === null ? null : <Tile label={t('form.bmi')} value={vitals.bmi.toFixed(1)} />}
       </Row>
     </Card>
   );

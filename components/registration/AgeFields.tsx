@@ -5,10 +5,11 @@ import { Announced } from '@/components/ui/Announced';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { dotted } from '@/constants/strings/common';
-import { formatAge, formatDate } from '@/constants/strings/dates';
-import { form } from '@/constants/strings/form';
 import { colors, space, stroke } from '@/constants/tokens';
+import { formatAge } from '@/constants/words/ages';
+import { formatDate } from '@/constants/words/dates';
+import { dotted } from '@/constants/words/lines';
+import { useWords } from '@/contexts/LanguageContext';
 import { useToday } from '@/hooks/useToday';
 import { spreadDate } from '@/lib/domain/form/dateTyping';
 import { takesMonths } from '@/lib/domain/form/fieldRules';
@@ -26,11 +27,12 @@ const WIDTHS = { birthDay: 48, birthMonth: 52, birthYear: 64, estimatedAgeYears:
 
 /** The month in words shows at once if day and month were swapped. */
 function Echo(): ReactNode {
+  const t = useWords();
   const today = useToday();
   const echo = useFormValue(({ details }) => {
     const age = ageAtMeasurement(details, today);
     if (!age || (age.estimated && !age.inMonths)) return '';
-    return dotted(details.dateOfBirth && formatDate(details.dateOfBirth), formatAge(age));
+    return dotted(details.dateOfBirth && formatDate(t, details.dateOfBirth), formatAge(t, age));
   });
   return echo ? (
     <Announced message={echo}>
@@ -42,6 +44,7 @@ function Echo(): ReactNode {
 }
 
 function OfferOfEstimate(): ReactNode {
+  const t = useWords();
   const { editor } = useFormWiring();
   const today = useToday();
   const years = useFormValue(({ shown }) => (shown.birthYear?.code === 'year_only' ? shown.birthYear.years : null));
@@ -54,11 +57,18 @@ function OfferOfEstimate(): ReactNode {
     estimatedAgeYears: String(years),
     estimatedAgeMonths: String(months ?? ''),
   };
-  return <Button variant="outline" label={form.useEstimate(formatAge(age))} onPress={() => editor.type(estimate)} />;
+  return (
+    <Button
+      variant="outline"
+      label={t('form.useEstimate', { age: formatAge(t, age) })}
+      onPress={() => editor.type(estimate)}
+    />
+  );
 }
 
 /** The date of birth and the estimate that stands in for it. Day and Month move on by themselves. */
 export function AgeFields(): ReactNode {
+  const t = useWords();
   const { editor, focusAfter } = useFormWiring();
   const { fontScale } = useWindowDimensions();
   const asksMonths = useFormValue(
@@ -87,7 +97,7 @@ export function AgeFields(): ReactNode {
   return (
     <>
       <FormLine places={BOXES} after={<OfferOfEstimate />}>
-        <Row wrap role="group" aria-label={form.dateOfBirth} style={styles.line}>
+        <Row wrap role="group" aria-label={t('fields.dateOfBirth')} style={styles.line}>
           {BOXES.map((name) => (
             <View key={name} style={{ flexGrow: WIDTHS[name], flexBasis: WIDTHS[name] * fontScale }}>
               <TypedField

@@ -6,9 +6,10 @@ import { Choice } from '@/components/ui/Choice';
 import { FieldError } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { screenStyles } from '@/components/ui/Screen';
-import { fieldLabels, labelWithOptional, pickList } from '@/constants/strings/form';
-import { problemMessage } from '@/constants/strings/problems';
 import { space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { labelWithOptional } from '@/constants/words/fields';
+import { problemMessage } from '@/constants/words/problems';
+import { useWords } from '@/contexts/LanguageContext';
 import { useMasterItem } from '@/hooks/listQueries';
 import { useChips } from '@/hooks/useChips';
 import { FIELD, LIST_OF_FIELD, type CodedField } from '@/lib/domain/form/fields';
@@ -21,6 +22,7 @@ import { UnlistedVillage } from './UnlistedVillage';
 
 /** A choice from a master list: one tap for a short list or a recent entry, and a button for the whole list. */
 export function ChipsField({ name }: { name: CodedField }): ReactNode {
+  const t = useWords();
   const { editor } = useFormWiring();
   const value = useFormValue(({ text }) => text[name]);
   const hasError = useFormValue(({ shown }) => shown[name] !== undefined);
@@ -28,7 +30,7 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
   const list = LIST_OF_FIELD[name];
   const { whole = true, items = [] } = useChips(list) ?? {};
   const item = useMasterItem(list, value);
-  const label = labelWithOptional(name);
+  const label = labelWithOptional(t, name);
   const isObvious = name === 'sexCode' && whole;
 
   function choose(code: string): void {
@@ -41,7 +43,7 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
     choose('');
   }
 
-  const retired = item?.active === false && !hasError ? problemMessage(name, { code: 'retired' }) : undefined;
+  const retired = item?.active === false && !hasError ? problemMessage(t, name, { code: 'retired' }) : undefined;
   const chosenWithoutChip =
     value && item !== undefined && !items.some(({ code }) => code === value) ? (
       <Choice
@@ -70,7 +72,7 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
       variant="outline"
       icon={whole ? 'more-horiz' : 'search'}
       iconOnly={!alone}
-      label={pickList.choose}
+      label={t('pickList.choose')}
       accessibleName={label}
       onPress={() => setOpen(true)}
       style={[styles.more, alone && screenStyles.grow]}
@@ -79,7 +81,7 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
 
   return (
     <FormLine places={[name]} label={isObvious ? undefined : label} after={<FieldError message={retired} />}>
-      <View role="radiogroup" aria-label={fieldLabels[name]} style={[styles.lines, isObvious && styles.unlabelled]}>
+      <View role="radiogroup" aria-label={t(`fields.${name}`)} style={[styles.lines, isObvious && styles.unlabelled]}>
         <Row wrap={whole} style={styles.chips}>
           {whole && more ? chips.slice(0, -1) : chips}
           {items.length === 0 ? chosenWithoutChip : null}

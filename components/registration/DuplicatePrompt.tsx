@@ -8,24 +8,25 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { common, dotted } from '@/constants/strings/common';
-import { formatDate } from '@/constants/strings/dates';
-import { questions } from '@/constants/strings/form';
-import { describeMatch } from '@/constants/strings/matching';
 import { colors, radius, space } from '@/constants/tokens';
+import { formatDate } from '@/constants/words/dates';
+import { dotted } from '@/constants/words/lines';
+import { describeMatch } from '@/constants/words/matching';
+import { useWords } from '@/contexts/LanguageContext';
 import { useCompact } from '@/hooks/useCompact';
 import { fullName } from '@/lib/domain/form/names';
 import { summaryOf, type Patient } from '@/lib/domain/people/patient';
 import type { ShownMatch } from '@/lib/registration/shownMatches';
 
 function OwnRecord({ patient }: { patient: Patient }): ReactNode {
+  const t = useWords();
   const { dateOfBirth, phone } = patient.details;
-  const more = dotted(dateOfBirth && formatDate(dateOfBirth), phone);
+  const more = dotted(dateOfBirth && formatDate(t, dateOfBirth), phone);
   return (
     <>
       <Row>
         <Txt variant="name" style={styles.name}>
-          {fullName(patient.details) || common.noName}
+          {fullName(patient.details) || t('common.noName')}
         </Txt>
         <Badge status={patient.upload.status} />
       </Row>
@@ -41,31 +42,32 @@ interface MatchChoices {
 }
 
 function Match({ match, onSame, onOpen }: MatchChoices & { match: ShownMatch }): ReactNode {
+  const t = useWords();
   const { patient, seen, reasons, opens } = match;
   return (
     <View style={styles.match}>
-      {patient ? <OwnRecord patient={patient} /> : <Txt variant="name">{questions.colleagues}</Txt>}
+      {patient ? <OwnRecord patient={patient} /> : <Txt variant="name">{t('questions.colleagues')}</Txt>}
       <SeenLine seen={seen} />
       <Txt variant="small" style={styles.reasons}>
-        {describeMatch(reasons)}
+        {describeMatch(t, reasons)}
       </Txt>
       {opens ? (
         <>
           <Row style={styles.choices}>
-            <Button label={questions.openRecord} onPress={() => onOpen(match)} style={styles.choice} />
+            <Button label={t('questions.openRecord')} onPress={() => onOpen(match)} style={styles.choice} />
             <Button
               variant="outline"
-              label={questions.samePerson}
+              label={t('questions.samePerson')}
               onPress={() => onSame(match)}
               style={styles.choice}
             />
           </Row>
           <Txt variant="small" style={styles.note}>
-            {questions.openRecordNote}
+            {t('questions.openRecordNote')}
           </Txt>
         </>
       ) : (
-        <Button label={questions.samePerson} onPress={() => onSame(match)} />
+        <Button label={t('questions.samePerson')} onPress={() => onSame(match)} />
       )}
     </View>
   );
@@ -78,14 +80,15 @@ interface DuplicatePromptProps extends MatchChoices {
 }
 
 export function DuplicatePrompt({ matches, onSomeoneElse, onDismiss, ...choices }: DuplicatePromptProps): ReactNode {
+  const t = useWords();
   // A low window has no room for every answer, and "No" must not be the only one in view.
   const compact = useCompact();
   const answers: ButtonProps[] = [
-    { label: questions.keepEditing, onPress: onDismiss, variant: 'plain' },
-    { label: questions.someoneElse, onPress: onSomeoneElse, variant: 'outline' },
+    { label: t('questions.keepEditing'), onPress: onDismiss, variant: 'plain' },
+    { label: t('questions.someoneElse'), onPress: onSomeoneElse, variant: 'outline' },
   ];
   return (
-    <Prompt title={questions.duplicate} onDismiss={onDismiss} actions={compact ? [] : answers}>
+    <Prompt title={t('questions.duplicate')} onDismiss={onDismiss} actions={compact ? [] : answers}>
       {matches.map((match) => (
         <Match key={match.localId} match={match} {...choices} />
       ))}

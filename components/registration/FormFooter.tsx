@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { ScreenFooter, screenStyles } from '@/components/ui/Screen';
-import { common } from '@/constants/strings/common';
-import { form } from '@/constants/strings/form';
-import { placeLabel } from '@/constants/strings/problems';
+import { placeLabel } from '@/constants/words/fields';
+import { firstFew } from '@/constants/words/lines';
+import { useWords } from '@/contexts/LanguageContext';
 import { placesWith } from '@/lib/domain/form/readForm';
 
 import { useFormValue } from './FormContext';
@@ -22,27 +22,29 @@ interface FormFooterProps {
 }
 
 function ProblemList(): ReactNode {
+  const t = useWords();
   const message = useFormValue(({ shown }) => {
-    const places = placesWith(shown);
-    return places.length > 0 ? form.toFix(places.map(placeLabel)) : undefined;
+    const labels = placesWith(shown).map((place) => placeLabel(t, place));
+    return labels.length > 0 ? t('form.toFix', { fields: firstFew(t, labels, 3) }) : undefined;
   });
   return <FieldError message={message} />;
 }
 
 export function FormFooter({ onBack, onNext, onSubmit, listsProblems, children }: FormFooterProps): ReactNode {
+  const t = useWords();
   return (
     <ScreenFooter>
       {children}
       {listsProblems ? <ProblemList /> : null}
       <Row wrap>
-        <Button variant="outline" label={common.back} onPress={onBack} />
+        <Button variant="outline" label={t('common.back')} onPress={onBack} />
         <Button
           variant={onNext ? 'plain' : 'primary'}
-          label={form.submit}
+          label={t('form.submit')}
           onPress={onSubmit}
           style={!onNext && screenStyles.grow}
         />
-        {onNext ? <Button label={form.next} onPress={onNext} style={screenStyles.grow} /> : null}
+        {onNext ? <Button label={t('form.next')} onPress={onNext} style={screenStyles.grow} /> : null}
       </Row>
     </ScreenFooter>
   );

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { Field, FieldError } from '@/components/ui/Field';
-import { problemMessage } from '@/constants/strings/problems';
+import { problemMessage } from '@/constants/words/problems';
+import { useWords } from '@/contexts/LanguageContext';
 import type { ProblemPlace } from '@/lib/domain/form/readForm';
 
 import { useFormValue, useFormWiring } from './FormContext';
 
 function PlaceError({ place }: { place: ProblemPlace }): ReactNode {
-  const message = useFormValue(({ shown }) => shown[place] && problemMessage(place, shown[place]));
+  const t = useWords();
+  const message = useFormValue(({ shown }) => shown[place] && problemMessage(t, place, shown[place]));
   return <FieldError message={message} />;
 }
 

@@ -5,10 +5,11 @@ import { LinkedTo } from '@/components/patients/LinkedTo';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { dotted } from '@/constants/strings/common';
-import { formatMoment } from '@/constants/strings/dates';
-import { formatReading, returnVisit } from '@/constants/strings/form';
 import { colors, radius, space } from '@/constants/tokens';
+import { formatMoment } from '@/constants/words/dates';
+import { dotted } from '@/constants/words/lines';
+import { formatReading } from '@/constants/words/vitals';
+import { useWords } from '@/contexts/LanguageContext';
 import type { Step } from '@/data/fields';
 import { useToday } from '@/hooks/useToday';
 import { VITAL_NAMES } from '@/lib/domain/form/fields';
@@ -17,22 +18,24 @@ import type { VitalSigns } from '@/lib/domain/people/patient';
 import { useFormValue, useFormWiring, useLinkedTo } from './FormContext';
 
 function LastReadings({ readings }: { readings: VitalSigns[] }): ReactNode {
+  const t = useWords();
   const { editor } = useFormWiring();
   const today = useToday();
   // An older visit that is being corrected may have later ones.
   const before = useFormValue(({ takenAt }) => (editor.subject === 'submitted' ? takenAt : null));
   const last = readings.findLast(({ takenAt }) => before === null || takenAt <= before);
   if (!last) return null;
-  const taken = VITAL_NAMES.filter((name) => last[name] !== null).map((name) => formatReading(name, last[name]));
+  const taken = VITAL_NAMES.filter((name) => last[name] !== null).map((name) => formatReading(t, name, last[name]));
   return (
     <Txt variant="small" style={styles.readings}>
-      {`${returnVisit.lastReadings(formatMoment(last.takenAt, today))}: ${dotted(...taken)}`}
+      {t('returnVisit.lastReadings', { when: formatMoment(t, last.takenAt, today), readings: dotted(...taken) })}
     </Txt>
   );
 }
 
 /** Says what staff answered about a match, and lets them take it back. */
 export function LinkBar({ step }: { step: Step }): ReactNode {
+  const t = useWords();
   const { unlink, checkAgain } = useFormWiring();
   const person = useLinkedTo();
   const saidNo = useFormValue(({ personId, origins }) => personId === null && origins.saidNo);
@@ -44,7 +47,7 @@ export function LinkBar({ step }: { step: Step }): ReactNode {
           <View style={styles.words}>
             <LinkedTo person={person} brief={step !== 'identity'} />
           </View>
-          <Button variant="plain" label={returnVisit.notSame} onPress={unlink} />
+          <Button variant="plain" label={t('returnVisit.notSame')} onPress={unlink} />
         </Row>
         {step === 'vitals' ? <LastReadings readings={person.readings} /> : null}
       </View>
@@ -53,9 +56,9 @@ export function LinkBar({ step }: { step: Step }): ReactNode {
   return saidNo && step === 'identity' ? (
     <Row wrap style={[styles.bar, styles.line]}>
       <Txt variant="small" style={styles.words}>
-        {returnVisit.saidNo}
+        {t('returnVisit.saidNo')}
       </Txt>
-      <Button variant="plain" label={returnVisit.checkAgain} onPress={checkAgain} />
+      <Button variant="plain" label={t('returnVisit.checkAgain')} onPress={checkAgain} />
     </Row>
   ) : null;
 }

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { SearchableList } from '@/components/ui/SearchableList';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
-import { fieldLabels, pickList } from '@/constants/strings/form';
+import { useWords } from '@/contexts/LanguageContext';
 import { useOptions } from '@/hooks/listQueries';
 import { FIELD, LIST_OF_FIELD, type CodedField } from '@/lib/domain/form/fields';
 
@@ -18,16 +18,17 @@ interface OptionSheetProps {
 }
 
 function OptionList({ name, long, chosen, onChoose, onPutInNotes }: OptionSheetProps): ReactNode {
+  const t = useWords();
   const [search, setSearch] = useState('');
   const options = useOptions(LIST_OF_FIELD[name], search);
-  const clearing = !FIELD[name].required && chosen && !search ? [{ key: '', label: pickList.none }] : [];
+  const clearing = !FIELD[name].required && chosen && !search ? [{ key: '', label: t('pickList.none') }] : [];
   const entries = [
     ...clearing,
     ...(options?.items ?? []).map(({ code, label, region }) => ({ key: code, label, region })),
   ];
   return (
     <SearchableList
-      label={fieldLabels[name]}
+      label={t(`fields.${name}`)}
       search={search}
       onSearch={setSearch}
       found={options && { entries, more: options.more }}
@@ -37,8 +38,8 @@ function OptionList({ name, long, chosen, onChoose, onPutInNotes }: OptionSheetP
       notListed={
         onPutInNotes && (
           <>
-            <Txt variant="small">{pickList.villageNotListed}</Txt>
-            <Button variant="outline" label={pickList.putInNotes} onPress={() => onPutInNotes(search.trim())} />
+            <Txt variant="small">{t('pickList.villageNotListed')}</Txt>
+            <Button variant="outline" label={t('pickList.putInNotes')} onPress={() => onPutInNotes(search.trim())} />
           </>
         )
       }
@@ -48,8 +49,9 @@ function OptionList({ name, long, chosen, onChoose, onPutInNotes }: OptionSheetP
 
 /** The whole of a master list. */
 export function OptionSheet({ onClose, ...list }: OptionSheetProps & { onClose(): void }): ReactNode {
+  const t = useWords();
   return (
-    <Sheet title={fieldLabels[list.name]} tall={list.long} onClose={onClose}>
+    <Sheet title={t(`fields.${list.name}`)} tall={list.long} onClose={onClose}>
       <OptionList {...list} />
     </Sheet>
   );

@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { formatAge, formatDate } from '@/constants/strings/dates';
-import { returnVisit } from '@/constants/strings/form';
 import { colors, radius, space } from '@/constants/tokens';
+import { formatAge } from '@/constants/words/ages';
+import { formatDate } from '@/constants/words/dates';
+import type { Words } from '@/constants/words/translator';
+import { useWords } from '@/contexts/LanguageContext';
 import { useMasterItem } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
 import { isCodedField, LIST_OF_FIELD } from '@/lib/domain/form/fields';
@@ -18,22 +20,24 @@ import type { CalendarDate } from '@/lib/domain/time/calendar';
 
 import { useFormValue, useFormWiring, useLinkedTo } from './FormContext';
 
-function ageInWords(text: FormText, today: CalendarDate): string | null {
+function ageInWords(t: Words, text: FormText, today: CalendarDate): string | null {
   const { details } = readForm(text, today);
   const age = ageAtMeasurement(details, today);
-  return details.dateOfBirth ? formatDate(details.dateOfBirth) : age && formatAge(age);
+  return details.dateOfBirth ? formatDate(t, details.dateOfBirth) : age && formatAge(t, age);
 }
 
 function useInWords(part: IdentityPart, text: FormText | undefined): string {
+  const t = useWords();
   const today = useToday();
   const coded = part.find(isCodedField);
   const item = useMasterItem(LIST_OF_FIELD[coded ?? 'sexCode'], (coded && text?.[coded]) ?? '');
   if (!text) return '';
   const values = part.map((input) => (input === coded && item ? item.label : valueIn(text, input)));
-  return (part === AGE_FIELDS && ageInWords(text, today)) || values.filter(Boolean).join(' ');
+  return (part === AGE_FIELDS && ageInWords(t, text, today)) || values.filter(Boolean).join(' ');
 }
 
 function Offer({ part, earlier }: { part: IdentityPart; earlier: FormText }): ReactNode {
+  const t = useWords();
   const { editor } = useFormWiring();
   const today = useToday();
   const form = useFormValue((view) => view);
@@ -43,12 +47,12 @@ function Offer({ part, earlier }: { part: IdentityPart; earlier: FormText }): Re
   return (
     <Row style={styles.offer}>
       <Txt variant="small" style={styles.words}>
-        {returnVisit.otherValue[other.from]}: <Txt variant="strong">{value}</Txt>
+        {t(`returnVisit.otherValue.${other.from}`)}: <Txt variant="strong">{value}</Txt>
       </Txt>
       <Button
         variant="plain"
-        label={returnVisit.use}
-        accessibleName={returnVisit.useValue(value)}
+        label={t('returnVisit.use')}
+        accessibleName={t('returnVisit.useValue', { value })}
         onPress={() => editor.set(other.from === 'earlier' ? borrow(form, earlier, part) : giveBack(form, part))}
       />
     </Row>

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { form } from '@/constants/strings/form';
 import { colors, space, stroke } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { STEPS, type Step } from '@/data/fields';
 import { useAction } from '@/hooks/useAction';
 import { useBackInterception } from '@/hooks/useBackInterception';
@@ -38,6 +38,7 @@ interface RegistrationFormProps {
 }
 
 export function RegistrationForm({ editor, onOpenMatch, onSaved, onLeft }: RegistrationFormProps): ReactNode {
+  const t = useWords();
   const today = useToday();
   const { question, setQuestion, isAsking } = useQuestion();
   const [unsaved, setUnsaved] = useState<'invalid' | 'refused' | null>(null);
@@ -131,7 +132,11 @@ export function RegistrationForm({ editor, onOpenMatch, onSaved, onLeft }: Regis
     goTo(target, place);
   }
 
-  const saveFailure = action.error ? form.notSaved(action.error) : unsaved === 'refused' ? form.refused : null;
+  const saveFailure = action.error
+    ? t('form.notSaved', { cause: action.error })
+    : unsaved === 'refused'
+      ? t('form.refused')
+      : null;
 
   return (
     <FormContext value={{ editor, sentTo: position, attach, focusAfter, isAsking, unlink, checkAgain }}>
@@ -139,7 +144,12 @@ export function RegistrationForm({ editor, onOpenMatch, onSaved, onLeft }: Regis
         title={<FormHeading step={compact ? step : null} />}
         aside={
           editor.subject === 'submitted' ? null : (
-            <Button variant="plain" label={form.saveDraft} onPress={() => save('draft')} style={styles.saveDraft} />
+            <Button
+              variant="plain"
+              label={t('form.saveDraft')}
+              onPress={() => save('draft')}
+              style={styles.saveDraft}
+            />
           )
         }
       >
@@ -151,7 +161,7 @@ export function RegistrationForm({ editor, onOpenMatch, onSaved, onLeft }: Regis
           onSubmit={() => save('submit')}
           listsProblems={unsaved === 'invalid' && !compact}
         >
-          <Notice tone="error" message={saveFailure ?? (recoveryFailing ? form.recoveryFailing : null)} />
+          <Notice tone="error" message={saveFailure ?? (recoveryFailing ? t('form.recoveryFailing') : null)} />
         </FormFooter>
       </Screen>
       {question?.kind === 'possible_duplicate' ? (

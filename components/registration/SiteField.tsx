@@ -6,8 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
-import { inSentence } from '@/constants/strings/common';
-import { form } from '@/constants/strings/form';
+import { useWords } from '@/contexts/LanguageContext';
 import { useSite } from '@/hooks/listQueries';
 
 import { useFormValue, useFormWiring } from './FormContext';
@@ -15,6 +14,7 @@ import { FormLine } from './FormLine';
 
 /** The site of this one record. The user's own site stays as it is. */
 export function SiteField(): ReactNode {
+  const t = useWords();
   const { editor } = useFormWiring();
   const siteId = useFormValue((view) => view.siteId);
   const site = useSite(siteId);
@@ -29,18 +29,18 @@ export function SiteField(): ReactNode {
     <FormLine places={['siteId']}>
       <Row>
         <View style={styles.words}>
-          <Txt variant="label">{form.site}</Txt>
+          <Txt variant="label">{t('fields.siteId')}</Txt>
           <Txt>{site?.name}</Txt>
         </View>
         <Button
           variant="plain"
-          label={form.changeSite}
-          accessibleName={`${form.changeSite} ${inSentence(form.site)}`}
+          label={t('form.changeSite')}
+          accessibleName={t('settings.changeSite')}
           onPress={() => setOpen(true)}
         />
       </Row>
       {open ? (
-        <Sheet title={form.site} tall onClose={() => setOpen(false)}>
+        <Sheet title={t('fields.siteId')} tall onClose={() => setOpen(false)}>
           <SiteList chosen={siteId} onChoose={choose} />
         </Sheet>
       ) : null}

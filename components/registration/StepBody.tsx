@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { ScrollArea } from '@/components/ui/ScrollArea';
-import { common } from '@/constants/strings/common';
 import { space } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import type { Step } from '@/data/fields';
 import { useClockWrong } from '@/hooks/syncQueries';
 import { useCompact } from '@/hooks/useCompact';
@@ -54,12 +54,13 @@ function NoVitalsError(): ReactNode {
 }
 
 export function StepBody({ step }: { step: Step }): ReactNode {
+  const t = useWords();
   const compact = useCompact();
   const clockWrong = useClockWrong();
   const isLast = step === 'administrative';
   return (
     <ScrollArea style={[styles.body, compact && styles.compact]}>
-      <Notice tone="warning" message={clockWrong ? common.clockWrong : null} />
+      <Notice tone="warning" message={clockWrong ? t('common.clockWrong') : null} />
       {isLast ? null : <LinkBar step={step} />}
       {step === 'vitals' ? <NoVitalsError /> : null}
       {isLast && !compact ? <Summary /> : null}

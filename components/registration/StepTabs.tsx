@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
-import { form, stepNames } from '@/constants/strings/form';
 import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { STEPS, type Step } from '@/data/fields';
 import { stepsWith } from '@/lib/domain/form/readForm';
 
@@ -16,10 +16,12 @@ interface StepTabsProps {
 }
 
 export function StepTabs({ current, onChoose }: StepTabsProps): ReactNode {
+  const t = useWords();
   const faultySteps = useFormValue(({ shown }) => stepsWith(shown).join());
   return (
     <View role="tablist" style={styles.tabs}>
       {STEPS.map((step) => {
+        const name = t(`steps.${step}`);
         const faulty = faultySteps.includes(step);
         const color = step === current ? colors.textOnFill : faulty ? colors.error : colors.primary;
         return (
@@ -27,13 +29,13 @@ export function StepTabs({ current, onChoose }: StepTabsProps): ReactNode {
             key={step}
             role="tab"
             aria-selected={step === current}
-            aria-label={faulty ? `${stepNames[step]}, ${form.stepHasErrors}` : stepNames[step]}
+            aria-label={faulty ? t('form.stepHasErrors', { step: name }) : name}
             onPress={() => onChoose(step)}
             style={({ pressed }) => [styles.tab, pressed && styles.pressed, step === current && styles.current]}
           >
             {faulty ? <Icon name="error" size={16} color={color} /> : null}
             <Txt variant="caps" style={{ color }}>
-              {stepNames[step]}
+              {name}
             </Txt>
           </Pressable>
         );

@@ -3,8 +3,9 @@ import { StyleSheet, type TextInputProps } from 'react-native';
 
 import { Input } from '@/components/ui/Input';
 import { Txt } from '@/components/ui/Txt';
-import { fieldUnits, form, labelWithOptional } from '@/constants/strings/form';
 import { space } from '@/constants/tokens';
+import { labelWithOptional, unitOf } from '@/constants/words/fields';
+import { useWords } from '@/contexts/LanguageContext';
 import type { FieldRow } from '@/data/fields';
 import { fieldOfInput, type FormField } from '@/lib/domain/form/formText';
 
@@ -29,12 +30,13 @@ interface TypedFieldProps {
 
 /** Keeps exactly what is typed. It has no length limit, since that would cut pasted text without a word. */
 export function TypedField({ name, onTyped, onNextKey }: TypedFieldProps): ReactNode {
+  const t = useWords();
   const { editor, attach, focusAfter, isAsking } = useFormWiring();
   const value = useFormValue(({ text }) => text[name]);
   const invalid = useFormValue(({ shown }) => shown[name] !== undefined);
   const field = fieldOfInput(name);
-  const label = labelWithOptional(name);
-  const unit = fieldUnits[name];
+  const label = labelWithOptional(t, name);
+  const unit = unitOf(t, name);
 
   function type(text: string): void {
     // The keys after this one would go to the question, and leave part of a number that looks whole.
@@ -53,11 +55,11 @@ export function TypedField({ name, onTyped, onNextKey }: TypedFieldProps): React
       // Passing through an empty field is no mistake yet.
       onBlur={() => editor.view().text[name] && editor.reveal([name])}
       invalid={invalid}
-      placeholder={field.kind === 'name' && field.mayBeAbsent ? form.oneNameHint : undefined}
+      placeholder={field.kind === 'name' && field.mayBeAbsent ? t('form.oneNameHint') : undefined}
       trailing={
         unit ? (
           <Txt variant="hint" style={styles.unit}>
-            {form.shortUnits[unit] ?? unit}
+            {name === 'estimatedAgeYears' ? t('form.shortYears') : unit}
           </Txt>
         ) : null
       }

@@ -5,8 +5,9 @@ import { FLAG_ICONS, FlagPill } from '@/components/patients/FlagPill';
 import { Announced } from '@/components/ui/Announced';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { form } from '@/constants/strings/form';
 import { space, TOUCH_TARGET } from '@/constants/tokens';
+import { flagAdvice } from '@/constants/words/vitals';
+import { useWords } from '@/contexts/LanguageContext';
 import type { VitalName } from '@/lib/domain/form/fields';
 import { bmiOf } from '@/lib/domain/vitals/bmi';
 
@@ -15,10 +16,11 @@ import { FormLine } from './FormLine';
 import { TypedField } from './TypedField';
 
 function LiveFlag({ name }: { name: VitalName }): ReactNode {
+  const t = useWords();
   const level = useFormValue(({ flags }) => flags[name]?.level);
   const forAge = useFormValue(({ flags }) => flags[name]?.forAge === true);
   if (!level) return null;
-  const text = form.flag({ level, forAge });
+  const text = flagAdvice(t, { level, forAge });
   return (
     <Announced message={text} style={styles.flag}>
       <FlagPill icon={FLAG_ICONS[level]} text={text} />
@@ -27,10 +29,11 @@ function LiveFlag({ name }: { name: VitalName }): ReactNode {
 }
 
 function LiveBmi(): ReactNode {
+  const t = useWords();
   const bmi = useFormValue(({ measured }) => bmiOf(measured));
   return (
     <View aria-live="polite" style={styles.bmi}>
-      <Txt variant="label">{form.bmi}</Txt>
+      <Txt variant="label">{t('form.bmi')}</Txt>
       <Txt variant="name">{bmi === null ? '–' : bmi.toFixed(1)}</Txt>
     </View>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Prompt } from '@/components/ui/Prompt';
-import { questions, returnVisit } from '@/constants/strings/form';
+import { describeSize } from '@/constants/words/vitals';
+import { useWords } from '@/contexts/LanguageContext';
 import type { UnlikelySize } from '@/lib/domain/vitals/unlikelySize';
 import type { Editor } from '@/lib/registration/editor';
 
@@ -13,16 +14,17 @@ interface LeavePromptProps {
 }
 
 export function LeavePrompt({ subject, onKeepDraft, onDiscard, onDismiss }: LeavePromptProps): ReactNode {
-  const { title, body, keep, discard } = questions.leaving[subject];
+  const t = useWords();
+  const keep = subject !== 'submitted' && t(`questions.leaving.${subject}.keep`);
   return (
     <Prompt
-      title={title}
-      body={body}
+      title={t(`questions.leaving.${subject}.title`)}
+      body={t(`questions.leaving.${subject}.body`)}
       onDismiss={onDismiss}
       actions={[
         ...(keep ? [{ label: keep, onPress: onKeepDraft, variant: 'primary' as const }] : []),
-        { label: questions.keepEditing, onPress: onDismiss },
-        { label: discard, onPress: onDiscard, variant: 'danger' },
+        { label: t('questions.keepEditing'), onPress: onDismiss },
+        { label: t(`questions.leaving.${subject}.discard`), onPress: onDiscard, variant: 'danger' },
       ]}
     />
   );
@@ -37,26 +39,28 @@ export function SizePrompt({
   onRight(): void;
   onWrong(): void;
 }): ReactNode {
+  const t = useWords();
   return (
     <Prompt
-      title={questions.size}
-      body={questions.sizeBody(size)}
+      title={t('questions.size')}
+      body={describeSize(t, size)}
       onDismiss={onWrong}
       actions={[
-        { label: questions.sizeWrong, onPress: onWrong, variant: 'primary' },
-        { label: questions.sizeRight, onPress: onRight },
+        { label: t('questions.sizeWrong'), onPress: onWrong, variant: 'primary' },
+        { label: t('questions.sizeRight'), onPress: onRight },
       ]}
     />
   );
 }
 
 export function NoMatchPrompt({ onDismiss }: { onDismiss(): void }): ReactNode {
+  const t = useWords();
   return (
     <Prompt
-      title={returnVisit.checkAgain}
-      body={returnVisit.noMatchNow}
+      title={t('returnVisit.checkAgain')}
+      body={t('returnVisit.noMatchNow')}
       onDismiss={onDismiss}
-      actions={[{ label: questions.keepEditing, onPress: onDismiss }]}
+      actions={[{ label: t('questions.keepEditing'), onPress: onDismiss }]}
     />
   );
 }

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
 import { colors, fontSize, hardShadow, radius, space, stroke } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 
 const EMBLEM = 112;
 
 /** The emblem, a patient's card with a cross for "add", above the app's name. */
 export function Brand(): ReactNode {
+  const t = useWords();
   return (
     <View style={styles.brand}>
       <View aria-hidden style={styles.disc}>
@@ -22,7 +23,7 @@ export function Brand(): ReactNode {
         </View>
       </View>
       <Txt variant="title" style={styles.wordmark}>
-        {common.appName}
+        {t('common.appName')}
       </Txt>
     </View>
   );

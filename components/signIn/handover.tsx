@@ -6,15 +6,17 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
-import { handover as words } from '@/constants/strings/account';
-import { common } from '@/constants/strings/common';
 import { colors, radius, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { firstFew } from '@/constants/words/lines';
+import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useHandedOverDrafts, useOwnDrafts } from '@/hooks/accountQueries';
 import { useAction } from '@/hooks/useAction';
 import { fullName } from '@/lib/domain/form/names';
 import type { PatientSummary } from '@/lib/domain/people/patient';
+
+const NAMES_SHOWN = 5;
 
 interface DraftsLeftProps {
   handOver: boolean;
@@ -23,34 +25,40 @@ interface DraftsLeftProps {
 }
 
 function DraftNames({ heading, drafts }: { heading: string; drafts: PatientSummary[] }): ReactNode {
+  const t = useWords();
+  const names = drafts.map((draft) => fullName(draft) || t('common.noName'));
   return (
     <View>
       <Txt variant="strong">{heading}</Txt>
-      <Txt variant="small">{words.names(drafts.map((draft) => fullName(draft) || common.noName))}</Txt>
+      <Txt variant="small">{firstFew(t, names, NAMES_SHOWN)}</Txt>
     </View>
   );
 }
 
 /** On Switch user: the drafts of the user who is leaving, and the offer to hand them over. */
 export function DraftsLeft({ handOver, disabled, onChange }: DraftsLeftProps): ReactNode {
+  const t = useWords();
   const drafts = useOwnDrafts();
   if (!drafts?.length) return null;
   return (
     <View style={styles.left}>
-      <DraftNames heading={(handOver ? words.going : words.staying)(drafts.length)} drafts={drafts} />
+      <DraftNames
+        heading={t(handOver ? 'handover.going' : 'handover.staying', { count: drafts.length })}
+        drafts={drafts}
+      />
       <Pressable
         role="checkbox"
         aria-checked={handOver}
-        aria-label={words.handOver}
-        accessibilityHint={words.canUndo}
+        aria-label={t('handover.handOver')}
+        accessibilityHint={t('handover.canUndo')}
         disabled={disabled}
         onPress={() => onChange(!handOver)}
         style={({ pressed }) => [styles.checkbox, (pressed || handOver) && styles.tinted]}
       >
         <Icon name={handOver ? 'check-box' : 'check-box-outline-blank'} color={colors.primary} />
         <View style={styles.words}>
-          <Txt variant="strong">{words.handOver}</Txt>
-          <Txt variant="small">{words.canUndo}</Txt>
+          <Txt variant="strong">{t('handover.handOver')}</Txt>
+          <Txt variant="small">{t('handover.canUndo')}</Txt>
         </View>
       </Pressable>
     </View>
@@ -59,12 +67,13 @@ export function DraftsLeft({ handOver, disabled, onChange }: DraftsLeftProps): R
 
 /** In Settings, while drafts that the user handed over are unfinished. */
 export function HandedOverCard(): ReactNode {
+  const t = useWords();
   const { sessions } = useServices();
   const { userId } = useSession();
   const drafts = useHandedOverDrafts();
   const [takenBack, setTakenBack] = useState(false);
   const { run, error } = useAction();
-  if (!drafts?.length) return <Notice tone="success" message={takenBack ? words.takenBack : null} />;
+  if (!drafts?.length) return <Notice tone="success" message={takenBack ? t('handover.takenBack') : null} />;
 
   async function takeBack(): Promise<void> {
     await sessions.takeBackDrafts(userId);
@@ -72,9 +81,9 @@ export function HandedOverCard(): ReactNode {
   }
 
   return (
-    <Card title={words.title}>
-      <DraftNames heading={words.unfinished(drafts.length)} drafts={drafts} />
-      <Button variant="outline" label={words.takeBack} onPress={() => run(takeBack)} />
+    <Card title={t('handover.title')}>
+      <DraftNames heading={t('handover.unfinished', { count: drafts.length })} drafts={drafts} />
+      <Button variant="outline" label={t('handover.takeBack')} onPress={() => run(takeBack)} />
       <Notice tone="error" message={error} />
     </Card>
   );

@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { formatMoment } from '@/constants/strings/dates';
-import { banner, failureMessage, syncCenter } from '@/constants/strings/sync';
+import { formatMoment } from '@/constants/words/dates';
+import { failureMessage } from '@/constants/words/uploads';
+import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useAction } from '@/hooks/useAction';
@@ -16,6 +16,7 @@ import type { MasterSyncState } from '@/lib/sync/masterSync';
 import { PullProgress } from './PullProgress';
 
 export function MasterDataCard({ master, online }: { master: MasterSyncState; online: boolean }): ReactNode {
+  const t = useWords();
   const { masterSync } = useServices();
   const supervisor = useSession().role === 'supervisor';
   const today = useToday();
@@ -29,22 +30,26 @@ export function MasterDataCard({ master, online }: { master: MasterSyncState; on
   }
 
   return (
-    <Card title={syncCenter.master}>
-      <Txt variant="strong">{`${syncCenter.version} ${version}`}</Txt>
-      <Txt>{`${syncCenter.lastSynced}: ${lastSyncedAt ? formatMoment(lastSyncedAt, today) : banner.never}`}</Txt>
+    <Card title={t('syncCenter.master')}>
+      <Txt variant="strong">{t('syncCenter.version', { version })}</Txt>
+      <Txt>
+        {lastSyncedAt
+          ? t('syncCenter.lastSynced', { when: formatMoment(t, lastSyncedAt, today) })
+          : t('syncCenter.neverSynced')}
+      </Txt>
       <PullProgress />
       <Button
         variant="outline"
-        label={syncCenter.refresh}
+        label={t('syncCenter.refresh')}
         disabled={!online || !supervisor || busy}
         onPress={() => run(refresh)}
       />
-      {online ? null : <Txt variant="hint">{common.needsInternet}</Txt>}
-      {supervisor ? null : <Txt variant="hint">{syncCenter.supervisorOnly}</Txt>}
+      {online ? null : <Txt variant="hint">{t('common.needsInternet')}</Txt>}
+      {supervisor ? null : <Txt variant="hint">{t('syncCenter.supervisorOnly')}</Txt>}
       {lastError && status === 'failed' ? (
-        <Notice tone="warning" message={syncCenter.pullFailed(failureMessage(lastError))} />
+        <Notice tone="warning" message={t('syncCenter.pullFailed', { cause: failureMessage(t, lastError) })} />
       ) : (
-        <Notice tone="success" message={refreshed ? syncCenter.refreshed : null} />
+        <Notice tone="success" message={refreshed ? t('syncCenter.refreshed') : null} />
       )}
     </Card>
   );

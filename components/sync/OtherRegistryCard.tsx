@@ -5,14 +5,14 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Prompt } from '@/components/ui/Prompt';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { syncCenter } from '@/constants/strings/sync';
+import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useAction } from '@/hooks/useAction';
 
 /** For records that went to another registry. `decided` says that a supervisor chose not to send them. */
 export function OtherRegistryCard({ count, decided }: { count: number; decided: boolean }): ReactNode {
+  const t = useWords();
   const { otherRegistry, uploader } = useServices();
   const viewer = useSession();
   const [asking, setAsking] = useState(false);
@@ -26,27 +26,27 @@ export function OtherRegistryCard({ count, decided }: { count: number; decided: 
   }
 
   return (
-    <Card title={syncCenter.otherRegistry}>
-      <Txt>{syncCenter.wentElsewhere(count)}</Txt>
+    <Card title={t('syncCenter.otherRegistry')}>
+      <Txt>{t('syncCenter.wentElsewhere', { count })}</Txt>
       {supervisor ? (
-        <Button variant="outline" label={syncCenter.sendEverythingAgain} onPress={() => setAsking(true)} />
+        <Button variant="outline" label={t('syncCenter.sendEverythingAgain')} onPress={() => setAsking(true)} />
       ) : null}
       {supervisor && !decided ? (
         <Button
           variant="outline"
-          label={syncCenter.keepThemBack}
+          label={t('syncCenter.keepThemBack')}
           onPress={() => run(() => otherRegistry.keepThemBack(viewer))}
         />
       ) : null}
       <Notice tone="error" message={error} />
       {asking ? (
         <Prompt
-          title={`${syncCenter.sendEverythingAgain}?`}
-          body={syncCenter.sendEverythingBody}
+          title={t('syncCenter.sendEverythingTitle')}
+          body={t('syncCenter.sendEverythingBody')}
           onDismiss={() => setAsking(false)}
           actions={[
-            { label: common.cancel, onPress: () => setAsking(false) },
-            { label: syncCenter.send, onPress: () => run(send), variant: 'primary' },
+            { label: t('common.cancel'), onPress: () => setAsking(false) },
+            { label: t('syncCenter.send'), onPress: () => run(send), variant: 'primary' },
           ]}
         />
       ) : null}

@@ -3,20 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
 import { Txt } from '@/components/ui/Txt';
-import { pullProgress } from '@/constants/strings/lists';
 import { space } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useSyncStatus } from '@/hooks/syncQueries';
 
 /** Shows nothing unless the lists are on their way. */
 export function PullProgress(): ReactNode {
+  const t = useWords();
   const progress = useSyncStatus()?.master.progress ?? null;
   if (progress === null) return null;
   return (
     <View style={styles.progress}>
-      <Txt variant="small">{pullProgress.downloading(Math.floor(progress * 100))}</Txt>
+      <Txt variant="small">{t('pullProgress.downloading', { percent: Math.floor(progress * 100) })}</Txt>
       {/* On the web the bar fills its parent's height. */}
       <View>
-        <ProgressBar aria-label={pullProgress.bar} animatedValue={progress} style={styles.bar} />
+        <ProgressBar aria-label={t('pullProgress.bar')} animatedValue={progress} style={styles.bar} />
       </View>
     </View>
   );

@@ -5,30 +5,28 @@ import { Announced } from '@/components/ui/Announced';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
-import { signIn } from '@/constants/strings/account';
-import { notes as words } from '@/constants/strings/sync';
 import { colors, fontSize, space, stroke } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSyncStatus } from '@/hooks/syncQueries';
 import { useAction } from '@/hooks/useAction';
 import { useCompact } from '@/hooks/useCompact';
 import { useToday } from '@/hooks/useToday';
 
-import { listsLine, statusLine, statusNotes, type Note } from './statusWords';
+import { listsLine, statusDetail, statusLine, statusNotes, type Note } from './statusWords';
 
 const LINE_HEIGHT = 32;
-/** A longer line gets smaller type, of which two rows still fit in the height. */
-const ROOMY_LENGTH = 30;
 /** The share of the window that notes may take before they scroll. */
 const NOTES_SHARE = 0.3;
 
 function Notes({ notes, onSignIn }: { notes: Note[]; onSignIn(): void }): ReactNode {
+  const t = useWords();
   const { clock } = useServices();
   const { run } = useAction();
   const { height } = useWindowDimensions();
   const buttons = {
-    sign_in: { label: signIn.title, onPress: onSignIn },
-    confirm_clock: { label: words.clockIsRight, onPress: () => run(clock.confirm) },
+    sign_in: { label: t('signIn.title'), onPress: onSignIn },
+    confirm_clock: { label: t('notes.clockIsRight'), onPress: () => run(clock.confirm) },
   };
   return (
     <ScrollView
@@ -50,17 +48,17 @@ function Notes({ notes, onSignIn }: { notes: Note[]; onSignIn(): void }): ReactN
   );
 }
 
-/** One line on the state of the work, and under it whatever needs doing. It spans the screen. */
+/** The state of the work, and under it whatever needs doing. It spans the screen. */
 export function SyncBanner({ onSignIn }: { onSignIn(): void }): ReactNode {
+  const t = useWords();
   const status = useSyncStatus();
   const today = useToday();
   const compact = useCompact();
   if (!status) return <View style={styles.line} />;
-  const line = statusLine(status);
-  const notes = statusNotes(status, today);
+  const detail = statusDetail(t, status);
+  const notes = statusNotes(t, status, today);
   // Above the keyboard there is room only for a sign that there are notes.
   const folded = compact && notes.length > 0;
-  const type = [styles.type, line.length > ROOMY_LENGTH && styles.smallType];
 
   return (
     <View testID="banner">
@@ -70,8 +68,11 @@ export function SyncBanner({ onSignIn }: { onSignIn(): void }): ReactNode {
           size={18}
           color={colors.textOnFill}
         />
-        <Txt style={[type, styles.bold, styles.state]}>{line}</Txt>
-        <Txt style={[type, styles.lists]}>{listsLine(status, today)}</Txt>
+        <Txt style={[styles.type, styles.bold, styles.state]}>
+          {statusLine(t, status)}
+          {detail ? `\n${detail}` : null}
+        </Txt>
+        <Txt style={[styles.type, styles.lists]}>{listsLine(t, status, today)}</Txt>
       </View>
       {notes.length > 0 && !folded ? <Notes notes={notes} onSignIn={onSignIn} /> : null}
     </View>
@@ -88,7 +89,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.secondary,
   },
   type: { color: colors.textOnFill, fontSize: fontSize.sm, lineHeight: LINE_HEIGHT / 2 },
-  smallType: { fontSize: fontSize.xs, lineHeight: fontSize.sm },
   bold: { fontWeight: '700' },
   state: { flex: 1 },
   lists: { flexShrink: 0 },

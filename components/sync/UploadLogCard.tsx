@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Txt } from '@/components/ui/Txt';
-import { counted } from '@/constants/strings/common';
-import { formatMoment } from '@/constants/strings/dates';
-import { eventNames, syncCenter } from '@/constants/strings/sync';
+import { formatMoment } from '@/constants/words/dates';
+import { eventName } from '@/constants/words/uploads';
+import { useWords } from '@/contexts/LanguageContext';
 import { useUploadLog } from '@/hooks/syncQueries';
 import { useToday } from '@/hooks/useToday';
 import { MINUTE } from '@/lib/domain/time/moments';
@@ -31,20 +31,21 @@ function runsIn(newestFirst: UploadLogEntry[]): Run[] {
 }
 
 export function UploadLogCard(): ReactNode {
+  const t = useWords();
   const log = runsIn(useUploadLog() ?? []);
   const today = useToday();
   const [all, setAll] = useState(false);
   const shown = all ? log : log.slice(0, SHOWN_AT_FIRST);
   return (
-    <Card title={syncCenter.log}>
-      {log.length === 0 ? <Txt>{syncCenter.emptyLog}</Txt> : null}
+    <Card title={t('syncCenter.log')}>
+      {log.length === 0 ? <Txt>{t('syncCenter.emptyLog')}</Txt> : null}
       {shown.map(({ at, code, count }, index) => (
-        <LabelledValue key={index} label={formatMoment(at, today)} value={eventNames[code]}>
-          {count > 0 ? <Txt variant="small">{counted(count, 'record')}</Txt> : null}
+        <LabelledValue key={index} label={formatMoment(t, at, today)} value={eventName(t, code)}>
+          {count > 0 ? <Txt variant="small">{t('syncCenter.logCount', { count })}</Txt> : null}
         </LabelledValue>
       ))}
       {shown.length < log.length ? (
-        <Button variant="outline" label={syncCenter.showAll} onPress={() => setAll(true)} />
+        <Button variant="outline" label={t('syncCenter.showAll')} onPress={() => setAll(true)} />
       ) : null}
     </Card>
   );

@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
-import { common } from '@/constants/strings/common';
-import { syncCenter } from '@/constants/strings/sync';
+import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSyncStatus } from '@/hooks/syncQueries';
 import { useAction } from '@/hooks/useAction';
@@ -13,11 +12,12 @@ import type { PassResult } from '@/lib/sync/uploader';
 import { uploadOutcome } from './statusWords';
 
 export function UploadNowButton({ online }: { online: boolean }): ReactNode {
+  const t = useWords();
   const { uploader } = useServices();
   const status = useSyncStatus();
   const [result, setResult] = useState<PassResult | null>(null);
   const { run, busy } = useAction();
-  const outcome = result && status && uploadOutcome(result, status);
+  const outcome = result && status && uploadOutcome(t, result, status);
 
   async function upload(): Promise<void> {
     setResult(null);
@@ -26,8 +26,8 @@ export function UploadNowButton({ online }: { online: boolean }): ReactNode {
 
   return (
     <>
-      <Button label={syncCenter.uploadNow} disabled={!online || busy} onPress={() => run(upload)} />
-      {online ? null : <Txt variant="hint">{common.needsInternet}</Txt>}
+      <Button label={t('syncCenter.uploadNow')} disabled={!online || busy} onPress={() => run(upload)} />
+      {online ? null : <Txt variant="hint">{t('common.needsInternet')}</Txt>}
       <Notice tone={outcome?.allSent ? 'success' : 'warning'} message={outcome?.message} />
     </>
   );

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, hardShadow, radius, space, stroke } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useAvailableHeight } from '@/hooks/useCompact';
 
 import { Announced } from './Announced';
@@ -23,13 +24,20 @@ interface PromptProps {
 
 /** A question over the screen, shown while it is mounted. */
 export function Prompt({ title, body, actions, onDismiss, children }: PromptProps): ReactNode {
+  const t = useWords();
   const { top, bottom } = useSafeAreaInsets();
   // In dp, and inside the dialog: on iOS Paper measures a percentage against the dialog itself, and cuts off its end.
   const maxHeight = useAvailableHeight() - top - bottom - 2 * space.lg;
   return (
     <Overlay>
-      <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <View role="dialog" aria-modal aria-label={title} style={[styles.frame, { maxHeight }]}>
+      {/* Not Paper's Dialog, whose backdrop is always named in English. */}
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.closeQuestion')}
+        contentContainerStyle={styles.dialog}
+      >
+        <View role="dialog" aria-modal aria-label={title} style={{ maxHeight }}>
           <ScrollView focusable contentContainerStyle={styles.content}>
             <Announced message={title} role={undefined}>
               <Txt variant="heading">{title}</Txt>
@@ -45,7 +53,7 @@ export function Prompt({ title, body, actions, onDismiss, children }: PromptProp
             </Row>
           ) : null}
         </View>
-      </Dialog>
+      </Modal>
     </Overlay>
   );
 }
@@ -59,8 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     boxShadow: hardShadow,
   },
-  // Paper gives a dialog's first child a top margin.
-  frame: { marginTop: 0 },
   content: { gap: space.sm, padding: space.md, paddingBottom: space.sm },
   actions: { rowGap: space.sm + space.xs, padding: space.md, paddingTop: space.sm },
   action: { flexGrow: 1 },

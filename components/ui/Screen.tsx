@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
-import { common } from '@/constants/strings/common';
 import { colors, space, TOUCH_TARGET } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 
 import { Button } from './Button';
 import { Row } from './Row';
@@ -24,11 +24,14 @@ interface ScreenProps {
 const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
 
 export function Screen({ title, onBack, aside, inTab, children }: ScreenProps): ReactNode {
+  const t = useWords();
   return (
     <SafeAreaView edges={inTab ? TAB_EDGES : undefined} style={styles.screen}>
       {title || onBack ? (
         <Row style={[styles.header, onBack && styles.headerWithBack]}>
-          {onBack ? <Button variant="plain" icon="arrow-back" iconOnly label={common.back} onPress={onBack} /> : null}
+          {onBack ? (
+            <Button variant="plain" icon="arrow-back" iconOnly label={t('common.back')} onPress={onBack} />
+          ) : null}
           <View style={styles.title}>{typeof title === 'string' ? <Txt variant="title">{title}</Txt> : title}</View>
           {aside}
         </Row>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 
-import { common } from '@/constants/strings/common';
 import { space, stroke } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -15,6 +15,7 @@ interface SearchBoxProps extends Pick<TextInputProps, 'placeholder' | 'autoFocus
 }
 
 export function SearchBox({ label, value, onChange, ...input }: SearchBoxProps): ReactNode {
+  const t = useWords();
   return (
     <Input
       aria-label={label}
@@ -34,7 +35,7 @@ export function SearchBox({ label, value, onChange, ...input }: SearchBoxProps):
             variant="plain"
             icon="close"
             iconOnly
-            label={common.clearSearch}
+            label={t('common.clearSearch')}
             onPress={() => onChange('')}
             style={styles.clear}
           />

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { dotted } from '@/constants/strings/common';
-import { pickList } from '@/constants/strings/form';
 import { space } from '@/constants/tokens';
+import { dotted } from '@/constants/words/lines';
+import { useWords } from '@/contexts/LanguageContext';
 
 import { Choice } from './Choice';
 import { SearchBox } from './SearchBox';
@@ -49,18 +49,19 @@ export function SearchableList({
   long = false,
   notListed,
 }: SearchableListProps): ReactNode {
+  const t = useWords();
   const { bottom } = useSafeAreaInsets();
   const [searchable, setSearchable] = useState(long);
   const { entries = [], more = false } = found ?? {};
   // Once there, the box stays, however few entries a search leaves.
   if (!searchable && entries.length > SHORT_LIST) setSearchable(true);
-  const noEntries = search ? pickList.noMatch : pickList.empty;
+  const noEntries = search ? t('pickList.noMatch') : t('pickList.empty');
 
   return (
     <>
       {searchable ? (
         <View style={styles.search}>
-          <SearchBox label={pickList.search} value={search} onChange={onSearch} autoFocus />
+          <SearchBox label={t('pickList.search')} value={search} onChange={onSearch} autoFocus />
         </View>
       ) : null}
       <FlatList
@@ -80,9 +81,9 @@ export function SearchableList({
         ListFooterComponent={
           <View style={styles.footer}>
             {found && entries.length === 0 ? (
-              <Txt>{search && notListed ? pickList.noMatchAtAll : noEntries}</Txt>
+              <Txt>{search && notListed ? t('pickList.noMatchAtAll') : noEntries}</Txt>
             ) : null}
-            {more ? <Txt variant="hint">{pickList.more}</Txt> : null}
+            {more ? <Txt variant="hint">{t('pickList.more')}</Txt> : null}
             {search.trim() ? notListed : null}
           </View>
         }

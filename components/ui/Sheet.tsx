@@ -4,8 +4,8 @@ import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { common } from '@/constants/strings/common';
 import { colors, radius, space, stroke } from '@/constants/tokens';
+import { useWords } from '@/contexts/LanguageContext';
 import { useCompact } from '@/hooks/useCompact';
 
 import { Button } from './Button';
@@ -29,6 +29,7 @@ function Background({ style }: { style?: View['props']['style'] }): ReactNode {
 
 /** A bottom sheet, open while it is mounted. */
 export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode {
+  const t = useWords();
   const compact = useCompact();
   const { top } = useSafeAreaInsets();
   useEffect(() => {
@@ -64,7 +65,7 @@ export function Sheet({ title, tall, onClose, children }: SheetProps): ReactNode
         <View role="dialog" aria-modal accessibilityViewIsModal aria-label={title} style={styles.content}>
           <Row spread style={styles.header}>
             <Txt variant="heading">{title}</Txt>
-            <Button variant="plain" label={common.close} onPress={onClose} />
+            <Button variant="plain" label={t('common.close')} onPress={onClose} />
           </Row>
           {children}
         </View>

@@ -1,4 +1,5 @@
-import { problemMessage } from '@/constants/strings/problems';
+import { english } from '@/constants/words/english';
+import { problemMessage } from '@/constants/words/problems';
 import { valueProblems } from '@/lib/domain/form/fieldRules';
 import { detailsIn, isCodedField, LIST_OF_FIELD, measurementsIn } from '@/lib/domain/form/fields';
 import { formTextOf, inputsOf, type FormText } from '@/lib/domain/form/formText';
@@ -74,7 +75,7 @@ function refuse(problems: [string, Problem | undefined][]): void {
     problems.flatMap(([field, problem]) => {
       if (!problem) return [];
       return [
-        `${field}: ${field === 'dateOfBirth' ? BAD_BIRTH_DATE : problemMessage(field as ProblemPlace, problem)}.`,
+        `${field}: ${field === 'dateOfBirth' ? BAD_BIRTH_DATE : problemMessage(english, field as ProblemPlace, problem)}.`,
       ];
     }),
   );

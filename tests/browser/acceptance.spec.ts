@@ -62,12 +62,12 @@ test('7. Upload failure', async ({ app }) => {
   await expect(app.row('Amina')).toContainText('Pending');
   await app.tab('Sync').click();
   await app.tap('Upload now');
-  await expect(app.text('0 uploaded, 1 failed.')).toBeVisible();
+  await expect(app.text('0 uploaded. 1 failed.')).toBeVisible();
   await app.tab('Patients').click();
   await expect(app.row('Amina')).toContainText('Failed');
   await app.row('Amina').click();
-  await expect(app.text('Last upload error: The server had an error (HTTP 500).')).toBeVisible();
-  await expect(app.text(/^Attempts: 1$/)).toBeVisible();
+  await expect(app.text('Last upload error: The server had an error. (HTTP 500)')).toBeVisible();
+  await expect(app.text(/^Tries: 1$/)).toBeVisible();
 });
 
 test('8. Edit lock', async ({ app }) => {
@@ -75,7 +75,7 @@ test('8. Edit lock', async ({ app }) => {
   await app.registerAndSend(patient('Amina'));
   await expect(app.row('Amina')).toContainText('Uploaded');
   await app.row('Amina').click();
-  await expect(app.text('It is read-only.')).toBeVisible();
+  await expect(app.text('The office has this record.')).toBeVisible();
   await expect(app.button('Edit')).toHaveCount(0);
   await expect(app.button('Delete')).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-import { sitePicker } from '@/constants/strings/sites';
+import { english } from '@/constants/words/english';
 import { DAY } from '@/lib/domain/time/moments';
 import { setRole } from '@/server/accounts/users';
 
@@ -174,10 +174,10 @@ test('Sign out says that a deletion waits', SLOW, async ({ app }) => {
   await app.tap('Delete');
   await app.answer('Delete');
   await askToSignOut(app);
-  await expect(app.dialog()).toContainText('1 deletion still to be sent');
+  await expect(app.dialog()).toContainText('1 deletion is not sent yet');
   await app.restoreApi();
   await app.answer('Upload now');
-  await expect(app.dialog()).not.toContainText('still to be sent');
+  await expect(app.dialog()).not.toContainText('not sent yet');
 });
 
 test('with every site closed, the list, Sync and Sign out can be reached', SLOW, async ({ app, server }) => {
@@ -188,7 +188,7 @@ test('with every site closed, the list, Sync and Sign out can be reached', SLOW,
   await app.open();
   await app.signIn();
   await expect(app.field('Search patients')).toBeVisible();
-  await expect(app.text(/site/i)).toHaveText([sitePicker.noOpenSite]);
+  await expect(app.text(/site/i)).toHaveText([english('sitePicker.noOpenSite')]);
   await app.tab('Sync').click();
   await expect(app.button('Upload now')).toBeVisible();
   await askToSignOut(app);

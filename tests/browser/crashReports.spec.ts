@@ -45,7 +45,7 @@ async function crashWhileShowing(app, name) {
   await app.row(name).evaluateAll((rows) => rows[0]?.click());
   await expect(app.text('Something went wrong')).toBeVisible();
   await app.page.evaluate(() => void window.mend());
-  await app.tap('Reopen the app');
+  await app.tap('Open the app again');
   await expect(app.row(name)).toBeVisible();
 }
 

@@ -43,9 +43,9 @@ test('with a spoilt or emptied file, unsent records come back and uploaded ones 
   await app.register(patient('Baraka'));
   await app.reopenAfterChanging(zeroingRootOf('patients'));
   await expect(app.row('Baraka')).toContainText('Pending');
-  await expect(app.text('1 uploaded record can’t be read here')).toBeVisible();
-  await app.tap('I have noted this');
-  await expect(app.text('can’t be read')).toHaveCount(0);
+  await expect(app.text('This phone can’t read 1 uploaded record')).toBeVisible();
+  await app.tap('I understand');
+  await expect(app.text('can’t read')).toHaveCount(0);
 
   await app.reopenAfterChanging((file) => writeFileSync(file, ''));
   await app.register(patient('Chipo'));
@@ -64,9 +64,9 @@ test('if neither file opens, that is explained, and nothing is recreated', { tag
   await app.cutApi();
   await app.register(patient('Amina'));
   await reopenAfterChangingBoth(app, overwriteStart('Broken'));
-  await expect(app.text('It has been left as it is')).toBeVisible();
+  await expect(app.text('The file was not changed')).toBeVisible();
   await app.tap('Try again');
-  await expect(app.text('It has been left as it is')).toBeVisible();
+  await expect(app.text('The file was not changed')).toBeVisible();
   await app.closeAndReopen(() => changeDatabaseFile(app.context, app.url, overwriteStart('SQLite'), 'copy'));
   await expect(app.row('Amina')).toContainText('Pending');
 });
@@ -76,7 +76,7 @@ test('files that won’t open can be set aside, again and again', { tag: '@slow'
   for (let number = 1; number <= 5; number += 1) {
     await reopenAfterChangingBoth(app, overwriteStart('Broken'));
     await app.tap('Start again');
-    await app.answer('Set aside');
+    await app.answer('Yes, start again');
     await app.signIn();
     await expect(app.button('Register patient')).toBeVisible();
   }

@@ -30,7 +30,7 @@ test('Today counts people and visits, and an earlier day is as it was after a fl
   ]);
   await expect(app.button('Today')).toHaveText('3Today');
   await app.tap('Today');
-  await expect(app.dialog()).toContainText(/2\s+people\s*3\s+visits\s*0\s+flagged/);
+  await expect(app.dialog()).toContainText(/2\s+people\s*3\s+visits\s*0\s+to check/);
   await expect(lines(app, 'Sex')).toHaveText(['Female12', 'Male11']);
   await expect(lines(app, 'Age')).toHaveText(['15–4912', '50 and over11']);
   await expect(line(app, 'New visit: 2 people, 2 visits')).toBeVisible();
@@ -41,7 +41,7 @@ test('Today counts people and visits, and an earlier day is as it was after a fl
   await peter.scrollIntoViewIfNeeded();
   await app.settled();
   await peter.click();
-  await expect(app.text('High – recheck')).toBeVisible();
+  await expect(app.text('High – check again')).toBeVisible();
   await expect(app.dialog()).toHaveCount(0);
   await app.tap('Back');
   await expect(app.dialog()).toContainText('5 January 2027');
@@ -80,13 +80,13 @@ test('the bar after Submit names the flags, whole and above the tabs, with a not
 }) => {
   await app.goOffline();
   await app.begin({ Systolic: '230', Diastolic: '135' });
-  await expect(app.text('High – recheck')).toHaveCount(2);
+  await expect(app.text('High – check again')).toHaveCount(2);
   await app.fill(patient('Amina', { 'SpO₂': '78' }));
   await app.submit();
   const bar = app.page.getByTestId('saved-bar');
   await expect(bar).toContainText('Amina Testperson is saved');
-  await expect(bar.getByRole('img')).toHaveText([/Systolic 230/, /Diastolic 135/, /SpO₂ 78/]);
-  await expect(bar.getByRole('img').last()).toHaveAccessibleName('SpO₂ 78: Low – recheck');
+  await expect(bar.getByRole('img')).toHaveText([/Systolic\s230\smmHg/, /Diastolic\s135\smmHg/, /SpO₂\s78\s%/]);
+  await expect(bar.getByRole('img').last()).toHaveAccessibleName('SpO₂ 78 %: Low – check again');
 
   const session = await app.context.newCDPSession(app.page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: NOTCH, bottom: HOME_BAR } });

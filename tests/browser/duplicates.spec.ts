@@ -14,7 +14,7 @@ async function typeHerAgain(app, shown = /Halima Abdi.*1 March 1988/) {
   await app.begin({ ...HALIMA, 'Given name': 'Halimah' });
   await app.tap('Next');
   await expect(app.dialog()).toContainText(shown);
-  await expect(app.dialog()).toContainText(/Possible duplicate.*Riverbend Clinic.*Like name/);
+  await expect(app.dialog()).toContainText(/Possible duplicate.*Riverbend Clinic.*Similar name/);
 }
 
 test('it asks on leaving Identity and not again at Submit, and each answer can be taken back', async ({ app }) => {
@@ -75,10 +75,10 @@ test('a colleague’s record shows no value, and can be linked', { tag: '@slow' 
   await app.goOnline();
   await app.switchUser(SECOND_REGISTRAR);
   await app.pickSite();
-  await typeHerAgain(app, /A colleague’s patient/);
+  await typeHerAgain(app, /Another user’s patient/);
   await expect(app.dialog()).not.toContainText(/Halima|0700/);
   await app.answer('Same person');
-  await expect(app.text('Linked to a colleague’s patient')).toBeVisible();
+  await expect(app.text('Linked to another user’s patient')).toBeVisible();
   await app.fill(VISIT);
   await app.submit();
   await app.leaveAndReturn();

@@ -179,7 +179,7 @@ test('with no keyboard all eight vitals fit on one screen, flagged too', async (
     'Respiratory rate': '30',
   };
   await app.begin({ 'Estimated age': '58', ...vitals });
-  await expect(app.text(/recheck/)).toHaveCount(6);
+  await expect(app.text(/check again/)).toHaveCount(6);
   for (const label of Object.keys(vitals)) await expect(app.field(label)).toBeInViewport({ ratio: 1 });
 });
 

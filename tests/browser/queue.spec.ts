@@ -35,7 +35,7 @@ test('the banner is one line of 32 px with a colleague’s records and a draft, 
   await app.goOffline();
   await app.begin({ 'Given name': 'Baraka' });
   await app.tap('Save draft');
-  await expect(app.banner()).toContainText(/Offline · 1 pending \(a colleague’s\) · 1 draft.*Lists \d\d:\d\d/);
+  await expect(app.banner()).toContainText(/Offline · 1 pending\s1 from another userLists \d\d:\d\d/);
   for (const width of [360, 320]) {
     await app.page.setViewportSize({ width, height: 568 });
     await expect.poll(() => app.banner().boundingBox()).toMatchObject({ x: 0, width, height: 32 });
@@ -53,12 +53,12 @@ test(
     await server.db.updateTable('registryIdentity').set({ id: 'another' }).execute();
     await app.tab('Sync').click();
     await app.tap('Upload now');
-    await expect(app.banner()).toContainText('1 record went to a different registry');
+    await expect(app.banner()).toContainText('1 record went to a different server');
     expect(await server.exportPatients()).toEqual([]);
     await app.tap('Send everything again');
     await app.answer('Send');
     await expect.poll(server.exportPatients).toMatchObject([{ givenName: 'Amina' }]);
-    await expect(app.banner()).not.toContainText('different registry');
+    await expect(app.banner()).not.toContainText('different server');
     await expect(app.text('Sent again')).toBeVisible();
   },
 );
@@ -73,7 +73,7 @@ test(
     for (const table of ['patients', 'receipts'] as const) await server.db.deleteFrom(table).execute();
     await server.db.deleteFrom('masterEntries').where('code', '=', 'V12').execute();
     await app.leaveAndReturn();
-    await expect(app.banner()).toContainText(/1 pending.*lost 1 record that it now refuses/);
+    await expect(app.banner()).toContainText(/1 pending.*lost 1 record, and now refuses it/);
     await app.tab('Settings').click();
     await app.tap('Sign out');
     await expect(app.dialog()).toContainText('1 record not uploaded');

@@ -5,7 +5,7 @@ test('a failed first pull can be retried from Site Picker', async ({ app }) => {
   await app.context.route(/\/master/, (route) => route.abort());
   await app.open();
   await app.signIn();
-  await expect(app.text('have not been downloaded')).toBeVisible();
+  await expect(app.text('are not on this phone yet')).toBeVisible();
   await app.restoreApi();
   await app.tap('Try again');
   await app.pickSite();

@@ -26,7 +26,7 @@ describe.each(['android', 'ios'])('the release bundle for %s', (platform) => {
     await app.find('button', 'Upload now');
     await app.chooseWifiOnly();
     await app.type('Search patients', 'amnia');
-    await app.sees(/Near spellings/);
+    await app.sees(/Similar names/);
     await app.tap(/^Ámina/);
     await app.sees(/37\.2/);
   });

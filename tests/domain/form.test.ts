@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { formatAge } from '@/constants/strings/dates';
-import { problemMessage, whatIsLacking } from '@/constants/strings/problems';
+import { formatAge } from '@/constants/words/ages';
+import { english } from '@/constants/words/english';
+import { problemMessage, whatIsLacking } from '@/constants/words/problems';
 import { fullName } from '@/lib/domain/form/names';
 import { readForm } from '@/lib/domain/form/readForm';
 import { ageOn, birthFrom } from '@/lib/domain/people/age';
@@ -57,7 +58,9 @@ describe('names', () => {
     ['A.B', '.'],
     ['Ruma🙂', '🙂'],
   ])('the error for %s names "%s"', (name, character) => {
-    expect(problemMessage('givenName', read({ givenName: name }).problems.givenName)).toContain(`“${character}”`);
+    expect(problemMessage(english, 'givenName', read({ givenName: name }).problems.givenName)).toContain(
+      `“${character}”`,
+    );
   });
 
   test.each(['---', '-', "'", 'ʼ', '\u0301'])('%s has no letter', (name) => {
@@ -117,7 +120,9 @@ describe('numbers', () => {
   });
 
   test('a temperature that looks like °F says "Enter °C"', () => {
-    expect(problemMessage('temperatureC', read({ temperatureC: '98.6' }).problems.temperatureC)).toContain('Enter °C');
+    expect(problemMessage(english, 'temperatureC', read({ temperatureC: '98.6' }).problems.temperatureC)).toContain(
+      'Enter °C',
+    );
     expect(codes({ temperatureC: '372' })).toEqual({ temperatureC: 'out_of_range' });
   });
 });
@@ -207,12 +212,12 @@ describe('birth', () => {
     ['1988-01-07', '38 y'],
     ['1988-01-06', '39 y'],
   ])('born %s is "%s"', (bornOn, shown) => {
-    expect(formatAge(ageOn({ bornOn, estimated: false }, TODAY))).toBe(shown);
+    expect(formatAge(english, ageOn({ bornOn, estimated: false }, TODAY))).toBe(shown);
   });
 
   test('an estimate ages from the day of entry', () => {
     const birth = birthFrom({ dateOfBirth: null, estimatedAgeYears: 55, estimatedAgeMonths: null }, '2024-02-29');
-    const shown = ['2024-02-29', '2025-02-28', '2025-03-01'].map((day) => formatAge(ageOn(birth, day)));
+    const shown = ['2024-02-29', '2025-02-28', '2025-03-01'].map((day) => formatAge(english, ageOn(birth, day)));
     expect(shown).toEqual(['about 55 y', 'about 55 y', 'about 56 y']);
   });
 });
@@ -257,7 +262,7 @@ test.each([
 
 test.each(['2027', '2026', '2025'])('the year %s alone offers no estimate, and asks for the month', (year) => {
   expect(read(born('', '', year)).problems).toEqual({ birthYear: { code: 'needs_month' } });
-  expect(problemMessage('birthYear', { code: 'needs_month' })).toMatch(/add the month.*age with its months/);
+  expect(problemMessage(english, 'birthYear', { code: 'needs_month' })).toMatch(/add the month.*age with months/);
 });
 
 test.each(['0.5', '1,5', '0.3333', '7 months', '7m', '6/12', '½', '3 weeks'])(
@@ -265,18 +270,23 @@ test.each(['0.5', '1,5', '0.3333', '7 months', '7m', '6/12', '½', '3 weeks'])(
   (estimatedAgeYears) => {
     const { details, problems } = read({ estimatedAgeYears });
     expect(details.estimatedAgeYears).toBeNull();
-    expect(problemMessage('estimatedAgeYears', problems.estimatedAgeYears)).toContain('For months, enter 0 or 1');
+    expect(problemMessage(english, 'estimatedAgeYears', problems.estimatedAgeYears)).toContain(
+      'For months, enter 0 or 1',
+    );
   },
 );
 
 test.each(['0.5', '3 weeks'])('"%s" as the months says what to enter for less than one', (estimatedAgeMonths) => {
   const { problems } = read({ estimatedAgeYears: '0', estimatedAgeMonths });
-  expect(problemMessage('estimatedAgeMonths', problems.estimatedAgeMonths)).toContain('under 1 month, enter 0');
+  expect(problemMessage(english, 'estimatedAgeMonths', problems.estimatedAgeMonths)).toContain(
+    'under 1 month, enter 0',
+  );
 });
 
 test.each([born('5', '4', '2055'), born('', '', '2055'), born('5', '4', '2540'), born('5', '4', '1403')])(
   '%j says that the year must be Gregorian',
-  (text) => expect(problemMessage('birthYear', read(text).problems.birthYear)).toContain('must be Gregorian'),
+  (text) =>
+    expect(problemMessage(english, 'birthYear', read(text).problems.birthYear)).toContain('international calendar'),
 );
 
 test.each([
@@ -289,10 +299,10 @@ test.each([
 });
 
 test('a draft says what it lacks', () => {
-  const lacking = (changes) => whatIsLacking(read(changes).problems, Infinity);
+  const lacking = (changes) => whatIsLacking(english, read(changes).problems, Infinity);
   expect(lacking({})).toBeNull();
-  expect(lacking({ temperatureC: '' })).toBe('Needs vitals');
+  expect(lacking({ temperatureC: '' })).toBe('Needs: Vitals');
   expect(lacking({ estimatedAgeYears: '', visitTypeCode: '', phone: '12' })).toBe(
-    'Needs age, visit type · Check phone',
+    'Needs: Age, Visit type · Check: Phone',
   );
 });

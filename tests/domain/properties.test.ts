@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { problemMessage } from '@/constants/strings/problems';
+import { english } from '@/constants/words/english';
+import { problemMessage } from '@/constants/words/problems';
 import { readBirthDate } from '@/lib/domain/form/birthDate';
 import { valueProblems } from '@/lib/domain/form/fieldRules';
 import { VITAL_NAMES } from '@/lib/domain/form/fields';
@@ -21,7 +22,8 @@ test('no form makes the reader throw, and each typed vital is a value or a worde
   holds(
     fc.property(anyForm, (text) => {
       const { measured, problems } = readForm(text, TODAY);
-      for (const [place, problem] of Object.entries(problems)) expect(problemMessage(place, problem)).toMatch(/\w/);
+      for (const [place, problem] of Object.entries(problems))
+        expect(problemMessage(english, place, problem)).toMatch(/\w/);
       for (const name of VITAL_NAMES.filter((vital) => /[\p{L}\p{N}\p{P}]/u.test(text[vital]))) {
         expect(measured[name] === null).toBe(name in problems);
       }

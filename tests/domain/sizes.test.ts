@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { questions } from '@/constants/strings/form';
+import { english } from '@/constants/words/english';
+import { describeSize } from '@/constants/words/vitals';
 import { readForm } from '@/lib/domain/form/readForm';
 import { unlikelySize } from '@/lib/domain/vitals/unlikelySize';
 
@@ -11,18 +12,15 @@ const TODAY = '2027-01-06';
 function question(text) {
   const { details, measured } = readForm(formText(text), TODAY);
   const size = unlikelySize(details, measured, TODAY);
-  return size && questions.sizeBody(size);
+  return size && describeSize(english, size);
 }
 
 test.each([
-  [{ weightKg: '6.4', heightCm: '158' }, '6.4 kg and 158 cm (BMI 2.6) is very unusual for someone aged about 30 y.'],
-  [{ weightKg: '175', heightCm: '70' }, '175 kg and 70 cm (BMI 357.1) is very unusual for someone aged about 30 y.'],
-  [
-    { weightKg: '32', birthDay: '5', birthMonth: '1', birthYear: '2027' },
-    '32 kg is very unusual for someone aged 1 d.',
-  ],
-  [{ weightKg: '6.4' }, '6.4 kg is very unusual for someone aged about 30 y.'],
-  [{ heightCm: '170', estimatedAgeYears: '3' }, '170 cm is very unusual for someone aged about 3 y.'],
+  [{ weightKg: '6.4', heightCm: '158' }, '6.4 kg with 158 cm (BMI 2.6) is very unusual at this age (about 30 y).'],
+  [{ weightKg: '175', heightCm: '70' }, '175 kg with 70 cm (BMI 357.1) is very unusual at this age (about 30 y).'],
+  [{ weightKg: '32', birthDay: '5', birthMonth: '1', birthYear: '2027' }, '32 kg is very unusual at this age (1 d).'],
+  [{ weightKg: '6.4' }, '6.4 kg is very unusual at this age (about 30 y).'],
+  [{ heightCm: '170', estimatedAgeYears: '3' }, '170 cm is very unusual at this age (about 3 y).'],
 ])('%j gets a question that names the values', (text, asked) => expect(question(text)).toBe(asked));
 
 test.each([

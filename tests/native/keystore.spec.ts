@@ -8,7 +8,7 @@ import { until } from './support/time';
 
 const world = freshWorld();
 
-const NOT_JUST_NOW = /can’t unlock the records just now/;
+const NOT_JUST_NOW = /can’t unlock the records now/;
 const files = ({ disk }) => readdirSync(disk.folder).map((name) => path.join(disk.folder, name));
 
 test.each([
@@ -58,9 +58,9 @@ test('with both keys gone, as after a restore to another phone, the user may sta
 
   app.open();
   await app.tap('Try again');
-  await app.sees(/The key to the records is gone/);
+  await app.sees(/The phone has lost the key/);
   await app.tap('Start again');
-  await app.tap('Set aside');
+  await app.tap('Yes, start again');
   await app.field('E-mail');
   expect(readFileSync(file).equals(before)).toBe(true);
   expect(logged.splice(0)).toEqual(['key_unavailable', 'key_lost']);

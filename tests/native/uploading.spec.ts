@@ -87,7 +87,7 @@ test.each(['http://registry.test', 'registry.test', ''])(
   async (address) => {
     const { app, logged } = world;
     app.open({ address });
-    await app.sees(/without an HTTPS server address/);
+    await app.sees(/has no HTTPS server address/);
     expect(logged.splice(0)).toEqual(['bad_server_address']);
   },
 );

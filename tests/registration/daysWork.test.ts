@@ -58,7 +58,7 @@ test('six people who make eight visits are 6 and 8, and each counts once by sex 
   // prettier-ignore
   expect([tally.sexCode, tally.ageBand, tally.visitTypeCode, tally.programCode].map(table)).toEqual([
     [['F', 4, 5], ['M', 2, 3]],
-    [['5–14', 1, 2], ['15–49', 4, 5], ['50 and over', 1, 1]],
+    [['5–14', 1, 2], ['15–49', 4, 5], ['50+', 1, 1]],
     [['EMERGENCY', 2, 2], ['NEW', 6, 6]],
     [['MCH', 1, 1], [null, 5, 7]],
   ]);
@@ -105,7 +105,7 @@ test('a registrar’s tally is her own, a supervisor’s is everyone’s by site
 test('the age band goes by the visit’s day in the time zone that is asked for', () => {
   const visit = countedVisitOf(storedPatient({ birthDay: '7', birthMonth: '1', birthYear: '2026' }));
   const bandOn = (day) => tallyOf([visit], new Map(), () => day).ageBand[0].key;
-  expect([bandOn(SIXTH), bandOn(SEVENTH)]).toEqual(['Under 1', '1–4']);
+  expect([bandOn(SIXTH), bandOn(SEVENTH)]).toEqual(['<1', '1–4']);
 });
 
 test.each([REGISTRAR, SUPERVISOR])('for %s, a day is read from the index of days', async (email) => {

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { describeMatch } from '@/constants/strings/matching';
+import { english } from '@/constants/words/english';
+import { describeMatch } from '@/constants/words/matching';
 import { sameIdentity } from '@/lib/domain/matching/duplicates';
 import { findDuplicates } from '@/lib/registration/findDuplicates';
 
@@ -23,8 +24,8 @@ const HOME = { ...V1, phone: '0772481935' };
 const MALE = { sexCode: 'M' };
 const NID = { idDocTypeCode: 'NID', idDocNumber: 'CM-8801 22' };
 const HALIMA = person('Halima', 'Abdi', BORN, { ...HOME, ...NID });
-const SAME = 'Same name and date of birth';
-const LIKE = 'Like name, same date of birth';
+const SAME = 'Same name · Same date of birth';
+const LIKE = 'Similar name · Same date of birth';
 
 // prettier-ignore
 const ONE_PERSON = [
@@ -33,24 +34,24 @@ const ONE_PERSON = [
   [person('Ruma', '-', '1982-01-01', V1), person('Ruma', '-', '1982-01-01', { villageCode: 'V2' }), SAME],
   [HALIMA, person('Halimah', 'Abdi', BORN), LIKE],
   [HALIMA, person('Abdi', 'Halima', BORN), SAME],
-  [HALIMA, person('Haleema', 'Adbi', '1988-03-10'), 'Like name, close date of birth'],
-  [HALIMA, person('Halima', 'Abdi', '1988-01-03'), 'Same name, close date of birth'],
-  [HALIMA, person('Halima', 'Abdi', '1989-03-01'), 'Same name, close date of birth'],
-  [HALIMA, person('Halima', 'Abdi', 36), 'Same name, close age'],
-  [HALIMA, person('Halima', 'Abdi', 38, { phone: '+256 772 481935' }), 'Same name, age and phone'],
-  [HALIMA, person('Halima', 'Warsame', BORN, HOME), 'Same given name, date of birth, village and phone'],
-  [person('Ruma', '-', 30), person('Ruma', '-', '1994-01-07'), 'Same name, close age'],
+  [HALIMA, person('Haleema', 'Adbi', '1988-03-10'), 'Similar name · Almost the same date of birth'],
+  [HALIMA, person('Halima', 'Abdi', '1988-01-03'), 'Same name · Almost the same date of birth'],
+  [HALIMA, person('Halima', 'Abdi', '1989-03-01'), 'Same name · Almost the same date of birth'],
+  [HALIMA, person('Halima', 'Abdi', 36), 'Same name · Almost the same age'],
+  [HALIMA, person('Halima', 'Abdi', 38, { phone: '+256 772 481935' }), 'Same name · Same age · Same phone'],
+  [HALIMA, person('Halima', 'Warsame', BORN, HOME), 'Same given name · Same date of birth · Same village · Same phone'],
+  [person('Ruma', '-', 30), person('Ruma', '-', '1994-01-07'), 'Same name · Almost the same age'],
   [person('Ruma', '-', BORN), person('Ruma', 'Akter', BORN), LIKE],
-  [person('Mohamed', 'Hassan', 70, V1), person('Mohammed', 'Hassan', 70, V1), 'Like name, same age and village'],
-  [person('Mohamed', 'Hassan', 70, V1), person('Muhammad', 'Hasan', 76, V1), 'Like name, close age, same village'],
+  [person('Mohamed', 'Hassan', 70, V1), person('Mohammed', 'Hassan', 70, V1), 'Similar name · Same age · Same village'],
+  [person('Mohamed', 'Hassan', 70, V1), person('Muhammad', 'Hasan', 76, V1), 'Similar name · Almost the same age · Same village'],
   [person('Md', 'Rahim', BORN), person('Mohammad', 'Rahim', BORN), LIKE],
   [person('Grace', 'Otieno', BORN), person('Grace Akinyi', 'Otieno', BORN), LIKE],
   [person('Rosa', 'Quispe', BORN), person('Rosa', 'Quispe Mamani', BORN), LIKE],
   [person('Rosa', 'Quispe', BORN), person('Rosa', 'Quispe-Mamani', BORN), LIKE],
   [person('Siti Aminah', '-', BORN), person('Siti', 'Aminah', BORN), SAME],
-  [person('Abdul Rahman', 'Said', 40), person('Abdulrahman', 'Said', 40), 'Same name and age'],
+  [person('Abdul Rahman', 'Said', 40), person('Abdulrahman', 'Said', 40), 'Same name · Same age'],
   [person('小明', '王', BORN), person('王小明', '-', BORN), SAME],
-  [person('Grace', 'Otieno', '1982-01-01'), person('Grace', 'Otieno', '1982-03-14'), 'Same name and age'],
+  [person('Grace', 'Otieno', '1982-01-01'), person('Grace', 'Otieno', '1982-03-14'), 'Same name · Same age'],
   [person('ፀሐይ', 'ከበደ', BORN), person('ጸሀይ', 'ከበደ', BORN), SAME],
   [person('فاطمہ', 'علی', BORN), person('فاطمه', 'علي', BORN), SAME],
   [person('កណ្តាល', 'សុខ', BORN), person('កណ្ដាល', 'សុខ', BORN), SAME],
@@ -63,31 +64,31 @@ const ONE_PERSON = [
       const [first, second] = names.split('/').map((name) => person(name, 'Hartley', born));
       return [[first, second, LIKE], [second, first, LIKE]];
     })),
-  [person('Tim', 'Hartley', 40, V1), person('Timothy', 'Hartley', 41, V1), 'Like name, close age, same village'],
+  [person('Tim', 'Hartley', 40, V1), person('Timothy', 'Hartley', 41, V1), 'Similar name · Almost the same age · Same village'],
   // Another given name, for an adult.
-  [person('Margaret', 'Hartley', BORN), person('Peggy', 'Hartley', BORN), 'Same family name and date of birth'],
-  [person('Margaret', 'Hartley', BORN), person('Peggy', 'Hartly', BORN, V1), 'Like family name, same date of birth'],
+  [person('Margaret', 'Hartley', BORN), person('Peggy', 'Hartley', BORN), 'Same family name · Same date of birth'],
+  [person('Margaret', 'Hartley', BORN), person('Peggy', 'Hartly', BORN, V1), 'Similar family name · Same date of birth'],
   [person('Sita', 'Thapa', BORN), person('Gita', 'Thapa', BORN), LIKE],
   // The sex tapped wrong.
   [HALIMA, person('Halima', 'Abdi', BORN, MALE), SAME],
   [HALIMA, person('Halimah', 'Abdi', BORN, MALE), LIKE],
   [person('Halima', 'Abdi', CHILD), person('Halima', 'Abdi', CHILD, MALE), SAME],
-  [HALIMA, person('Halima', 'Abdi', 38, { ...HOME, ...MALE }), 'Same name, age, village and phone'],
+  [HALIMA, person('Halima', 'Abdi', 38, { ...HOME, ...MALE }), 'Same name · Same age · Same village · Same phone'],
   // A wrong birth date.
-  [HALIMA, person('Halima', 'Abdi', '1958-03-01'), 'Same name, like date of birth'],
-  [HALIMA, person('Halima', 'Abdi', '1988-03-27'), 'Same name, close date of birth'],
-  [HALIMA, person('Halima', 'Abdi', '1975-11-23', HOME), 'Same name, village and phone'],
+  [HALIMA, person('Halima', 'Abdi', '1958-03-01'), 'Same name · Similar date of birth'],
+  [HALIMA, person('Halima', 'Abdi', '1988-03-27'), 'Same name · Almost the same date of birth'],
+  [HALIMA, person('Halima', 'Abdi', '1975-11-23', HOME), 'Same name · Same village · Same phone'],
   // A baby who has since been named.
   ...['Baby of Sunita', "Sunita's baby", 'Baby', 'Bébé de Sunita', 'Recién nacida de Sunita', 'Mtoto wa Sunita', 'সুনিতার বাচ্চা'].map((name) =>
-    [person(name, 'Thapa', NEWBORN, HOME), person('Anjali', 'Thapa', NEWBORN, HOME), 'Same family name, date of birth, village and phone']),
-  [person('Baby of', 'Sunita', NEWBORN, HOME), person('Anjali', 'Thapa', NEWBORN, HOME), 'Same date of birth, village and phone'],
-  [person('Baby of Sunita', 'Thapa', 0, HOME), person('Anjali', 'Thapa', NEWBORN, HOME), 'Same family name, age, village and phone'],
-  [person('Baby Anjali', 'Thapa', 1), person('Anjali', 'Thapa', 1), 'Same name and age'],
-  [person('Baby', 'Akter', 34), person('Baby', 'Akter', 34), 'Same name and age'],
+    [person(name, 'Thapa', NEWBORN, HOME), person('Anjali', 'Thapa', NEWBORN, HOME), 'Same family name · Same date of birth · Same village · Same phone']),
+  [person('Baby of', 'Sunita', NEWBORN, HOME), person('Anjali', 'Thapa', NEWBORN, HOME), 'Same date of birth · Same village · Same phone'],
+  [person('Baby of Sunita', 'Thapa', 0, HOME), person('Anjali', 'Thapa', NEWBORN, HOME), 'Same family name · Same age · Same village · Same phone'],
+  [person('Baby Anjali', 'Thapa', 1), person('Anjali', 'Thapa', 1), 'Same name · Same age'],
+  [person('Baby', 'Akter', 34), person('Baby', 'Akter', 34), 'Same name · Same age'],
   // The rule that always warns holds of placeholders too.
   [person('Unknown', 'Unknown', BORN), person('Unknown', 'Unknown', BORN), 'Same date of birth'],
   // Incomplete, as on leaving the first step.
-  [HALIMA, person('Halima', 'Abdi', null, { sexCode: '', ...HOME }), 'Same name, village and phone'],
+  [HALIMA, person('Halima', 'Abdi', null, { sexCode: '', ...HOME }), 'Same name · Same village · Same phone'],
   [HALIMA, person('', '', null, { sexCode: '', ...NID }), 'Same ID number'],
 ];
 
@@ -168,7 +169,9 @@ describe.each(STORES)('the duplicate check on the %s store', (_, open) => {
 
   test.each(ONE_PERSON)('warns of one person, case %#', async (existing, entered, words) => {
     await save(storedPatient(existing, { createdBy: B.userId }));
-    expect((await check(storedPatient(entered))).map(({ reasons }) => describeMatch(reasons))).toEqual([words]);
+    expect((await check(storedPatient(entered))).map(({ reasons }) => describeMatch(english, reasons))).toEqual([
+      words,
+    ]);
   });
 
   test.each(TWO_PEOPLE)('is silent about two people, case %#', async (existing, entered) => {

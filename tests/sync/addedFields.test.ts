@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { statusNotes } from '@/components/sync/statusWords';
+import { english } from '@/constants/words/english';
 import { MINUTE } from '@/lib/domain/time/moments';
 
 import { BATCH, openClinic } from '../support/clinic';
@@ -17,8 +18,8 @@ test('a record that a plain backend would cut short waits for a server that stor
   await clinic.register();
   expect(await clinic.uploadNow()).toEqual({ end: 'finished', uploaded: 1, failed: 0 });
   expect(await clinic.upload(infant)).toMatchObject({ status: 'pending', attemptCount: 0, everClaimed: false });
-  expect(statusNotes(await clinic.app.syncStatus(), TODAY)).toEqual([
-    { message: '1 record can’t upload until the office upgrades its server.' },
+  expect(statusNotes(english, await clinic.app.syncStatus(), TODAY)).toEqual([
+    { message: '1 record can’t upload until the office updates its server.' },
   ]);
   clinic.faults.clear();
   await clinic.sync();

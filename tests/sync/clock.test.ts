@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 
 import { statusNotes } from '@/components/sync/statusWords';
+import { english } from '@/constants/words/english';
 import { DAY, MINUTE, SECOND } from '@/lib/domain/time/moments';
 
 import { openClinic } from '../support/clinic';
@@ -68,7 +69,7 @@ test('a jump of 10 years while the app is closed is noticed, and no days are cou
   await clinic.register();
   device.time += 10 * YEAR;
   await clinic.relaunch();
-  const [first, ...rest] = statusNotes(await clinic.app.syncStatus(), TODAY);
+  const [first, ...rest] = statusNotes(english, await clinic.app.syncStatus(), TODAY);
   expect(first).toMatchObject({ message: expect.stringContaining('clock looks wrong'), action: 'confirm_clock' });
   expect(rest).toMatchObject([{ message: 'Sign in to upload' }]);
 });

@@ -1,6 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { statusLine } from '@/components/sync/statusWords';
+import { statusDetail } from '@/components/sync/statusWords';
+import { english } from '@/constants/words/english';
 import { DAY, SECOND } from '@/lib/domain/time/moments';
 
 import { openClinic } from '../support/clinic';
@@ -29,7 +30,7 @@ describe('the grace period', () => {
     const { clinic, wait, sent } = await running();
     await wait(29);
     expect(await sent()).toBe(false);
-    expect(statusLine(await clinic.app.syncStatus())).toBe('Online · 1 pending · Uploads within 30 s');
+    expect(statusDetail(english, await clinic.app.syncStatus())).toBe('Uploads soon');
     await wait(1);
     expect(await sent()).toBe(true);
   });

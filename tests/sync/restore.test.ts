@@ -1,6 +1,7 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { statusLine, statusNotes } from '@/components/sync/statusWords';
+import { english } from '@/constants/words/english';
 import { MINUTE } from '@/lib/domain/time/moments';
 import { listDevices } from '@/server/devices/contacts';
 
@@ -12,7 +13,8 @@ import { TODAY } from '../support/patients';
 import { buildDemoImage } from '../support/server';
 
 const storedIds = async ({ server }) => (await server.exportPatients()).map(({ localId }) => localId).sort();
-const notes = async (clinic) => statusNotes(await clinic.app.syncStatus(), TODAY).map(({ message }) => message);
+const notes = async (clinic) =>
+  statusNotes(english, await clinic.app.syncStatus(), TODAY).map(({ message }) => message);
 
 async function upload(clinic, count) {
   const ids = await clinic.registerMany(count);
@@ -152,13 +154,13 @@ describe('a server that has lost a village, and the records that cite it', () =>
       clinic.device.setConnection({ wifi: reason === 'it refuses them' });
       await clinic.app.uploader.run('automatic');
       expect(await storedIds(clinic)).toEqual([]);
-      expect(statusLine(await clinic.app.syncStatus())).toContain('25 pending');
+      expect(statusLine(english, await clinic.app.syncStatus())).toContain('25 pending');
       expect(await listDevices(clinic.server.db)).toMatchObject([{ waiting: 25, drafts: 1 }]);
       expect(await clinic.app.sessions.signOut()).toBe(25);
 
       await addVillage(clinic);
       await clinic.uploadNow();
-      expect(statusLine(await clinic.app.syncStatus())).toContain(' 0 pending');
+      expect(statusLine(english, await clinic.app.syncStatus())).toContain(' 0 pending');
       expect(await listDevices(clinic.server.db)).toMatchObject([{ waiting: 0, drafts: 1 }]);
       expect(await clinic.app.sessions.signOut()).toBe(0);
     },
@@ -168,7 +170,7 @@ describe('a server that has lost a village, and the records that cite it', () =>
     const { clinic, ids } = await withoutVillage(1);
     const others = await upload(clinic, 1);
     expect(await storedIds(clinic)).toEqual(others);
-    expect(await notes(clinic)).toEqual([expect.stringContaining('lost 1 record that it now refuses')]);
+    expect(await notes(clinic)).toEqual([expect.stringContaining('lost 1 record, and now refuses it')]);
     await addVillage(clinic);
     expect((await clinic.sync()).end).toBe('nothing_due');
     clinic.device.time += 60 * MINUTE;
@@ -222,7 +224,7 @@ describe('a different registry', () => {
     await clinic.app.otherRegistry.sendEverythingAgain(clinic.viewer);
     await clinic.uploadNow();
     expect(await storedIds(clinic)).toEqual(fresh);
-    expect(await notes(clinic)).toEqual([expect.stringContaining('5 records went to a different registry')]);
+    expect(await notes(clinic)).toEqual([expect.stringContaining('5 records went to a different server')]);
     await clinic.signIn(SUPERVISOR);
     await clinic.app.otherRegistry.sendEverythingAgain(clinic.viewer);
     await clinic.sync();

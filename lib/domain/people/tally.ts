@@ -74,10 +74,10 @@ function linesOf(seen: Seen[], keyOf: (one: Seen) => string | null): Line[] {
 
 function ageBandOf(visit: CountedVisit, dayOf?: DayOf): string | null {
   const age = ageAtMeasurement(visit, visitDay(visit, dayOf));
-  return (age && groupFor(TALLY_AGE_BANDS, age)?.label) ?? null;
+  return (age && groupFor(TALLY_AGE_BANDS, age)?.key) ?? null;
 }
 
-const BAND_ORDER = [...TALLY_AGE_BANDS.map(({ label }) => label), null];
+const BAND_ORDER = [...TALLY_AGE_BANDS.map(({ key }) => key), null];
 
 /** Counts the visits of any span of days. `links` must hold every link that is joined to one of them. */
 export function tallyOf(visits: readonly CountedVisit[], links: Links, dayOf?: DayOf): Tally {

@@ -6,6 +6,7 @@ import type { CalendarDate } from '../time/calendar';
 
 export interface Flag {
   level: 'high' | 'low';
+  /** Set where a child's band raised it. */
   forAge: boolean;
 }
 
@@ -48,8 +49,9 @@ export function flagFor(name: VitalName, value: number | null, age: Age | null):
   const atAnyAge = levelIn(BANDS_AT_ANY_AGE[name], value, 0) ?? (age ? null : levelAtEveryAge(name, value));
   if (atAnyAge) return { level: atAnyAge, forAge: false };
   if (!age) return null;
-  const level = levelIn(groupFor(BANDS_BY_AGE, ageForBands(age))?.bands[name], value, age.years);
-  return level && { level, forAge: true };
+  const group = groupFor(BANDS_BY_AGE, ageForBands(age));
+  const level = levelIn(group?.bands[name], value, age.years);
+  return level && { level, forAge: group !== BANDS_BY_AGE.at(-1) };
 }
 
 export type Flags = Partial<Record<VitalName, Flag>>;

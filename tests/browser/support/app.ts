@@ -1,6 +1,6 @@
 import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 
-import { fieldLabels, stepNames } from '@/constants/strings/form';
+import { english } from '@/constants/words/english';
 import { STEPS } from '@/data/fields';
 import { isCodedField } from '@/lib/domain/form/fields';
 import { FIELDS_OF_STEP } from '@/lib/domain/form/formText';
@@ -14,7 +14,7 @@ export const BATCH_ROUTE = '**/patients/batch';
 
 export type Entries = Record<string, string>;
 
-const STEP_NAMES = STEPS.map((step) => stepNames[step]);
+const STEP_NAMES = STEPS.map((step) => english(`steps.${step}`));
 
 const startsWith = (text: string) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
@@ -162,10 +162,10 @@ export class App {
 
   async fill(entries: Entries) {
     for (const step of STEPS) {
-      const wanted = FIELDS_OF_STEP[step].filter((name) => fieldLabels[name] in entries);
-      if (wanted.length > 0) await this.goToStep(stepNames[step]);
+      const wanted = FIELDS_OF_STEP[step].filter((name) => english(`fields.${name}`) in entries);
+      if (wanted.length > 0) await this.goToStep(english(`steps.${step}`));
       for (const name of wanted) {
-        const label = fieldLabels[name];
+        const label = english(`fields.${name}`);
         await (isCodedField(name) ? this.choose(label, entries[label]!) : this.field(label).fill(entries[label]!));
       }
     }

@@ -1,4 +1,0 @@
-export const pullProgress = {
-  downloading: (percent: number): string => `Downloading the lists… ${percent}%`,
-  bar: 'Download of the lists',
-};
