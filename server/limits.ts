@@ -19,6 +19,8 @@ export const SERVER_LIMITS = {
   passwordLengthMax: 200,
   /** Outlasts the 30 days that the app works offline. */
   tokenMs: 35 * DAY,
+  /** Uploads wait while records are corrected. */
+  correctedAtOnce: 1000,
   pageEntries: 5000,
   importBytes: 10 * MIB,
   importRows: 100_000,

@@ -12,6 +12,13 @@ export function quoted(text: string): string {
   return printable(JSON.stringify(text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text));
 }
 
+/** One word of a command that can be pasted into bash. What a terminal can't show is given as bytes. */
+export function shellWord(text: string): string {
+  if (/^[\w=:.+-]+$/.test(text)) return text;
+  const asBytes = (character: string): string => Buffer.from(character).toString('hex').replace(/../g, '\\x$&');
+  return `'${text.replaceAll("'", "'\\''").replace(UNSAFE, (character) => `'$'${asBytes(character)}''`)}'`;
+}
+
 /** Rows of cells, as lines with their columns aligned. */
 export function table(rows: string[][]): string {
   const cells = rows.map((row) => row.map(printable));

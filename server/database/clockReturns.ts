@@ -46,6 +46,9 @@ export async function undoClockJump(trx: Database, nextStampMs: number): Promise
   const [returnedAt, lastStamp] = [timestamp(now), timestamp(nextStampMs)];
   const ahead = await stampsAfter(trx, returnedAt);
   for (const [place, stamp] of ahead.entries()) await restamp(trx, stamp, timestamp(now + 1 + place));
+  for (const table of ['patients', 'supersededPatients'] as const) {
+    await trx.updateTable(table).set({ arrivedAt: returnedAt }).where('arrivedAt', '>', returnedAt).execute();
+  }
   await trx
     .insertInto('clockReturns')
     .values({ returnedAt, firstStamp: ahead[0] ?? lastStamp, lastStamp })

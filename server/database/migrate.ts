@@ -13,6 +13,7 @@ import * as withdrawnLinks from './migrations/0009_withdrawn_links';
 import * as mistakes from './migrations/0010_mistakes';
 import * as recordChanges from './migrations/0011_record_changes';
 import * as officeLinks from './migrations/0012_office_links';
+import * as arrivals from './migrations/0013_arrivals';
 import type { Database } from './tables';
 
 /** Add to the end. A migration that has been released is never edited. */
@@ -29,6 +30,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0010_mistakes': mistakes,
   '0011_record_changes': recordChanges,
   '0012_office_links': officeLinks,
+  '0013_arrivals': arrivals,
 };
 
 export async function migrate(db: Database): Promise<void> {

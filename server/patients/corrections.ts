@@ -5,10 +5,10 @@ import { bmiOf } from '@/lib/domain/vitals/bmi';
 
 import type { PatientRow } from '../database/tables/patients';
 
-export type Correctable = FieldName | 'siteId';
+export type Correctable = FieldName | 'siteId' | 'takenAt';
 export type CorrectableValues = Partial<Pick<PatientRow, Correctable>>;
 
-export const CORRECTABLE: Correctable[] = ['siteId', ...ALL_FIELDS.map(({ name }) => name)];
+export const CORRECTABLE: Correctable[] = ['siteId', 'takenAt', ...ALL_FIELDS.map(({ name }) => name)];
 
 export interface Correction {
   at: Timestamp;
@@ -18,7 +18,7 @@ export interface Correction {
   disputed: Correctable[];
 }
 
-export function correctionOf({ correction }: PatientRow): Correction | null {
+export function correctionOf({ correction }: Pick<PatientRow, 'correction'>): Correction | null {
   return correction === null ? null : JSON.parse(correction);
 }
 

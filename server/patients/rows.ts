@@ -3,6 +3,7 @@ import { bmiOf } from '@/lib/domain/vitals/bmi';
 import { fieldValuesOf, type WirePatient } from '@/lib/domain/wire/patient';
 
 import type { PatientRow } from '../database/tables/patients';
+import { arrivalTime } from './visitDay';
 
 /** What the server adds to a record. */
 export type Arrival = Pick<PatientRow, 'serverId' | 'storedAt' | 'uploadedBy'>;
@@ -27,6 +28,7 @@ export function toRow(patient: WirePatient, arrival: Arrival, placeInBatch: numb
     vitalsId: vitals.id,
     bmi: bmiOf(vitals),
     takenAt: vitals.takenAt,
+    arrivedAt: arrivalTime(vitals.takenAt, arrival.storedAt),
     placeInBatch,
     correction: null,
   });

@@ -61,6 +61,7 @@ export async function storePatients(
     if (!previous) continue;
 
     row.createdBy = previous.createdBy;
+    row.arrivedAt = previous.arrivedAt;
     superseded.push(previous);
     const correction = correctionOf(previous);
     if (correction) {

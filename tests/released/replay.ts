@@ -4,7 +4,7 @@ import { expect, onTestFinished } from 'vitest';
 
 import type { Database } from '@/server/database/tables';
 import { buildApp } from '@/server/http/app';
-import { correctPatient } from '@/server/patients/correct';
+import { correctPatients } from '@/server/patients/correct';
 import { erasePatients } from '@/server/patients/erase';
 import { findRecord } from '@/server/patients/find';
 
@@ -17,7 +17,7 @@ const MADE_UP = /\.(userId|token|tokenExpiresAt|serverId|updatedAt|cursor|regist
 const OFFICE = {
   import: (db, { csv }) => officeOf(db).importMaster(csv),
   disable: (db, { email }) => officeOf(db).setUserEnabled(email, false),
-  correct: (db, { localId, assignments }) => correctPatient(db, localId, assignments),
+  correct: (db, { localId, assignments }) => correctPatients(db, [localId], assignments),
   erase: async (db, { localId }) => erasePatients(db, [await findRecord(db, localId)]),
 };
 

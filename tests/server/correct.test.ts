@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { correctPatient } from '@/server/patients/correct';
+import { correctPatients } from '@/server/patients/correct';
 import { withdraw } from '@/server/patients/receive';
 
 import { exportText } from '../support/server';
@@ -24,7 +24,7 @@ async function oneRecord(engine: Engine) {
   return {
     ...registry,
     patient,
-    correct: (...assignments: string[]) => correctPatient(registry.db, patient.localId, assignments),
+    correct: (...assignments: string[]) => correctPatients(registry.db, [patient.localId], assignments),
     current: async () => (await registry.exportPatients())[0],
     oldVersions: () => registry.db.selectFrom('supersededPatients').selectAll().orderBy('storedAt').execute(),
   };

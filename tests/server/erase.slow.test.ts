@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
-import { correctPatient } from '@/server/patients/correct';
+import { correctPatients } from '@/server/patients/correct';
 
 import { bundledCommand, refusal } from './command';
 import { aPatient, demoRegistry, edited, ENGINES, patients, signedIn, store } from './harness';
@@ -19,7 +19,7 @@ describe.each(ENGINES)('patients erase on %s', (engine) => {
     const renamed = { ...edited(patient, 90), givenName: 'Aalatername' };
     const [{ serverId }] = (await device.upload(patient)).body.results;
     await store(db, ...patients(200), renamed, ...patients(200));
-    await correctPatient(db, patient.localId, ['givenName=Aaofficename']);
+    await correctPatients(db, [patient.localId], ['givenName=Aaofficename']);
     // Statistics keep sample values.
     if (location.databaseUrl) await sql`analyze`.execute(db);
     // Closing a file drops this process's locks on it, so SQLite's are read only once its connection is closed.

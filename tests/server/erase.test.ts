@@ -2,7 +2,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { MINUTE } from '@/lib/domain/time/moments';
 import { inSnapshot } from '@/server/database/transactions';
-import { correctPatient } from '@/server/patients/correct';
+import { correctPatients } from '@/server/patients/correct';
 import { erasePatients } from '@/server/patients/erase';
 import { findRecord } from '@/server/patients/find';
 
@@ -22,10 +22,10 @@ describe.each(ENGINES)('patients erase on %s', (engine) => {
     const patient = secretPatient();
     const renamed = { ...edited(patient, 90), givenName: 'Aalatername' };
     await store(db, patient, ...patients(20), renamed);
-    await correctPatient(db, patient.localId, ['givenName=Aaofficename']);
+    await correctPatients(db, [patient.localId], ['givenName=Aaofficename']);
     await eraseIn(db, patient);
     await store(db, edited(renamed, 99));
-    await expect(correctPatient(db, patient.localId, ['phone='])).rejects.toThrow('was erased');
+    await expect(correctPatients(db, [patient.localId], ['phone='])).rejects.toThrow('was erased');
     expect(await secretsInFiles(registry)).toEqual([]);
   });
 

@@ -3,7 +3,7 @@ import { PassThrough, Writable } from 'node:stream';
 import { parse } from 'csv-parse/sync';
 import excel from 'exceljs';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { listUsers } from '@/server/accounts/users';
 import { masterCsv } from '@/server/master/read';
@@ -12,7 +12,10 @@ import { receiveBatch, withdraw } from '@/server/patients/receive';
 import { escapeFormula, listText, literalText, unmarkedText } from '@/server/spreadsheet';
 
 import { exportText } from '../support/server';
-import { aPatient, connect, demoRegistry, edited, ENGINES, patients, REGISTRAR, store } from './harness';
+import { aPatient, connect, demoRegistry, edited, ENGINES, patients, REGISTRAR, setServerTime, store } from './harness';
+
+// No visit here is later than its arrival.
+beforeEach(() => setServerTime('2027-04-01T12:00:00Z'));
 
 const csvRows = async (db, request = {}) =>
   parse<Record<string, string>>(await exportText(db, { format: 'csv', ...request }), { bom: true, columns: true });

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { Client } from 'pg';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 
 import type { WirePatient } from '@/lib/domain/wire/patient';
 import { openDatabase, type DatabaseLocation } from '@/server/database/open';
@@ -23,6 +23,12 @@ export const ENGINES: Engine[] = [POSTGRES_URL ? 'PostgreSQL' : 'SQLite'];
 
 export const REGISTRAR = 'registrar@example.org';
 export const COLLEAGUE = 'registrar2@example.org';
+
+/** Stops this process's date at a time, until the test ends. */
+export function setServerTime(time: string) {
+  vi.setSystemTime(new Date(time));
+  onTestFinished(() => void vi.useRealTimers());
+}
 
 export function scratchFolder() {
   const folder = mkdtempSync(path.join(tmpdir(), 'registry-test-'));

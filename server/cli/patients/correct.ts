@@ -1,33 +1,36 @@
 import type { Command } from 'commander';
 
 import type { Database } from '../../database/tables';
-import { correctPatient } from '../../patients/correct';
-import { CORRECTABLE } from '../../patients/corrections';
-import { otherVisitsOf } from '../../patients/find';
-import { printable } from '../../terminal';
+import { InputError } from '../../inputError';
+import { correctPatients } from '../../patients/correct';
+import { TYPED_FIELDS } from '../../patients/typedCorrection';
+import { timeZoneOption } from '../days';
 import { withDatabase } from '../settings';
-import { describe, otherVisitsNote } from './describe';
+import { describeCorrections } from './describeCorrections';
 
 const CORRECT_HELP = `
+Every record gets the same values. If one of them can't, none is changed.
 A blank value clears a field. A code can be given by its label, and a date as 1988-03-01.
-The fields: ${CORRECTABLE.join(', ')}`;
+The fields, of which "day" is the day of the visit: ${TYPED_FIELDS}`;
 
-async function correct(db: Database, id: string, assignments: string[]): Promise<void> {
-  const { before, after, fields } = await correctPatient(db, id, assignments);
-  if (fields.length === 0) return console.log('The record has those values already.');
-  const shown = (value: unknown): string => (value === null ? 'blank' : printable(JSON.stringify(value)));
-  console.log(`Corrected:\n${describe([after])}`);
-  for (const field of fields) console.log(`  ${field}: ${shown(before[field])} -> ${shown(after[field])}`);
-  const visits = await otherVisitsOf(db, after);
-  if (visits.length > 0) console.log(otherVisitsNote(visits, 'Correct each that needs it.'));
+/** `words` are the IDs and then the assignments. Resolves to what the clerk is told. */
+export async function correct(db: Database, words: string[], timeZone?: string): Promise<string> {
+  const firstAssignment = words.findIndex((word) => word.includes('='));
+  // A list that was pasted may be one word, or have commas.
+  const ids = words.slice(0, Math.max(firstAssignment, 0)).flatMap((word) => word.match(/[^\s,;]+/g) ?? []);
+  if (ids.length === 0) throw new InputError('Give one or more IDs, and then FIELD=VALUE, like 5b0c7e52 weightKg=58.');
+  const corrected = await correctPatients(db, ids, words.slice(firstAssignment), timeZone);
+  return describeCorrections(db, corrected, timeZone);
 }
 
 export function addCorrectCommand(patients: Command): void {
   patients
-    .command('correct <id> <field=value...>')
-    .description("change a record by the form's rules, and keep its old version")
+    .command('correct <id-or-field=value...>')
+    .usage('[options] <id...> <field=value...>')
+    .description("change records by the form's rules, and keep their old versions")
+    .addOption(timeZoneOption())
     .addHelpText('after', CORRECT_HELP)
-    .action((id: string, assignments: string[]) =>
-      withDatabase({ create: false }, (db) => correct(db, id, assignments)),
+    .action((words: string[], { timeZone }: { timeZone?: string }) =>
+      withDatabase({ create: false }, async (db) => console.log(await correct(db, words, timeZone))),
     );
 }

@@ -11,6 +11,8 @@ export interface PatientRow extends Omit<WirePatient, 'vitals'>, Measurements {
   takenAt: Timestamp;
   serverId: string;
   storedAt: Timestamp;
+  /** When the record first arrived. Unlike `storedAt`, no later version, correction or link moves it. */
+  arrivedAt: Timestamp;
   uploadedBy: string;
   /** A batch shares one `storedAt`. Phones send the oldest first, so this is the order of registration. */
   placeInBatch: number;

@@ -1,9 +1,6 @@
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import { visitDay } from '@/lib/domain/people/visitDay';
-import type { CalendarDate } from '@/lib/domain/time/calendar';
-
 import { reliableSince } from '../../database/clockReturns';
 import type { Database } from '../../database/tables';
 import { inSnapshot } from '../../database/transactions';
@@ -12,6 +9,7 @@ import { entryId } from '../../master/lists';
 import { existingEntryIds } from '../../master/read';
 import { daysIn } from '../../moment';
 import { quoted } from '../../terminal';
+import { checkPeriod, isInPeriod, type Period } from '../period';
 import { exportColumns } from './columns';
 import { countPatients, patientPages, withdrawnPages, type Selection } from './pages';
 import { firstVisitReader } from './people';
@@ -20,18 +18,13 @@ import { asCsv, asJson } from './text';
 
 export const EXPORT_FORMATS = ['csv', 'json', 'xlsx'] as const;
 
-export interface ExportRequest extends Selection {
+export interface ExportRequest extends Selection, Period {
   format: (typeof EXPORT_FORMATS)[number];
-  /** Decides a visit's day, and with it the ages and flags. By default the machine's. */
-  timeZone?: string;
-  /** The first and the last local day on which the vitals were taken. */
-  from?: CalendarDate;
-  to?: CalendarDate;
   onProgress?: (read: number, total: number) => void;
 }
 
 async function* pagesOf(trx: Database, request: ExportRequest): AsyncGenerator<ExportRecord[]> {
-  const { since, site, from, to, onProgress } = request;
+  const { since, site, onProgress } = request;
   // These come first, so that the last row still has the `storedAt` to continue from.
   if (since !== undefined) yield* withdrawnPages(trx, since, site);
 
@@ -41,9 +34,7 @@ async function* pagesOf(trx: Database, request: ExportRequest): AsyncGenerator<E
   const total = onProgress ? await countPatients(trx, request) : 0;
   let read = 0;
   for await (const page of patientPages(trx, request)) {
-    const wanted = await withFirstVisits(
-      page.filter((row) => (!from || visitDay(row, dayOf) >= from) && (!to || visitDay(row, dayOf) <= to)),
-    );
+    const wanted = await withFirstVisits(page.filter((row) => isInPeriod(row, request, dayOf)));
     if (wanted.length > 0) yield wanted.map((row) => ({ row, additions: additionsOf(row) }));
     read += page.length;
     onProgress?.(read, total);
@@ -53,8 +44,8 @@ async function* pagesOf(trx: Database, request: ExportRequest): AsyncGenerator<E
 /** Streams one snapshot, in the order that the server stored it, so a record corrected meanwhile appears once. */
 export function exportPatients(db: Database, request: ExportRequest, output: Writable): Promise<void> {
   return inSnapshot(db, async (trx) => {
-    const { format, since, site, from, to } = request;
-    if (from && to && from > to) throw new InputError(`--from ${from} is after --to ${to}.`);
+    const { format, since, site } = request;
+    checkPeriod(request);
     if (site !== undefined && (await existingEntryIds(trx, [entryId('site', site)])).size === 0) {
       throw new InputError(`No site has the code ${quoted(site)}. "master export" shows them all.`);
     }

@@ -1,6 +1,6 @@
 import { CODED_FIELDS } from '@/lib/domain/form/fields';
 import { ageAtMeasurement } from '@/lib/domain/people/age';
-import { visitDay, type DayOf } from '@/lib/domain/people/visitDay';
+import type { DayOf } from '@/lib/domain/people/visitDay';
 import type { CalendarDate } from '@/lib/domain/time/calendar';
 import type { Timestamp } from '@/lib/domain/time/moments';
 import { flagsOf } from '@/lib/domain/vitals/flags';
@@ -10,6 +10,7 @@ import type { MasterList } from '../../database/tables/master';
 import type { PatientRow } from '../../database/tables/patients';
 import { entryId } from '../../master/lists';
 import { correctionOf } from '../corrections';
+import { countedDay } from '../visitDay';
 import { labelColumnOf } from './columns';
 
 export type Cell = string | number | null;
@@ -63,7 +64,7 @@ export async function additionsReader(db: Database, dayOf: DayOf): Promise<(row:
     ...Object.fromEntries(CODED_FIELDS.map(({ name, list }) => [labelColumnOf(name), labelOf(list, row[name])])),
     createdByEmail: emails.get(row.createdBy) ?? null,
     uploadedByEmail: emails.get(row.uploadedBy) ?? null,
-    ...onVisitDay(row, visitDay(row, dayOf)),
+    ...onVisitDay(row, countedDay(row, dayOf)),
     withdrawnAt: null,
     ...corrections(row),
   });
