@@ -4,6 +4,7 @@ import type { Clock } from '@/lib/domain/time/moments';
 import { createDamage, type Damage } from '@/lib/registration/damage';
 import { createForms, type Forms } from '@/lib/registration/forms';
 import { createLists, type Lists } from '@/lib/registration/lists';
+import { createMistakes, type Mistakes } from '@/lib/registration/mistakes';
 import { createRecords, type Records } from '@/lib/registration/records';
 import { createSessions, type Sessions } from '@/lib/session/sessions';
 import { createSettings, type Settings } from '@/lib/session/settings';
@@ -15,6 +16,7 @@ import { createClockWatcher, type ClockWatcher } from '@/lib/sync/clockWatcher';
 import { createGate } from '@/lib/sync/gate';
 import { createHolds } from '@/lib/sync/holds';
 import { createMasterSync, type MasterSync } from '@/lib/sync/masterSync';
+import { createMistakeQueue } from '@/lib/sync/mistakeQueue';
 import { createResends, type OtherRegistry } from '@/lib/sync/resends';
 import { readSyncStatus, type SyncStatus } from '@/lib/sync/syncStatus';
 import { createUploader, type Uploader } from '@/lib/sync/uploader';
@@ -23,6 +25,7 @@ import type { Source } from '@/utils/signal';
 export interface Services {
   forms: Forms;
   records: Records;
+  mistakes: Mistakes;
   lists: Lists;
   damage: Damage;
   sessions: Sessions;
@@ -47,8 +50,16 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
   const sessions = createSessions(dependencies, settings);
   const claims = createClaims(dependencies, holds);
   const resends = createResends(dependencies);
+  const mistakes = createMistakeQueue(dependencies, holds);
   const gate = createGate(dependencies, sessions, settings);
-  const uploader = createUploader({ dependencies, claims, resends, gate, checkIns: createCheckIns(dependencies) });
+  const uploader = createUploader({
+    dependencies,
+    claims,
+    resends,
+    mistakes,
+    gate,
+    checkIns: createCheckIns(dependencies),
+  });
   const clock = createClockWatcher(dependencies);
   const masterSync = createMasterSync(dependencies, sessions);
 
@@ -59,6 +70,7 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
   return {
     forms: createForms(dependencies, holds),
     records: createRecords(dependencies, holds),
+    mistakes: createMistakes(dependencies, holds),
     lists: createLists(dependencies),
     damage: createDamage(dependencies),
     sessions,
@@ -78,6 +90,7 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
           masterSync,
           signedIn: sessions.signedIn,
           claims,
+          mistakes,
           released: holds.released,
           settingsChanged: settings.changed,
         }),

@@ -1,5 +1,6 @@
 import type { Links } from '@/lib/domain/people/links';
 import { SECOND } from '@/lib/domain/time/moments';
+import type { WireMistake } from '@/lib/domain/wire/mistakes';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 import {
   authorsReplySchema,
@@ -36,6 +37,7 @@ export interface UploadsApi {
     localIds: string[],
     options?: WriteOptions & { links?: Links },
   ): Promise<Reply<WithdrawalReply>>;
+  reportMistakes(token: string, mistakes: WireMistake[], options?: WriteOptions): Promise<Reply<BatchReply>>;
   knownAuthors(token: string, userIds: string[], options?: CallOptions): Promise<Reply<AuthorsReply>>;
 }
 
@@ -45,6 +47,11 @@ function withoutNulls(values: object): object {
 
 function withoutAbsentValues(patient: WirePatient): object {
   return withoutNulls({ ...patient, vitals: withoutNulls(patient.vitals) });
+}
+
+/** A stored report also holds typing that was never sent. */
+function onlyWireValues({ localId, patientLocalId, text, createdBy, updatedAt }: WireMistake): WireMistake {
+  return { localId, patientLocalId, text, createdBy, updatedAt };
 }
 
 export function uploadsApi(send: Transport): UploadsApi {
@@ -77,6 +84,16 @@ export function uploadsApi(send: Transport): UploadsApi {
         url: '/patients/withdraw',
         data: { localIds, receipt, links: links && Object.fromEntries(links) },
         replySchema: withdrawalReplySchema,
+      }),
+
+    reportMistakes: (token, mistakes, { receipt, ...options } = {}) =>
+      send({
+        method: 'POST',
+        ...options,
+        token,
+        url: '/patients/mistakes',
+        data: { mistakes: mistakes.map(onlyWireValues), receipt },
+        replySchema: batchReplySchema,
       }),
 
     knownAuthors: (token, userIds, options) =>

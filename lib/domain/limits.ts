@@ -6,4 +6,6 @@ export const LIMITS = {
   codeLength: 64,
   decimalPlaces: 3,
   batchSize: 20,
+  /** Of a reported mistake, in characters. */
+  mistakeLength: 500,
 } as const;

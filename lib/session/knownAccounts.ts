@@ -35,8 +35,15 @@ export async function formerIds({ values }: Repository, userId: string, email: s
   return emails.filter(([id, other]) => id !== userId && isSameEmail(email, other)).map(([id]) => id);
 }
 
-export async function moveWork({ patients, unsaved, values }: Repository, from: string, to: string): Promise<void> {
+export async function moveWork(
+  { patients, mistakes, unsaved, values }: Repository,
+  from: string,
+  to: string,
+): Promise<void> {
   await patients.changeOwner(from, to);
+  for (const mistake of await mistakes.unsent()) {
+    if (mistake.createdBy === from) await mistakes.put({ ...mistake, createdBy: to });
+  }
   for (const form of (await unsaved.ofUser(from)).reverse()) {
     await unsaved.put({ ...form, userId: to });
     await unsaved.remove(form.localId, from);

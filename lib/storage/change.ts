@@ -3,7 +3,7 @@ import type { StoredValues } from './repository/values';
 /** What a write touched, so that only what shows it is read again. A stored value's topic is its key. */
 export type StoreChange =
   | { topic: 'records'; localIds: string[] }
-  | { topic: 'withdrawals' | 'unsaved' | 'master' | 'log' | keyof StoredValues }
+  | { topic: 'withdrawals' | 'unsaved' | 'mistakes' | 'master' | 'log' | keyof StoredValues }
   /** Something was deleted that must leave no trace in the files. */
   | { topic: 'erased' }
   /** The file is being repaired, and every job waits. */

@@ -5,6 +5,7 @@ import type { Source } from '@/utils/signal';
 
 import type { Claims } from './claims';
 import type { MasterSync } from './masterSync';
+import type { MistakeQueue } from './mistakeQueue';
 import type { Uploader } from './uploader';
 
 const TICK = 20 * SECOND;
@@ -14,6 +15,7 @@ export interface AutoSyncParts {
   uploader: Uploader;
   masterSync: MasterSync;
   claims: Claims;
+  mistakes: MistakeQueue;
   signedIn: Source;
   /** Fires when a form ends, by a save or otherwise. */
   released: Source;
@@ -23,7 +25,7 @@ export interface AutoSyncParts {
 /** Starts uploads and master pulls whenever they may have become possible. Returns the function that stops it. */
 export function startAutoSync(
   { network, leftFront, store, now, report }: Dependencies,
-  { uploader, masterSync, claims, signedIn, released, settingsChanged }: AutoSyncParts,
+  { uploader, masterSync, claims, mistakes, signedIn, released, settingsChanged }: AutoSyncParts,
 ): () => void {
   // Counted in ticks, so that a jump of the clock changes nothing.
   let ticksToSync = 0;
@@ -37,7 +39,7 @@ export function startAutoSync(
     const end = now() + GRACE_PERIOD;
     const wait = setTimeout(() => {
       waits.delete(wait);
-      claims.endGracePeriods(end).then(upload, report);
+      Promise.all([claims.endGracePeriods(end), mistakes.endGracePeriods(end)]).then(upload, report);
     }, GRACE_PERIOD);
     waits.add(wait);
   }

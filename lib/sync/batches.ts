@@ -1,8 +1,10 @@
+import type { Reply } from '@/lib/api/reply';
+import type { UploadsApi, WriteOptions } from '@/lib/api/uploadsApi';
 import { LIMITS } from '@/lib/domain/limits';
-import type { Patient, Sequenced } from '@/lib/domain/people/patient';
+import { toWire, type Patient, type Sequenced } from '@/lib/domain/people/patient';
 import { LONGEST_BACKOFF } from '@/lib/domain/queue/uploadState';
 import { fieldsDroppedBy, type AddedField } from '@/lib/domain/wire/addedFields';
-import type { ReceiptRequest } from '@/lib/domain/wire/uploads';
+import type { BatchReply, ReceiptRequest } from '@/lib/domain/wire/uploads';
 import type { Repository } from '@/lib/storage/repository';
 import type { WaitingQuery } from '@/lib/storage/repository/queue';
 
@@ -11,13 +13,22 @@ import type { Verdict } from './verdicts';
 /** A background pass is an automatic one that can't wait for a grace period to end: the app may not run again soon. */
 export type Mode = 'automatic' | 'background' | 'manual';
 
-export interface Batch {
-  patients: Sequenced<Patient>[];
+export interface Batch<Item = Sequenced<{ localId: string }>> {
+  items: Item[];
+  /** Sends some or all of them. */
+  upload(token: string, items: Item[], options: WriteOptions): Promise<Reply<BatchReply>>;
   /** Stores what became of some of them. `receipt` is the one that the server gave, if any. */
   settle(repository: Repository, verdicts: Verdict[], receipt?: ReceiptRequest): Promise<void>;
 }
 
-/** Where a pass gets records from: the queue, or those to be sent again. */
+export function recordsToUpload(
+  api: UploadsApi,
+  items: Sequenced<Patient>[],
+): Omit<Batch<Sequenced<Patient>>, 'settle'> {
+  return { items, upload: (token, patients, options) => api.uploadBatch(token, patients.map(toWire), options) };
+}
+
+/** Where a pass gets its batches from: the queue, the records to be sent again, or the reported mistakes. */
 export interface BatchSource {
   anyDue(mode: Mode): Promise<boolean>;
   claimNext(mode: Mode, afterSeq: number): Promise<Batch | null>;

@@ -12,7 +12,7 @@ import { timestamp } from '@/lib/domain/time/moments';
 import type { Repository } from '@/lib/storage/repository';
 import type { DueQuery, QueueEntry } from '@/lib/storage/repository/queue';
 
-import { firstBatch, waitingQuery, type BatchSource, type Mode } from './batches';
+import { firstBatch, recordsToUpload, waitingQuery, type BatchSource, type Mode } from './batches';
 import type { Holds } from './holds';
 import { logRecords, logVerdicts } from './log';
 import { keepReceipts } from './receipts';
@@ -40,7 +40,7 @@ function moveFor(entry: QueueEntry, verdict: Verdict, now: number): Move {
     : { entry, to: asPending(entry.upload), message: verdict.failure?.code ?? 'postponed' };
 }
 
-export function createClaims({ store, now, newId }: Dependencies, holds: Holds): Claims {
+export function createClaims({ store, api, now, newId }: Dependencies, holds: Holds): Claims {
   async function apply({ queue, patients }: Repository, moves: Move[]): Promise<void> {
     const at = timestamp(now());
     await queue.update(moves.map(({ entry, to }) => ({ localId: entry.localId, upload: to })));
@@ -86,7 +86,7 @@ export function createClaims({ store, now, newId }: Dependencies, holds: Holds):
           patients.map((entry) => ({ entry, to: asUploading(entry.upload, claim), message: null })),
         );
         return {
-          patients,
+          ...recordsToUpload(api, patients),
           async settle(repository, verdicts, receipt) {
             const entries = await repository.queue.entries(verdicts.map(({ localId }) => localId));
             const claimed = verdicts.flatMap((verdict) => {

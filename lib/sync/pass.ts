@@ -24,6 +24,7 @@ export interface PassParts {
   dependencies: Dependencies;
   claims: Claims;
   resends: BatchSource;
+  mistakes: BatchSource;
   checkIns: CheckIns;
   gate: Gate;
 }
@@ -37,8 +38,8 @@ export interface Pass extends PassParts {
   settledUpTo: Map<BatchSource, number>;
 }
 
-export async function anyDue({ dependencies: { store }, claims, resends, mode }: Pass): Promise<boolean> {
-  if ((await claims.anyDue(mode)) || (await resends.anyDue(mode))) return true;
+export async function anyDue({ dependencies: { store }, claims, resends, mistakes, mode }: Pass): Promise<boolean> {
+  for (const source of [claims, resends, mistakes]) if (await source.anyDue(mode)) return true;
   return (await store.read(({ withdrawals }) => withdrawals.all())).length > 0;
 }
 

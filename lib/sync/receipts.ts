@@ -27,16 +27,19 @@ export function receiptGiven({ receipt }: WriteOptions, reply: Reply<ReceiptRepl
   return reply.ok && reply.body.receipt === receipt?.number ? receipt : undefined;
 }
 
+/** A later write that didn't know of a receipt doesn't vouch for it. */
+export async function isInTurn({ values }: Repository, { number }: ReceiptRequest): Promise<boolean> {
+  return number === (await values.get('receiptCounter'));
+}
+
 export async function keepReceipts(
-  { values, receipts }: Repository,
+  repository: Repository,
   localIds: string[],
   receipt: ReceiptRequest | undefined,
 ): Promise<void> {
   if (localIds.length === 0) return;
-  // A later write that didn't know of this receipt doesn't vouch for it.
-  const inTurn = receipt?.number === (await values.get('receiptCounter'));
-  await receipts.keep(localIds, {
+  await repository.receipts.keep(localIds, {
     registryId: receipt?.registryId ?? null,
-    number: receipt && inTurn ? receipt.number : null,
+    number: receipt && (await isInTurn(repository, receipt)) ? receipt.number : null,
   });
 }

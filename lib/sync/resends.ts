@@ -4,7 +4,7 @@ import { backoffAfter, LONGEST_BACKOFF } from '@/lib/domain/queue/uploadState';
 import type { Repository } from '@/lib/storage/repository';
 import type { ReceiptRepository } from '@/lib/storage/repository/receipts';
 
-import { firstBatch, waitingQuery, type Batch, type BatchSource, type Mode } from './batches';
+import { firstBatch, recordsToUpload, waitingQuery, type Batch, type BatchSource, type Mode } from './batches';
 import { logVerdicts } from './log';
 import { keepReceipts, knownRegistry } from './receipts';
 import { uploadedIds } from './verdicts';
@@ -18,14 +18,17 @@ export interface OtherRegistry {
 }
 
 /** The uploaded records that the server has lost. They stay Uploaded and read-only, so claiming them marks nothing. */
-export function createResends({ store, now }: Dependencies): BatchSource & OtherRegistry {
+export function createResends({ store, api, now }: Dependencies): BatchSource & OtherRegistry {
   async function owed(repository: Repository, mode: Mode, afterSeq: number): Promise<Owed> {
     const registry = await knownRegistry(repository);
     return registry ? repository.receipts.owed(registry.id, await waitingQuery(repository, mode, afterSeq, now())) : [];
   }
 
   const batchOf = (records: Owed): Batch => ({
-    patients: records.map(({ patient }) => patient),
+    ...recordsToUpload(
+      api,
+      records.map(({ patient }) => patient),
+    ),
     async settle(repository, verdicts, receipt) {
       for (const { patient, attemptCount } of records) {
         const { localId, upload } = patient;

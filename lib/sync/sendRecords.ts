@@ -1,5 +1,4 @@
 import type { FailedReply } from '@/lib/api/reply';
-import { toWire } from '@/lib/domain/people/patient';
 import type { Credentials } from '@/lib/session/sessions';
 
 import type { Batch, BatchSource } from './batches';
@@ -14,11 +13,12 @@ interface Delivery {
   credentials: Credentials;
 }
 
-/** Walks the queue once, oldest first, and then the records that the server has lost. */
+/** Walks the queue once, oldest first, then the records that the server has lost, then the reported mistakes. */
 export async function sendRecords(pass: Pass): Promise<PassEnd> {
-  const { claims, resends, gate, mode, signal, observer, settledUpTo } = pass;
-  // The check-in may have found older records lost.
+  const { claims, resends, mistakes, gate, mode, signal, observer, settledUpTo } = pass;
+  // The check-in may have found older records or reports lost.
   settledUpTo.delete(resends);
+  settledUpTo.delete(mistakes);
   observer.onStart(await claims.countDue(mode, settledUpTo.get(claims) ?? 0));
   while (!signal.aborted) {
     // The network, the setting and the user can all change during a long pass.
@@ -26,7 +26,7 @@ export async function sendRecords(pass: Pass): Promise<PassEnd> {
     if (typeof credentials === 'string') return credentials;
     const delivery = await claimNext(pass, credentials);
     if (!delivery) return 'finished';
-    const end = await send(pass, delivery, delivery.batch.patients);
+    const end = await send(pass, delivery, delivery.batch.items);
     if (end) {
       await postponeUnsettled(pass, delivery);
       return end;
@@ -37,10 +37,10 @@ export async function sendRecords(pass: Pass): Promise<PassEnd> {
 
 /** What was never sent comes first, also in the middle of a long resend. */
 async function claimNext(
-  { claims, resends, mode, settledUpTo }: Pass,
+  { claims, resends, mistakes, mode, settledUpTo }: Pass,
   credentials: Credentials,
 ): Promise<Delivery | null> {
-  for (const source of [claims, resends]) {
+  for (const source of [claims, resends, mistakes]) {
     const batch = await source.claimNext(mode, settledUpTo.get(source) ?? 0);
     if (batch) return { source, batch, credentials };
   }
@@ -48,30 +48,30 @@ async function claimNext(
 }
 
 /** Sends some or all of a batch, and stores their verdicts. Resolves to null unless the pass must end. */
-async function send(pass: Pass, delivery: Delivery, patients: Batch['patients']): Promise<PassEnd | null> {
+async function send(pass: Pass, delivery: Delivery, items: Batch['items']): Promise<PassEnd | null> {
   const { dependencies, claims, signal, observer, settledUpTo } = pass;
-  const { store, api } = dependencies;
+  const { store } = dependencies;
   const { source, batch, credentials } = delivery;
 
   const options = await prepareWrite(store, signal);
-  const reply = await api.uploadBatch(credentials.token, patients.map(toWire), options);
+  const reply = await batch.upload(credentials.token, items, options);
   if (!reply.ok && signal.aborted) return 'interrupted';
   if (reply.ok && reply.body.declined) return 'declined';
-  if (!reply.ok && reply.failure.code === 'bad_request' && patients.length > 1) {
-    return sendInHalves(pass, delivery, patients);
+  if (!reply.ok && reply.failure.code === 'bad_request' && items.length > 1) {
+    return sendInHalves(pass, delivery, items);
   }
 
-  const verdicts = patients.map(({ localId }) => verdictOn(localId, reply));
+  const verdicts = items.map(({ localId }) => verdictOn(localId, reply));
   await store.write((repository) => batch.settle(repository, verdicts, receiptGiven(options, reply)));
-  settledUpTo.set(source, Math.max(...patients.map(({ seq }) => seq)));
+  settledUpTo.set(source, Math.max(...items.map(({ seq }) => seq)));
   if (source === claims) observer.onVerdicts(verdicts);
   return reply.ok ? null : endAfter(pass, credentials, reply);
 }
 
 /** The server won't take them together. Halving leaves the record at fault alone, and uses no attempt. */
-async function sendInHalves(pass: Pass, delivery: Delivery, patients: Batch['patients']): Promise<PassEnd | null> {
-  const half = Math.ceil(patients.length / 2);
-  return (await send(pass, delivery, patients.slice(0, half))) ?? send(pass, delivery, patients.slice(half));
+async function sendInHalves(pass: Pass, delivery: Delivery, items: Batch['items']): Promise<PassEnd | null> {
+  const half = Math.ceil(items.length / 2);
+  return (await send(pass, delivery, items.slice(0, half))) ?? send(pass, delivery, items.slice(half));
 }
 
 /** Whether a failed request ends the pass. "Upload now" goes on while the health check gets any answer. */
@@ -85,7 +85,7 @@ async function endAfter(pass: Pass, used: Credentials, failed: FailedReply): Pro
 
 /** Gives back the records of a batch that got no verdict. */
 async function postponeUnsettled({ dependencies, settledUpTo }: Pass, { source, batch }: Delivery): Promise<void> {
-  const verdicts = batch.patients
+  const verdicts = batch.items
     .filter(({ seq }) => seq > (settledUpTo.get(source) ?? 0))
     .map(({ localId }): Verdict => ({ localId, kind: 'postponed' }));
   if (verdicts.length > 0) await dependencies.store.write((repository) => batch.settle(repository, verdicts));

@@ -11,6 +11,7 @@ import type { ClockWatcher } from './clockWatcher';
 import type { Gate, Obstacle } from './gate';
 import type { Holds } from './holds';
 import type { MasterSync, MasterSyncState } from './masterSync';
+import { pendingMistakes } from './mistakeQueue';
 import type { Uploader, UploaderActivity } from './uploader';
 
 /** What the queue is doing, or the first reason why it isn't moving. */
@@ -26,10 +27,12 @@ export interface Refusals {
 
 interface StoredStatus {
   counts: QueueCounts;
-  /** `queued` and `toResend` together. */
+  /** `queued`, `mistakes` and `toResend` together. */
   notUploaded: number;
-  /** Pending, Uploading and Failed, on the whole device. The next three count some of these. */
+  /** Pending, Uploading and Failed, on the whole device. */
   queued: number;
+  /** Reported mistakes that wait. The next three count some of these and of `queued`. */
+  mistakes: number;
   colleagues: number;
   /** Held back by an unfinished edit. */
   held: number;
@@ -39,6 +42,7 @@ interface StoredStatus {
   dropped: AddedField[];
   /** Those that the user can open. */
   drafts: number;
+  /** Deleted records and reports that the server has yet to hear of. */
   withdrawals: number;
   /** Uploaded records that the server may lack, and how many of them it has refused. */
   toResend: number;
@@ -48,7 +52,7 @@ interface StoredStatus {
   keptBack: boolean;
   /** When Failed records are next tried by themselves, if that lies ahead. */
   nextRetryAt: number | null;
-  /** Of the oldest queued record. */
+  /** Of the oldest queued record or report. */
   daysWaited: number;
   signInDaysLeft: number | null;
 }
@@ -90,10 +94,13 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
   const [session, server, counts] = [await values.get('session'), await values.get('server'), await queue.counts()];
   const own = session ? await overview.counts({ userId: session.userId, role: 'registrar' }) : counts;
   const dropped = server ? fieldsDroppedBy(server.registry) : [];
-  const { waitingSince, nextRetryAt, awaitingUpgrade } = await queue.delays(
-    dropped,
-    timestamp(now - LONGEST_BELIEVED_WAIT),
-  );
+  const believedFrom = timestamp(now - LONGEST_BELIEVED_WAIT);
+  const { waitingSince, nextRetryAt, awaitingUpgrade } = await queue.delays(dropped, believedFrom);
+  const pending = await pendingMistakes(repository, holds);
+  const reports = pending.filter(({ text }) => text !== null);
+  const [oldest] = [waitingSince ?? '', ...reports.map(({ updatedAt }) => updatedAt)]
+    .filter((at) => at >= believedFrom)
+    .sort();
   const resends = server?.registry && (await receipts.counts(server.registry.id));
   const heldEntries = await queue.entries(await holds.heldIds(repository));
   const refusals = await readRefusals(repository, session);
@@ -102,19 +109,24 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
     counts,
     notUploaded: await countNotUploaded(repository),
     queued: queuedCount(counts),
-    colleagues: queuedCount(counts) - queuedCount(own),
-    held: heldEntries.filter(({ upload }) => isQueued(upload.status)).length,
-    awaitingUpgrade,
+    mistakes: reports.length,
+    colleagues:
+      queuedCount(counts) -
+      queuedCount(own) +
+      reports.filter(({ createdBy }) => session && createdBy !== session.userId).length,
+    held:
+      heldEntries.filter(({ upload }) => isQueued(upload.status)).length + reports.filter(({ held }) => held).length,
+    awaitingUpgrade: awaitingUpgrade + (server?.registry?.takesMistakes ? 0 : reports.length),
     refusals,
     dropped,
     drafts: (session?.role === 'supervisor' ? counts : own).draft,
-    withdrawals: (await repository.withdrawals.all()).length,
+    withdrawals: (await repository.withdrawals.all()).length + pending.length - reports.length,
     toResend: resends?.owed ?? 0,
     resendsRefused: resends?.refused ?? 0,
     elsewhere: resends?.elsewhere ?? 0,
     keptBack: (await values.get('keptFrom')) === server?.registry?.id,
     nextRetryAt: nextRetryAt !== null && nextRetryAt > now && counts.failed > refused ? nextRetryAt : null,
-    daysWaited: waitingSince ? Math.floor((now - Date.parse(waitingSince)) / DAY) : 0,
+    daysWaited: oldest ? Math.floor((now - Date.parse(oldest)) / DAY) : 0,
     signInDaysLeft: session && Math.ceil(OFFLINE_DAYS - (now - Date.parse(session.lastOnlineAuthAt)) / DAY),
   };
 }

@@ -47,7 +47,7 @@ async function answerCheckIn(db: Database, request: FastifyRequest): Promise<Hea
   }
   return {
     ok: true,
-    registry: { id: await registryId(db), fields: ADDED_FIELDS, takesGzip: true },
+    registry: { id: await registryId(db), fields: ADDED_FIELDS, takesGzip: true, takesMistakes: true },
     lastReceipt: await lastReceipt(db, deviceId),
   };
 }

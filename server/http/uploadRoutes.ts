@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
 import { LIMITS } from '@/lib/domain/limits';
+import { wireMistakeSchema } from '@/lib/domain/wire/mistakes';
 import { ADDED_FIELDS } from '@/lib/domain/wire/patient';
 import {
   authorsSchema,
@@ -17,6 +18,7 @@ import {
 import type { StorageProbe } from '../database/storageProbe';
 import type { Database } from '../database/tables';
 import { SERVER_LIMITS } from '../limits';
+import { receiveMistakes } from '../mistakes/receive';
 import { receiveBatch, withdraw } from '../patients/receive';
 import { knownUsers, registryId } from '../receipts/receipts';
 import { parseOrRefuse } from './errors';
@@ -33,6 +35,7 @@ const batchSchema = z.union([
     .transform(({ extended, ...rest }) => ({ ...rest, patients: extended.patients })),
 ]);
 const withdrawalSchema = z.object({ receipt, localIds: withdrawnIdsSchema, links: withdrawnLinksSchema });
+const mistakesSchema = z.object({ receipt, mistakes: z.array(wireMistakeSchema).max(LIMITS.batchSize) });
 
 export function addUploadRoutes(scope: FastifyInstance, db: Database, storage: StorageProbe): void {
   /** A full disk is no fault of the records. A phone that asks for a receipt is declined, which costs it no attempt. */
@@ -46,12 +49,23 @@ export function addUploadRoutes(scope: FastifyInstance, db: Database, storage: S
     return null;
   }
 
+  async function replyTo(
+    storing: Promise<BatchReply['results'] | null>,
+    asked: ReceiptRequest | undefined,
+  ): Promise<BatchReply> {
+    const results = await storing.catch((error: unknown) => declineIfFull(error, asked));
+    return results ? { results, receipt: asked?.number } : { results: [], declined: true };
+  }
+
   scope.post('/patients/batch', { bodyLimit: SERVER_LIMITS.batchBytes }, async (request): Promise<BatchReply> => {
     const body = parseOrRefuse(batchSchema, request.body, `{patients} with at most ${LIMITS.batchSize} records`);
-    const results = await receiveBatch(db, body.patients, request.userId, body.receipt).catch((error: unknown) =>
-      declineIfFull(error, body.receipt),
-    );
-    return results ? { results, receipt: body.receipt?.number } : { results: [], declined: true };
+    return replyTo(receiveBatch(db, body.patients, request.userId, body.receipt), body.receipt);
+  });
+
+  scope.post('/patients/mistakes', { bodyLimit: SERVER_LIMITS.batchBytes }, async (request): Promise<BatchReply> => {
+    const expected = `{mistakes} with at most ${LIMITS.batchSize} reports, each of 1 to ${LIMITS.mistakeLength} characters`;
+    const body = parseOrRefuse(mistakesSchema, request.body, expected);
+    return replyTo(receiveMistakes(db, body.mistakes, body.receipt), body.receipt);
   });
 
   scope.post('/patients/withdraw', async (request): Promise<WithdrawalReply> => {

@@ -12,6 +12,7 @@ import { apiOver, json, type Link, type LinkRequest } from './link';
 import { startInProcessServer, type InProcessServer } from './server';
 
 export const BATCH = '/patients/batch';
+export const MISTAKES = '/patients/mistakes';
 
 export const delivered: Link = (request) => request.deliver();
 export const patientsIn = ({ body }: LinkRequest): WirePatient[] => JSON.parse(body!).patients;
@@ -73,6 +74,15 @@ export class Clinic {
     if (result.kind !== 'saved') throw new Error(`Not saved: ${JSON.stringify(result)}`);
   }
 
+  beginReport = async (localId: string) => (await this.app.mistakes.begin(this.viewer, localId))!.mistake;
+
+  async report(localId: string, text: string) {
+    const mistake = await this.beginReport(localId);
+    const problem = await this.app.mistakes.send(mistake, text);
+    if (problem) throw new Error(`Not sent: ${problem.code}`);
+    return mistake;
+  }
+
   record = async (localId: string) =>
     (await this.app.records.open({ userId: '', role: 'supervisor' }, localId))!.patient;
   upload = async (localId: string) => (await this.record(localId)).upload;
@@ -85,8 +95,8 @@ export class Clinic {
   batchSizes = () => this.sent(BATCH).map((request) => patientsIn(request).length);
 
   /** The server stores the batch, and the device never hears. */
-  loseBatchReplies() {
-    this.faults.set(BATCH, async ({ deliver }) => (await deliver(), null));
+  loseBatchReplies(path = BATCH) {
+    this.faults.set(path, async ({ deliver }) => (await deliver(), null));
   }
 
   /** Until the faults are cleared, the server is the spec's plain backend: no receipts, and it drops any other field. */

@@ -80,6 +80,7 @@ export function createStandInApi(accounts: StandInAccount[], master: MasterReply
 
     health: () => respond(() => answer({ ok: true, lastReceipt: 0 })),
 
+    reportMistakes: () => respond(() => failedReply('not_found', 404)),
     knownAuthors: () => respond(() => failedReply('not_found', 404)),
 
     pullMaster: (token, since) =>

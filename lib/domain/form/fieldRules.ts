@@ -17,7 +17,7 @@ export function takesMonths(estimatedAgeYears: number | null): boolean {
   return estimatedAgeYears !== null && estimatedAgeYears <= OLDEST_WITH_MONTHS;
 }
 
-function freeTextProblem(text: string, max: number): Problem | undefined {
+export function freeTextProblem(text: string, max: number): Problem | undefined {
   if (characterCount(text) > max) return { code: 'too_long', max };
   const character = firstControlCharacter(text);
   return character === undefined ? undefined : { code: 'bad_character', character };

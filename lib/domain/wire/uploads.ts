@@ -20,6 +20,7 @@ const registrySchema = z.object({
   /** Which of `ADDED_FIELDS` it stores. */
   fields: z.array(z.string()),
   takesGzip: z.boolean(),
+  takesMistakes: z.boolean().optional(),
 });
 export type Registry = z.infer<typeof registrySchema>;
 

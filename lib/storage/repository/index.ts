@@ -1,6 +1,7 @@
 import type { LinkRepository } from './links';
 import type { MasterRepository } from './master';
 import type { MatchingRepository } from './matching';
+import type { MistakeRepository } from './mistakes';
 import type { OverviewRepository } from './overview';
 import type { PatientRepository } from './patients';
 import type { QueueRepository, WithdrawalRepository } from './queue';
@@ -18,6 +19,7 @@ export interface Repository {
   queue: QueueRepository;
   receipts: ReceiptRepository;
   withdrawals: WithdrawalRepository;
+  mistakes: MistakeRepository;
   unsaved: UnsavedFormRepository;
   master: MasterRepository;
   log: UploadLogRepository;

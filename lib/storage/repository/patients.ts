@@ -30,7 +30,7 @@ export interface PatientRepository {
   /** Inserts or replaces. A record keeps its place in the order. */
   save(patient: Patient): Promise<void>;
   addEvents(events: StatusEvent[]): Promise<void>;
-  /** Removes the vitals and the events too. */
+  /** Removes the vitals, the events and the reported mistakes too. */
   remove(localId: string): Promise<void>;
   /** Gives one account's records to another, and leaves their `updatedAt` alone. */
   changeOwner(from: string, to: string): Promise<void>;

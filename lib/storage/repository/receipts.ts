@@ -25,7 +25,7 @@ export interface ReceiptCounts {
   elsewhere: number;
 }
 
-/** One receipt for each uploaded record and each sent withdrawal. A withdrawal that is owed goes back in its queue. */
+/** One receipt for each uploaded record, withdrawal and reported mistake. The last two go back in their queues if owed. */
 export interface ReceiptRepository {
   keep(localIds: string[], receipt: Receipt): Promise<void>;
   /** 0 if there is none. */

@@ -1,10 +1,13 @@
 import { and, eq, gt, inArray, isNotNull, isNull, lt, max, or, sql, type SQL } from 'drizzle-orm';
 
+import { DUE_AT_ONCE } from '@/lib/domain/queue/mistake';
+
 import type { Announce } from '../change';
 import type { ReceiptCounts, ReceiptRepository } from '../repository/receipts';
 import type { Database } from './connection';
 import { selectPatients } from './patientRows';
 import { hasValueIn, isDue } from './queue';
+import { mistakes } from './schema/mistakes';
 import { patients } from './schema/patients';
 import { receipts } from './schema/queue';
 import { sqliteWithdrawals } from './withdrawals';
@@ -31,6 +34,11 @@ export function sqliteReceipts(db: Database, announce: Announce): ReceiptReposit
     announce({ topic: 'server' });
   }
 
+  async function oweMistakes(where: SQL | undefined): Promise<void> {
+    await db.update(mistakes).set(DUE_AT_ONCE).where(where);
+    announce({ topic: 'mistakes' });
+  }
+
   return {
     async keep(localIds, { registryId, number }) {
       await db.run(sql`
@@ -45,11 +53,17 @@ export function sqliteReceipts(db: Database, announce: Announce): ReceiptReposit
         .select({ number: max(receipts.number) })
         .from(receipts)
         .where(eq(receipts.registryId, registryId));
-      return row?.number ?? 0;
+      const [reported] = await db
+        .select({ number: max(mistakes.receipt) })
+        .from(mistakes)
+        .where(eq(mistakes.registryId, registryId));
+      return Math.max(row?.number ?? 0, reported?.number ?? 0);
     },
 
-    voidAfter: (registryId, number) =>
-      owe(registryId, and(eq(receipts.registryId, registryId), gt(receipts.number, number))),
+    async voidAfter(registryId, number) {
+      await owe(registryId, and(eq(receipts.registryId, registryId), gt(receipts.number, number)));
+      await oweMistakes(and(eq(mistakes.registryId, registryId), gt(mistakes.receipt, number)));
+    },
 
     async unplacedAuthors(limit) {
       const rows = await db
@@ -62,7 +76,10 @@ export function sqliteReceipts(db: Database, announce: Announce): ReceiptReposit
 
     place: (authors, registryId) => owe(registryId, and(unplaced, inArray(receipts.author, authors))),
 
-    oweAll: (registryId) => owe(registryId),
+    async oweAll(registryId) {
+      await owe(registryId);
+      await oweMistakes(eq(mistakes.status, 'uploaded'));
+    },
 
     async owed(registryId, { afterSeq, backingOff, dropped, limit }) {
       const due = backingOff ? or(isNull(receipts.retryAt), isDue(receipts.retryAt, backingOff)) : undefined;

@@ -4,6 +4,7 @@ import type { Database } from './connection';
 import { sqliteLinks } from './links';
 import { sqliteMaster } from './master';
 import { sqliteMatching } from './matching';
+import { sqliteMistakes } from './mistakes';
 import { sqliteOverview } from './overview';
 import { sqlitePatients } from './patients';
 import { sqliteQueue } from './queue';
@@ -22,6 +23,7 @@ export function sqliteRepository(db: Database, announce: Announce): Repository {
     queue: sqliteQueue(db, announce),
     receipts: sqliteReceipts(db, announce),
     withdrawals: sqliteWithdrawals(db, announce),
+    mistakes: sqliteMistakes(db, announce),
     unsaved: sqliteUnsavedForms(db, announce),
     master: sqliteMaster(db, announce),
     log: sqliteUploadLog(db, announce),

@@ -1,16 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { formText } from '../../support/device';
-import { clinicOnDisk, diskFull, leavesOf, spoiling } from './support';
-
-const walSize = (clinic) =>
-  Object.entries(clinic.files()).reduce((sum, [name, { length }]) => sum + (name.endsWith('-wal') ? length : 0), 0);
-
-// An encrypted file hides the name either way, so the -wal files must also be empty.
-function expectNoTrace(clinic) {
-  expect(walSize(clinic)).toBe(0);
-  expect(/goneperson/i.test(Buffer.concat(Object.values(clinic.files())).toString('latin1'))).toBe(false);
-}
+import { clinicOnDisk, diskFull, expectNoTrace, leavesOf, spoiling } from './support';
 
 async function typing(clinic) {
   const editor = await clinic.openNew();

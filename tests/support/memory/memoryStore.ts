@@ -6,6 +6,7 @@ import { createStore, type Store } from '@/lib/storage/store';
 import { memoryLinks } from './links';
 import { memoryMaster } from './master';
 import { memoryMatching } from './matching';
+import { memoryMistakes } from './mistakes';
 import { memoryOverview } from './overview';
 import { memoryPatients } from './patients';
 import { memoryQueue, memoryUploadLog, memoryWithdrawals } from './queue';
@@ -37,6 +38,7 @@ export function createMemoryStore(): Store {
     deletedLinks: [],
     withdrawals: [],
     receipts: [],
+    mistakes: [],
     unsaved: [],
     sites: [],
     items: [],
@@ -50,6 +52,7 @@ export function createMemoryStore(): Store {
     queue: memoryQueue(state),
     master: memoryMaster(state),
     unsaved: memoryUnsavedForms(state),
+    mistakes: memoryMistakes(state),
     matching: memoryMatching(state),
     withdrawals: memoryWithdrawals(state),
     receipts: memoryReceipts(state),

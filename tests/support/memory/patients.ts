@@ -69,6 +69,7 @@ export function memoryPatients(state: MemoryState): PatientRepository {
 
     async remove(localId) {
       state.rows = state.rows.filter(({ patient }) => patient.localId !== localId);
+      state.mistakes = state.mistakes.filter((mistake) => mistake.patientLocalId !== localId);
       state.events = state.events.filter((event) => event.patientLocalId !== localId);
     },
   };

@@ -1,3 +1,4 @@
+import { DUE_AT_ONCE, type Mistake } from '@/lib/domain/queue/mistake';
 import type { ReceiptRepository } from '@/lib/storage/repository/receipts';
 
 import { hasValueIn, isDue } from './queue';
@@ -17,6 +18,10 @@ export function memoryReceipts(state: MemoryState): ReceiptRepository {
     state.withdrawals = [...new Set([...state.withdrawals, ...requeued.map(({ localId }) => localId)])];
   }
 
+  function oweMistakes(where: (row: Mistake) => boolean) {
+    state.mistakes = state.mistakes.map((row) => (where(row) ? { ...row, ...DUE_AT_ONCE } : row));
+  }
+
   return {
     async keep(localIds, receipt) {
       for (const localId of localIds) {
@@ -25,13 +30,22 @@ export function memoryReceipts(state: MemoryState): ReceiptRepository {
       }
     },
     last: async (registryId) =>
-      Math.max(0, ...state.receipts.map((row) => (row.registryId === registryId && row.number) || 0)),
-    voidAfter: (registryId, number) =>
-      owe(registryId, (row) => row.registryId === registryId && (row.number ?? 0) > number),
+      Math.max(
+        0,
+        ...state.receipts.map((row) => (row.registryId === registryId && row.number) || 0),
+        ...state.mistakes.map((row) => (row.registryId === registryId && row.receipt) || 0),
+      ),
+    async voidAfter(registryId, number) {
+      await owe(registryId, (row) => row.registryId === registryId && (row.number ?? 0) > number);
+      oweMistakes((row) => row.registryId === registryId && (row.receipt ?? 0) > number);
+    },
     unplacedAuthors: async (limit) =>
       [...new Set(state.receipts.filter(owedTo(null)).flatMap(({ author }) => author ?? []))].slice(0, limit),
     place: (authors, registryId) => owe(registryId, (row) => owedTo(null)(row) && authors.includes(row.author!)),
-    oweAll: (registryId) => owe(registryId, () => true),
+    async oweAll(registryId) {
+      await owe(registryId, () => true);
+      oweMistakes(({ status }) => status === 'uploaded');
+    },
 
     owed: async (registryId, { afterSeq, backingOff, dropped, limit }) =>
       state.rows

@@ -1,4 +1,5 @@
-import type { Patient, StatusEvent } from '@/lib/domain/people/patient';
+import type { Patient, Sequenced, StatusEvent } from '@/lib/domain/people/patient';
+import type { Mistake } from '@/lib/domain/queue/mistake';
 import type { MasterItem, Site } from '@/lib/domain/wire/master';
 import type { Receipt } from '@/lib/storage/repository/receipts';
 import type { UnsavedFormRow } from '@/lib/storage/repository/unsavedForms';
@@ -22,6 +23,7 @@ export interface MemoryState {
   deletedLinks: { localId: string; personId: string }[];
   withdrawals: string[];
   receipts: MemoryReceipt[];
+  mistakes: Sequenced<Mistake>[];
   unsaved: UnsavedFormRow[];
   sites: Site[];
   items: MasterItem[];

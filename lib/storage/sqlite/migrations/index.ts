@@ -6,6 +6,7 @@ import { gracePeriod } from './gracePeriod';
 import { links } from './links';
 import { masterLists } from './masterLists';
 import { matching } from './matching';
+import { mistakes } from './mistakes';
 import { receipts } from './receipts';
 import { secondCopy } from './secondCopy';
 import { signInWithoutHash } from './signInWithoutHash';
@@ -26,4 +27,5 @@ export const MIGRATIONS: Migration[] = [
   signInWithoutHash,
   visitDays,
   secondCopy,
+  mistakes,
 ];

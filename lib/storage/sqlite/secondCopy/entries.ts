@@ -1,6 +1,7 @@
 // The second copy holds entries. An entry is all the rows, whole, that belong to one record or one stored value.
 import { StoreError } from '../../storeError';
 import { firstColumn, type SqlConnection } from '../connection';
+import { IS_UNSENT_MISTAKE } from '../mistakes';
 import { IS_BROKEN } from '../patientRows';
 
 /** `rows` is JSON, and null if there are none. An entry is `leaving` once the office has its record. */
@@ -13,6 +14,7 @@ export const EACH = '(SELECT value FROM json_each(?))';
 const OWN_ROWS: Record<string, [column: string, needed: string]> = {
   patients: ['local_id', `status != 'uploaded'`],
   status_events: ['patient_local_id', 'false'],
+  mistakes: ['patient_local_id', IS_UNSENT_MISTAKE],
   receipts: ['local_id', `patient_seq IS NULL OR (number IS NULL AND registry_id != '')`],
   withdrawals: ['local_id', 'true'],
   deleted_links: ['local_id', 'true'],
@@ -54,7 +56,8 @@ const neededIn = (table: string): string =>
 export const NEEDED_IDS = [...Object.keys(OWN_ROWS).map(neededIn), `SELECT 'lists'`].join(' UNION ');
 
 const IS_LEAVING = `record.status IS 'uploaded' AND NOT EXISTS (
-  ${neededIn('receipts')} AND local_id = entry.value UNION ALL ${neededIn('unsaved_forms')} AND local_id = entry.value)`;
+  ${neededIn('receipts')} AND local_id = entry.value UNION ALL ${neededIn('unsaved_forms')} AND local_id = entry.value
+  UNION ALL ${neededIn('mistakes')} AND patient_local_id = entry.value)`;
 
 export function* inChunks(ids: string[]): Generator<string[]> {
   const distinct = [...new Set(ids)];
