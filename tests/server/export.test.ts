@@ -121,7 +121,7 @@ describe.each(ENGINES)('the export on %s', (engine) => {
     expect(header.slice(31, 50).join(' ')).toBe(
       'storedAt siteLabel sexLabel villageLabel idDocTypeLabel visitTypeLabel programLabel payerLabel ' +
         'createdByEmail uploadedByEmail ageYears ageMonths flags personId estimatedAgeMonths localDay ' +
-        'withdrawnAt correctedAt disputed',
+        'withdrawnAt correctedAt disputed person',
     );
   });
 

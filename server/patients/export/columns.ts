@@ -50,7 +50,7 @@ const FIXED_COLUMNS: Column[] = [
   ...SPEC_FIELDS.flatMap(labelColumns),
   ...columns({ createdByEmail: 'id', uploadedByEmail: 'id', ageYears: 'number', ageMonths: 'number', flags: 'typed' }),
   ...columns({ personId: 'id', estimatedAgeMonths: 'number', localDay: 'day' }),
-  ...columns({ withdrawnAt: 'time', correctedAt: 'time', disputed: 'typed' }),
+  ...columns({ withdrawnAt: 'time', correctedAt: 'time', disputed: 'typed', person: 'id' }),
 ];
 
 /** Later fields follow in the order that the database gained them, wherever the form asks for them. */

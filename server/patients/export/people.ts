@@ -4,7 +4,7 @@ import { personOf } from '@/lib/domain/people/links';
 
 import type { Database } from '../../database/tables';
 import type { PatientRow } from '../../database/tables/patients';
-import { linksFrom } from '../links';
+import { linksFrom, officeLinksOf } from '../links';
 
 /** Someone who comes daily makes a long chain. Knowing the person of their last visit saves following it each time. */
 const VISITS_REMEMBERED = 10_000;
@@ -13,7 +13,15 @@ const VISITS_REMEMBERED = 10_000;
 export function firstVisitReader(db: Database): (page: PatientRow[]) => Promise<PatientRow[]> {
   const personOfVisit = new LruMap<string>(VISITS_REMEMBERED);
 
-  return async (page) => {
+  return async (sent) => {
+    const decided = await officeLinksOf(
+      db,
+      sent.map(({ localId }) => localId),
+    );
+    const page = sent.map((row) => {
+      const personId = decided.get(row.localId);
+      return personId === undefined ? row : { ...row, personId };
+    });
     const linkedTo = page.flatMap(({ personId }) => personId ?? []);
     const known = new Map(linkedTo.map((id) => [id, personOfVisit.get(id)]));
     const links = await linksFrom(

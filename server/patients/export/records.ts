@@ -51,7 +51,7 @@ function corrections(row: PatientRow): Additions {
   return { correctedAt: correction?.at ?? null, disputed: disputed?.join('; ') || null };
 }
 
-/** Loads the lists and the accounts once, for every record of an export. */
+/** Loads the lists and the accounts once, for every record of an export. Its rows come from `firstVisitReader`. */
 export async function additionsReader(db: Database, dayOf: DayOf): Promise<(row: PatientRow) => Additions> {
   const entries = await db.selectFrom('masterEntries').select(['id', 'label']).execute();
   const users = await db.selectFrom('users').select(['id', 'email']).execute();
@@ -67,5 +67,6 @@ export async function additionsReader(db: Database, dayOf: DayOf): Promise<(row:
     ...onVisitDay(row, countedDay(row, dayOf)),
     withdrawnAt: null,
     ...corrections(row),
+    person: row.personId ?? row.localId,
   });
 }
