@@ -3,10 +3,11 @@ import { ensureChromium } from './chromium.mjs';
 import { attemptBeside } from './run.mjs';
 import { buildSqlCipher } from './sqlcipher.mjs';
 
-// Each suite has two lanes that run side by side, since a browser test spends much of its time waiting.
+// A suite's lanes run side by side, since a browser test spends much of its time waiting.
 const SUITES = {
   quick: [
-    ['vitest run --project=quick --project=encryption', 'jest --selectProjects Android'],
+    ['vitest run --project=quick --project=encryption'],
+    ['jest --selectProjects Android'],
     ['playwright test --grep-invert @slow'],
   ],
   slow: [

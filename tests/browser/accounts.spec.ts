@@ -230,23 +230,27 @@ test('after a 401 a colleague signs in and sends the queue, without seeing it', 
   await expect(app.row('Amina')).toContainText('Uploaded');
 });
 
-test('found six months later, the phone asks for the password, and takes it with no signal', async ({ app }) => {
-  await app.start();
-  await app.cutApi();
-  await app.register(patient('Amina'));
-  await passDays(app, 180);
-  await app.page.reload();
-  await expect(app.field('E-mail')).toHaveValue(REGISTRAR);
-  await expect(app.button('Continue offline')).toHaveCount(0);
-  await app.signIn(REGISTRAR, 'a new password');
-  await expect(app.text('Wrong credentials')).toBeVisible();
-  await expect(app.text('A new password needs internet once')).toBeVisible();
-  await expect(app.page.getByText('Amina')).toHaveCount(0);
+test(
+  'found six months later, the phone asks for the password, and takes it with no signal',
+  { tag: '@slow' },
+  async ({ app }) => {
+    await app.start();
+    await app.cutApi();
+    await app.register(patient('Amina'));
+    await passDays(app, 180);
+    await app.page.reload();
+    await expect(app.field('E-mail')).toHaveValue(REGISTRAR);
+    await expect(app.button('Continue offline')).toHaveCount(0);
+    await app.signIn(REGISTRAR, 'a new password');
+    await expect(app.text('Wrong credentials')).toBeVisible();
+    await expect(app.text('A new password needs internet once')).toBeVisible();
+    await expect(app.page.getByText('Amina')).toHaveCount(0);
 
-  await app.signIn();
-  await expect(app.row('Amina')).toBeVisible();
-  await expect(app.banner()).toContainText('Sign in to upload');
-});
+    await app.signIn();
+    await expect(app.row('Amina')).toBeVisible();
+    await expect(app.banner()).toContainText('Sign in to upload');
+  },
+);
 
 test('an app left running asks for the password, but not over an open form', async ({ app }) => {
   await app.start();
@@ -277,30 +281,34 @@ test('the button by "Your sign-in ends in 2 days" leads to her own sign-in', asy
   await expect(app.text('Switch user')).toHaveCount(0);
 });
 
-test('drafts are named on Switch user, handed over only if chosen, and can be taken back', async ({ app }) => {
-  await shareTheDevice(app);
-  await app.goOffline();
-  for (const name of ['Amina', 'Baraka']) {
-    await app.begin({ 'Given name': name });
-    await app.tap('Save draft');
-    await expect(app.row(name)).toBeVisible();
-  }
-  await app.tab('Settings').click();
-  await app.tap('Switch user');
-  await expect(app.text('Baraka, Amina')).toBeVisible();
-  const handOver = app.page.getByRole('checkbox', { name: 'Hand over drafts' });
-  await expect(handOver).not.toBeChecked();
-  await handOver.click();
-  await app.signIn(SECOND_REGISTRAR);
-  await app.row('Amina').click();
-  await expect(app.text('Handed over')).toBeVisible();
-  await expect(app.text(REGISTRAR).last()).toBeVisible();
-  await app.tap('Back');
+test(
+  'drafts are named on Switch user, handed over only if chosen, and can be taken back',
+  { tag: '@slow' },
+  async ({ app }) => {
+    await shareTheDevice(app);
+    await app.goOffline();
+    for (const name of ['Amina', 'Baraka']) {
+      await app.begin({ 'Given name': name });
+      await app.tap('Save draft');
+      await expect(app.row(name)).toBeVisible();
+    }
+    await app.tab('Settings').click();
+    await app.tap('Switch user');
+    await expect(app.text('Baraka, Amina')).toBeVisible();
+    const handOver = app.page.getByRole('checkbox', { name: 'Hand over drafts' });
+    await expect(handOver).not.toBeChecked();
+    await handOver.click();
+    await app.signIn(SECOND_REGISTRAR);
+    await app.row('Amina').click();
+    await expect(app.text('Handed over')).toBeVisible();
+    await expect(app.text(REGISTRAR).last()).toBeVisible();
+    await app.tap('Back');
 
-  await app.switchUser(REGISTRAR);
-  await expect(app.text('No patients registered yet')).toBeVisible();
-  await app.tab('Settings').click();
-  await app.tap('Take back drafts');
-  await app.tab('Patients').click();
-  await expect(app.rows()).toHaveCount(2);
-});
+    await app.switchUser(REGISTRAR);
+    await expect(app.text('No patients registered yet')).toBeVisible();
+    await app.tab('Settings').click();
+    await app.tap('Take back drafts');
+    await app.tab('Patients').click();
+    await expect(app.rows()).toHaveCount(2);
+  },
+);

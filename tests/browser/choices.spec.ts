@@ -64,7 +64,7 @@ test('months are asked for only with an estimate of 0 or 1, and a year alone off
   await expect(app.page.getByRole('alert')).toHaveCount(0);
 });
 
-test('no chip is chosen for the next patient, and none has moved', async ({ app }) => {
+test('no chip is chosen for the next patient, and none has moved', { tag: '@slow' }, async ({ app }) => {
   const places = async () => {
     await app.tap('Register next');
     await expect(app.radio('Cedar Hill')).toBeVisible();

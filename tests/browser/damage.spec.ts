@@ -31,33 +31,34 @@ test('a slow launch asks for the app to be kept open', async ({ app }) => {
   await expect(app.button('Sign in')).toBeVisible();
 });
 
-test('with a spoilt or emptied file, unsent records come back and uploaded ones are counted', async ({
-  app,
-  server,
-}) => {
-  await app.start();
-  await app.register(patient('Amina'));
-  await app.leaveAndReturn();
-  await expect(app.row('Amina')).toContainText('Uploaded');
-  await app.cutApi();
-  await app.register(patient('Baraka'));
-  await app.reopenAfterChanging(zeroingRootOf('patients'));
-  await expect(app.row('Baraka')).toContainText('Pending');
-  await expect(app.text('This phone can’t read 1 uploaded record')).toBeVisible();
-  await app.tap('I understand');
-  await expect(app.text('can’t read')).toHaveCount(0);
+test(
+  'with a spoilt or emptied file, unsent records come back and uploaded ones are counted',
+  { tag: '@slow' },
+  async ({ app, server }) => {
+    await app.start();
+    await app.register(patient('Amina'));
+    await app.leaveAndReturn();
+    await expect(app.row('Amina')).toContainText('Uploaded');
+    await app.cutApi();
+    await app.register(patient('Baraka'));
+    await app.reopenAfterChanging(zeroingRootOf('patients'));
+    await expect(app.row('Baraka')).toContainText('Pending');
+    await expect(app.text('This phone can’t read 1 uploaded record')).toBeVisible();
+    await app.tap('I understand');
+    await expect(app.text('can’t read')).toHaveCount(0);
 
-  await app.reopenAfterChanging((file) => writeFileSync(file, ''));
-  await app.register(patient('Chipo'));
-  await app.restoreApi();
-  await app.leaveAndReturn();
-  await expect(app.row('Chipo')).toContainText('Uploaded');
-  expect((await server.exportPatients()).map(({ givenName }) => givenName).sort()).toEqual([
-    'Amina',
-    'Baraka',
-    'Chipo',
-  ]);
-});
+    await app.reopenAfterChanging((file) => writeFileSync(file, ''));
+    await app.register(patient('Chipo'));
+    await app.restoreApi();
+    await app.leaveAndReturn();
+    await expect(app.row('Chipo')).toContainText('Uploaded');
+    expect((await server.exportPatients()).map(({ givenName }) => givenName).sort()).toEqual([
+      'Amina',
+      'Baraka',
+      'Chipo',
+    ]);
+  },
+);
 
 test('if neither file opens, that is explained, and nothing is recreated', { tag: '@slow' }, async ({ app }) => {
   await app.start();

@@ -46,28 +46,30 @@ test('it asks on leaving Identity and not again at Submit, and each answer can b
   await expect(app.rows()).toHaveText([/^Halimah Abdi/, /^Halima Abdi/]);
 });
 
-test('"Open that record" carries nothing across, Back undoes it, and finishing the draft drops the form', async ({
-  app,
-}) => {
-  await app.begin(HALIMA);
-  await app.tap('Save draft');
-  await typeHerAgain(app);
-  await expect(app.dialog()).toContainText('this form won’t be saved');
-  await app.answer('Open that record');
-  await expect(app.field('Temperature')).toBeVisible();
-  await app.tap('Back');
-  await expect(app.field('Given name')).toHaveValue('Halima');
-  await app.tap('Back');
-  await expect(app.field('Given name')).toHaveValue('Halimah');
-  await app.tap('Next');
-  await app.answer('Open that record');
-  await expect(app.field('Temperature')).toBeVisible();
-  await app.fill(VISIT);
-  await app.submit();
-  await expect(app.rows()).toHaveText([/^Halima AbdiPending/]);
-  await app.tap('Register next');
-  await expect(app.field('Given name')).toHaveValue('');
-});
+test(
+  '"Open that record" carries nothing across, Back undoes it, and finishing the draft drops the form',
+  { tag: '@slow' },
+  async ({ app }) => {
+    await app.begin(HALIMA);
+    await app.tap('Save draft');
+    await typeHerAgain(app);
+    await expect(app.dialog()).toContainText('this form won’t be saved');
+    await app.answer('Open that record');
+    await expect(app.field('Temperature')).toBeVisible();
+    await app.tap('Back');
+    await expect(app.field('Given name')).toHaveValue('Halima');
+    await app.tap('Back');
+    await expect(app.field('Given name')).toHaveValue('Halimah');
+    await app.tap('Next');
+    await app.answer('Open that record');
+    await expect(app.field('Temperature')).toBeVisible();
+    await app.fill(VISIT);
+    await app.submit();
+    await expect(app.rows()).toHaveText([/^Halima AbdiPending/]);
+    await app.tap('Register next');
+    await expect(app.field('Given name')).toHaveValue('');
+  },
+);
 
 test('a colleague’s record shows no value, and can be linked', { tag: '@slow' }, async ({ app, server }) => {
   await app.register(patient('Halima', { ...HALIMA, Phone: '0700000001' }));
@@ -169,17 +171,21 @@ test(
   },
 );
 
-test('a village put in Notes is shown, passed on to the household, and can be removed', async ({ app }) => {
-  await app.begin(patient('Halima'));
-  await app.goToStep('Identity');
-  await app.picker('Village').click();
-  await app.field('Search this list').fill('Far Example');
-  await app.answer('Put it in Notes');
-  await expect(app.text('Kept in Notes')).toBeVisible();
-  await app.submit();
-  await app.tap('Same household');
-  await expect(app.text('Far Example')).toBeVisible();
-  await app.tap('Remove village from Notes');
-  await app.goToStep('Administrative');
-  await expect(app.field('Notes')).toHaveValue('');
-});
+test(
+  'a village put in Notes is shown, passed on to the household, and can be removed',
+  { tag: '@slow' },
+  async ({ app }) => {
+    await app.begin(patient('Halima'));
+    await app.goToStep('Identity');
+    await app.picker('Village').click();
+    await app.field('Search this list').fill('Far Example');
+    await app.answer('Put it in Notes');
+    await expect(app.text('Kept in Notes')).toBeVisible();
+    await app.submit();
+    await app.tap('Same household');
+    await expect(app.text('Far Example')).toBeVisible();
+    await app.tap('Remove village from Notes');
+    await app.goToStep('Administrative');
+    await expect(app.field('Notes')).toHaveValue('');
+  },
+);

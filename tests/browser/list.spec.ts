@@ -56,49 +56,57 @@ test('near spellings come below the exact matches, marked, and a search with no 
   await expect(app.field('Family name')).toHaveValue('Zulu');
 });
 
-test('all 20 Mohameds are reached by a search for Mohammed, and no message or count denies them', async ({ app }) => {
-  await app.cutApi();
-  const oldest = storedPatient({ givenName: 'Mohamed', familyName: 'Oldest' });
-  const others = Array.from({ length: 19 }, () => storedPatient({ givenName: 'Mohamed' }));
-  await reopenWith(app, [...many(10, { upload: FAILED }), oldest, ...others]);
-  await expect(app.radio('Failed')).toHaveText('Failed10');
-  await app.field('Search patients').fill('Mohammed');
-  await expect(app.text('Similar names')).toBeVisible();
-  await expect(async () => {
-    await app.page.getByTestId('patient-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(app.button('Register this name')).toBeInViewport({ timeout: 300 });
-  }).toPass();
-  await expect(app.row('Mohamed Oldest')).toBeInViewport();
-  await expect(app.text('None of these?')).toBeVisible();
-  await expect(app.text('No patient matches')).toHaveCount(0);
+test(
+  'all 20 Mohameds are reached by a search for Mohammed, and no message or count denies them',
+  { tag: '@slow' },
+  async ({ app }) => {
+    await app.cutApi();
+    const oldest = storedPatient({ givenName: 'Mohamed', familyName: 'Oldest' });
+    const others = Array.from({ length: 19 }, () => storedPatient({ givenName: 'Mohamed' }));
+    await reopenWith(app, [...many(10, { upload: FAILED }), oldest, ...others]);
+    await expect(app.radio('Failed')).toHaveText('Failed10');
+    await app.field('Search patients').fill('Mohammed');
+    await expect(app.text('Similar names')).toBeVisible();
+    await expect(async () => {
+      await app.page.getByTestId('patient-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+      await expect(app.button('Register this name')).toBeInViewport({ timeout: 300 });
+    }).toPass();
+    await expect(app.row('Mohamed Oldest')).toBeInViewport();
+    await expect(app.text('None of these?')).toBeVisible();
+    await expect(app.text('No patient matches')).toHaveCount(0);
 
-  await app.radio('Failed').click();
-  await expect(app.text('Choose All to search all patients')).toBeVisible();
-  await expect(app.page.getByRole('radiogroup')).not.toContainText(/\d/);
-  await app.tap('Clear search');
-  await expect(app.radio('Failed')).toHaveText('Failed10');
-});
+    await app.radio('Failed').click();
+    await expect(app.text('Choose All to search all patients')).toBeVisible();
+    await expect(app.page.getByRole('radiogroup')).not.toContainText(/\d/);
+    await app.tap('Clear search');
+    await expect(app.radio('Failed')).toHaveText('Failed10');
+  },
+);
 
-test('a record that is finished under the Draft or Failed chip leaves it, and the bar names it', async ({ app }) => {
-  await app.cutApi();
-  const draft = (givenName, sexCode) => {
-    const text = formText({ givenName, sexCode, familyName: '-' });
-    return storedPatient(text, { draftText: text, upload: DRAFT_STATE });
-  };
-  const failed = (givenName) => storedPatient({ givenName, estimatedAgeYears: '70' }, { upload: FAILED });
-  await reopenWith(app, [draft('Chipo', 'F'), draft('Joseph', 'M'), failed('Lindiwe'), failed('Wekesa')]);
-  for (const [chip, finished, left] of [
-    ['Draft', 'Joseph', 'Chipo'],
-    ['Failed', 'Wekesa', 'Lindiwe'],
-  ]) {
-    await app.radio(chip).click();
-    await app.edit(finished, { Pulse: '70' });
-    await app.submit();
-    await expect(app.page.getByTestId('saved-bar')).toContainText(finished);
-    await expect(app.rows()).toHaveText([new RegExp(`^${left}.*${chip}`)]);
-    await expect(app.radio(chip)).toHaveText(`${chip}1`);
-  }
-});
+test(
+  'a record that is finished under the Draft or Failed chip leaves it, and the bar names it',
+  { tag: '@slow' },
+  async ({ app }) => {
+    await app.cutApi();
+    const draft = (givenName, sexCode) => {
+      const text = formText({ givenName, sexCode, familyName: '-' });
+      return storedPatient(text, { draftText: text, upload: DRAFT_STATE });
+    };
+    const failed = (givenName) => storedPatient({ givenName, estimatedAgeYears: '70' }, { upload: FAILED });
+    await reopenWith(app, [draft('Chipo', 'F'), draft('Joseph', 'M'), failed('Lindiwe'), failed('Wekesa')]);
+    for (const [chip, finished, left] of [
+      ['Draft', 'Joseph', 'Chipo'],
+      ['Failed', 'Wekesa', 'Lindiwe'],
+    ]) {
+      await app.radio(chip).click();
+      await app.edit(finished, { Pulse: '70' });
+      await app.submit();
+      await expect(app.page.getByTestId('saved-bar')).toContainText(finished);
+      await expect(app.rows()).toHaveText([new RegExp(`^${left}.*${chip}`)]);
+      await expect(app.radio(chip)).toHaveText(`${chip}1`);
+    }
+  },
+);
 
 test('an unfinished form is discarded only after a question, wherever that is offered', async ({ app }) => {
   const question = app.page.getByRole('dialog', { name: 'Discard this form?' });
@@ -230,25 +238,26 @@ test('Detail says whose record it is and who changed it, and gathers the blanks'
   await expect(app.text('Not given')).toHaveCount(0);
 });
 
-test('a village that the office refuses is explained in plain words, and Edit marks the field', async ({
-  app,
-  server,
-}) => {
-  await app.cutApi();
-  await app.register(patient('Amina', { Village: 'Cedar Hill' }));
-  await server.db.deleteFrom('masterEntries').where('code', '=', 'V13').execute();
-  await app.restoreApi();
-  await app.leaveAndReturn();
-  await expect(app.row('Amina')).toContainText('Failed');
-  await app.row('Amina').click();
-  await expect(app.text(/Village\. Tap Edit and choose another/)).toBeVisible();
-  await expect(app.text(/unknown_code|Next try/)).toHaveCount(0);
-  await app.tap('Edit');
-  await expect(app.page.getByRole('alert')).toHaveText(/village/);
-  await expect(app.page.getByRole('alert')).toBeInViewport();
-  await app.fill({ Village: 'Neem Hill' });
-  await expect(app.page.getByRole('alert')).toHaveCount(0);
-});
+test(
+  'a village that the office refuses is explained in plain words, and Edit marks the field',
+  { tag: '@slow' },
+  async ({ app, server }) => {
+    await app.cutApi();
+    await app.register(patient('Amina', { Village: 'Cedar Hill' }));
+    await server.db.deleteFrom('masterEntries').where('code', '=', 'V13').execute();
+    await app.restoreApi();
+    await app.leaveAndReturn();
+    await expect(app.row('Amina')).toContainText('Failed');
+    await app.row('Amina').click();
+    await expect(app.text(/Village\. Tap Edit and choose another/)).toBeVisible();
+    await expect(app.text(/unknown_code|Next try/)).toHaveCount(0);
+    await app.tap('Edit');
+    await expect(app.page.getByRole('alert')).toHaveText(/village/);
+    await expect(app.page.getByRole('alert')).toBeInViewport();
+    await app.fill({ Village: 'Neem Hill' });
+    await expect(app.page.getByRole('alert')).toHaveCount(0);
+  },
+);
 
 test('the question before a delete names the patient, and holds the record back as the signal returns', async ({
   app,

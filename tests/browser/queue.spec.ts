@@ -13,16 +13,20 @@ test('a clock reset to 2010 is pointed out, and a draft still saves', { tag: '@s
   await expect(app.row('Amina')).toContainText('Draft');
 });
 
-test('a clock that jumps 10 years ahead, offline, is pointed out until the user vouches for it', async ({ app }) => {
-  await app.start();
-  await app.cutApi();
-  await app.context.clock.setSystemTime('2037-01-06T12:00:00Z');
-  await app.page.reload();
-  await app.signIn();
-  await expect(app.banner()).toContainText('clock looks wrong');
-  await app.tap('The clock is right');
-  await expect(app.banner()).not.toContainText('clock looks wrong');
-});
+test(
+  'a clock that jumps 10 years ahead, offline, is pointed out until the user vouches for it',
+  { tag: '@slow' },
+  async ({ app }) => {
+    await app.start();
+    await app.cutApi();
+    await app.context.clock.setSystemTime('2037-01-06T12:00:00Z');
+    await app.page.reload();
+    await app.signIn();
+    await expect(app.banner()).toContainText('clock looks wrong');
+    await app.tap('The clock is right');
+    await expect(app.banner()).not.toContainText('clock looks wrong');
+  },
+);
 
 test('the banner is one line of 32 px with a colleague’s records and a draft, also on a narrow phone', async ({
   app,
