@@ -10,6 +10,7 @@ import { CrashBoundary } from '@/components/CrashBoundary';
 import { PreviewStrip } from '@/components/PreviewStrip';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { paperTheme } from '@/constants/theme';
+import { LanguageProvider } from '@/contexts/LanguageContext';
 import { useKeyboardHeight } from '@/hooks/useCompact';
 import { useDoubleTapGuard } from '@/lib/platform/taps';
 
@@ -33,18 +34,20 @@ export function App(): ReactNode {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="dark" />
       <KeyboardProvider>
-        <Frame>
-          <PreviewStrip />
-          <SafeAreaProvider>
-            <PaperProvider theme={paperTheme}>
-              <OverlayHost>
-                <CrashBoundary>
-                  <Launch />
-                </CrashBoundary>
-              </OverlayHost>
-            </PaperProvider>
-          </SafeAreaProvider>
-        </Frame>
+        <LanguageProvider>
+          <Frame>
+            <PreviewStrip />
+            <SafeAreaProvider>
+              <PaperProvider theme={paperTheme}>
+                <OverlayHost>
+                  <CrashBoundary>
+                    <Launch />
+                  </CrashBoundary>
+                </OverlayHost>
+              </PaperProvider>
+            </SafeAreaProvider>
+          </Frame>
+        </LanguageProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -9,7 +9,7 @@ import { Txt } from '@/components/ui/Txt';
 import { space } from '@/constants/tokens';
 import { useWords } from '@/contexts/LanguageContext';
 import { ServicesProvider } from '@/contexts/ServicesContext';
-import { getServices } from '@/lib/deviceServices';
+import { getServices, languageChoices } from '@/lib/deviceServices';
 import { SECOND } from '@/lib/domain/time/moments';
 import { scheduleBackgroundTask } from '@/lib/platform/backgroundTask';
 import { reportError } from '@/lib/platform/crashReports';
@@ -23,7 +23,11 @@ type Outcome = { services: Services } | { trouble: string };
 
 async function launch(): Promise<Outcome> {
   try {
-    const [services] = await Promise.all([getServices(), loadAsync(ICON_FONT).catch(reportError)]);
+    const [services] = await Promise.all([
+      getServices(),
+      languageChoices.load(),
+      loadAsync(ICON_FONT).catch(reportError),
+    ]);
     scheduleBackgroundTask().catch(reportError);
     return { services };
   } catch (error) {

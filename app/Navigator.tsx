@@ -1,12 +1,14 @@
 import { NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { navigationTheme } from '@/constants/theme';
 import { SessionContext, useSession } from '@/contexts/SessionContext';
 import { useCurrentSite, useLockState, useNoOpenSite, useStoredSession } from '@/hooks/accountQueries';
+import { languageChoices } from '@/lib/deviceServices';
 import type { StaffSession } from '@/lib/domain/accounts/session';
+import { reportError } from '@/lib/platform/crashReports';
 
 import { DetailScreen } from './DetailScreen';
 import { FormScreen } from './FormScreen';
@@ -35,6 +37,8 @@ function ChangeSite({ navigation }: StackProps<'ChangeSite'>): ReactNode {
 
 function SwitchUser({ route, navigation }: StackProps<'SwitchUser'>): ReactNode {
   const switching = { fromEmail: useSession().email, onBack: () => navigation.goBack() };
+  // If nobody signs in here, the user who stays gets their own language back.
+  useEffect(() => () => void languageChoices.chooseAtSignIn(null).catch(reportError), []);
   return <SignInScreen email={route.params?.email} switching={switching} />;
 }
 
@@ -80,6 +84,12 @@ function SignedIn({ session }: { session: StaffSession }): ReactNode {
 
 export function Navigator(): ReactNode {
   const session = useStoredSession();
+  const { email, signInId } = session ?? {};
+  // Before anything is drawn in the last user's language.
+  useLayoutEffect(() => {
+    if (email && signInId) languageChoices.noteSignIn({ email, signInId }).catch(reportError);
+  }, [email, signInId]);
+
   if (session === undefined) return null;
   // The key drops every screen of the sign-in before.
   return session ? <SignedIn key={session.signInId} session={session} /> : <SignInScreen />;

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { LanguageButton } from '@/components/LanguageButton';
 import { Brand } from '@/components/signIn/Brand';
 import { DraftsLeft } from '@/components/signIn/handover';
 import { KnownUsers } from '@/components/signIn/KnownUsers';
@@ -20,6 +21,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSignOutReason } from '@/hooks/accountQueries';
 import { useAction } from '@/hooks/useAction';
 import { useCompact } from '@/hooks/useCompact';
+import { languageChoices } from '@/lib/deviceServices';
 import { OFFLINE_DAYS, type SignOutReason } from '@/lib/domain/accounts/session';
 import { MINUTE, SECOND } from '@/lib/domain/time/moments';
 import { tidyEmail } from '@/lib/domain/wire/accounts';
@@ -113,6 +115,13 @@ export function SignInScreen({ email: firstEmail = '', switching, lock }: SignIn
     setFailure(await sessions.signIn(email, password, { abandoned: attempt.current.signal, handOver }));
   }
 
+  // This makes no new sign-in to take the language.
+  async function continueOffline(): Promise<void> {
+    const language = languageChoices.current();
+    await sessions.continueOffline();
+    if (language) await languageChoices.choose(language);
+  }
+
   function chooseUser(chosen: string): void {
     setEmail(chosen);
     setPassword('');
@@ -130,11 +139,10 @@ export function SignInScreen({ email: firstEmail = '', switching, lock }: SignIn
   return (
     <Screen title={switching ? title : compact && t('common.appName')} onBack={switching?.onBack}>
       <ScreenBody>
-        {compact || switching ? null : (
-          <View style={styles.belowTop}>
-            <Brand />
-          </View>
-        )}
+        <View style={compact || switching ? styles.tight : styles.top}>
+          <LanguageButton onChoose={languageChoices.chooseAtSignIn} />
+          {compact || switching ? null : <Brand />}
+        </View>
         <Notice tone="info" message={lock && whyLocked(t, lock)} />
         {switching && !isOwnSignIn ? <DraftsLeft handOver={handOver} disabled={busy} onChange={setHandOver} /> : null}
         {compact ? null : <KnownUsers typed={email} onChoose={chooseUser} />}
@@ -186,7 +194,7 @@ export function SignInScreen({ email: firstEmail = '', switching, lock }: SignIn
           </View>
         </Field>
         {lock === 'may_continue_offline' ? (
-          <Button variant="outline" label={t('signIn.continueOffline')} onPress={() => run(sessions.continueOffline)} />
+          <Button variant="outline" label={t('signIn.continueOffline')} onPress={() => run(continueOffline)} />
         ) : null}
       </ScreenBody>
     </Screen>
@@ -194,7 +202,8 @@ export function SignInScreen({ email: firstEmail = '', switching, lock }: SignIn
 }
 
 const styles = StyleSheet.create({
-  belowTop: { paddingTop: space.lg, paddingBottom: space.sm },
+  top: { marginTop: -space.sm },
+  tight: { marginTop: -space.sm, marginBottom: -space.md },
   outcome: { gap: space.sm + space.xs, paddingBottom: space.xs },
   progress: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
 });

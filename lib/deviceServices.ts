@@ -10,8 +10,11 @@ import { network } from '@/lib/platform/network';
 import { secret } from '@/lib/platform/secrets';
 import { serverAddress } from '@/lib/platform/serverAddress';
 import { launchServices, type Services } from '@/lib/services';
+import { createLanguageChoices } from '@/lib/session/languageChoices';
 import { slowHash } from '@/lib/session/slowHash';
 import type { PassResult } from '@/lib/sync/uploader';
+
+export const languageChoices = createLanguageChoices({ preferences: AsyncStorage, report: reportError });
 
 let launched: Promise<Services> | undefined;
 

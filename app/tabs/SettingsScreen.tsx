@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LanguageButton } from '@/components/LanguageButton';
 import { HandedOverCard } from '@/components/signIn/handover';
 import { SignOutButton } from '@/components/SignOutButton';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +18,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite, useWifiOnly } from '@/hooks/accountQueries';
 import { useAction } from '@/hooks/useAction';
+import { languageChoices } from '@/lib/deviceServices';
 import { shortId } from '@/lib/domain/people/patient';
 
 import type { TabProps } from '../routes';
@@ -33,7 +35,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
   const switchUser = (): void => navigation.navigate('SwitchUser');
 
   return (
-    <Screen inTab title={t('tabs.Settings')}>
+    <Screen inTab title={t('tabs.Settings')} aside={<LanguageButton onChoose={languageChoices.choose} />}>
       <ScreenBody>
         <Card title={t('settings.account')}>
           <LabelledValue label={t(`settings.roles.${role}`)} value={email} />

@@ -17,6 +17,8 @@ export class NativeSide {
   awake = new Set();
   window = { secure: false, blurred: false };
   appState = 'active';
+  /** As in the system's settings, the preferred one first. */
+  languages = ['en-GB'];
   #calls = new NativeCalls();
   #networkModule;
 
@@ -42,6 +44,9 @@ export class NativeSide {
       ExpoNetwork: this.#networkModule,
       ExpoFetchModule: this.radio.fetchModule(expo),
       ExpoCrypto: { randomUUID, getRandomValues: randomFillSync },
+      ExpoLocalization: emitting({
+        getLocales: () => this.languages.map((tag) => ({ languageTag: tag, languageCode: tag.split('-')[0] })),
+      }),
       ExpoKeepAwake: {
         activate: async (tag) => this.awake.add(tag),
         deactivate: async (tag) => this.awake.delete(tag),

@@ -1,3 +1,5 @@
+import { english } from '@/constants/words/english';
+
 import { PASSWORD, REGISTRAR } from '../../support/accounts';
 
 export const startsWith = (text) => new RegExp(`^${text}`);
@@ -6,6 +8,9 @@ export const fieldName = (label) => new RegExp(`^${label}($|,| \\()`);
 
 /** What a user does, by accessible names. A subclass has `open`, `find`, `tap`, `type` and `seesRow`. */
 export class User {
+  /** The language that the user expects. */
+  t = english;
+
   constructor(device) {
     this.device = device;
   }
@@ -14,9 +19,9 @@ export class User {
   goTo = (name) => this.tap(new RegExp(`^${name}($|,)`), /^(tab|button)$/);
 
   async signIn() {
-    await this.type('E-mail', REGISTRAR);
-    await this.type('Password', PASSWORD);
-    await this.tap('Sign in');
+    await this.type(this.t('signIn.email'), REGISTRAR);
+    await this.type(this.t('signIn.password'), PASSWORD);
+    await this.tap(this.t('signIn.title'));
   }
 
   /** From a new install to the empty list. */
@@ -24,7 +29,7 @@ export class User {
     this.open(options);
     await this.signIn();
     await this.tap(startsWith('Riverbend Clinic'), 'radio');
-    await this.find('button', 'Register patient');
+    await this.find('button', this.t('list.register'));
   }
 
   /** Leaves one record Pending, with the device offline. */
@@ -35,26 +40,26 @@ export class User {
   }
 
   async chooseWifiOnly() {
-    await this.goTo('Settings');
-    await this.tap('On Wi-Fi only', 'radio');
-    await this.goTo('Patients');
+    await this.goTo(this.t('tabs.Settings'));
+    await this.tap(this.t('settings.wifiOnly'), 'radio');
+    await this.goTo(this.t('tabs.Patients'));
   }
 
   async begin(name) {
-    await this.tap('Register patient');
-    await this.type('Given name', name);
+    await this.tap(this.t('list.register'));
+    await this.type(this.t('fields.givenName'), name);
   }
 
   async register(name) {
     await this.begin(name);
-    await this.type('Family name', 'Testperson');
+    await this.type(this.t('fields.familyName'), 'Testperson');
     await this.tap('Female', 'radio');
-    await this.type('Estimated age', '30');
-    await this.goTo('Vitals');
-    await this.type('Temperature', '37.2');
-    await this.goTo('Administrative');
+    await this.type(this.t('fields.estimatedAgeYears'), '30');
+    await this.goTo(this.t('steps.vitals'));
+    await this.type(this.t('fields.temperatureC'), '37.2');
+    await this.goTo(this.t('steps.administrative'));
     await this.tap('New visit', 'radio');
-    await this.tap('Submit');
-    await this.seesRow(name, 'Pending');
+    await this.tap(this.t('form.submit'));
+    await this.seesRow(name, this.t('statuses.pending'));
   }
 }
