@@ -71,7 +71,7 @@ describe('a report', () => {
     await clinic.relaunch();
     expect((await clinic.sync()).end).toBe('offline');
     clinic.device.setConnection({ connected: true });
-    clinic.device.time += 3 * DAY;
+    clinic.device.time += 3 * DAY + MINUTE;
     await clinic.signIn(SECOND_REGISTRAR);
     expect((await clinic.sync()).end).toBe('needs_wifi');
     expect(await clinic.app.syncStatus()).toMatchObject({ notUploaded: 1, mistakes: 1, colleagues: 1, daysWaited: 3 });
