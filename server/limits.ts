@@ -23,6 +23,8 @@ export const SERVER_LIMITS = {
   correctedAtOnce: 1000,
   pageEntries: 5000,
   importBytes: 10 * MIB,
+  /** An xlsx, unpacked. */
+  workbookBytes: 100 * MIB,
   importRows: 100_000,
   labelLength: 200,
 } as const;

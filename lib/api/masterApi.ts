@@ -12,7 +12,7 @@ export interface MasterApi {
   pullMaster(
     token: string,
     since: Timestamp | null,
-    page?: { limit: number; cursor?: string },
+    page?: { limit: number; cursor?: string; labels?: boolean },
   ): Promise<Reply<MasterReply>>;
 }
 

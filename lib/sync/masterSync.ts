@@ -55,6 +55,7 @@ export function createMasterSync({ store, api, network, now, report }: Dependenc
     const reply = await api.pullMaster(credentials.token, position.since, {
       limit: PAGE_ENTRIES,
       cursor: position.cursor,
+      labels: true,
     });
     if (!reply.ok) {
       await sessions.noteFailure(credentials, reply.failure);

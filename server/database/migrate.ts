@@ -14,6 +14,7 @@ import * as mistakes from './migrations/0010_mistakes';
 import * as recordChanges from './migrations/0011_record_changes';
 import * as officeLinks from './migrations/0012_office_links';
 import * as arrivals from './migrations/0013_arrivals';
+import * as listLabels from './migrations/0014_list_labels';
 import type { Database } from './tables';
 
 /** Add to the end. A migration that has been released is never edited. */
@@ -31,6 +32,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0011_record_changes': recordChanges,
   '0012_office_links': officeLinks,
   '0013_arrivals': arrivals,
+  '0014_list_labels': listLabels,
 };
 
 export async function migrate(db: Database): Promise<void> {

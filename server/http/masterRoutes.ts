@@ -18,13 +18,14 @@ const pageSchema = z.object({
     .string()
     .refine((text) => firstControlCharacter(text) === undefined)
     .default(''),
+  labels: z.stringbool().default(false),
 });
 
 export function addMasterRoutes(scope: FastifyInstance, db: Database): void {
   scope.get('/master', async ({ query }) => {
     const { since } = parseOrRefuse(sinceSchema, query, 'since as a time like 2027-01-31T08:00:00.000Z');
-    const expected = `limit from 1 to ${SERVER_LIMITS.pageEntries}, and cursor as the last page gave it`;
-    const { limit, cursor } = parseOrRefuse(pageSchema, query, expected);
-    return limit ? pullMasterPage(db, cursor, limit) : pullMaster(db, since || undefined);
+    const expected = `limit from 1 to ${SERVER_LIMITS.pageEntries}, cursor as the last page gave it, and labels as true or false`;
+    const { limit, cursor, labels } = parseOrRefuse(pageSchema, query, expected);
+    return limit ? pullMasterPage(db, cursor, limit, labels) : pullMaster(db, since || undefined);
   });
 }

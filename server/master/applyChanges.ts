@@ -6,11 +6,12 @@ import type { Database } from '../database/tables';
 import type { MasterList, MasterRow } from '../database/tables/master';
 import { inWriteTurn } from '../database/transactions';
 import { quoted } from '../terminal';
+import { storedLabels } from './labels';
 import { entryId, type MasterChange } from './lists';
 import { masterVersion } from './read';
 import { importError } from './rowFaults';
 
-const EDITABLE_FIELDS = ['label', 'sortOrder', 'active', 'region'] as const;
+const EDITABLE_FIELDS = ['label', 'sortOrder', 'active', 'region', 'labels'] as const;
 const ROWS_PER_STATEMENT = 500;
 
 export interface Difference {
@@ -36,11 +37,11 @@ function refuseMangledCodes(changes: MasterChange[], stored: Map<string, MasterR
     lookalikes.set(looseId(list, code), code);
     if (Number.isFinite(Number(code))) lookalikes.set(looseId(list, String(Number(code))), code);
   }
-  const faults = changes.flatMap(({ row, list, code }) => {
+  const faults = changes.flatMap(({ sheet, row, list, code }) => {
     const existing = stored.has(entryId(list, code)) ? undefined : lookalikes.get(looseId(list, code));
     if (existing === undefined) return [];
     const cause = `${list} ${quoted(code)} may be the existing ${quoted(existing)}, in another case or as a spreadsheet rewrote it. Write the existing code, in a column formatted as text.`;
-    return [{ row, cause }];
+    return [{ sheet, row, cause }];
   });
   if (faults.length > 0) throw importError(faults);
 }
@@ -52,7 +53,7 @@ function differencesFrom(stored: Map<string, MasterRow>, changes: MasterChange[]
   };
   stored.forEach(notePlace);
 
-  return changes.flatMap(({ list, code, label, sortOrder, active, region }) => {
+  return changes.flatMap(({ list, code, label, sortOrder, active, region, labels }) => {
     const id = entryId(list, code);
     const before = stored.get(id);
     const after: MasterRow = {
@@ -63,6 +64,7 @@ function differencesFrom(stored: Map<string, MasterRow>, changes: MasterChange[]
       sortOrder: sortOrder ?? before?.sortOrder ?? (lastPlace.get(list) ?? 0) + 1,
       active: (active ?? before?.active ?? true) ? 1 : 0,
       region: region ?? before?.region ?? '',
+      labels: storedLabels(before, labels),
       updatedAt,
     };
     notePlace(after);

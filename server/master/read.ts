@@ -1,5 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 
+import { LANGUAGES } from '@/data/languages';
 import type { Timestamp } from '@/lib/domain/time/moments';
 import type { WireMasterReply } from '@/lib/domain/wire/master';
 
@@ -8,6 +9,7 @@ import type { MasterRow } from '../database/tables/master';
 import { inSnapshot, lastStampMs } from '../database/transactions';
 import { CLOCK_SLACK } from '../limits';
 import { CSV_FOR_SPREADSHEETS, listText } from '../spreadsheet';
+import { labelColumn, labelsOf } from './labels';
 import { MASTER_COLUMNS } from './lists';
 
 export async function masterVersion(db: Database): Promise<number> {
@@ -19,14 +21,26 @@ function entriesChangedAfter(db: Database, since: Timestamp | undefined): Promis
   return (since === undefined ? all : all.where('updatedAt', '>', since)).execute();
 }
 
-export function onTheWire(entries: MasterRow[]): Pick<WireMasterReply, 'sites' | 'items'> {
+export function onTheWire(entries: MasterRow[], withLabels = false): Pick<WireMasterReply, 'sites' | 'items'> {
   const lists: ReturnType<typeof onTheWire> = { sites: [], items: [] };
   for (const entry of entries) {
     const { id, list, code, label, sortOrder, region, updatedAt } = entry;
     const active = entry.active === 1;
+    const labels = withLabels && entry.labels ? labelsOf(entry) : undefined;
     // A site's id is its code, so that an export's siteId can be read without a lookup.
-    if (list === 'site') lists.sites.push({ id: code, code, name: label, region, active, updatedAt });
-    else lists.items.push({ id, listType: list, code, label, ...(region && { region }), sortOrder, active, updatedAt });
+    if (list === 'site') lists.sites.push({ id: code, code, name: label, region, active, updatedAt, labels });
+    else
+      lists.items.push({
+        id,
+        listType: list,
+        code,
+        label,
+        ...(region && { region }),
+        sortOrder,
+        active,
+        updatedAt,
+        labels,
+      });
   }
   return lists;
 }
@@ -45,13 +59,16 @@ export function pullMaster(db: Database, since?: Timestamp): Promise<WireMasterR
   });
 }
 
-/** In the form that an import reads. */
+/** In the form that an import reads, with a column for each language that has a label. */
 export async function masterCsv(db: Database): Promise<string> {
   const entries = await entriesChangedAfter(db, undefined);
-  return stringify(
-    entries.map((entry) => ({ ...entry, active: entry.active ? 'yes' : 'no' })),
-    { ...CSV_FOR_SPREADSHEETS, header: true, columns: MASTER_COLUMNS, cast: { string: listText } },
-  );
+  const rows = entries.map((entry) => ({ ...entry, active: entry.active ? 'yes' : 'no', labels: labelsOf(entry) }));
+  const languages = LANGUAGES.filter((language) => rows.some(({ labels }) => labels[language]));
+  const columns = [
+    ...MASTER_COLUMNS.map((key) => ({ key })),
+    ...languages.map((language) => ({ key: `labels.${language}`, header: labelColumn(language) })),
+  ];
+  return stringify(rows, { ...CSV_FOR_SPREADSHEETS, header: true, columns, cast: { string: listText } });
 }
 
 /** Those of `ids` that name an entry, active or not. */

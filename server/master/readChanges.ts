@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/data/languages';
 import { LIMITS } from '@/lib/domain/limits';
 import { tidyLine, tidyNumeral } from '@/lib/domain/text/tidy';
 
@@ -6,15 +7,26 @@ import { InputError } from '../inputError';
 import { SERVER_LIMITS } from '../limits';
 import { unmarkedText } from '../spreadsheet';
 import { quoted } from '../terminal';
+import { labelColumn, type LabelChanges } from './labels';
 import { entryId, listNamed, MASTER_LISTS, type MasterChange, type MasterColumn } from './lists';
-import { readTable, type TableRow } from './readTable';
-import { importError, type RowFault } from './rowFaults';
+import { readTable, type PassedOver, type TableRow } from './readTable';
+import { importError, rowNumber, type RowFault } from './rowFaults';
 
 const YES = ['true', 'yes', 'y', '1'];
 const NO = ['false', 'no', 'n', '0'];
 const HIGHEST_SORT_ORDER = 999_999_999;
 const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 const FORMULA_ERROR = /^#(N\/A|REF!|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!)$/;
+const NO_LABEL = '-';
+
+function cellText({ cells }: TableRow, column: MasterColumn): string | undefined {
+  const cell = cells[column];
+  if (typeof cell !== 'object') return cell;
+  // These mean the same however a number is shown.
+  if (cell.number !== undefined && (column === 'sortOrder' || column === 'active')) return String(cell.number);
+  if (cell.doubt) throw new InputError(`${column} ${quoted(cell.text)} ${cell.doubt}`);
+  return cell.text;
+}
 
 function readText(column: MasterColumn, cell: string | undefined, maxLength: number): string {
   const text = unmarkedText(tidyLine(cell ?? ''));
@@ -57,27 +69,42 @@ function readActive(cell: string): boolean {
   return YES.includes(word);
 }
 
-function readChange({ row, cells, stray }: TableRow): MasterChange {
-  if (stray !== undefined) {
-    throw new InputError(
-      `${quoted(stray)} is under no heading. If a cell holds the separator, put that cell in quotes.`,
-    );
+function readLabels(tableRow: TableRow): LabelChanges | undefined {
+  let labels: LabelChanges | undefined;
+  for (const language of LANGUAGES) {
+    const column = labelColumn(language);
+    const cell = cellText(tableRow, column);
+    if (cell === undefined) continue;
+    const label = readText(column, cell, SERVER_LIMITS.labelLength);
+    labels = { ...labels, [language]: label === NO_LABEL ? null : label };
   }
-  const { sortOrder, active, region } = cells;
+  return labels;
+}
+
+function readChange(tableRow: TableRow): MasterChange {
+  const { sheet, row, stray } = tableRow;
+  if (stray !== undefined) {
+    const advice = sheet ? 'Give its column one.' : 'If a cell holds the separator, put that cell in quotes.';
+    throw new InputError(`${quoted(stray)} is under no heading. ${advice}`);
+  }
+  const cell = (column: MasterColumn): string | undefined => cellText(tableRow, column);
+  const [sortOrder, active, region] = [cell('sortOrder'), cell('active'), cell('region')];
   return {
+    sheet,
     row,
-    list: readList(cells.list),
-    code: readCode(cells.code),
-    label: readText('label', cells.label, SERVER_LIMITS.labelLength),
+    list: readList(cell('list')),
+    code: readCode(cell('code')),
+    label: readText('label', cell('label'), SERVER_LIMITS.labelLength),
     sortOrder: sortOrder === undefined ? undefined : readSortOrder(sortOrder),
     active: active === undefined ? undefined : readActive(active),
     region: region === undefined ? undefined : readText('region', region, SERVER_LIMITS.labelLength),
+    labels: readLabels(tableRow),
   };
 }
 
 /** Reads a master file, or refuses it with every row that is at fault. */
-export function readChanges(bytes: Uint8Array): { changes: MasterChange[]; otherColumns: string[] } {
-  const { rows, otherColumns } = readTable(bytes);
+export async function readChanges(bytes: Buffer): Promise<{ changes: MasterChange[] } & PassedOver> {
+  const { rows, ...passedOver } = await readTable(bytes);
   const changes = new Map<string, MasterChange>();
   const faults: RowFault[] = [];
   for (const tableRow of rows) {
@@ -86,13 +113,13 @@ export function readChanges(bytes: Uint8Array): { changes: MasterChange[]; other
       const key = entryId(change.list, change.code.toLowerCase());
       const earlier = changes.get(key);
       if (earlier)
-        throw new InputError(`${change.list} ${quoted(change.code)} is also in row ${earlier.row}. Keep one.`);
+        throw new InputError(`${change.list} ${quoted(change.code)} is also in row ${rowNumber(earlier)}. Keep one.`);
       changes.set(key, change);
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
-      faults.push({ row: tableRow.row, cause: error.message });
+      faults.push({ sheet: tableRow.sheet, row: tableRow.row, cause: error.message });
     }
   }
   if (faults.length > 0) throw importError(faults);
-  return { changes: [...changes.values()], otherColumns };
+  return { changes: [...changes.values()], ...passedOver };
 }

@@ -8,12 +8,13 @@ const item = (code, label, sortOrder, active = true) => ({
   listType: 'village',
   code,
   label,
+  labels: null,
   region: 'North',
   sortOrder,
   active,
   updatedAt: AT,
 });
-const site = (id, name, active = true) => ({ id, code: id, name, region: '', active, updatedAt: AT });
+const site = (id, name, active = true) => ({ id, code: id, name, labels: null, region: '', active, updatedAt: AT });
 
 describe.each(STORES)('the %s store', (_, open) => {
   let store;
@@ -49,6 +50,30 @@ describe.each(STORES)('the %s store', (_, open) => {
     expect(await siteIds({ start: 'z' })).toEqual(['a']);
     expect(await store.read(({ master }) => master.site('c'))).toEqual(site('c', 'Shut', false));
     expect(await store.read(({ master }) => master.site('d'))).toBeNull();
+  });
+
+  test('keeps the labels of an entry’s latest version, and matches by those of one language', async () => {
+    const later = { updatedAt: '2030-01-01T00:00:00.000Z' };
+    await store.write(async ({ master }) => {
+      await master.stage(
+        [{ ...site('d', 'Lake'), code: 'other', labels: { fr: 'Étang' } }],
+        [
+          { ...item('05', 'Oak', 5), labels: { fr: 'Chêne', es: 'Roble' } },
+          { ...item('06', 'Chestnut', 6, false), labels: { fr: 'Châtaignier' } },
+        ],
+      );
+      await master.stage([], [{ ...item('05', 'Oak', 5), ...later, labels: { fr: 'Chêne vert' } }]);
+      await master.applyStaged();
+    });
+    await store.read(async ({ master }) => {
+      const oak = { ...item('05', 'Oak', 5), ...later, labels: { fr: 'Chêne vert' } };
+      expect(await master.item('village', '05')).toEqual(oak);
+      expect(await master.options('village', { start: 'ch' }, 9, 'fr')).toEqual([oak]);
+      expect(await master.options('village', { words: ['vert', 'north'] }, 9, 'fr')).toEqual([oak]);
+      expect(await master.options('village', { start: 'ch' }, 9)).toEqual([]);
+      expect(await master.siteOptions({ start: 'etang' }, 9, 'fr')).toMatchObject([{ name: 'Lake' }]);
+      expect([await master.hasLabels('site', 'fr'), await master.hasLabels('village', 'es')]).toEqual([true, false]);
+    });
   });
 
   test('shows no page that is staged or dropped', async () => {

@@ -33,7 +33,7 @@ export async function exportText(db: Database, request: ExportRequest) {
 export function officeOf(db: Database) {
   return {
     exportPatients: async (): Promise<ExportedPatient[]> => JSON.parse(await exportText(db, { format: 'json' })),
-    importMaster: async (csvText: string) => applyChanges(db, readChanges(Buffer.from(csvText)).changes),
+    importMaster: async (file: string | Uint8Array) => applyChanges(db, (await readChanges(Buffer.from(file))).changes),
     setUserEnabled: (email: string, enabled: boolean) => setUserEnabled(db, email, enabled),
     /** Ends every token, as new passwords would, but leaves the passwords. */
     revokeTokens: async () => {

@@ -100,7 +100,7 @@ test('the wish for everything outlives a failed pull and a restart', async () =>
   clinic.faults.clear();
   await clinic.relaunch();
   await clinic.app.masterSync.pull('changes');
-  expect(clinic.sent('/master').at(-1).url).toBe('/master?limit=1000');
+  expect(clinic.sent('/master').at(-1).url).toBe('/master?limit=1000&labels=true');
 });
 
 test('a server whose pages never end is given up', async () => {

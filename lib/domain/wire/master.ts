@@ -4,10 +4,15 @@ import { LIST_TYPES } from '@/data/fields';
 
 import { reference, timestampSchema } from './common';
 
+/** By language code. A later server may know more languages than this app does. */
+const labelsSchema = z.record(z.string(), z.string());
+export type Labels = z.infer<typeof labelsSchema>;
+
 const siteSchema = z.object({
   id: reference,
   code: reference,
   name: z.string(),
+  labels: labelsSchema.nullish(),
   region: z.string(),
   active: z.boolean(),
   updatedAt: timestampSchema,
@@ -19,6 +24,7 @@ const masterItemSchema = z.object({
   listType: z.enum(LIST_TYPES),
   code: reference,
   label: z.string(),
+  labels: labelsSchema.nullish(),
   region: z.string().default(''),
   sortOrder: z.int(),
   active: z.boolean(),

@@ -1,4 +1,5 @@
 import type { ListType } from '@/data/fields';
+import type { Language } from '@/data/languages';
 import type { Failure } from '@/lib/domain/queue/uploadState';
 import type { KeyMatch } from '@/lib/domain/search/listSearch';
 import type { Timestamp } from '@/lib/domain/time/moments';
@@ -13,10 +14,11 @@ export interface MasterRepository {
   deactivateAll(): Promise<void>;
   site(id: string): Promise<Site | null>;
   item(listType: ListType, code: string): Promise<MasterItem | null>;
-  /** Active sites. Their own order is by name. */
-  siteOptions(match: KeyMatch, limit: number): Promise<Site[]>;
-  /** Active items. Their own order is the office's. */
-  options(listType: ListType, match: KeyMatch, limit: number): Promise<MasterItem[]>;
+  hasLabels(list: ListType | 'site', language: Language): Promise<boolean>;
+  /** Active sites that match: by their label in `language` if that is given. Their own order is by name. */
+  siteOptions(match: KeyMatch, limit: number, language?: Language): Promise<Site[]>;
+  /** Active items, matched in the same way. Their own order is the office's. */
+  options(listType: ListType, match: KeyMatch, limit: number, language?: Language): Promise<MasterItem[]>;
 }
 
 export interface MasterValues {

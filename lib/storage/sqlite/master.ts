@@ -5,10 +5,14 @@ import { listKey, type KeyMatch } from '@/lib/domain/search/listSearch';
 import type { Announce } from '../change';
 import type { MasterRepository } from '../repository/master';
 import type { Database } from './connection';
-import { masterItems, masterPages, sites } from './schema/master';
+import { applyStagedLabels, labelIn, labelRows, labelsOf } from './masterLabels';
+import { masterItems, masterLabels, masterPages, sites } from './schema/master';
 
-const { searchText: siteKey, ...siteColumns } = getTableColumns(sites);
-const { searchText: itemKey, ...itemColumns } = getTableColumns(masterItems);
+const { searchText: siteKey, ...siteRow } = getTableColumns(sites);
+const { searchText: itemKey, ...itemRow } = getTableColumns(masterItems);
+const siteColumns = { ...siteRow, labels: labelsOf(sql`'site'`, sql`sites.id`) };
+const itemColumns = { ...itemRow, labels: labelsOf(sql`list_type`, sql`master_items.code`) };
+const labelKey = masterLabels.searchText;
 
 const LAST_CHARACTER = '\u{10FFFF}';
 
@@ -25,6 +29,7 @@ export function sqliteMaster(db: Database, announce: Announce): MasterRepository
       await db.insert(masterPages).values({
         sites: newSites.map((site) => ({ ...site, key: listKey(site.name, site.region, site.code) })),
         items: items.map((item) => ({ ...item, key: listKey(item.label, item.region, item.code) })),
+        labels: labelRows([...newSites, ...items]),
       });
     },
 
@@ -39,6 +44,7 @@ export function sqliteMaster(db: Database, announce: Announce): MasterRepository
         SELECT value->>'id', value->>'listType', value->>'code', value->>'label', value->>'region', value->>'sortOrder',
           value->>'active', value->>'updatedAt', value->>'key'
         FROM master_pages, json_each(master_pages.items) ORDER BY seq`);
+      await applyStagedLabels(db);
       announce({ topic: 'master' });
     },
 
@@ -65,20 +71,28 @@ export function sqliteMaster(db: Database, announce: Announce): MasterRepository
       return item ?? null;
     },
 
-    siteOptions: (match, limit) =>
-      db
-        .select(siteColumns)
-        .from(sites)
-        .where(and(eq(sites.active, true), matching(siteKey, match)))
-        .orderBy(asc(siteKey))
-        .limit(limit),
+    async hasLabels(list, language) {
+      return (await db.select({ labelKey }).from(masterLabels).where(labelIn(language, list)).limit(1)).length > 0;
+    },
 
-    options: (listType, match, limit) =>
-      db
-        .select(itemColumns)
-        .from(masterItems)
-        .where(and(eq(masterItems.listType, listType), eq(masterItems.active, true), matching(itemKey, match)))
-        .orderBy(...('start' in match ? [itemKey] : [masterItems.sortOrder, itemKey]))
-        .limit(limit),
+    // A cross join makes SQLite start from the labels' index.
+    siteOptions(match, limit, language) {
+      const key = language ? labelKey : siteKey;
+      const select = db.select(siteColumns);
+      return (language ? select.from(masterLabels).crossJoin(sites) : select.from(sites))
+        .where(and(eq(sites.active, true), language && labelIn(language, 'site', sites.id), matching(key, match)))
+        .orderBy(asc(key))
+        .limit(limit);
+    },
+
+    options(listType, match, limit, language) {
+      const key = language ? labelKey : itemKey;
+      const select = db.select(itemColumns);
+      const offered = and(eq(masterItems.listType, listType), eq(masterItems.active, true));
+      return (language ? select.from(masterLabels).crossJoin(masterItems) : select.from(masterItems))
+        .where(and(offered, language && labelIn(language, listType, masterItems.code), matching(key, match)))
+        .orderBy(...('start' in match ? [key] : [masterItems.sortOrder, key]))
+        .limit(limit);
+    },
   };
 }

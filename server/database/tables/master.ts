@@ -13,6 +13,8 @@ export interface MasterRow {
   sortOrder: number;
   active: Bit;
   region: string;
+  /** A JSON object of labels by language, or empty if there are none. */
+  labels: string;
   updatedAt: Timestamp;
 }
 

@@ -4,14 +4,15 @@ import type { MasterRepository } from '@/lib/storage/repository/master';
 
 import { upserted, type MemoryState } from './state';
 
-const keyOf = (entry: Site | MasterItem) =>
-  listKey('name' in entry ? entry.name : entry.label, entry.region, entry.code);
-const byKey = (a: Site | MasterItem, b: Site | MasterItem) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b));
+const plainLabel = (entry: Site | MasterItem) => ('name' in entry ? entry.name : entry.label);
 
-function offered<Entry extends Site | MasterItem>(entries: Entry[], match: KeyMatch): Entry[] {
+function offered<Entry extends Site | MasterItem>(entries: Entry[], match: KeyMatch, language?: string): Entry[] {
+  const labelOf = (entry: Entry) => (language ? entry.labels?.[language] : plainLabel(entry));
+  const keyOf = (entry: Entry) => listKey(labelOf(entry) ?? '', entry.region, entry.code);
+  const byKey = (a: Entry, b: Entry) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b));
   const matches = (key: string) =>
     'start' in match ? key.startsWith(match.start) : match.words.every((word) => key.includes(word));
-  return entries.filter((entry) => entry.active && matches(keyOf(entry))).sort(byKey);
+  return entries.filter((entry) => entry.active && labelOf(entry) !== undefined && matches(keyOf(entry))).sort(byKey);
 }
 
 export function memoryMaster(shared: MemoryState): MasterRepository {
@@ -20,9 +21,14 @@ export function memoryMaster(shared: MemoryState): MasterRepository {
     stage: async (sites, items) => void (state.pages = [...state.pages, { sites, items }]),
     async applyStaged() {
       for (const { sites, items } of state.pages) {
-        for (const site of sites) state.sites = upserted(state.sites, site, ({ id }) => id === site.id);
+        for (const site of sites)
+          state.sites = upserted(state.sites, { labels: null, ...site }, ({ id }) => id === site.id);
         for (const item of items) {
-          state.items = upserted(state.items, item, (old) => old.listType === item.listType && old.code === item.code);
+          state.items = upserted(
+            state.items,
+            { labels: null, ...item },
+            (old) => old.listType === item.listType && old.code === item.code,
+          );
         }
       }
     },
@@ -34,9 +40,13 @@ export function memoryMaster(shared: MemoryState): MasterRepository {
     site: async (id) => state.sites.find((site) => site.id === id) ?? null,
     item: async (listType, code) =>
       state.items.find((item) => item.listType === listType && item.code === code) ?? null,
-    siteOptions: async (match, limit) => offered(state.sites, match).slice(0, limit),
-    options: async (listType, match, limit) =>
-      offered(state.items, match)
+    hasLabels: async (list, language) =>
+      (list === 'site' ? state.sites : state.items.filter((item) => item.listType === list)).some(
+        ({ labels }) => labels?.[language] !== undefined,
+      ),
+    siteOptions: async (match, limit, language) => offered(state.sites, match, language).slice(0, limit),
+    options: async (listType, match, limit, language) =>
+      offered(state.items, match, language)
         .filter((item) => item.listType === listType)
         .sort((a, b) => ('start' in match ? 0 : a.sortOrder - b.sortOrder))
         .slice(0, limit),

@@ -4,6 +4,7 @@ import { damage } from './damage';
 import { firstTables } from './firstTables';
 import { gracePeriod } from './gracePeriod';
 import { links } from './links';
+import { listLabels } from './listLabels';
 import { masterLists } from './masterLists';
 import { matching } from './matching';
 import { mistakes } from './mistakes';
@@ -28,4 +29,5 @@ export const MIGRATIONS: Migration[] = [
   visitDays,
   secondCopy,
   mistakes,
+  listLabels,
 ];

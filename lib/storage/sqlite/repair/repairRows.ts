@@ -25,6 +25,7 @@ export const JSON_COLUMNS = [
   'stored_values.value',
   'master_pages.sites',
   'master_pages.items',
+  'master_pages.labels',
 ];
 
 // Entries of the lists may be gone, and a pull brings only what has changed, unless it is told to start over.

@@ -24,8 +24,20 @@ export const masterItems = sqliteTable('master_items', {
   searchText: text().notNull(),
 });
 
+/** An entry's label in one language. A site's `list` is "site", and its `code` is the site's id. */
+export const masterLabels = sqliteTable('master_labels', {
+  list: text().notNull(),
+  code: text().notNull(),
+  language: text().notNull(),
+  label: text().notNull(),
+  /** The entry's, when this label came with it. */
+  updatedAt: text().notNull(),
+  searchText: text().notNull(),
+});
+
 /** The staged pages of a pull. */
 export const masterPages = sqliteTable('master_pages', {
   sites: text({ mode: 'json' }).notNull(),
   items: text({ mode: 'json' }).notNull(),
+  labels: text({ mode: 'json' }).notNull(),
 });

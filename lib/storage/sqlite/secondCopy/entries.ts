@@ -31,6 +31,7 @@ const JOINED_ROWS: Record<string, [touches: string, rows: string]> = {
     `rowid IN (SELECT rowid FROM master_items WHERE list_type = 'village' AND code = record.village_code UNION ALL
       SELECT * FROM (SELECT rowid FROM master_items WHERE entry.value = 'lists' ORDER BY list_type = 'village' LIMIT 1000))`,
   ],
+  master_labels: [`'lists'`, `entry.value = 'lists' AND (list < 'village' OR list > 'village')`],
 };
 
 const own = Object.entries(OWN_ROWS);
