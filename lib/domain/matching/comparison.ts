@@ -13,6 +13,8 @@ export type Registration = Identity & { siteId: string };
 /** A registration as read on one day. */
 export interface Subject extends Registration {
   birth: AgedBirth | null;
+  /** Kept by `nameOf`, since reading a name is slow and one is compared with many. */
+  name?: Name;
 }
 
 /** A field is null where either lacks it. */
@@ -33,8 +35,8 @@ export function subjectOf(registration: Registration, today: CalendarDate): Subj
   return { ...registration, birth: registration.birth && withAge(registration.birth, today) };
 }
 
-export function nameOf({ nameKey, birth }: Subject): Name {
-  return readName(nameKey, !birth || birth.years < AGE_WHEN_NAMED);
+function nameOf(subject: Subject): Name {
+  return (subject.name ??= readName(subject.nameKey, !subject.birth || subject.birth.years < AGE_WHEN_NAMED));
 }
 
 function compareCodes(a: string | null, b: string | null): 'same' | 'other' | null {
@@ -60,8 +62,8 @@ export function compareFields(a: Subject, b: Subject): FieldComparison {
   };
 }
 
-/** `first` saves reading again a name that is compared with many. */
-export function withNames(fields: FieldComparison, first = nameOf(fields.subjects[0])): Comparison {
+export function withNames(fields: FieldComparison): Comparison {
+  const first = nameOf(fields.subjects[0]);
   const second = nameOf(fields.subjects[1]);
   return { ...fields, names: { ...compareNames(first, second), asRead: [first, second] } };
 }

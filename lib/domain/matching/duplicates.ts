@@ -4,7 +4,6 @@ import { MARGIN, MOST_HOLDERS_OF_AN_ID } from '@/data/matchWeights';
 import type { CalendarDate } from '../time/calendar';
 import {
   compareFields,
-  nameOf,
   subjectOf,
   withNames,
   type Comparison,
@@ -25,6 +24,14 @@ export interface Shortlist<Candidate> {
   matches(census: Census): (Evidence & { candidate: Candidate })[];
 }
 
+interface Pair {
+  comparison: Comparison;
+  /** They have the same names, sex and date of birth. */
+  exact: boolean;
+  /** A rule takes them for two people. */
+  divided: boolean;
+}
+
 /** Whether the duplicate check would read the two alike. */
 export function sameIdentity(a: Identified, b: Identified): boolean {
   return JSON.stringify(identityOf(a)) === JSON.stringify(identityOf(b));
@@ -35,16 +42,46 @@ function meetExactRule({ subjects: [a, b] }: Comparison): boolean {
   return key !== null && key === exactKeyOf(b);
 }
 
-/** The census counts one person's unlinked records as so many people, which would make a stand-in of her ID number. */
-function withIdHoldersAsPeople(census: Census, { idKey }: Subject, others: Subject[]): Census {
-  const trait = TRAITS.id(idKey ?? '');
-  if (holders(trait, census) <= MOST_HOLDERS_OF_AN_ID) return census;
+/**
+ * How many people these records of one ID number are, or null if they are too many for it to be anyone's own. A census
+ * counts one person's unlinked records as so many people, which would make a stand-in of her ID number.
+ */
+export function countIdHolders(records: Subject[]): number | null {
   const people: Subject[] = [];
-  for (const record of others.filter((other) => other.idKey === idKey)) {
+  for (const record of records) {
     if (people.every((person) => areTwoPeople(withNames(compareFields(person, record)), false))) people.push(record);
-    if (people.length > MOST_HOLDERS_OF_AN_ID) return census;
+    if (people.length > MOST_HOLDERS_OF_AN_ID) return null;
   }
-  return people.length === 0 ? census : new Map(census).set(trait, people.length);
+  return people.length;
+}
+
+export function hasOwnId({ idKey }: Registration, census: Census): boolean {
+  return holders(TRAITS.id(idKey ?? ''), census) <= MOST_HOLDERS_OF_AN_ID;
+}
+
+function withIdHoldersAsPeople(census: Census, entered: Subject, others: Subject[]): Census {
+  if (hasOwnId(entered, census)) return census;
+  const people = countIdHolders(others.filter(({ idKey }) => idKey === entered.idKey));
+  return people ? { get: (trait) => (trait === TRAITS.id(entered.idKey ?? '') ? people : census.get(trait)) } : census;
+}
+
+/** Null if the two aren't worth weighing. */
+export function pairOf(a: Subject, b: Subject, sameHousehold = false): Pair | null {
+  const fields = compareFields(a, b);
+  if (fields.ids !== 'same' && doFieldsDivide(fields, sameHousehold)) return null;
+  const comparison = withNames(fields);
+  const exact = meetExactRule(comparison);
+  const divided = areTwoPeople(comparison, sameHousehold);
+  return divided && !exact && comparison.ids !== 'same' ? null : { comparison, exact, divided };
+}
+
+/** Null if the evidence is too weak to warn of. */
+export function matchOf({ comparison, exact, divided }: Pair, census: Census): Evidence | null {
+  const needed = Math.log2(peopleIn(census)) + MARGIN;
+  const { weight, reasons } = weigh(comparison, census);
+  if (!divided && weight >= needed) return { weight, reasons };
+  const alwaysWarns = exact || (comparison.ids === 'same' && hasOwnId(comparison.subjects[0], census));
+  return alwaysWarns ? { weight: needed, reasons } : null;
 }
 
 /** Picks out the candidates that are worth weighing. `sameHousehold` says that the patient's relatives are among them. */
@@ -55,15 +92,10 @@ export function shortlist<Candidate extends Registration>(
   sameHousehold = false,
 ): Shortlist<Candidate> {
   const entered = subjectOf(registration, today);
-  const name = nameOf(entered);
   const listed = candidates.flatMap((candidate) => {
     const other = subjectOf(candidate, today);
-    const fields = compareFields(entered, other);
-    if (fields.ids !== 'same' && doFieldsDivide(fields, sameHousehold)) return [];
-    const comparison = withNames(fields, name);
-    const exact = meetExactRule(comparison);
-    const divided = areTwoPeople(comparison, sameHousehold);
-    return divided && !exact && comparison.ids !== 'same' ? [] : { candidate, other, comparison, exact, divided };
+    const pair = pairOf(entered, other, sameHousehold);
+    return pair ? { candidate, other, pair } : [];
   });
   const others = listed.map(({ other }) => other);
 
@@ -71,13 +103,10 @@ export function shortlist<Candidate extends Registration>(
     traits: listed.length === 0 ? [] : [...new Set([entered, ...others].flatMap(traitsOf))],
     matches(counted) {
       const census = withIdHoldersAsPeople(counted, entered, others);
-      const needed = Math.log2(peopleIn(census)) + MARGIN;
-      const isOwnId = holders(TRAITS.id(entered.idKey ?? ''), census) <= MOST_HOLDERS_OF_AN_ID;
       return listed
-        .flatMap(({ candidate, comparison, exact, divided }) => {
-          const { weight, reasons } = weigh(comparison, census);
-          if (!divided && weight >= needed) return { candidate, weight, reasons };
-          return exact || (comparison.ids === 'same' && isOwnId) ? { candidate, weight: needed, reasons } : [];
+        .flatMap(({ candidate, pair }) => {
+          const match = matchOf(pair, census);
+          return match ? { candidate, ...match } : [];
         })
         .sort((a, b) => b.weight - a.weight);
     },

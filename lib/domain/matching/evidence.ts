@@ -19,7 +19,7 @@ export type MatchReason =
   | 'same_id';
 
 /** How many people have each trait, of all those among whom a match is sought. */
-export type Census = ReadonlyMap<string, number>;
+export type Census = Pick<ReadonlyMap<string, number>, 'get'>;
 
 export interface Evidence {
   /** In bits. */
