@@ -18,3 +18,16 @@ export function withProgress<Result>(
     process.stderr.write(`${CLEAR_LINE}${doing}: ${done} of ${total} records`);
   }).finally(() => process.stderr.write(CLEAR_LINE));
 }
+
+/** For output that may share the terminal with the count. It goes out in whole lines, or the count would wipe part of one. */
+export async function* clearingProgress(output: AsyncIterable<string>): AsyncGenerator<string> {
+  let unsent = '';
+  for await (const text of output) {
+    unsent += text;
+    const end = unsent.lastIndexOf('\n') + 1;
+    process.stderr.write(CLEAR_LINE);
+    yield unsent.slice(0, end);
+    unsent = unsent.slice(end);
+  }
+  yield unsent;
+}

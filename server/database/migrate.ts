@@ -15,6 +15,7 @@ import * as recordChanges from './migrations/0011_record_changes';
 import * as officeLinks from './migrations/0012_office_links';
 import * as arrivals from './migrations/0013_arrivals';
 import * as listLabels from './migrations/0014_list_labels';
+import * as dismissals from './migrations/0015_dismissals';
 import type { Database } from './tables';
 
 /** Add to the end. A migration that has been released is never edited. */
@@ -33,6 +34,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0012_office_links': officeLinks,
   '0013_arrivals': arrivals,
   '0014_list_labels': listLabels,
+  '0015_dismissals': dismissals,
 };
 
 export async function migrate(db: Database): Promise<void> {

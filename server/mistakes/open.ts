@@ -1,36 +1,41 @@
-import { timestamp } from '@/lib/domain/time/moments';
+import type { SelectQueryBuilder } from 'kysely';
 
-import type { Database } from '../database/tables';
+import type { Timestamp } from '@/lib/domain/time/moments';
+
+import type { Database, Tables } from '../database/tables';
 import type { MistakeRow } from '../database/tables/mistakes';
 
-export interface OpenMistake extends Pick<MistakeRow, 'id' | 'localId' | 'reportedBy' | 'receivedAt'> {
+export interface Mistake extends Pick<MistakeRow, 'id' | 'localId' | 'reportedBy' | 'receivedAt'> {
   text: string;
   /** Null if the registry has no such account. */
   reporterEmail: string | null;
 }
 
-/** The reports that the office has yet to settle, oldest first. After a restore, one's record may still be missing. */
-export function openMistakes(db: Database): Promise<OpenMistake[]> {
+function oldestFirst(db: Database): SelectQueryBuilder<Tables, 'mistakes', Mistake> {
   return db
     .selectFrom('mistakes')
-    .leftJoin('users', 'users.id', 'reportedBy')
-    .select(['mistakes.id', 'localId', 'text', 'reportedBy', 'email as reporterEmail', 'receivedAt'])
-    .where('settledAt', 'is', null)
+    .select(['id', 'localId', 'text', 'reportedBy', 'receivedAt'])
+    .select((eb) => eb.selectFrom('users').select('email').whereRef('users.id', '=', 'reportedBy').as('reporterEmail'))
     .where('text', 'is not', null)
     .orderBy('receivedAt')
     .orderBy('reportedAt')
-    .$narrowType<{ text: string }>()
-    .execute();
+    .$narrowType<{ text: string }>();
 }
 
-/** Settles a record's open reports, and resolves to how many there were. Only other words reopen one, not a resend. */
-export async function settleMistakes(trx: Database, localId: string): Promise<number> {
-  const { numUpdatedRows } = await trx
-    .updateTable('mistakes')
-    .set({ settledAt: timestamp(Date.now()) })
-    .where('localId', '=', localId)
-    .where('settledAt', 'is', null)
-    .where('text', 'is not', null)
-    .executeTakeFirstOrThrow();
-  return Number(numUpdatedRows);
+/** The reports that the office has yet to settle, oldest first. After a restore, one's record may still be missing. */
+export function openMistakes(db: Database): Promise<Mistake[]> {
+  return oldestFirst(db).where('settledAt', 'is', null).execute();
+}
+
+export async function mistakesAbout(db: Database, localId: string): Promise<Record<'open' | 'settled', Mistake[]>> {
+  const ofRecord = oldestFirst(db).where('localId', '=', localId);
+  return {
+    open: await ofRecord.where('settledAt', 'is', null).execute(),
+    settled: await ofRecord.where('settledAt', 'is not', null).execute(),
+  };
+}
+
+/** Null opens it again. From a device only other words do, not a resend. */
+export async function setMistakeSettled(trx: Database, id: string, settledAt: Timestamp | null): Promise<void> {
+  await trx.updateTable('mistakes').set({ settledAt }).where('id', '=', id).execute();
 }

@@ -26,7 +26,7 @@ export async function matchesInTurn(patients: Patient[]): Promise<{ patient: Pat
   });
 }
 
-function campPatient({ person, sex, dateOfBirth, village, idNumber, ...rest }: CampRow, at: number): Patient {
+export function campPatient({ person, sex, dateOfBirth, village, idNumber, ...rest }: CampRow, at: number): Patient {
   const [birthYear = '', birthMonth = '', birthDay = ''] = dateOfBirth.split('-');
   const text = { ...rest, sexCode: sex, birthYear, birthMonth, birthDay, villageCode: village, idDocNumber: idNumber };
   return storedPatient(text, { localId: `${at} ${person}` });

@@ -22,6 +22,17 @@ export const FEW_NAMES: CampNames = {
     Kimaro Byaruhanga Opio Ekwueme Lemayian Gatluak Deng Nkurunziza Habimana Zulu Moyo Sibanda Chanda Mumba Kaggwa`),
 };
 
+/** The few names, and after them a long tail of made-up ones. */
+export function manyNames(): CampNames {
+  const random = seededRandom(1);
+  const syllable = (): string =>
+    random.pick(list('b ch d f g h j k l m mb n nd ny s t w y z')) + random.pick([...'aeiou']);
+  const name = (): string => Array.from({ length: random.between(3, 4) }, syllable).join('');
+  const withTail = (names: string[], length: number): string[] => [...names, ...Array.from({ length }, name)];
+  const { women, men, families } = FEW_NAMES;
+  return { women: withTail(women, 1000), men: withTail(men, 1000), families: withTail(families, 5000) };
+}
+
 interface Person {
   id: string;
   given: string[];

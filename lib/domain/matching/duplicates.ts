@@ -2,14 +2,7 @@
 import { MARGIN, MOST_HOLDERS_OF_AN_ID } from '@/data/matchWeights';
 
 import type { CalendarDate } from '../time/calendar';
-import {
-  compareFields,
-  subjectOf,
-  withNames,
-  type Comparison,
-  type Registration,
-  type Subject,
-} from './comparison';
+import { compareFields, subjectOf, withNames, type Comparison, type Registration, type Subject } from './comparison';
 import { holders, peopleIn, weigh, type Census, type Evidence } from './evidence';
 import { exactKeyOf, identityOf, TRAITS, traitsOf, type Identified } from './identity';
 import { areTwoPeople, doFieldsDivide } from './relatives';

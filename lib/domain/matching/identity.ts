@@ -107,6 +107,12 @@ export function traitsOf({ nameKey, villageCode, phoneKey, idKey }: Identity): s
   ]);
 }
 
+/** How many records are read under one key on each side of the birth date. */
+export const NEAREST_PER_KEY = 6;
+
+/** More are read under a key that can warn by itself, so that one person's many visits hide nobody. */
+export const NEAREST_PER_DECISIVE_KEY = 40;
+
 /** The match keys that can warn by themselves. */
 export function decisiveKeysOf(identity: Identity): string[] {
   return present([exactKeyOf(identity), identity.idKey && TRAITS.id(identity.idKey)]);

@@ -1,8 +1,8 @@
 import { desc, sql, type SQL } from 'drizzle-orm';
 
-import { decisiveKeysOf, matchKeysOf } from '@/lib/domain/matching/identity';
+import { decisiveKeysOf, matchKeysOf, NEAREST_PER_DECISIVE_KEY, NEAREST_PER_KEY } from '@/lib/domain/matching/identity';
 
-import { NEAREST_PER_DECISIVE_KEY, NEAREST_PER_KEY, type MatchingRepository } from '../repository/matching';
+import type { MatchingRepository } from '../repository/matching';
 import type { Database } from './connection';
 import { each } from './each';
 import { identityColumns, toIdentity } from './patientKeys';

@@ -6,7 +6,14 @@ import type { MasterTables } from './master';
 import type { MistakeTables } from './mistakes';
 import type { PatientTables } from './patients';
 import type { ReceiptTables } from './receipts';
+import type { ReviewTables } from './review';
 
-export type Tables = AccountTables & ChangeTables & MasterTables & MistakeTables & PatientTables & ReceiptTables;
+export type Tables = AccountTables &
+  ChangeTables &
+  MasterTables &
+  MistakeTables &
+  PatientTables &
+  ReceiptTables &
+  ReviewTables;
 
 export type Database = Kysely<Tables>;

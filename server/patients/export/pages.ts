@@ -14,11 +14,11 @@ export interface Selection {
 
 const PAGE_ROWS = 100;
 
-async function* pages<Row>(pageAfter: (last: Row | undefined) => Promise<Row[]>): AsyncGenerator<Row[]> {
+export async function* pages<Row>(pageAfter: (last: Row | undefined) => Promise<Row[]>): AsyncGenerator<Row[]> {
   for (let page = await pageAfter(undefined); page.length > 0; page = await pageAfter(page.at(-1))) yield page;
 }
 
-function selected(db: Database, { site }: Selection): SelectQueryBuilder<Tables, 'patients', object> {
+export function selected(db: Database, { site }: Selection): SelectQueryBuilder<Tables, 'patients', object> {
   const notWithdrawn = db
     .selectFrom('patients')
     .where(({ not, exists, selectFrom }) =>

@@ -5,16 +5,24 @@ import { fromRow } from '../rows';
 import type { Column } from './columns';
 import { cellOf, type Cell, type ExportRecord } from './records';
 
-export async function* asJson(pages: AsyncIterable<ExportRecord[]>): AsyncGenerator<string> {
-  const json = (record: ExportRecord): string =>
-    JSON.stringify('row' in record ? Object.assign(fromRow(record.row), record.additions) : record);
+/** One item on each line. No page may be empty. */
+export async function* asJsonList<Item>(
+  pages: AsyncIterable<Item[]>,
+  valueOf: (item: Item) => object,
+): AsyncGenerator<string> {
   let separator = '\n';
   yield '[';
   for await (const page of pages) {
-    yield separator + page.map(json).join(',\n');
+    yield separator + page.map((item) => JSON.stringify(valueOf(item))).join(',\n');
     separator = ',\n';
   }
   yield '\n]\n';
+}
+
+export function asJson(pages: AsyncIterable<ExportRecord[]>): AsyncGenerator<string> {
+  return asJsonList(pages, (record) =>
+    'row' in record ? Object.assign(fromRow(record.row), record.additions) : record,
+  );
 }
 
 function csvCell(cell: Cell, { kind }: Column): Cell {

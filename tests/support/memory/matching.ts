@@ -1,7 +1,14 @@
-import { decisiveKeysOf, identityOf, matchKeysOf, traitsOf } from '@/lib/domain/matching/identity';
+import {
+  decisiveKeysOf,
+  identityOf,
+  matchKeysOf,
+  NEAREST_PER_DECISIVE_KEY,
+  NEAREST_PER_KEY,
+  traitsOf,
+} from '@/lib/domain/matching/identity';
 import type { Patient } from '@/lib/domain/people/patient';
 import { searchKeysOf, type SearchKeys, type SearchTerm } from '@/lib/domain/search/search';
-import { NEAREST_PER_DECISIVE_KEY, NEAREST_PER_KEY, type MatchingRepository } from '@/lib/storage/repository/matching';
+import type { MatchingRepository } from '@/lib/storage/repository/matching';
 
 import type { MemoryState } from './state';
 

@@ -1,0 +1,24 @@
+// A decision that two people are two names a record of each, so it follows them through later visits and links.
+import { personOf } from '@/lib/domain/people/links';
+
+import type { Database } from '../../database/tables';
+import { partedPairs } from '../../patients/linkDecisions';
+import { linksFrom } from '../../patients/links';
+import { inPages } from '../records';
+
+/** The same in either order. */
+export function pairKey(person: string, other: string): string {
+  return [person, other].sort().join(' ');
+}
+
+/** The `pairKey` of each two people whom the office has dismissed or unlinked. */
+export async function peopleKeptApart(db: Database): Promise<Set<string>> {
+  const dismissed = await db.selectFrom('dismissals').selectAll().where('kind', '=', 'duplicate').execute();
+  const pairs = [...(await partedPairs(db)), ...dismissed.map(({ localId, about }) => [localId, about] as const)];
+  const apart = new Set<string>();
+  for (const page of inPages(pairs)) {
+    const links = await linksFrom(db, page.flat());
+    for (const [a, b] of page) apart.add(pairKey(personOf(a, links), personOf(b, links)));
+  }
+  return apart;
+}

@@ -1,0 +1,92 @@
+import type { DayOf } from '@/lib/domain/people/visitDay';
+
+import type { Database } from '../database/tables';
+import { openMistakes } from '../mistakes/open';
+import { daysIn } from '../moment';
+import { CORRECTABLE, correctionOf, valuesOf } from '../patients/corrections';
+import { additionsReader, type Cell } from '../patients/export/records';
+import { visitsAmong } from '../patients/find';
+import { hasDoubtfulDay } from '../patients/visitDay';
+import { disputes, doubtfulDay, keyOf, reported, type Concern } from './concerns';
+import { openDuplicates, type OnProgress } from './duplicates';
+import { inPages, recordPages } from './records';
+import { wordConcern, wordDuplicate, type KIND_NAMES, type Wording } from './wording';
+
+/** A record's values, under the export's names. */
+export type ShownRecord = Record<string, Cell> & { localId: string };
+
+export interface Entry extends Wording {
+  kind: keyof typeof KIND_NAMES;
+  localIds: string[];
+  /** What `dismiss --entry` takes. A pair needs none. */
+  entry?: string;
+  /** Empty for a report whose record the server lacks. */
+  records: ShownRecord[];
+}
+
+export interface ReviewRequest {
+  /** Decides a visit's day. By default the machine's. */
+  timeZone?: string;
+  onProgress?: OnProgress;
+}
+
+async function* openReports(db: Database): AsyncGenerator<Concern[]> {
+  for (const page of inPages(await openMistakes(db))) {
+    const localIds = page.map(({ localId }) => localId);
+    const withdrawn = await db.selectFrom('withdrawals').select('localId').where('localId', 'in', localIds).execute();
+    yield page.filter((mistake) => withdrawn.every(({ localId }) => localId !== mistake.localId)).map(reported);
+  }
+}
+
+async function* openDisputesAndDays(db: Database, dayOf: DayOf): AsyncGenerator<Concern[]> {
+  const dismissals = await db.selectFrom('dismissals').select('localId').where('kind', '=', 'doubtful_day').execute();
+  const dismissed = new Set(dismissals.map(({ localId }) => localId));
+  const disputed: string[] = [];
+  const doubtful: { localId: string; takenAt: string }[] = [];
+  for await (const page of recordPages(db, ['takenAt', 'arrivedAt', 'correction'])) {
+    for (const row of page) {
+      if (correctionOf(row)?.disputed.length) disputed.push(row.localId);
+      if (hasDoubtfulDay(row, dayOf) && !dismissed.has(row.localId)) doubtful.push(row);
+    }
+  }
+  for (const page of inPages(disputed)) yield (await visitsAmong(db, page)).flatMap((row) => disputes(row));
+  // The records of one wrong clock then lie together.
+  const byClock = doubtful.sort((a, b) => a.takenAt.localeCompare(b.takenAt)).map(({ localId }) => localId);
+  for (const page of inPages(byClock)) yield (await visitsAmong(db, page)).flatMap((row) => doubtfulDay(row, dayOf));
+}
+
+async function* wordedPages(db: Database, request: ReviewRequest): AsyncGenerator<Omit<Entry, 'records'>[]> {
+  const zone = { timeZone: request.timeZone, dayOf: daysIn(request.timeZone) };
+  for (const pages of [openReports(db), openDisputesAndDays(db, zone.dayOf)]) {
+    for await (const page of pages) {
+      yield page.map((one) => ({
+        kind: one.kind,
+        localIds: [one.localId],
+        entry: keyOf(one),
+        ...wordConcern(one, zone),
+      }));
+    }
+  }
+  for await (const page of openDuplicates(db, undefined, request.onProgress)) {
+    yield page.map((pair) => ({ kind: 'duplicate', localIds: pair.localIds, ...wordDuplicate(pair) }));
+  }
+}
+
+/** All that waits for the office, kind by kind, in pages that are never empty. It changes nothing. */
+export async function* reviewPages(db: Database, request: ReviewRequest): AsyncGenerator<Entry[]> {
+  const additionsOf = await additionsReader(db, daysIn(request.timeZone));
+  for await (const page of wordedPages(db, request)) {
+    const rows = await visitsAmong(
+      db,
+      page.flatMap(({ localIds }) => localIds),
+    );
+    const shown = new Map(
+      rows.map((row) => [row.localId, { localId: row.localId, ...valuesOf(row, CORRECTABLE), ...additionsOf(row) }]),
+    );
+    const entries = page
+      .map((entry) => ({ ...entry, records: entry.localIds.flatMap((localId) => shown.get(localId) ?? []) }))
+      // One of a pair may have been erased during the search.
+      .filter(({ kind, localIds, records }) => kind === 'reported' || records.length === localIds.length);
+    if (entries.length > 0) yield entries;
+  }
+}

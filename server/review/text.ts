@@ -1,0 +1,94 @@
+import { stringify } from 'csv-stringify/sync';
+
+import { ALL_FIELDS } from '@/lib/domain/form/fields';
+import { shortId } from '@/lib/domain/people/patient';
+
+import type { Cell } from '../patients/export/records';
+import { asJsonList } from '../patients/export/text';
+import { CSV_FOR_SPREADSHEETS, escapeFormula, literalText } from '../spreadsheet';
+import { printable, table } from '../terminal';
+import type { Entry, ShownRecord } from './entries';
+import { KIND_NAMES } from './wording';
+
+export const REVIEW_FORMATS = ['table', 'csv', 'json'] as const;
+export type ReviewFormat = (typeof REVIEW_FORMATS)[number];
+
+type Pages = AsyncIterable<Entry[]>;
+
+const joined = (...cells: (Cell | undefined)[]): string => cells.filter(Boolean).join(' ');
+
+function birthOf({ dateOfBirth, estimatedAgeYears: years, estimatedAgeMonths: months }: ShownRecord): string {
+  return dateOfBirth ? String(dateOfBirth) : joined(`about ${years} y`, months && `${months} mo`);
+}
+
+/** What tells one person from another. */
+const WHO: { heading: string; column: string; of: (record: ShownRecord) => string }[] = [
+  { heading: 'Name', column: 'name', of: (record) => joined(record.givenName, record.familyName) },
+  { heading: 'Sex', column: 'sex', of: (record) => joined(record.sexLabel) },
+  { heading: 'Born, or age', column: 'birth', of: birthOf },
+  { heading: 'Village', column: 'village', of: (record) => joined(record.villageLabel) },
+  { heading: 'Phone', column: 'phone', of: (record) => joined(record.phone) },
+  { heading: 'ID number', column: 'idNumber', of: (record) => joined(record.idDocNumber) },
+  { heading: 'Day', column: 'day', of: (record) => joined(record.localDay) },
+  { heading: 'Site', column: 'site', of: (record) => joined(record.siteLabel) },
+];
+
+/** A report can be about any field, so the rest are shown too, under the names that `patients correct` takes. */
+function otherValues({ kind, records: [record] }: Entry): string {
+  if (!record) return 'The server lacks this record. Its phone has yet to send it.';
+  if (kind !== 'reported') return '';
+  const given = ALL_FIELDS.filter(({ name, step }) => step !== 'identity' && record[name] !== null);
+  return given.map(({ name }) => `${name}=${record[name]}`).join('  ');
+}
+
+function asBlock(entry: Entry): string {
+  const { kind, summary, records, commands } = entry;
+  const rows = records.map((record) => ['', shortId(record.localId), ...WHO.map(({ of }) => of(record))]);
+  const lines = [
+    `${KIND_NAMES[kind]}: ${printable(summary.replaceAll('\n', ' '))}`,
+    rows.length > 0 && table([['', 'Record', ...WHO.map(({ heading }) => heading)], ...rows]),
+    table([['', otherValues(entry).replaceAll('\n', ' ')]]),
+    table(commands.map((command) => ['', `${command.if}:`, command.run])),
+  ];
+  return `${lines.filter(Boolean).join('\n')}\n\n`;
+}
+
+async function* asTable(pages: Pages): AsyncGenerator<string> {
+  const counts = new Map<Entry['kind'], number>();
+  for await (const page of pages) {
+    for (const { kind } of page) counts.set(kind, (counts.get(kind) ?? 0) + 1);
+    yield page.map(asBlock).join('');
+  }
+  const totals = [...counts].map(
+    ([kind, count]) => `${count} ${KIND_NAMES[kind].toLowerCase()}${count > 1 ? 's' : ''}`,
+  );
+  yield totals.length === 0 ? 'Nothing needs review.\n' : `To review: ${totals.join(', ')}.\n`;
+}
+
+/** A pair's values lie side by side. */
+function csvRow(entry: Entry): string[] {
+  const { kind, localIds, summary, records, commands } = entry;
+  const both = (cell: (at: number) => string | undefined): string[] => [cell(0) ?? '', cell(1) ?? ''];
+  return [
+    kind,
+    ...both((at) => localIds[at]),
+    escapeFormula(summary),
+    ...WHO.flatMap(({ of }) => both((at) => records[at] && literalText(of(records[at])))),
+    otherValues(entry),
+    ...commands.flatMap((command) => [command.if, command.run]),
+  ];
+}
+
+async function* asCsv(pages: Pages): AsyncGenerator<string> {
+  const ofRecords = WHO.flatMap(({ column }) => [column, `${column}2`]);
+  const header = ['kind', 'localId', 'localId2', 'summary', ...ofRecords, 'otherValues', 'if', 'run', 'if2', 'run2'];
+  yield stringify([header], CSV_FOR_SPREADSHEETS);
+  for await (const page of pages) yield stringify(page.map(csvRow), { ...CSV_FOR_SPREADSHEETS, bom: false });
+}
+
+export function reviewText(pages: Pages, format: ReviewFormat): AsyncGenerator<string> {
+  if (format === 'json') {
+    return asJsonList(pages, ({ facts, commands, records, ...entry }) => ({ ...entry, ...facts, commands, records }));
+  }
+  return format === 'csv' ? asCsv(pages) : asTable(pages);
+}

@@ -1,0 +1,137 @@
+import { describe, expect, test, vi } from 'vitest';
+
+import { erasePatients } from '@/server/patients/erase';
+import { findVisit } from '@/server/patients/find';
+import { linkPeople, unlinkVisit } from '@/server/patients/linkDecisions';
+import { withdraw } from '@/server/patients/receive';
+import { dismissPair } from '@/server/review/dismissPair';
+import { countOpenDuplicates, likelyDuplicatesOf, openDuplicates } from '@/server/review/duplicates';
+import { fillIndex } from '@/server/review/duplicates/matchIndex';
+import { openScratch } from '@/server/review/duplicates/scratch';
+import { visitPages } from '@/server/review/duplicates/visits';
+
+import { scoreReview } from '../../support/campAtOffice';
+import { inventCamp, manyNames } from '../../support/inventCamp';
+import { ENGINES, store } from '../harness';
+import { HALIMA, officeWith, pair, visit } from './office';
+
+const HALIMAH = { ...HALIMA, givenName: 'Halimah' };
+const JOSEPH = { givenName: 'Joseph', familyName: 'Testmwangi', sexCode: 'M', phone: '0712345987' };
+
+describe.each(ENGINES)('likely duplicates on %s', (engine) => {
+  test('two people with many visits make one entry, with its reasons, and stay unlinked', async () => {
+    const [first, second] = [visit(HALIMA), visit({ ...HALIMAH, phone: '0755123987' }, { siteId: 'S2' })];
+    const closest = visit({ ...HALIMA, phone: '0755123987' }, { personId: first.localId });
+    const returns = Array.from({ length: 50 }, () => visit(HALIMAH, { personId: second.localId }));
+    const office = await officeWith(engine, first, second, closest, ...returns, visit(JOSEPH));
+    const before = await office.exportPatients();
+
+    expect(await office.review()).toMatchObject([
+      { kind: 'duplicate', reasons: ['like_name', 'same_birth_date', 'same_phone'] },
+    ]);
+    expect(await office.pairs()).toEqual([pair(closest, second)]);
+    expect(await office.exportPatients()).toEqual(before);
+  });
+
+  test('withdrawn and erased records are left out', async () => {
+    const [kept, deleted, erased] = [visit(HALIMA), visit(HALIMA), visit(HALIMA)];
+    const { db, pairs } = await officeWith(engine, kept, deleted, erased);
+    expect(await pairs()).toHaveLength(3);
+    await withdraw(db, [deleted.localId], 'user');
+    expect(await pairs()).toEqual([pair(kept, erased)]);
+    await erasePatients(db, [await findVisit(db, erased.localId)]);
+    expect(await pairs()).toEqual([]);
+  });
+
+  test.each(['link', 'unlink', 'dismiss'])('%s settles a pair, through later visits and links', async (decision) => {
+    const [one, other] = [visit(HALIMA), visit(HALIMAH)];
+    if (decision === 'unlink') other.personId = one.localId;
+    const { db, pairs } = await officeWith(engine, one, other);
+    if (decision === 'unlink') await unlinkVisit(db, other.localId);
+    else await (decision === 'link' ? linkPeople : dismissPair)(db, one.localId, other.localId);
+    await store(db, one, other, visit(HALIMA, { personId: one.localId }), visit(HALIMA, { personId: other.localId }));
+    expect(await pairs()).toEqual([]);
+
+    const earlier = visit(HALIMA, {}, '2026-06-01T09:00:00.000Z');
+    await store(db, earlier);
+    expect(await pairs()).toHaveLength(decision === 'link' ? 1 : 2);
+    await linkPeople(db, earlier.localId, one.localId);
+    await withdraw(db, [one.localId], 'user');
+    expect(await pairs()).toEqual([]);
+  });
+
+  test('a dismissal is taken back by any visits of the two people', async () => {
+    const [one, other] = [visit(HALIMA), visit(HALIMAH)];
+    const later = visit(HALIMA, { personId: one.localId });
+    const { db, pairs } = await officeWith(engine, one, other, later);
+    await dismissPair(db, one.localId, other.localId);
+    await dismissPair(db, one.localId, other.localId);
+    await dismissPair(db, other.localId, later.localId, true);
+    expect(await pairs()).toHaveLength(1);
+
+    await expect(dismissPair(db, one.localId, other.localId, true)).rejects.toThrow('was not dismissed');
+    await expect(dismissPair(db, one.localId, later.localId)).rejects.toThrow('patients unlink');
+    await expect(dismissPair(db, one.localId, one.localId)).rejects.toThrow('the same record');
+  });
+
+  test('ages are those at the later visit, however long ago', async () => {
+    const born = { familyName: 'Testrao', birthYear: '2026', birthMonth: '2', birthDay: '9', phone: '0755123987' };
+    const baby = visit({ ...born, givenName: 'Baby of Sunita' }, {}, '2026-02-20T09:00:00.000Z');
+    const named = visit({ ...born, givenName: 'Anjali' });
+    const twins = ['Margaret', 'Joyce'].map((givenName) => visit({ ...HALIMA, givenName, birthYear: '2012' }));
+    const { pairs } = await officeWith(engine, baby, named, ...twins);
+    vi.setSystemTime('2035-01-01');
+    expect(await pairs()).toEqual([pair(baby, named)]);
+  });
+
+  test('an ID number of many people joins nobody, and one of many records of one person does', async () => {
+    const strangers = ['Agnes Opio', 'Naomi Deng', 'Lucy Zulu', 'Irene Moyo', 'Faith Tembo'].map((name) =>
+      visit({ givenName: name.split(' ')[0], familyName: name.split(' ')[1], idDocNumber: 'CAMP2027' }),
+    );
+    const hers = Array.from({ length: 5 }, () => visit({ ...HALIMA, idDocNumber: 'K8812093' }));
+    const renamed = visit({ givenName: 'Zawadi', idDocNumber: 'K8812093' });
+    const { db } = await officeWith(engine, ...strangers, ...hers, renamed);
+    expect(await countOpenDuplicates(db, new Set(pair(...strangers)))).toBe(0);
+    expect(await countOpenDuplicates(db, new Set([renamed.localId]))).toBe(5);
+    expect(await countOpenDuplicates(db)).toBe(15);
+  });
+
+  test("one person's are found through any of her visits, with her own record first", async () => {
+    const first = visit({ givenName: 'Unknown' });
+    const second = visit(HALIMA, { personId: first.localId });
+    const unlinked = visit(HALIMAH, {}, '2026-06-01T09:00:00.000Z');
+    const { db } = await officeWith(engine, first, second, unlinked, visit(JOSEPH), visit(JOSEPH));
+    expect(await likelyDuplicatesOf(db, first.localId)).toMatchObject([
+      { localIds: [second.localId, unlinked.localId] },
+    ]);
+  });
+
+  test('a review that is under way holds up neither an upload nor an erasure', async () => {
+    const one = visit(HALIMA);
+    const { db, exportPatients } = await officeWith(engine, one, visit(HALIMAH));
+    const [reading, listing] = [visitPages(db), openDuplicates(db)];
+    for (const pages of [reading, listing]) expect((await pages.next()).done).toBe(false);
+    await store(db, visit(JOSEPH), visit(JOSEPH));
+    await erasePatients(db, [await findVisit(db, one.localId)]);
+    expect(await exportPatients()).toHaveLength(3);
+    await listing.return(undefined);
+  });
+
+  test('at an invented camp, those who came twice are offered, and few others', async () => {
+    const { db } = await officeWith(engine);
+    const { returned, found, pairs, right } = await scoreReview(db, inventCamp(1, 600, manyNames()));
+    expect(found / returned).toBeGreaterThanOrEqual(0.95);
+    expect(right / pairs).toBeGreaterThanOrEqual(0.93);
+  });
+
+  test('the temporary database holds no name, phone or ID number', async () => {
+    const { db } = await officeWith(engine, visit({ ...JOSEPH, idDocNumber: 'K8812093' }));
+    const scratch = openScratch();
+    await fillIndex(scratch, visitPages(db), () => undefined);
+    const tables = scratch.db.prepare("select name from sqlite_schema where type = 'table'").pluck().all();
+    const held = tables.flatMap((table) => scratch.db.prepare(`select * from ${table}`).raw().all());
+    scratch.db.close();
+    expect(held.length).toBeGreaterThan(5);
+    expect(held.join()).not.toMatch(/joseph|mwangi|2345987|8812093/i);
+  });
+});
