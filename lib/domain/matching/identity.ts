@@ -52,13 +52,17 @@ export function plainIdNumber(idDocNumber: string | null): string {
     .replace(/[^\p{L}\p{M}\d]/gu, '');
 }
 
+export function nameKeyOf({ givenName, familyName }: Pick<PatientDetails, 'givenName' | 'familyName'>): string {
+  return [givenName, familyName].map((name) => wordsOfField(name).join(' ')).join('/');
+}
+
 export function identityOf({ details, birth }: Identified): Identity {
-  const { givenName, familyName, sexCode, villageCode, idDocTypeCode } = details;
+  const { sexCode, villageCode, idDocTypeCode } = details;
   const phone = (details.phone ?? '').replace('+', '');
   const phoneKey = phone.slice(-PHONE_KEY_DIGITS);
   const id = plainIdNumber(details.idDocNumber);
   return {
-    nameKey: [givenName, familyName].map((name) => wordsOfField(name).join(' ')).join('/'),
+    nameKey: nameKeyOf(details),
     sexCode,
     birth: birth && { bornOn: birth.bornOn, estimated: birth.estimated },
     villageCode,

@@ -6,6 +6,7 @@ import { UNSPACED } from '../text/spelling';
 import { tidyLine, withAsciiDigits } from '../text/tidy';
 
 export type Searchable = Pick<Identified, 'details'> & Pick<Patient, 'draftText'>;
+type Numbered = { details: Pick<Patient['details'], 'phone' | 'idDocNumber'> } & Pick<Patient, 'draftText'>;
 
 /** What a record is searched by. */
 export interface SearchKeys {
@@ -52,7 +53,7 @@ const isLongWord = (word: string): boolean => Array.from(word).length >= 3 && !/
 /** ID numbers are kept in capitals, so that the letters of a name don't find them. */
 const inCapitals = (text: string): string => text.replace(/[a-z]+/g, (letters) => letters.toUpperCase());
 
-export function searchKeysOf(nameKey: string, { details, draftText }: Searchable): SearchKeys {
+export function searchKeysOf(nameKey: string, { details, draftText }: Numbered): SearchKeys {
   const words = spellingsIn(nameKey);
   const phone = digitsIn(draftText?.phone ?? details.phone ?? '').slice(0, LIMITS.phoneDigitsMax);
   const id = inCapitals(plainIdNumber(details.idDocNumber));
@@ -61,6 +62,14 @@ export function searchKeysOf(nameKey: string, { details, draftText }: Searchable
     searchText: [...words, phone && `${EDGE}${phone}${EDGE}`, id && `#${id}`].filter(Boolean).join(' '),
     joinedNames: turns.map((turn) => ` ${turn.join('')}`).join(''),
   };
+}
+
+export function matchesTerm(localId: string, keys: SearchKeys, { needles, word, idPrefix }: SearchTerm): boolean {
+  return (
+    needles.some((needle) => keys.searchText.includes(needle)) ||
+    (word !== null && keys.joinedNames.includes(` ${word}`)) ||
+    (idPrefix !== null && localId.startsWith(idPrefix))
+  );
 }
 
 /** The folded words of a query. In scripts that write a full name with no space, each character is one. */

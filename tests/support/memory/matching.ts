@@ -7,21 +7,17 @@ import {
   traitsOf,
 } from '@/lib/domain/matching/identity';
 import type { Patient } from '@/lib/domain/people/patient';
-import { searchKeysOf, type SearchKeys, type SearchTerm } from '@/lib/domain/search/search';
+import { matchesTerm, searchKeysOf, type SearchKeys, type SearchTerm } from '@/lib/domain/search/search';
 import type { MatchingRepository } from '@/lib/storage/repository/matching';
 
 import type { MemoryState } from './state';
 
 const searchKeys = new WeakMap<Patient, SearchKeys>();
 
-export function matchesTerm(patient: Patient, { needles, word, idPrefix }: SearchTerm): boolean {
+export function hasTerm(patient: Patient, term: SearchTerm): boolean {
   const keys = searchKeys.get(patient) ?? searchKeysOf(identityOf(patient).nameKey, patient);
   searchKeys.set(patient, keys);
-  return (
-    needles.some((needle) => keys.searchText.includes(needle)) ||
-    (word !== null && keys.joinedNames.includes(` ${word}`)) ||
-    (idPrefix !== null && patient.localId.startsWith(idPrefix))
-  );
+  return matchesTerm(patient.localId, keys, term);
 }
 
 export function memoryMatching(state: MemoryState): MatchingRepository {

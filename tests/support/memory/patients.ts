@@ -6,7 +6,7 @@ import { respell, variantsOf, variantsSought, type Respelling } from '@/lib/doma
 import { parseSearch, type SearchTerm } from '@/lib/domain/search/search';
 import type { PatientRepository } from '@/lib/storage/repository/patients';
 
-import { matchesTerm } from './matching';
+import { hasTerm } from './matching';
 import { upserted, type MemoryState } from './state';
 
 export function memoryPatients(state: MemoryState): PatientRepository {
@@ -17,7 +17,7 @@ export function memoryPatients(state: MemoryState): PatientRepository {
   const found = (viewer: Viewer, terms: SearchTerm[], status: Status | null, words: Respelling = []) =>
     visibleTo(viewer)
       .filter(({ patient }) => [null, patient.upload.status].includes(status))
-      .filter(({ patient }) => terms.every((term) => matchesTerm(patient, term)))
+      .filter(({ patient }) => terms.every((term) => hasTerm(patient, term)))
       .filter(({ patient }) => words.every((word) => !word || spellingsIn(identityOf(patient).nameKey).includes(word)))
       .reverse()
       .map(({ seq, patient }) => ({ ...summaryOf(patient), seq }));
