@@ -6,8 +6,9 @@ import type { Database } from '../database/tables';
 import type { PatientRow, PatientTables } from '../database/tables/patients';
 import { InputError } from '../inputError';
 import { quoted } from '../terminal';
-import { idsLeadingTo, linksFrom } from './links';
+import { idsLeadingTo, linksFrom, personWith } from './links';
 import { storedId } from './rows';
+import { visitTime } from './visitDay';
 
 export type RecordIds = PatientTables['erasures'];
 
@@ -39,7 +40,7 @@ export async function findRecord(db: Database, typed: string): Promise<FoundReco
   const id = storedId(typed.trim());
   if (!/^[\da-f-]+$/.test(id) || id.length < SHORTEST_ID) {
     throw new InputError(
-      `${quoted(typed)} is not an ID. Give a localId, at least its first ${SHORTEST_ID} characters, or a serverId.`,
+      `${quoted(typed)} is not an ID. Give a localId, at least its first ${SHORTEST_ID} characters, or a serverId. "patients find NAME" shows them.`,
     );
   }
   const found = await recordsWithId(db, id);
@@ -50,10 +51,15 @@ export async function findRecord(db: Database, typed: string): Promise<FoundReco
   return found[0];
 }
 
-/** As `findRecord`, but it must be one that the export shows. */
-export async function findVisit(db: Database, typed: string): Promise<PatientRow> {
+export async function knownRecord(db: Database, typed: string): Promise<FoundRecord> {
   const record = await findRecord(db, typed);
   if (!record) throw new InputError(`No record has the ID ${typed}.`);
+  return record;
+}
+
+/** As `findRecord`, but it must be one that the export shows. */
+export async function findVisit(db: Database, typed: string): Promise<PatientRow> {
+  const record = await knownRecord(db, typed);
   if (!isStored(record)) throw new InputError(`The record ${typed} was erased.`);
   const [visit] = await visitsAmong(db, [record.localId]);
   if (!visit) throw new InputError(`The record ${typed} was deleted on its phone.`);
@@ -63,14 +69,18 @@ export async function findVisit(db: Database, typed: string): Promise<PatientRow
 /** Those of these records that the export shows, earliest first. */
 export async function visitsAmong(db: Database, localIds: string[]): Promise<PatientRow[]> {
   if (localIds.length === 0) return [];
-  return db
+  const rows = await db
     .selectFrom('patients')
     .selectAll()
     .where('localId', 'in', localIds)
     .where('localId', 'not in', db.selectFrom('withdrawals').select('localId').where('localId', 'in', localIds))
-    .orderBy('takenAt')
     .orderBy('localId')
     .execute();
+  return rows.sort((a, b) => Date.parse(visitTime(a)) - Date.parse(visitTime(b)));
+}
+
+export async function visitsOfPerson(db: Database, localId: string): Promise<PatientRow[]> {
+  return visitsAmong(db, (await personWith(db, localId)).localIds);
 }
 
 /**

@@ -3,17 +3,15 @@ import type { DayOf } from '@/lib/domain/people/visitDay';
 import type { Database } from '../database/tables';
 import { openMistakes } from '../mistakes/open';
 import { daysIn } from '../moment';
-import { CORRECTABLE, correctionOf, valuesOf } from '../patients/corrections';
-import { additionsReader, type Cell } from '../patients/export/records';
+import { correctionOf } from '../patients/corrections';
+import { visitReader } from '../patients/export/records';
 import { visitsAmong } from '../patients/find';
+import { shownRecord, type ShownRecord } from '../patients/shown';
 import { hasDoubtfulDay } from '../patients/visitDay';
 import { disputes, doubtfulDay, keyOf, reported, type Concern } from './concerns';
 import { openDuplicates, type OnProgress } from './duplicates';
 import { inPages, recordPages } from './records';
 import { wordConcern, wordDuplicate, type KIND_NAMES, type Wording } from './wording';
-
-/** A record's values, under the export's names. */
-export type ShownRecord = Record<string, Cell> & { localId: string };
 
 export interface Entry extends Wording {
   kind: keyof typeof KIND_NAMES;
@@ -74,15 +72,13 @@ async function* wordedPages(db: Database, request: ReviewRequest): AsyncGenerato
 
 /** All that waits for the office, kind by kind, in pages that are never empty. It changes nothing. */
 export async function* reviewPages(db: Database, request: ReviewRequest): AsyncGenerator<Entry[]> {
-  const additionsOf = await additionsReader(db, daysIn(request.timeZone));
+  const exported = await visitReader(db, daysIn(request.timeZone));
   for await (const page of wordedPages(db, request)) {
     const rows = await visitsAmong(
       db,
       page.flatMap(({ localIds }) => localIds),
     );
-    const shown = new Map(
-      rows.map((row) => [row.localId, { localId: row.localId, ...valuesOf(row, CORRECTABLE), ...additionsOf(row) }]),
-    );
+    const shown = new Map((await exported(rows)).map((visit) => [visit.row.localId, shownRecord(visit)]));
     const entries = page
       .map((entry) => ({ ...entry, records: entry.localIds.flatMap((localId) => shown.get(localId) ?? []) }))
       // One of a pair may have been erased during the search.

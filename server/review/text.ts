@@ -1,37 +1,18 @@
 import { stringify } from 'csv-stringify/sync';
 
 import { ALL_FIELDS } from '@/lib/domain/form/fields';
-import { shortId } from '@/lib/domain/people/patient';
 
-import type { Cell } from '../patients/export/records';
 import { asJsonList } from '../patients/export/text';
+import { recordTable, WHO } from '../patients/shown';
 import { CSV_FOR_SPREADSHEETS, escapeFormula, literalText } from '../spreadsheet';
 import { printable, table } from '../terminal';
-import type { Entry, ShownRecord } from './entries';
+import type { Entry } from './entries';
 import { KIND_NAMES } from './wording';
 
 export const REVIEW_FORMATS = ['table', 'csv', 'json'] as const;
 export type ReviewFormat = (typeof REVIEW_FORMATS)[number];
 
 type Pages = AsyncIterable<Entry[]>;
-
-const joined = (...cells: (Cell | undefined)[]): string => cells.filter(Boolean).join(' ');
-
-function birthOf({ dateOfBirth, estimatedAgeYears: years, estimatedAgeMonths: months }: ShownRecord): string {
-  return dateOfBirth ? String(dateOfBirth) : joined(`about ${years} y`, months && `${months} mo`);
-}
-
-/** What tells one person from another. */
-const WHO: { heading: string; column: string; of: (record: ShownRecord) => string }[] = [
-  { heading: 'Name', column: 'name', of: (record) => joined(record.givenName, record.familyName) },
-  { heading: 'Sex', column: 'sex', of: (record) => joined(record.sexLabel) },
-  { heading: 'Born, or age', column: 'birth', of: birthOf },
-  { heading: 'Village', column: 'village', of: (record) => joined(record.villageLabel) },
-  { heading: 'Phone', column: 'phone', of: (record) => joined(record.phone) },
-  { heading: 'ID number', column: 'idNumber', of: (record) => joined(record.idDocNumber) },
-  { heading: 'Day', column: 'day', of: (record) => joined(record.localDay) },
-  { heading: 'Site', column: 'site', of: (record) => joined(record.siteLabel) },
-];
 
 /** A report can be about any field, so the rest are shown too, under the names that `patients correct` takes. */
 function otherValues({ kind, records: [record] }: Entry): string {
@@ -43,10 +24,9 @@ function otherValues({ kind, records: [record] }: Entry): string {
 
 function asBlock(entry: Entry): string {
   const { kind, summary, records, commands } = entry;
-  const rows = records.map((record) => ['', shortId(record.localId), ...WHO.map(({ of }) => of(record))]);
   const lines = [
     `${KIND_NAMES[kind]}: ${printable(summary.replaceAll('\n', ' '))}`,
-    rows.length > 0 && table([['', 'Record', ...WHO.map(({ heading }) => heading)], ...rows]),
+    records.length > 0 && recordTable(records),
     table([['', otherValues(entry).replaceAll('\n', ' ')]]),
     table(commands.map((command) => ['', `${command.if}:`, command.run])),
   ];

@@ -1,7 +1,11 @@
 import { localDate } from '@/lib/domain/time/calendar';
 
+import type { Database } from '../../database/tables';
+import type { PatientRow } from '../../database/tables/patients';
+import { visitReader } from '../../patients/export/records';
 import { isStored, type FoundRecord } from '../../patients/find';
-import { table } from '../../terminal';
+import { recordTable, shownRecord } from '../../patients/shown';
+import { shellWord, table } from '../../terminal';
 
 export function describe(records: FoundRecord[]): string {
   const about = (record: FoundRecord): string[] =>
@@ -14,4 +18,14 @@ export function describe(records: FoundRecord[]): string {
 export function otherVisitsNote(visits: FoundRecord[], advice: string): string {
   const lines = visits.map(({ localId }) => `  ${localId}`);
   return ['The same person has other visits, which keep their own details:', ...lines, advice].join('\n');
+}
+
+export async function visitTable(db: Database, visits: PatientRow[]): Promise<string> {
+  const exported = await visitReader(db, localDate);
+  return recordTable((await exported(visits)).map(shownRecord));
+}
+
+/** A line that can be pasted. */
+export function commandLine(...words: string[]): string {
+  return `  npx patient-registry patients ${words.map(shellWord).join(' ')}`;
 }

@@ -12,8 +12,7 @@ import { quoted } from '../../terminal';
 import { checkPeriod, isInPeriod, type Period } from '../period';
 import { exportColumns } from './columns';
 import { countPatients, patientPages, withdrawnPages, type Selection } from './pages';
-import { firstVisitReader } from './people';
-import { additionsReader, type ExportRecord } from './records';
+import { visitReader, type ExportRecord } from './records';
 import { asCsv, asJson } from './text';
 
 export const EXPORT_FORMATS = ['csv', 'json', 'xlsx'] as const;
@@ -29,13 +28,12 @@ async function* pagesOf(trx: Database, request: ExportRequest): AsyncGenerator<E
   if (since !== undefined) yield* withdrawnPages(trx, since, site);
 
   const dayOf = daysIn(request.timeZone);
-  const additionsOf = await additionsReader(trx, dayOf);
-  const withFirstVisits = firstVisitReader(trx);
+  const exported = await visitReader(trx, dayOf);
   const total = onProgress ? await countPatients(trx, request) : 0;
   let read = 0;
   for await (const page of patientPages(trx, request)) {
-    const wanted = await withFirstVisits(page.filter((row) => isInPeriod(row, request, dayOf)));
-    if (wanted.length > 0) yield wanted.map((row) => ({ row, additions: additionsOf(row) }));
+    const wanted = page.filter((row) => isInPeriod(row, request, dayOf));
+    if (wanted.length > 0) yield exported(wanted);
     read += page.length;
     onProgress?.(read, total);
   }

@@ -12,6 +12,7 @@ import { entryId } from '../../master/lists';
 import { correctionOf } from '../corrections';
 import { countedDay } from '../visitDay';
 import { labelColumnOf } from './columns';
+import { firstVisitReader } from './people';
 
 export type Cell = string | number | null;
 
@@ -25,7 +26,12 @@ export interface Withdrawn {
   withdrawnAt: Timestamp;
 }
 
-export type ExportRecord = { row: PatientRow; additions: Additions } | Withdrawn;
+export interface ExportedVisit {
+  row: PatientRow;
+  additions: Additions;
+}
+
+export type ExportRecord = ExportedVisit | Withdrawn;
 
 /** Reads a record's cell in a table. A withdrawn record's are empty, but for its own three. */
 export function cellOf(record: ExportRecord, column: string): Cell {
@@ -51,8 +57,7 @@ function corrections(row: PatientRow): Additions {
   return { correctedAt: correction?.at ?? null, disputed: disputed?.join('; ') || null };
 }
 
-/** Loads the lists and the accounts once, for every record of an export. Its rows come from `firstVisitReader`. */
-export async function additionsReader(db: Database, dayOf: DayOf): Promise<(row: PatientRow) => Additions> {
+async function additionsReader(db: Database, dayOf: DayOf): Promise<(row: PatientRow) => Additions> {
   const entries = await db.selectFrom('masterEntries').select(['id', 'label']).execute();
   const users = await db.selectFrom('users').select(['id', 'email']).execute();
   const labels = new Map(entries.map(({ id, label }) => [id, label]));
@@ -69,4 +74,14 @@ export async function additionsReader(db: Database, dayOf: DayOf): Promise<(row:
     ...corrections(row),
     person: row.personId ?? row.localId,
   });
+}
+
+/** Gives each page of rows as the export has them. It loads the lists and the accounts only once. */
+export async function visitReader(
+  db: Database,
+  dayOf: DayOf,
+): Promise<(rows: PatientRow[]) => Promise<ExportedVisit[]>> {
+  const additionsOf = await additionsReader(db, dayOf);
+  const withFirstVisits = firstVisitReader(db);
+  return async (rows) => (await withFirstVisits(rows)).map((row) => ({ row, additions: additionsOf(row) }));
 }
