@@ -4,6 +4,7 @@ import { addBackupCommand } from './cli/backup';
 import { addDeviceCommands } from './cli/devices';
 import { addMasterCommands } from './cli/master';
 import { addPatientCommands } from './cli/patients';
+import { addReportCommand } from './cli/report';
 import { addServerCommands } from './cli/serve';
 import { addUserCommands } from './cli/users';
 
@@ -22,6 +23,7 @@ addServerCommands(program);
 addUserCommands(program);
 addMasterCommands(program);
 addPatientCommands(program);
+addReportCommand(program);
 addDeviceCommands(program);
 addBackupCommand(program);
 

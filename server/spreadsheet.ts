@@ -8,6 +8,8 @@ const NUMBER_OR_TRUTH = /^[\s.,(\p{Sc}]*\p{Nd}|^(true|false)$/iu;
 const MONTH_FIRST =
   /^(jan|ene|f[eé][bv]|m[aä][rciy]|mei|a[bpv]r|ju[iln]|a[gou][gouû]|se[pt]|o[cku]t|nov|d[eéi][csz])\p{L}{0,6}[ ./-]*\d[\d ,./-]*$/iu;
 const PLAIN_WHOLE_NUMBER = /^(0|[1-9]\d{0,8})$/;
+// What XML can't hold, and text that looks like xlsx's own escape for it.
+const NEEDS_XLSX_ESCAPE = /_(?=x[\da-f]{4}_)|[\r\uFFFE\uFFFF]/gi;
 
 /** The byte-order mark is what makes Excel read the file as UTF-8. */
 export const CSV_FOR_SPREADSHEETS: Options = { bom: true, record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ };
@@ -30,4 +32,12 @@ export function listText(text: string): string {
 /** Undoes each of the above, and leaves any other leading apostrophe alone. */
 export function unmarkedText(cell: string): string {
   return literalText(cell.slice(1)) === cell ? cell.slice(1) : cell;
+}
+
+/** Text as an xlsx file must hold it, to be read back the same. */
+export function xlsxText(text: string): string {
+  return text.replace(
+    NEEDS_XLSX_ESCAPE,
+    (found) => `_x${found.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  );
 }

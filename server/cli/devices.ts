@@ -1,9 +1,9 @@
 import type { Command } from 'commander';
 
 import { localDate } from '@/lib/domain/time/calendar';
-import { DAY, type Timestamp } from '@/lib/domain/time/moments';
+import type { Timestamp } from '@/lib/domain/time/moments';
 
-import { listDevices } from '../devices/contacts';
+import { daysSilent, listDevices } from '../devices/contacts';
 import { table } from '../terminal';
 import { withDatabase } from './settings';
 
@@ -15,13 +15,16 @@ function localTime(moment: Timestamp): string {
 
 function list(): Promise<void> {
   return withDatabase({ create: false }, async (db) => {
-    const rows = (await listDevices(db)).map(
-      ({ deviceId, email, userId, contactedAt, appVersion, waiting, drafts }) => {
-        const daysSilent = Math.max(0, Math.floor((Date.now() - Date.parse(contactedAt)) / DAY));
-        return [deviceId, email ?? userId, localTime(contactedAt), daysSilent, appVersion, waiting, drafts ?? '?'].map(
-          String,
-        );
-      },
+    const rows = (await listDevices(db)).map(({ deviceId, email, userId, contactedAt, appVersion, waiting, drafts }) =>
+      [
+        deviceId,
+        email ?? userId,
+        localTime(contactedAt),
+        daysSilent(contactedAt),
+        appVersion,
+        waiting,
+        drafts ?? '?',
+      ].map(String),
     );
     console.log(rows.length > 0 ? table([HEADINGS, ...rows]) : 'No phone has reported yet.');
   });

@@ -1,4 +1,4 @@
-import { timestamp } from '@/lib/domain/time/moments';
+import { DAY, timestamp, type Timestamp } from '@/lib/domain/time/moments';
 
 import type { Database } from '../database/tables';
 import type { DeviceRow } from '../database/tables/devices';
@@ -13,6 +13,10 @@ export async function noteDeviceContact(db: Database, { deviceId, ...said }: Dev
     .values({ deviceId, ...latest })
     .onConflict((conflict) => conflict.column('deviceId').doUpdateSet(latest))
     .execute();
+}
+
+export function daysSilent(contactedAt: Timestamp): number {
+  return Math.max(0, Math.floor((Date.now() - Date.parse(contactedAt)) / DAY));
 }
 
 /** The longest silent first. */

@@ -45,7 +45,7 @@ export function countedVisitOf({ localId, siteId, details, vitals }: Patient): C
 function withLatest(visits: readonly CountedVisit[], links: Links): Seen[] {
   const latestOf = new Map<string, CountedVisit>();
   return [...visits]
-    .sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt))
+    .sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt) || (a.localId < b.localId ? -1 : 1))
     .map((visit) => {
       const person = personOf(visit.localId, links);
       const latest = latestOf.get(person) ?? visit;

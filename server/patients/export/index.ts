@@ -4,14 +4,10 @@ import { pipeline } from 'node:stream/promises';
 import { reliableSince } from '../../database/clockReturns';
 import type { Database } from '../../database/tables';
 import { inSnapshot } from '../../database/transactions';
-import { InputError } from '../../inputError';
-import { entryId } from '../../master/lists';
-import { existingEntryIds } from '../../master/read';
 import { daysIn } from '../../moment';
-import { quoted } from '../../terminal';
 import { checkPeriod, isInPeriod, type Period } from '../period';
 import { exportColumns } from './columns';
-import { countPatients, patientPages, withdrawnPages, type Selection } from './pages';
+import { countPatients, patientPages, siteWithCode, withdrawnPages, type Selection } from './pages';
 import { visitReader, type ExportRecord } from './records';
 import { asCsv, asJson } from './text';
 
@@ -44,9 +40,7 @@ export function exportPatients(db: Database, request: ExportRequest, output: Wri
   return inSnapshot(db, async (trx) => {
     const { format, since, site } = request;
     checkPeriod(request);
-    if (site !== undefined && (await existingEntryIds(trx, [entryId('site', site)])).size === 0) {
-      throw new InputError(`No site has the code ${quoted(site)}. "master export" shows them all.`);
-    }
+    if (site !== undefined) await siteWithCode(trx, site);
     const pages = pagesOf(trx, { ...request, since: since && (await reliableSince(trx, since)) });
     if (format === 'json') return pipeline(asJson(pages), output);
     const columns = await exportColumns(trx);

@@ -3,7 +3,11 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Timestamp } from '@/lib/domain/time/moments';
 
 import type { Database, Tables } from '../../database/tables';
+import type { MasterRow } from '../../database/tables/master';
 import type { PatientRow } from '../../database/tables/patients';
+import { InputError } from '../../inputError';
+import { entryId } from '../../master/lists';
+import { quoted } from '../../terminal';
 import type { Withdrawn } from './records';
 
 export interface Selection {
@@ -25,6 +29,16 @@ export function selected(db: Database, { site }: Selection): SelectQueryBuilder<
       not(exists(selectFrom('withdrawals').select('localId').whereRef('withdrawals.localId', '=', 'patients.localId'))),
     );
   return site === undefined ? notWithdrawn : notWithdrawn.where('siteId', '=', site);
+}
+
+export function siteWithCode(db: Database, code: string): Promise<MasterRow> {
+  return db
+    .selectFrom('masterEntries')
+    .selectAll()
+    .where('id', '=', entryId('site', code))
+    .executeTakeFirstOrThrow(
+      () => new InputError(`No site has the code ${quoted(code)}. "master export" shows them all.`),
+    );
 }
 
 export async function countPatients(db: Database, selection: Selection): Promise<number> {

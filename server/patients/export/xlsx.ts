@@ -5,6 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 import excel, { type CellValue, type Style, type Worksheet } from 'exceljs';
 
 import { InputError } from '../../inputError';
+import { xlsxText } from '../../spreadsheet';
 import type { CellKind, Column } from './columns';
 import { cellOf, type Cell, type ExportRecord } from './records';
 
@@ -12,8 +13,6 @@ import { cellOf, type Cell, type ExportRecord } from './records';
 const MOST_RECORDS = 1_048_575;
 /** Excel has no dates before 1900, and counts a 29 February in that year. */
 const FIRST_DAY = '1900-03-01';
-// What XML can't hold, and text that looks like the format's own escape for it.
-const NEEDS_ESCAPE = /_(?=x[\da-f]{4}_)|[\r\uFFFE\uFFFF]/gi;
 
 const TEXT: Partial<Style> = { numFmt: '@', alignment: { vertical: 'top' } };
 // Set to the right, a number would run into the next column's text.
@@ -32,12 +31,8 @@ const FILTER_BUTTON_WIDTH = 5;
 function xlsxCell(cell: Cell, { kind }: Column): CellValue {
   if (typeof cell !== 'string') return cell;
   if ((kind === 'day' || kind === 'time') && cell >= FIRST_DAY) return new Date(cell);
-  const text = cell.replace(
-    NEEDS_ESCAPE,
-    (found) => `_x${found.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
-  );
   // Only rich text is written as an inline string. Shared strings would all be held in memory.
-  return { richText: [{ text }] };
+  return { richText: [{ text: xlsxText(cell) }] };
 }
 
 function addRow(sheet: Worksheet, columns: Column[], record: ExportRecord): void {
