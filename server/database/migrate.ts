@@ -16,6 +16,7 @@ import * as officeLinks from './migrations/0012_office_links';
 import * as arrivals from './migrations/0013_arrivals';
 import * as listLabels from './migrations/0014_list_labels';
 import * as dismissals from './migrations/0015_dismissals';
+import * as unlikeVisits from './migrations/0016_unlike_visits';
 import type { Database } from './tables';
 
 /** Add to the end. A migration that has been released is never edited. */
@@ -35,6 +36,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0013_arrivals': arrivals,
   '0014_list_labels': listLabels,
   '0015_dismissals': dismissals,
+  '0016_unlike_visits': unlikeVisits,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -8,7 +8,7 @@ import { findRecord } from '@/server/patients/find';
 
 import { exportText } from '../support/server';
 import { bundledCommand, refusal } from './command';
-import { aPatient, connect, demoRegistry, edited, ENGINES, patients, store } from './harness';
+import { connect, demoRegistry, edited, ENGINES, patients, returnVisit, store } from './harness';
 import { secretPatient, secretsInFiles } from './secretPatient';
 
 const commandFor = bundledCommand();
@@ -67,8 +67,8 @@ describe.each(ENGINES)('patients erase on %s', (engine) => {
   test('it names the person’s other visits, and --all-visits erases them, also afterwards', async () => {
     const { db, location, exportPatients } = await demoRegistry(engine);
     const [first, stranger] = patients(2);
-    const second = aPatient({ personId: first.localId });
-    const third = aPatient({ personId: second.localId });
+    const second = returnVisit(first);
+    const third = returnVisit(second);
     await store(db, first, second, third, stranger);
     const erase = (...options) => commandFor(location).run(['patients', 'erase', second.localId, '--yes', ...options]);
 

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { Client } from 'pg';
 import { expect, onTestFinished, vi } from 'vitest';
 
+import { detailsIn } from '@/lib/domain/form/fields';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 import { openDatabase, type DatabaseLocation } from '@/server/database/open';
 import type { Database } from '@/server/database/tables';
@@ -119,6 +120,11 @@ export function aPatient(fields: Partial<WirePatient> = {}): WirePatient {
 
 export function patients(count: number) {
   return Array.from({ length: count }, () => aPatient());
+}
+
+/** Another record with the same details, linked to `earlier`. */
+export function returnVisit(earlier: WirePatient, fields: Partial<WirePatient> = {}): WirePatient {
+  return aPatient({ ...detailsIn(earlier), personId: earlier.localId, ...fields });
 }
 
 /** A later version of a record, with another pulse. */

@@ -32,5 +32,7 @@ export interface PatientTables {
   linkDecisions: { decision: number; localId: string; otherId: string | null };
   /** The links that each decision set. A record's latest stands in place of any that a device sends. */
   officeLinks: Pick<PatientRow, 'localId' | 'personId'> & { decision: number };
+  /** Visits that were linked to a record when it was erased, and looked like someone else's. */
+  unlikeVisits: { erasedId: string; localId: string };
   devices: DeviceRow;
 }

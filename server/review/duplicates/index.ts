@@ -5,7 +5,6 @@ import type { CalendarDate } from '@/lib/domain/time/calendar';
 
 import type { Database } from '../../database/tables';
 import { countPatients } from '../../patients/export/pages';
-import { personWith } from '../../patients/links';
 import { inPages } from '../records';
 import { pairKey, peopleKeptApart } from './apart';
 import { censusOf, fillIndex, neighbourhoods } from './matchIndex';
@@ -84,13 +83,13 @@ export async function countOpenDuplicates(
   return count;
 }
 
-/** One pair for each other person who may be this record's. The person's own record comes first in it. */
+/** One pair for each other person who matches one of these records, which comes first in it. */
 export async function likelyDuplicatesOf(
   db: Database,
-  localId: string,
+  ownIds: string[],
   onProgress?: OnProgress,
 ): Promise<LikelyDuplicate[]> {
-  const own = new Set((await personWith(db, localId)).localIds);
+  const own = new Set(ownIds);
   const pairs: LikelyDuplicate[] = [];
   for await (const page of openDuplicates(db, own, onProgress)) pairs.push(...page);
   return pairs.map(({ localIds: [a, b], reasons }) => ({ localIds: own.has(a) ? [a, b] : [b, a], reasons }));

@@ -101,7 +101,7 @@ describe.each(ENGINES)('likely duplicates on %s', (engine) => {
     const second = visit(HALIMA, { personId: first.localId });
     const unlinked = visit(HALIMAH, {}, '2026-06-01T09:00:00.000Z');
     const { db } = await officeWith(engine, first, second, unlinked, visit(JOSEPH), visit(JOSEPH));
-    expect(await likelyDuplicatesOf(db, first.localId)).toMatchObject([
+    expect(await likelyDuplicatesOf(db, [first.localId, second.localId])).toMatchObject([
       { localIds: [second.localId, unlinked.localId] },
     ]);
   });
