@@ -35,3 +35,9 @@ export function middleOf(day: CalendarDate, timeZone: string | undefined): Times
   const around = Array.from({ length: 72 }, (_, hour) => timestamp(Date.parse(day) + (hour - 24) * 60 * MINUTE));
   return around.filter((moment) => dayOf(moment) >= day)[12] as Timestamp;
 }
+
+/** Such as "East Africa Time". */
+export function machineZoneName(): string {
+  const parts = new Intl.DateTimeFormat('en-US', { timeZoneName: 'long' }).formatToParts();
+  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? '';
+}

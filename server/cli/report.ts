@@ -1,7 +1,9 @@
+import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import type { Command } from 'commander';
 
+import { InputError } from '../inputError';
 import { readReport, type Report, type ReportRequest } from '../report';
 import { asTable, cautionsText } from '../report/text';
 import { parseDay, timeZoneOption } from './days';
@@ -21,6 +23,9 @@ const WRITERS: Record<Format, (report: Report) => string | Promise<Buffer>> = {
 
 function runReport(options: ReportRequest & { output?: string; format?: Format }): Promise<void> {
   const { file, format } = destinationOf(options, FORMATS);
+  if (file && !options.format && format === 'table' && !['', '.txt'].includes(path.extname(file).toLowerCase())) {
+    throw new InputError('The name of a report must end in .xlsx, .json or .txt.');
+  }
   return withDatabase({ create: false }, async (db) => {
     const report = await withProgress('Looking for duplicates', (onProgress) =>
       readReport(db, { ...options, onProgress }),

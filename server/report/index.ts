@@ -5,17 +5,14 @@ import { timestamp } from '@/lib/domain/time/moments';
 import type { Database } from '../database/tables';
 import { inSnapshot } from '../database/transactions';
 import { daysSilent, listDevices } from '../devices/contacts';
-import { daysIn } from '../moment';
+import { daysIn, machineZoneName } from '../moment';
 import { siteWithCode } from '../patients/export/pages';
 import { checkPeriod, type Period } from '../patients/period';
 import { countOpenDuplicates } from '../review/duplicates';
 import { figuresOf, type Figures } from './figures';
-import { visitsIn } from './visits';
+import { visitsIn, type Coverage } from './visits';
 
-export interface ReportRequest extends Period {
-  from: CalendarDate;
-  to: CalendarDate;
-  site?: string;
+export interface ReportRequest extends Coverage {
   onProgress?: (done: number, total: number) => void;
 }
 
@@ -59,13 +56,13 @@ async function awaitedDevices(
 }
 
 export async function readReport(db: Database, request: ReportRequest): Promise<Report> {
-  const { from, to, site, timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone } = request;
+  const { from, to, site, timeZone } = request;
   checkPeriod(request);
   const siteName = site === undefined ? null : (await siteWithCode(db, site)).label;
   const dayOf = daysIn(timeZone);
   const madeOn = dayOf(timestamp(Date.now()));
   const { visits, figures, phones } = await inSnapshot(db, async (trx) => {
-    const visits = await visitsIn(trx, { from, to, timeZone, site });
+    const visits = await visitsIn(trx, request);
     return {
       visits,
       figures: await figuresOf(trx, visits, dayOf),
@@ -79,5 +76,15 @@ export async function readReport(db: Database, request: ReportRequest): Promise<
     request.onProgress,
   );
   const countedOnArrival = visits.filter(({ doubtful }) => doubtful).length;
-  return { from, to, timeZone, site: siteName, madeOn, ...figures, openDuplicates, countedOnArrival, phones };
+  return {
+    from,
+    to,
+    timeZone: timeZone ?? machineZoneName(),
+    site: siteName,
+    madeOn,
+    ...figures,
+    openDuplicates,
+    countedOnArrival,
+    phones,
+  };
 }

@@ -1,5 +1,6 @@
 import { VITAL_NAMES } from '@/lib/domain/form/fields';
 import type { CountedVisit } from '@/lib/domain/people/tally';
+import type { CalendarDate } from '@/lib/domain/time/calendar';
 import { DAY, timestamp } from '@/lib/domain/time/moments';
 import { flagsOf } from '@/lib/domain/vitals/flags';
 
@@ -9,7 +10,7 @@ import { selected } from '../patients/export/pages';
 import { isInPeriod, type Period } from '../patients/period';
 import { countedDay, hasDoubtfulDay, visitTime } from '../patients/visitDay';
 
-export type Coverage = Required<Period> & { site?: string };
+export type Coverage = Period & { from: CalendarDate; to: CalendarDate; site?: string };
 
 export type ReportedVisit = CountedVisit & { flagged: boolean; doubtful: boolean };
 

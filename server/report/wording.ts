@@ -15,9 +15,10 @@ export const METHOD_HEADING = 'What is counted';
 export const DEVICE_HEADINGS = ['Phone', 'Last contact', 'Days silent', 'Unsent records', 'Drafts'];
 
 export const METHOD = [
-  'A visit is a record that has reached the office. It counts on the day on which its vital signs were taken.',
-  'A person counts once in the total, and once by sex and by age, as at their latest visit in the period. They count under each site, visit type and program that they visited, so those lines can add up to more than the total.',
-  'A flag marks a vital sign outside the usual limits for the age. It is not a diagnosis.',
+  'A visit is a record that has reached the office. Its day is the day of its vital signs.',
+  'A person counts once in the total, and once by sex and by age, as at their latest visit here.',
+  'A person can count under several sites, visit types and programs, so those may exceed the total.',
+  'A flag marks a vital sign outside the limits that the app uses. It is not a diagnosis.',
 ];
 
 export function subtitlesOf({ from, to, site, timeZone, madeOn }: Report): [period: string, details: string] {
@@ -47,11 +48,12 @@ function counted(count: number, one: string, many: string): string {
   return `${count} ${count === 1 ? one : many}`;
 }
 
-export function cautionsOf({ openDuplicates, countedOnArrival, phones }: Report): string[] {
+export function cautionsOf({ to, madeOn, openDuplicates, countedOnArrival, phones }: Report): string[] {
   const pairs = counted(openDuplicates, 'likely duplicate is', 'likely duplicates are');
   const devices = counted(phones.length, 'phone has been silent or holds', 'phones have been silent or hold');
   const visits = counted(countedOnArrival, 'visit counts', 'visits count');
   return [
+    ...(to >= madeOn ? ['The period is not over yet.'] : []),
     openDuplicates > 0 ? `${pairs} still open, so some people may be counted twice.` : 'No likely duplicates are open.',
     ...(countedOnArrival > 0
       ? [`${visits} on the day of arrival at the office, because a phone's clock was wrong.`]

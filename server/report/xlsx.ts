@@ -20,7 +20,7 @@ type Look = Partial<Style> & { font: { size: number } };
 
 const A4 = 9;
 const FONT = { name: 'Calibri', family: 2, size: 11 };
-const LINE_SPACING = 1.3;
+const LINE_SPACING = 1.5;
 const GAP_POINTS = 8;
 
 const LOOKS = {

@@ -11,7 +11,7 @@ import { asTable } from '@/server/report/text';
 import { asXlsx } from '@/server/report/xlsx';
 
 import { exportText } from '../support/server';
-import { bundledCommand } from './command';
+import { bundledCommand, refusal } from './command';
 import { demoRegistry, ENGINES, REGISTRAR, scratchFolder, setServerTime, store } from './harness';
 import { reportOf, visitAt } from './visits';
 
@@ -123,6 +123,7 @@ describe.each(ENGINES)('the report on %s', (engine) => {
     const named = ({ phones }) => phones.map(({ deviceId }) => deviceId);
     expect(named(await january(db))).toEqual(['silent', 'waiting', 'drafts']);
     expect(named(await reportOf(db, '2027-02-01', '2027-02-28'))).toEqual(['silent', 'done', 'waiting', 'drafts']);
+    expect(asTable(await reportOf(db, '2027-02-03'))).toContain('The period is not over yet');
     expect(asTable(await january(db))).toMatch(/3 phones have been silent[^]*silent +2027-01-25 +9 +0 +\? +registrar@/);
   });
 
@@ -152,5 +153,6 @@ describe.each(ENGINES)('the report on %s', (engine) => {
     const file = path.join(scratchFolder(), 'january.xlsx');
     expect((await run([...command, '--output', file])).stdout).toContain('1 likely duplicate is still open');
     expect(rowsOf((await new excel.Workbook().xlsx.readFile(file)).worksheets[0])).toContainEqual(['Male', 2, 2]);
+    expect(await run([...command, '--output', `${file}.pdf`])).toEqual(refusal('must end in .xlsx'));
   });
 });

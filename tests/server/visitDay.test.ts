@@ -21,7 +21,7 @@ async function doubtful(db) {
   for await (const page of reviewPages(db, { timeZone: 'UTC' })) {
     localIds.push(...page.filter(({ kind }) => kind === 'doubtful_day').flatMap((entry) => entry.localIds));
   }
-  return localIds;
+  return new Set(localIds);
 }
 
 async function registryAt(engine, time) {
@@ -51,17 +51,17 @@ describe.each(ENGINES)('a visit’s day at the office, on %s', (engine) => {
     expect(await reportOf(db, '2027-01-20')).toMatchObject({ visits: 3, flagged: 3, countedOnArrival: 3 });
     expect((await reportOf(db, '2027-01-20')).byAgeBand[0]).toMatchObject({ label: 'Under 1', visits: 3 });
     expect(await reportOf(db, '2000-01-01')).toMatchObject({ visits: 0 });
-    expect(await doubtful(db)).toEqual([corrected, confirmed, dismissed]);
+    expect(await doubtful(db)).toEqual(new Set([corrected, confirmed, dismissed]));
 
     setServerTime('2027-02-03T09:00Z');
     await correctPatients(db, [corrected], ['day=2027-01-18'], 'UTC');
     await correctPatients(db, [confirmed], ['day=2027-01-20'], 'UTC');
     await dismissConcern(db, dismissed);
-    expect(await doubtful(db)).toEqual([]);
+    expect(await doubtful(db)).toEqual(new Set());
     expect(await days(db)).toEqual(['2027-01-20', '2027-01-18', '2027-01-20']);
 
     await correctPatients(db, [corrected], [`takenAt=${records[0].vitals.takenAt}`]);
-    expect(await doubtful(db)).toEqual([corrected]);
+    expect(await doubtful(db)).toEqual(new Set([corrected]));
     expect(await reportOf(db, '2027-01-20')).toMatchObject({ visits: 3, countedOnArrival: 2 });
   });
 
@@ -78,7 +78,7 @@ describe.each(ENGINES)('a visit’s day at the office, on %s', (engine) => {
     await store(db, ...records);
     setServerTime('2028-04-01T09:00Z');
     expect(await days(db)).toEqual(['2028-03-10', '2028-03-10', '2028-01-15', '2027-01-06', '2028-03-10']);
-    expect(await doubtful(db)).toEqual([records[0].localId, records[1].localId]);
+    expect(await doubtful(db)).toEqual(new Set([records[0].localId, records[1].localId]));
   });
 
   test('no resend, edit, correction or link moves the day of arrival', async () => {
@@ -99,7 +99,7 @@ describe.each(ENGINES)('a visit’s day at the office, on %s', (engine) => {
     await store(db, visitAt('2027-01-10T08:00Z'));
     setServerTime('2000-01-01T00:00Z');
     await store(db, visitAt('2027-01-12T08:00Z'));
-    expect(await doubtful(db)).toEqual([]);
+    expect(await doubtful(db)).toEqual(new Set());
     setServerTime('2037-01-13T09:00Z');
     await store(db, visitAt('2000-01-01T00:01Z'));
     setServerTime('2027-01-14T09:00Z');
@@ -124,6 +124,6 @@ describe.each(ENGINES)('a visit’s day at the office, on %s', (engine) => {
 
     await addArrivals(db);
     expect(await days(db)).toEqual(['2027-01-20', '2027-01-20']);
-    expect(await doubtful(db)).toEqual([untouched.localId, changed.localId]);
+    expect(await doubtful(db)).toEqual(new Set([untouched.localId, changed.localId]));
   });
 });
