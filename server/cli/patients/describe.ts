@@ -5,12 +5,13 @@ import type { PatientRow } from '../../database/tables/patients';
 import { visitReader } from '../../patients/export/records';
 import { isStored, type FoundRecord } from '../../patients/find';
 import { recordTable, shownRecord } from '../../patients/shown';
+import { countedDay } from '../../patients/visitDay';
 import { shellWord, table } from '../../terminal';
 
 export function describe(records: FoundRecord[]): string {
   const about = (record: FoundRecord): string[] =>
     isStored(record)
-      ? [`${record.givenName} ${record.familyName}`, `registered ${localDate(record.createdAt)} at ${record.siteId}`]
+      ? [`${record.givenName} ${record.familyName}`, `seen ${countedDay(record, localDate)} at ${record.siteId}`]
       : ['(no data held)'];
   return table(records.map((record) => ['', record.localId, ...about(record)]));
 }

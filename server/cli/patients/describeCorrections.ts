@@ -9,8 +9,8 @@ import { correctionOf, type Correctable } from '../../patients/corrections';
 import { otherVisitsOf } from '../../patients/find';
 import { assignmentOf } from '../../patients/typedCorrection';
 import { countedDay, hasDoubtfulDay } from '../../patients/visitDay';
-import { printable, shellWord } from '../../terminal';
-import { describe, otherVisitsNote } from './describe';
+import { printable } from '../../terminal';
+import { commandLine, describe, otherVisitsNote } from './describe';
 
 function shown(value: unknown): string {
   return value === null ? 'blank' : printable(JSON.stringify(value));
@@ -34,15 +34,15 @@ function outcomeOf(record: Corrected, dayOf: DayOf): string[] {
 
 /** One command for each set of old values. */
 function wayBack(corrected: Corrected[]): string[] {
-  const idsByValues = new Map<string, string[]>();
+  const groups = new Map<string, { ids: string[]; assignments: string[] }>();
   for (const { before, after, fields } of corrected) {
     const changed = fields.filter((field) => before[field] !== after[field]);
-    const values = changed.map((field) => shellWord(assignmentOf(field, before[field]))).join(' ');
-    if (values) idsByValues.set(values, [...(idsByValues.get(values) ?? []), before.localId]);
+    if (changed.length === 0) continue;
+    const assignments = changed.map((field) => assignmentOf(field, before[field]));
+    const key = JSON.stringify(assignments);
+    groups.set(key, { ids: [...(groups.get(key)?.ids ?? []), before.localId], assignments });
   }
-  const commands = [...idsByValues].map(
-    ([values, ids]) => `  npx patient-registry patients correct ${ids.join(' ')} ${values}`,
-  );
+  const commands = [...groups.values()].map(({ ids, assignments }) => commandLine('correct', ...ids, ...assignments));
   return commands.length > 0 ? ['', 'To take this back:', ...commands] : [];
 }
 
