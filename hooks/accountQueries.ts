@@ -1,9 +1,11 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
+import { useLanguage } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { SignOutReason, StaffSession } from '@/lib/domain/accounts/session';
 import type { PatientSummary } from '@/lib/domain/people/patient';
+import { siteIn } from '@/lib/domain/text/listLabels';
 import type { Site } from '@/lib/domain/wire/master';
 import type { LockState } from '@/lib/session/lock';
 
@@ -73,7 +75,9 @@ const currentSiteKey = newQueryKey();
 export function useCurrentSite(): Site | null | undefined {
   const { settings } = useServices();
   const { userId } = useSession();
-  return useDeviceQuery(currentSiteKey(userId), ['settings', 'master'], () => settings.site(userId));
+  const language = useLanguage();
+  const site = useDeviceQuery(currentSiteKey(userId), ['settings', 'master'], () => settings.site(userId));
+  return site && siteIn(language, site);
 }
 
 const noOpenSiteKey = newQueryKey();
