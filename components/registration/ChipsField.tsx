@@ -6,6 +6,7 @@ import { Choice } from '@/components/ui/Choice';
 import { FieldError } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { screenStyles } from '@/components/ui/Screen';
+import { Txt } from '@/components/ui/Txt';
 import { space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { labelWithOptional } from '@/constants/words/fields';
 import { problemMessage } from '@/constants/words/problems';
@@ -13,14 +14,14 @@ import { useWords } from '@/contexts/LanguageContext';
 import { useMasterItem } from '@/hooks/listQueries';
 import { useChips } from '@/hooks/useChips';
 import { FIELD, LIST_OF_FIELD, type CodedField } from '@/lib/domain/form/fields';
-import { withUnlistedVillage } from '@/lib/domain/form/unlistedVillage';
+import { unlistedVillageIn, withUnlistedVillage } from '@/lib/domain/form/unlistedVillage';
 
 import { useFormValue, useFormWiring } from './FormContext';
 import { FormLine } from './FormLine';
 import { OptionSheet } from './OptionSheet';
 import { UnlistedVillage } from './UnlistedVillage';
 
-/** A choice from a master list: one tap for a short list or a recent entry, and a button for the whole list. */
+/** A choice from a master list: one tap for a short list or a recent entry, and a button for the rest of a long one. */
 export function ChipsField({ name }: { name: CodedField }): ReactNode {
   const t = useWords();
   const { editor } = useFormWiring();
@@ -28,10 +29,15 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
   const hasError = useFormValue(({ shown }) => shown[name] !== undefined);
   const [open, setOpen] = useState(false);
   const list = LIST_OF_FIELD[name];
-  const { whole = true, items = [] } = useChips(list) ?? {};
+  const hasUnlistedVillage = useFormValue(({ text }) => list === 'village' && Boolean(unlistedVillageIn(text.notes)));
+  const offered = useChips(list);
+  const { whole = true, items = [] } = offered ?? {};
   const item = useMasterItem(list, value);
   const label = labelWithOptional(t, name);
-  const isObvious = name === 'sexCode' && whole;
+  const { required } = FIELD[name];
+  const isEmpty = offered !== undefined && whole && items.length === 0;
+  const isObvious = name === 'sexCode' && whole && !isEmpty;
+  if (isEmpty && !required && !value && !hasUnlistedVillage) return null;
 
   function choose(code: string): void {
     editor.type({ [name]: code });
@@ -50,7 +56,7 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
         label={item?.label ?? value}
         note={item?.region}
         chosen
-        onChoose={() => setOpen(true)}
+        onChoose={() => setOpen(!whole)}
         style={styles.chosen}
       />
     ) : null;
@@ -63,14 +69,25 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
       note={items.some((other) => other.label === text && other.code !== code) ? region || code : undefined}
       chosen={code === value}
       // A second tap takes back a choice that isn't needed.
-      onChoose={() => choose(code === value && !FIELD[name].required ? '' : code)}
+      onChoose={() => choose(code === value && !required ? '' : code)}
       style={whole ? screenStyles.grow : styles.recentChip}
     />
   ));
-  const more = isObvious ? null : (
+  // A value that the list no longer offers has no chip by which to take it back.
+  const none =
+    whole && chosenWithoutChip && !required ? (
+      <Choice
+        variant="chip"
+        label={t('pickList.none')}
+        chosen={false}
+        onChoose={() => choose('')}
+        style={screenStyles.grow}
+      />
+    ) : null;
+  const more = whole ? null : (
     <Button
       variant="outline"
-      icon={whole ? 'more-horiz' : 'search'}
+      icon="search"
       iconOnly={!alone}
       label={t('pickList.choose')}
       accessibleName={label}
@@ -82,18 +99,12 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
   return (
     <FormLine places={[name]} label={isObvious ? undefined : label} after={<FieldError message={retired} />}>
       <View role="radiogroup" aria-label={t(`fields.${name}`)} style={[styles.lines, isObvious && styles.unlabelled]}>
-        <Row wrap={whole} style={styles.chips}>
-          {whole && more ? chips.slice(0, -1) : chips}
+        <Row wrap={whole} style={[styles.chips, !isEmpty && styles.roomForChips]}>
+          {chips}
           {items.length === 0 ? chosenWithoutChip : null}
-          {whole && more ? (
-            // The button takes the last chip with it, rather than stand alone on a line.
-            <Row style={[styles.chips, screenStyles.grow]}>
-              {chips.at(-1)}
-              {more}
-            </Row>
-          ) : (
-            more
-          )}
+          {none}
+          {more}
+          {isEmpty && required ? <Txt>{t('pickList.empty')}</Txt> : null}
         </Row>
         {items.length > 0 ? chosenWithoutChip : null}
       </View>
@@ -101,7 +112,6 @@ export function ChipsField({ name }: { name: CodedField }): ReactNode {
       {open ? (
         <OptionSheet
           name={name}
-          long={!whole}
           chosen={value}
           onChoose={choose}
           onPutInNotes={list === 'village' ? putInNotes : undefined}
@@ -117,7 +127,8 @@ const GAP = space.xs + stroke.thin;
 const styles = StyleSheet.create({
   lines: { gap: GAP },
   unlabelled: { paddingTop: space.xs },
-  chips: { alignItems: 'stretch', columnGap: GAP, rowGap: GAP, minHeight: TOUCH_TARGET },
+  chips: { alignItems: 'stretch', columnGap: GAP, rowGap: GAP },
+  roomForChips: { minHeight: TOUCH_TARGET },
   // A fixed share of the line, so that a new neighbour doesn't move it.
   recentChip: { flexBasis: '25%', paddingHorizontal: 0 },
   chosen: { flexGrow: 1, flexShrink: 1 },

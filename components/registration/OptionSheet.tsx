@@ -10,14 +10,13 @@ import { FIELD, LIST_OF_FIELD, type CodedField } from '@/lib/domain/form/fields'
 
 interface OptionSheetProps {
   name: CodedField;
-  long: boolean;
   chosen: string;
   onChoose(code: string): void;
   /** Offered for a village that isn't listed. */
   onPutInNotes?(typed: string): void;
 }
 
-function OptionList({ name, long, chosen, onChoose, onPutInNotes }: OptionSheetProps): ReactNode {
+function OptionList({ name, chosen, onChoose, onPutInNotes }: OptionSheetProps): ReactNode {
   const t = useWords();
   const [search, setSearch] = useState('');
   const options = useOptions(LIST_OF_FIELD[name], search);
@@ -34,7 +33,7 @@ function OptionList({ name, long, chosen, onChoose, onPutInNotes }: OptionSheetP
       found={options && { entries, more: options.more }}
       chosen={chosen}
       onChoose={onChoose}
-      long={long}
+      long
       notListed={
         onPutInNotes && (
           <>
@@ -47,11 +46,11 @@ function OptionList({ name, long, chosen, onChoose, onPutInNotes }: OptionSheetP
   );
 }
 
-/** The whole of a master list. */
+/** The whole of a list that is too long for chips. */
 export function OptionSheet({ onClose, ...list }: OptionSheetProps & { onClose(): void }): ReactNode {
   const t = useWords();
   return (
-    <Sheet title={t(`fields.${list.name}`)} tall={list.long} onClose={onClose}>
+    <Sheet title={t(`fields.${list.name}`)} tall onClose={onClose}>
       <OptionList {...list} />
     </Sheet>
   );

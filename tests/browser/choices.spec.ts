@@ -151,6 +151,31 @@ test('a draft says what it lacks and opens there, and Back says that only the ch
   await expect(app.text('Needs: Vitals')).toBeVisible();
 });
 
+test('an empty list is not shown, nor a button beside a whole one, but a record’s own value is', async ({
+  app,
+  server,
+}) => {
+  const group = (name) => app.page.getByRole('radiogroup', { name });
+  await app.begin(patient('Amina', { Payer: 'Free care' }));
+  await expect(group('Payer').getByRole('radio')).toHaveCount(3);
+  await expect(app.page.getByRole('radiogroup').getByRole('button')).toHaveCount(0);
+  await app.tap('Save draft');
+
+  const retired = DEMO_LISTS.filter(({ list }) => list === 'payer' || list === 'visit_type');
+  await server.importMaster(
+    ['list,code,label,active', ...retired.map(({ list, code, label }) => [list, code, label, 'no'])].join('\n'),
+  );
+  await app.pullLists();
+  await app.edit('Amina', {});
+  await app.goToStep('Administrative');
+  await expect(app.radio('Free care')).toBeChecked();
+  await app.radio('None').click();
+  await expect(group('Payer')).toHaveCount(0);
+  await expect(app.text('Payer (optional)')).toHaveCount(0);
+  // Nothing can be submitted without a visit type, so that list says why it offers none.
+  await expect(group('Visit type')).toContainText('Ask the office');
+});
+
 test('a long list opens ready for typing, tells namesakes apart, and has a way out for an unlisted village', async ({
   app,
   server,
