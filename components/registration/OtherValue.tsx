@@ -8,6 +8,7 @@ import { colors, radius, space } from '@/constants/tokens';
 import { formatAge } from '@/constants/words/ages';
 import { formatDate } from '@/constants/words/dates';
 import type { Words } from '@/constants/words/translator';
+import { isolated } from '@/constants/words/direction';
 import { useWords } from '@/contexts/LanguageContext';
 import { useMasterItem } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
@@ -32,7 +33,7 @@ function useInWords(part: IdentityPart, text: FormText | undefined): string {
   const coded = part.find(isCodedField);
   const item = useMasterItem(LIST_OF_FIELD[coded ?? 'sexCode'], (coded && text?.[coded]) ?? '');
   if (!text) return '';
-  const values = part.map((input) => (input === coded && item ? item.label : valueIn(text, input)));
+  const values = part.map((input) => (input === coded && item ? isolated(item.label) : valueIn(text, input)));
   return (part === AGE_FIELDS && ageInWords(t, text, today)) || values.filter(Boolean).join(' ');
 }
 

@@ -8,6 +8,7 @@ import { Txt } from '@/components/ui/Txt';
 import { space } from '@/constants/tokens';
 import { formatAge } from '@/constants/words/ages';
 import { formatDate } from '@/constants/words/dates';
+import { isolated } from '@/constants/words/direction';
 import { dotted } from '@/constants/words/lines';
 import type { Words } from '@/constants/words/translator';
 import { formatReading } from '@/constants/words/vitals';
@@ -64,7 +65,7 @@ export function Summary(): ReactNode {
   const vitals = useFormValue((view) => unflaggedVitals(t, view));
   const lines = [
     dotted(sex?.label, age, village?.label ?? unlistedVillage),
-    dotted(phone, [idType?.label, idNumber].filter(Boolean).join(' ')),
+    dotted(phone, [idType && isolated(idType.label), idNumber].filter(Boolean).join(' ')),
     vitals,
   ];
 

@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 
 import type { Language } from '@/data/languages';
 
+import { isolated } from '../words/direction';
 import { createWords, type Words } from '../words/translator';
 import bn from './bn.json';
 import en from './en.json';
@@ -23,5 +24,5 @@ const made: Partial<Record<Language, Words>> = {};
 
 /** Always the same function for one language, and another for the next, so that whatever depends on it is redrawn. */
 export function wordsIn(language: Language): Words {
-  return (made[language] ??= createWords(language, TRANSLATIONS[language].messages));
+  return (made[language] ??= createWords(language, TRANSLATIONS[language].messages, isolated));
 }

@@ -20,13 +20,18 @@ function monthNames(language: string, month: 'long' | 'short'): (number: number)
     ));
 }
 
-export function createWords(language: string, messages: ResourceKey): Words {
+/** Each value passes through `escape` on its way into a message. */
+export function createWords(
+  language: string,
+  messages: ResourceKey,
+  escape: (value: string) => string = String,
+): Words {
   const i18next = createInstance();
   // With its messages at hand it is ready at once. Nothing that it gives is read as HTML.
   void i18next.init({
     lng: language,
     resources: { [language]: { translation: messages } },
-    interpolation: { escapeValue: false },
+    interpolation: { escape },
   });
   i18next.services.formatter?.add('monthName', monthNames(language, 'long'));
   i18next.services.formatter?.add('shortMonthName', monthNames(language, 'short'));

@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { LANGUAGES } from '@/data/languages';
+
 import { CHECKOUT } from '../support/processes';
 import { runExpo } from './runExpo';
 
@@ -71,6 +73,19 @@ test('iOS starts the app from a scene, without which iOS 27 ends it at launch', 
   const appDelegate = generated('ios/PatientRegistry/AppDelegate.swift');
   expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
   expect(appDelegate).not.toContain('startReactNative');
+});
+
+test('neither system mirrors the layout on an Arabic phone', () => {
+  expect(androidMain('AndroidManifest.xml')).toContain('android:supportsRtl="false"');
+  expect(androidMain('res/values/strings.xml')).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</);
+  expect(infoPlist()).toContain('<key>ExpoLocalization_supportsRTL</key><false/>');
+  // On iOS expo-localization allows mirroring if this key is there at all, even as false.
+  expect(infoPlist()).not.toContain('ExpoLocalization_forcesRTL');
+});
+
+test('iOS is told each of the app’s languages', () => {
+  const languages = LANGUAGES.map((language) => `<string>${language}</string>`).join('');
+  expect(infoPlist()).toContain(`<key>CFBundleLocalizations</key><array>${languages}</array>`);
 });
 
 test('both platforms build SQLite with SQLCipher', () => {
