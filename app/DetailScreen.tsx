@@ -41,12 +41,13 @@ function RecordBody({
   patient,
   history,
   otherVisits,
+  linkedId,
   onOpen,
 }: OpenedRecord & { onOpen(localId: string): void }): ReactNode {
   const t = useWords();
   const text = textOf(patient);
   const { status } = patient.upload;
-  const linkedTo = useLinkedPerson(patient.localId, patient.personId);
+  const linkedTo = useLinkedPerson(patient.localId, linkedId);
   return (
     <>
       <PersonLine patient={summaryOf(patient)} instead="" style={styles.person} />

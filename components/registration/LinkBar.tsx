@@ -27,7 +27,7 @@ function LastReadings({ readings }: { readings: VitalSigns[] }): ReactNode {
   if (!last) return null;
   const taken = VITAL_NAMES.filter((name) => last[name] !== null).map((name) => formatReading(t, name, last[name]));
   return (
-    <Txt variant="small" style={styles.readings}>
+    <Txt variant="small" style={styles.note}>
       {t('returnVisit.lastReadings', { when: formatMoment(t, last.takenAt, today), readings: dotted(...taken) })}
     </Txt>
   );
@@ -38,6 +38,7 @@ export function LinkBar({ step }: { step: Step }): ReactNode {
   const t = useWords();
   const { unlink, checkAgain } = useFormWiring();
   const person = useLinkedTo();
+  const erased = useFormValue(({ personId, origins }) => personId === origins.erased);
   const saidNo = useFormValue(({ personId, origins }) => personId === null && origins.saidNo);
 
   if (person) {
@@ -49,6 +50,11 @@ export function LinkBar({ step }: { step: Step }): ReactNode {
           </View>
           <Button variant="plain" label={t('returnVisit.notSame')} onPress={unlink} />
         </Row>
+        {erased ? (
+          <Txt variant="small" style={styles.note}>
+            {t('returnVisit.erased')}
+          </Txt>
+        ) : null}
         {step === 'vitals' ? <LastReadings readings={person.readings} /> : null}
       </View>
     );
@@ -67,5 +73,5 @@ const styles = StyleSheet.create({
   bar: { paddingLeft: space.sm, backgroundColor: colors.blueTint, borderRadius: radius.control },
   line: { columnGap: 0, rowGap: 0 },
   words: { flexGrow: 1, flexBasis: '40%', paddingVertical: space.xs },
-  readings: { paddingRight: space.sm, paddingBottom: space.sm },
+  note: { paddingRight: space.sm, paddingBottom: space.sm },
 });

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { useServices } from '@/contexts/ServicesContext';
 import type { UnlikelySize } from '@/lib/domain/vitals/unlikelySize';
 import type { ShownMatch } from '@/lib/registration/shownMatches';
 
@@ -23,5 +24,17 @@ export function useQuestion(): OpenQuestion {
     asking.current = next !== null;
     show(next);
   }
+
+  const { changes } = useServices();
+  useEffect(() => {
+    if (question?.kind !== 'possible_duplicate') return;
+    // It must not go on showing someone whom the office has erased. Submit asks about any other match.
+    return changes.subscribe((change) => {
+      if (change.topic !== 'erasedByOffice' || !question.matches.some(({ localId }) => localId === change.localId))
+        return;
+      setQuestion(null);
+    });
+  }, [changes, question]);
+
   return { question, setQuestion, isAsking: () => asking.current };
 }

@@ -1,7 +1,7 @@
 import type { Links } from '@/lib/domain/people/links';
 import { SECOND } from '@/lib/domain/time/moments';
 import type { WireMistake } from '@/lib/domain/wire/mistakes';
-import type { WirePatient } from '@/lib/domain/wire/patient';
+import type { SealedPatient, WirePatient } from '@/lib/domain/wire/patient';
 import {
   authorsReplySchema,
   batchReplySchema,
@@ -31,11 +31,11 @@ export interface WriteOptions extends CallOptions {
 
 export interface UploadsApi {
   health(token: string, options?: CallOptions & { checkIn?: CheckInHeaders }): Promise<Reply<HealthReply>>;
-  uploadBatch(token: string, patients: WirePatient[], options?: WriteOptions): Promise<Reply<BatchReply>>;
+  uploadBatch(token: string, patients: SealedPatient[], options?: WriteOptions): Promise<Reply<BatchReply>>;
   withdraw(
     token: string,
     localIds: string[],
-    options?: WriteOptions & { links?: Links },
+    options?: WriteOptions & { links?: Links; seals?: string[] },
   ): Promise<Reply<WithdrawalReply>>;
   reportMistakes(token: string, mistakes: WireMistake[], options?: WriteOptions): Promise<Reply<BatchReply>>;
   knownAuthors(token: string, userIds: string[], options?: CallOptions): Promise<Reply<AuthorsReply>>;
@@ -76,13 +76,18 @@ export function uploadsApi(send: Transport): UploadsApi {
         replySchema: batchReplySchema,
       }),
 
-    withdraw: (token, localIds, { receipt, signal, links } = {}) =>
+    withdraw: (token, localIds, { receipt, signal, links, seals } = {}) =>
       send({
         method: 'POST',
         signal,
         token,
         url: '/patients/withdraw',
-        data: { localIds, receipt, links: links && Object.fromEntries(links) },
+        data: {
+          localIds,
+          receipt,
+          links: links && Object.fromEntries(links),
+          seals: seals?.length ? seals : undefined,
+        },
         replySchema: withdrawalReplySchema,
       }),
 

@@ -2,7 +2,7 @@ import type { Dependencies } from '@/lib/dependencies';
 import { FORM_FIELDS, isTyped, sameText, type FormField, type FormText } from '@/lib/domain/form/formText';
 import { PROBLEM_PLACES, type FormProblems } from '@/lib/domain/form/readForm';
 import { storedOrigins } from '@/lib/domain/people/origins';
-import { lentBy, linked, unlinked } from '@/lib/domain/people/returnVisit';
+import { lentBy, linked, unlinked, withoutErased } from '@/lib/domain/people/returnVisit';
 import { localDate } from '@/lib/domain/time/calendar';
 import { timestamp } from '@/lib/domain/time/moments';
 import { createSerialQueue } from '@/utils/serialQueue';
@@ -58,7 +58,8 @@ function sameEntry(a: Entry, b: Entry): boolean {
 
 export function createEditor(dependencies: Dependencies, start: EditorStart, release: () => void): Editor {
   const { store, now, report } = dependencies;
-  const { target, subject, untouched, resumed: opening = untouched } = start;
+  let { untouched } = start;
+  const { target, subject, resumed: opening = untouched } = start;
   const { viewer, localId, editedVersion } = target;
   const form = createFormState(opening, now, subject === 'submitted');
   const answered = { ...start.answered };
@@ -67,12 +68,22 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
   const recovery = createRecoveryCopy(() => enqueue(writeCopy), report);
   let copied = opening;
   let ending: SaveResult | undefined;
+  const erasedIds = new Set<string>();
+  const stopWatching = store.changes.subscribe((change) => change.topic === 'erasedByOffice' && forget(change.localId));
 
   const hasChanges = (): boolean => !sameEntry(form.view(), untouched);
+
+  function forget(erasedId: string): void {
+    erasedIds.add(erasedId);
+    if (subject === 'submitted') return;
+    untouched = { ...untouched, ...withoutErased(untouched, erasedId) };
+    form.set(withoutErased(form.view(), erasedId));
+  }
 
   function end(result: SaveResult): SaveResult {
     ending ??= result;
     recovery.stop();
+    stopWatching();
     release();
     return ending;
   }
@@ -130,7 +141,8 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
 
     link({ localId: matchId, patient }) {
       const today = localDate(now());
-      form.set(linked(form.view(), matchId, patient && lentBy(patient, today), today));
+      const earlier = patient && !erasedIds.has(matchId) ? lentBy(patient, today) : null;
+      form.set(linked(form.view(), matchId, earlier, today));
     },
 
     unlink() {
@@ -147,7 +159,7 @@ export function createEditor(dependencies: Dependencies, start: EditorStart, rel
       enqueue(async () => {
         if (ending) return ending;
         if (intent === 'draft' && isAboutNobody()) return discard();
-        const result = await savePatient(dependencies, target, form.view(), intent, answered);
+        const result = await savePatient(dependencies, target, form.view, intent, answered);
         if (result.kind === 'invalid') {
           form.mark(retiredAmong(result.problems));
           form.reveal(PROBLEM_PLACES);

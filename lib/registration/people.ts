@@ -30,15 +30,10 @@ export interface LinkedPerson {
 }
 
 /** `apartFrom` is a record whose stored link doesn't count, since its open form may have changed that. */
-async function recordsJoinedTo(repository: Repository, localId: string, apartFrom?: string): Promise<string[]> {
+export async function recordsJoinedTo(repository: Repository, localId: string, apartFrom?: string): Promise<string[]> {
   const links = new Map(await repository.links.around([localId]));
   if (apartFrom) links.delete(apartFrom);
   return recordsOfPerson(personOf(localId, links), links).filter((id) => id !== apartFrom);
-}
-
-/** The records that the viewer may see of the person whose record this is, oldest first. */
-export async function visitsOf(repository: Repository, viewer: Viewer, localId: string): Promise<Patient[]> {
-  return repository.overview.among(viewer, await recordsJoinedTo(repository, localId));
 }
 
 export async function knownPerson(repository: Repository, form: FormOf, localId: string): Promise<KnownPerson> {

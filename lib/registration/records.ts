@@ -14,7 +14,7 @@ import type { PageQuery } from '@/lib/storage/repository/patients';
 import type { Holds } from '@/lib/sync/holds';
 
 import { readDaysWork, spanOf, type DayFilter, type DaysWork } from './daysWork';
-import { visitsOf } from './people';
+import { recordsJoinedTo } from './people';
 
 export const PAGE_SIZE = 45;
 /** Few, since each keystroke reads them. Scrolling brings the rest. */
@@ -30,6 +30,8 @@ export interface OpenedRecord {
   history: StatusEvent[];
   /** The person's other records, oldest first. */
   otherVisits: PatientSummary[];
+  /** The record that staff linked it to, unless the office has parted the two. */
+  linkedId: string | null;
 }
 
 export type ListRow = Sequenced<PatientSummary>;
@@ -75,9 +77,11 @@ export function createRecords({ store }: Dependencies, holds: Holds): Records {
         const { patients } = repository;
         const patient = await patients.get(viewer, localId);
         if (!patient) return null;
-        const visits = await visitsOf(repository, viewer, localId);
+        const joined = await recordsJoinedTo(repository, localId);
+        const visits = await repository.overview.among(viewer, joined);
         const otherVisits = visits.filter((visit) => visit.localId !== localId).map(summaryOf);
-        return { patient, history: await patients.history(viewer, localId), otherVisits };
+        const linkedId = joined.find((id) => id === patient.personId) ?? null;
+        return { patient, history: await patients.history(viewer, localId), otherVisits, linkedId };
       }),
 
     async remove(viewer, localId) {

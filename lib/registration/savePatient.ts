@@ -88,7 +88,7 @@ function nextVersion(
 export function savePatient(
   { store, now: clock, newId }: Dependencies,
   target: FormTarget,
-  entry: Entry,
+  latestEntry: () => Entry,
   intent: SaveIntent,
   answered: Answered,
 ): Promise<SaveResult> {
@@ -97,6 +97,8 @@ export function savePatient(
 
   return store.write(async (repository): Promise<SaveResult> => {
     const now = clock();
+    // An erasure that was stored just before this job has changed the form.
+    const entry = latestEntry();
     const existing = await repository.patients.get(viewer, localId);
     const fromStatus = existing?.upload.status ?? null;
     const wasSubmitted = fromStatus !== null && fromStatus !== 'draft';

@@ -6,6 +6,8 @@ export type StoreChange =
   | { topic: 'withdrawals' | 'unsaved' | 'mistakes' | 'master' | 'log' | keyof StoredValues }
   /** Something was deleted that must leave no trace in the files. */
   | { topic: 'erased' }
+  /** The office has erased this record, so open forms must give up what it lent them. */
+  | { topic: 'erasedByOffice'; localId: string }
   /** The file is being repaired, and every job waits. */
   | { topic: 'repairing'; underWay: boolean }
   /** Damage was repaired, so anything may have changed. */

@@ -4,6 +4,7 @@ import { LIMITS } from '@/lib/domain/limits';
 import { toWire, type Patient, type Sequenced } from '@/lib/domain/people/patient';
 import { LONGEST_BACKOFF } from '@/lib/domain/queue/uploadState';
 import { fieldsDroppedBy, type AddedField } from '@/lib/domain/wire/addedFields';
+import type { SealedPatient } from '@/lib/domain/wire/patient';
 import type { BatchReply, ReceiptRequest } from '@/lib/domain/wire/uploads';
 import type { Repository } from '@/lib/storage/repository';
 import type { WaitingQuery } from '@/lib/storage/repository/queue';
@@ -24,8 +25,10 @@ export interface Batch<Item = Sequenced<{ localId: string }>> {
 export function recordsToUpload(
   api: UploadsApi,
   items: Sequenced<Patient>[],
+  seals?: Map<string, string>,
 ): Omit<Batch<Sequenced<Patient>>, 'settle'> {
-  return { items, upload: (token, patients, options) => api.uploadBatch(token, patients.map(toWire), options) };
+  const sealed = (patient: Patient): SealedPatient => ({ ...toWire(patient), seal: seals?.get(patient.localId) });
+  return { items, upload: (token, patients, options) => api.uploadBatch(token, patients.map(sealed), options) };
 }
 
 /** Where a pass gets its batches from: the queue, the records to be sent again, or the reported mistakes. */

@@ -17,6 +17,8 @@ export interface CheckIns {
   run(token: string, signal: AbortSignal): Promise<Health>;
   /** False before the first of this launch. */
   lastWasHealthy(): boolean;
+  /** The cursor of the office's latest change, if the last check-in gave one. */
+  lastChange(): string | undefined;
   /** Whether the last check-in left the office with counts that are no longer true. */
   countsHaveChanged(): Promise<boolean>;
 }
@@ -81,8 +83,8 @@ export function createCheckIns(dependencies: Dependencies): CheckIns {
   const { store, api, now, appVersion } = dependencies;
   const readHeaders = (): Promise<CheckInHeaders | undefined> =>
     store.read((repository) => headersFrom(repository, appVersion));
-  /** What the last check-in said, if the server took it. */
-  let told: { headers: CheckInHeaders | undefined } | null = null;
+  /** What the last check-in said and heard, if the server took it. */
+  let told: { headers: CheckInHeaders | undefined; lastChange?: string } | null = null;
 
   return {
     async run(token, signal) {
@@ -94,12 +96,14 @@ export function createCheckIns(dependencies: Dependencies): CheckIns {
         await noteServerTime(repository, reply, now());
         await compareWithServer(repository, reply.body, now());
       });
-      told = { headers };
+      told = { headers, lastChange: reply.body.lastChange };
       if (reply.body.registry) await placeOldRecords(dependencies, token, signal);
       return 'healthy';
     },
 
     lastWasHealthy: () => told !== null,
+
+    lastChange: () => told?.lastChange,
 
     async countsHaveChanged() {
       // A backend that says nothing of itself keeps no counts.

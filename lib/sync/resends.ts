@@ -24,10 +24,11 @@ export function createResends({ store, api, now }: Dependencies): BatchSource & 
     return registry ? repository.receipts.owed(registry.id, await waitingQuery(repository, mode, afterSeq, now())) : [];
   }
 
-  const batchOf = (records: Owed): Batch => ({
+  const batchOf = (records: Owed, seals: Map<string, string>): Batch => ({
     ...recordsToUpload(
       api,
       records.map(({ patient }) => patient),
+      seals,
     ),
     async settle(repository, verdicts, receipt) {
       for (const { patient, attemptCount } of records) {
@@ -63,7 +64,8 @@ export function createResends({ store, api, now }: Dependencies): BatchSource & 
     claimNext: (mode, afterSeq) =>
       store.read(async (repository) => {
         const records = firstBatch(await owed(repository, mode, afterSeq), ({ attemptCount }) => attemptCount);
-        return records.length > 0 ? batchOf(records) : null;
+        const seals = await repository.office.sealsOf(records.map(({ patient }) => patient.localId));
+        return records.length > 0 ? batchOf(records, seals) : null;
       }),
 
     sendEverythingAgain: (viewer) => asSupervisor(viewer, ({ receipts }, registryId) => receipts.oweAll(registryId)),

@@ -3,7 +3,7 @@ import { OFFLINE_DAYS, ownerShownTo, type Viewer } from '@/lib/domain/accounts/s
 import { isQueued, queuedCount } from '@/lib/domain/queue/uploadState';
 import { DAY, timestamp } from '@/lib/domain/time/moments';
 import { fieldsDroppedBy, type AddedField } from '@/lib/domain/wire/addedFields';
-import { countNotUploaded } from '@/lib/storage/notUploaded';
+import { countLostErasures, countNotUploaded } from '@/lib/storage/notUploaded';
 import type { Repository } from '@/lib/storage/repository';
 import type { QueueCounts } from '@/lib/storage/repository/queue';
 
@@ -102,6 +102,7 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
     .filter((at) => at >= believedFrom)
     .sort();
   const resends = server?.registry && (await receipts.counts(server.registry.id));
+  const erasures = await countLostErasures(repository);
   const heldEntries = await queue.entries(await holds.heldIds(repository));
   const refusals = await readRefusals(repository, session);
   const refused = refusals.reduce((sum, { count }) => sum + count, 0);
@@ -120,8 +121,8 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
     refusals,
     dropped,
     drafts: (session?.role === 'supervisor' ? counts : own).draft,
-    withdrawals: (await repository.withdrawals.all()).length + pending.length - reports.length,
-    toResend: resends?.owed ?? 0,
+    withdrawals: (await repository.withdrawals.all()).length - erasures + pending.length - reports.length,
+    toResend: (resends?.owed ?? 0) + erasures,
     resendsRefused: resends?.refused ?? 0,
     elsewhere: resends?.elsewhere ?? 0,
     keptBack: (await values.get('keptFrom')) === server?.registry?.id,

@@ -1,11 +1,15 @@
 import { countNotUploaded } from '@/lib/storage/notUploaded';
 
+import { learnOfficeChanges } from './officeChanges';
 import { anyDue, checkIn, pauseAfter, type Pass, type PassEnd } from './pass';
 import { sendRecords } from './sendRecords';
 import { pausesQueue } from './verdicts';
 import { sendWithdrawals } from './withdrawals';
 
-/** Sends what is due. With `onlyIfDue` it leaves the network alone unless it has a reason not to. */
+/**
+ * Sends what is due, and learns what the office has changed.
+ * With `onlyIfDue` it leaves the network alone unless it has a reason not to.
+ */
 export async function runUploadPass(pass: Pass, onlyIfDue: boolean): Promise<PassEnd> {
   if (pass.signal.aborted) return 'interrupted';
   await clearTheWay(pass);
@@ -16,6 +20,7 @@ export async function runUploadPass(pass: Pass, onlyIfDue: boolean): Promise<Pas
   // The server was restored or replaced after the check-in. Another finds out what it has lost.
   if (end === 'declined') end = await checkInAndSend(pass);
   await reportNewCounts(pass);
+  await learnOfficeChanges(pass);
   return end;
 }
 

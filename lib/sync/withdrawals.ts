@@ -20,7 +20,9 @@ export async function sendWithdrawals(
     const sent = queued.slice(start, start + LIMITS.batchSize);
     const options = await prepareWrite(store, signal);
     const links = await store.read((repository) => repository.links.ofDeleted(sent));
-    const reply = await api.withdraw(token, sent, { ...options, links });
+    // A withdrawal with a seal gives back an erasure that a restore has undone.
+    const seals = [...(await store.read(({ office }) => office.sealsOf(sent))).values()];
+    const reply = await api.withdraw(token, sent, { ...options, links, seals });
     if (!reply.ok && !(healthy && reply.failure.code === 'not_found')) {
       if (!signal.aborted) await logTrouble(store, now(), reply.failure.code);
       return reply;

@@ -17,15 +17,22 @@ async function until(done: () => Promise<boolean>): Promise<void> {
   }
 }
 
+/** A checkpoint that waits for a reader holds up uploads, so this one soon gives way. */
+async function tryCheckpoint(session: Database): Promise<boolean> {
+  const usual = await sql<{ timeout: number }>`pragma busy_timeout`.execute(session);
+  await sql`pragma busy_timeout = ${sql.lit(RETRY_MS)}`.execute(session);
+  try {
+    const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(session);
+    return rows[0]?.busy === 0;
+  } finally {
+    await sql`pragma busy_timeout = ${sql.lit(usual.rows[0]?.timeout)}`.execute(session);
+  }
+}
+
 /** `secure_delete` would not do: earlier releases left old copies of rows in free pages. */
 async function purgeSqlite(db: Database): Promise<void> {
   await sql`vacuum`.execute(db);
-  // A checkpoint that waits for a reader holds up uploads, so give way to them and try again.
-  await sql`pragma busy_timeout = ${sql.lit(RETRY_MS)}`.execute(db);
-  await until(async () => {
-    const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
-    return rows[0]?.busy === 0;
-  });
+  await until(() => db.connection().execute(tryCheckpoint));
 }
 
 /** A rewritten table keeps each deleted row that an older transaction could still ask for. */
@@ -59,18 +66,19 @@ function purgePostgres(db: Database, tables: string[]): Promise<void> {
   return db.connection().execute(async (session) => {
     // Uploads queue behind a rewrite that waits for its lock.
     await sql`set lock_timeout = ${sql.lit(PATIENCE_MS)}`.execute(session);
-    await outlastOlderTransactions(session);
-    for (const table of tables) await dropStatistics(session, table);
-    await sql`vacuum (full, analyze) ${sql.join(tables.map((table) => sql.table(table)))}`.execute(session);
-    await outlastOlderTransactions(session);
-    await sql`vacuum full pg_catalog.pg_statistic`.execute(session);
+    try {
+      await outlastOlderTransactions(session);
+      for (const table of tables) await dropStatistics(session, table);
+      await sql`vacuum (full, analyze) ${sql.join(tables.map((table) => sql.table(table)))}`.execute(session);
+      await outlastOlderTransactions(session);
+      await sql`vacuum full pg_catalog.pg_statistic`.execute(session);
+    } finally {
+      await sql`reset lock_timeout`.execute(session);
+    }
   });
 }
 
-/**
- * Rewrites the database's files, so that what was deleted from `tables` is not in their bytes. It changes how long
- * the connection waits for locks, so it is for a command and not for the running server.
- */
+/** Rewrites the database's files, so that what was deleted from `tables` is not in their bytes. */
 export function purgeDeletedRows(db: Database, tables: string[]): Promise<void> {
   return db.getExecutor().adapter instanceof PostgresAdapter ? purgePostgres(db, tables) : purgeSqlite(db);
 }

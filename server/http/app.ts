@@ -6,11 +6,13 @@ import { createStorageProbe } from '../database/storageProbe';
 import type { Database } from '../database/tables';
 import { SERVER_LIMITS, SIGN_IN_LIMITS, type SignInLimits } from '../limits';
 import { addAccountRoutes } from './accountRoutes';
+import { addChangeRoutes } from './changeRoutes';
 import { watchClock } from './clockWatch';
 import { allowGzip } from './compression';
 import { describeFailure, HttpError, httpErrorFor } from './errors';
 import { addHealthRoute } from './healthRoute';
 import { addMasterRoutes } from './masterRoutes';
+import { startPurges } from './purges';
 import { requireToken } from './requireToken';
 import { addUploadRoutes } from './uploadRoutes';
 
@@ -72,6 +74,7 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
   }
 
   const storage = createStorageProbe(db);
+  const purge = startPurges(app, db, log);
   addHealthRoute(app, db, storage);
   addAccountRoutes(app, db, { limits: signInLimits, passwordCost });
   app.register(async (scope) => {
@@ -79,7 +82,8 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
     scope.addHook('onRequest', (request) => requireToken(db, request));
     await allowGzip(scope);
     addMasterRoutes(scope, db);
-    addUploadRoutes(scope, db, storage);
+    addUploadRoutes(scope, db, storage, purge);
+    addChangeRoutes(scope, db);
   });
   if (previewDir) app.register(fastifyStatic, { root: previewDir });
   return app;

@@ -6,6 +6,7 @@ import { ADDED_FIELDS } from '@/lib/domain/wire/patient';
 import type { CheckInHeaders, HealthReply } from '@/lib/domain/wire/uploads';
 
 import { holderOfToken } from '../accounts/tokens';
+import { lastChange } from '../changes/log';
 import type { StorageProbe } from '../database/storageProbe';
 import type { Database } from '../database/tables';
 import { noteDeviceContact } from '../devices/contacts';
@@ -49,6 +50,7 @@ async function answerCheckIn(db: Database, request: FastifyRequest): Promise<Hea
     ok: true,
     registry: { id: await registryId(db), fields: ADDED_FIELDS, takesGzip: true, takesMistakes: true },
     lastReceipt: await lastReceipt(db, deviceId),
+    lastChange: await lastChange(db),
   };
 }
 

@@ -34,10 +34,20 @@ const batchSchema = z.union([
     .object({ receipt, extended: z.object({ patients, fields: z.array(z.enum(ADDED_FIELDS)) }) })
     .transform(({ extended, ...rest }) => ({ ...rest, patients: extended.patients })),
 ]);
-const withdrawalSchema = z.object({ receipt, localIds: withdrawnIdsSchema, links: withdrawnLinksSchema });
+const withdrawalSchema = z.object({
+  receipt,
+  localIds: withdrawnIdsSchema,
+  links: withdrawnLinksSchema,
+  seals: z.array(z.string()).max(LIMITS.batchSize).optional(),
+});
 const mistakesSchema = z.object({ receipt, mistakes: z.array(wireMistakeSchema).max(LIMITS.batchSize) });
 
-export function addUploadRoutes(scope: FastifyInstance, db: Database, storage: StorageProbe): void {
+export function addUploadRoutes(
+  scope: FastifyInstance,
+  db: Database,
+  storage: StorageProbe,
+  purge: () => Promise<void>,
+): void {
   /** A full disk is no fault of the records. A phone that asks for a receipt is declined, which costs it no attempt. */
   async function declineIfFull(error: unknown, asked: ReceiptRequest | undefined): Promise<null> {
     storage.suspect();
@@ -71,6 +81,7 @@ export function addUploadRoutes(scope: FastifyInstance, db: Database, storage: S
   scope.post('/patients/withdraw', async (request): Promise<WithdrawalReply> => {
     const body = parseOrRefuse(withdrawalSchema, request.body, `{localIds} with at most ${LIMITS.batchSize} UUIDs`);
     const stored = await withdraw(db, body.localIds, request.userId, body);
+    if (stored && body.seals) await purge();
     return stored ? { localIds: body.localIds, receipt: body.receipt?.number } : { localIds: [], declined: true };
   });
 

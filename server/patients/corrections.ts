@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { valueProblems } from '@/lib/domain/form/fieldRules';
 import { ALL_FIELDS, type FieldName } from '@/lib/domain/form/fields';
 import type { Timestamp } from '@/lib/domain/time/moments';
@@ -16,6 +18,8 @@ export interface Correction {
   sent: CorrectableValues;
   /** Those that the phone has changed since, to something else. The export shows them until the office chooses. */
   disputed: Correctable[];
+  /** The fields of each command that has corrected the record, under a random ID. Earlier releases kept none. */
+  commands?: Record<string, Correctable[]>;
 }
 
 export function correctionOf({ correction }: Pick<PatientRow, 'correction'>): Correction | null {
@@ -39,11 +43,13 @@ function rowWith(row: PatientRow, values: CorrectableValues, correction: Correct
 export function withCorrection(row: PatientRow, values: CorrectableValues, at: Timestamp): PatientRow {
   const earlier = correctionOf(row);
   const sent = { ...valuesOf(row, fieldsIn(values)), ...earlier?.sent };
-  return rowWith(row, values, { at, sent, disputed: earlier?.disputed.filter((field) => !(field in values)) ?? [] });
+  const disputed = earlier?.disputed.filter((field) => !(field in values)) ?? [];
+  const commands = { ...earlier?.commands, [randomUUID()]: fieldsIn(values) };
+  return rowWith(row, values, { at, sent, disputed, commands });
 }
 
 /** All of `fields` if the rules allow it, and otherwise each that they do. */
-function fieldsThatFit(stored: PatientRow, incoming: PatientRow, fields: Correctable[]): Correctable[] {
+function fieldsThatFit(stored: PatientRow, incoming: CorrectableValues, fields: Correctable[]): Correctable[] {
   const fits = (taken: Correctable[]): boolean =>
     Object.keys(valueProblems({ ...stored, ...valuesOf(incoming, taken) })).length === 0;
   if (fits(fields)) return fields;
@@ -63,6 +69,30 @@ export function keepingCorrection(stored: PatientRow, incoming: PatientRow, earl
       incoming[field] !== stored[field] &&
       (incoming[field] !== earlier.sent[field] || earlier.disputed.includes(field)),
   );
-  const correction = { at: earlier.at, sent: valuesOf(incoming, standing), disputed };
+  const correction = { ...earlier, sent: valuesOf(incoming, standing), disputed };
   return rowWith(incoming, valuesOf(stored, standing), correction);
+}
+
+/** The fields of the commands that `correction` knows of and `other` doesn't. */
+function correctedOnlyIn(correction: Correction | null, other: Correction | null): Correctable[] {
+  return Object.entries(correction?.commands ?? {}).flatMap(([id, fields]) => (other?.commands?.[id] ? [] : fields));
+}
+
+/**
+ * The record with a correction that a restore had undone, or null if it lacks nothing of it. A command that `given`
+ * doesn't know of came later, whatever the clock said, so that command's values stand.
+ */
+export function withGivenBack(row: PatientRow, given: Correction, values: CorrectableValues): PatientRow | null {
+  const present = correctionOf(row);
+  const correctedSince = correctedOnlyIn(present, given);
+  const fields = fieldsIn(values).filter((field) => !correctedSince.includes(field));
+  const taken = fieldsThatFit(row, values, fields);
+  const isKnown = present !== null && correctedOnlyIn(given, present).length === 0;
+  if (isKnown && taken.every((field) => row[field] === values[field])) return null;
+  return rowWith(row, valuesOf(values, taken), {
+    at: present && correctedSince.length > 0 ? present.at : given.at,
+    sent: { ...given.sent, ...present?.sent },
+    disputed: CORRECTABLE.filter((field) => (taken.includes(field) ? given : present)?.disputed.includes(field)),
+    commands: { ...given.commands, ...present?.commands },
+  });
 }

@@ -9,7 +9,7 @@ import type { Database } from '../database/tables';
 import { inWriteTurn } from '../database/transactions';
 import { InputError } from '../inputError';
 import type { RecordIds } from './find';
-import { storedId } from './rows';
+import { firstVitalsIdOf, storedId } from './rows';
 import { storeWithdrawals } from './store';
 
 /** Every table that holds more of a patient than IDs. */
@@ -19,20 +19,18 @@ export const ERASED_TABLES = ['patients', 'superseded_patients', 'mistakes'];
 export function absentRecord(typed: string): RecordIds {
   const localId = localIdSchema.safeParse(typed.trim());
   if (!localId.success) throw new InputError('A record that the server lacks needs its whole localId.');
-  return { localId: storedId(localId.data), serverId: randomUUID(), personId: null };
+  return { localId: storedId(localId.data), serverId: randomUUID(), personId: null, firstVitalsId: null };
 }
 
 /** Leaves each record's IDs, its link among them, and a withdrawal. Call it in the patients' write turn. */
 export async function storeErasures(trx: Database, records: RecordIds[], withdrawnAt: Timestamp): Promise<void> {
   const localIds = records.map(({ localId }) => localId);
   // A device may have sent another link while the office was being asked.
-  const stored = await trx
-    .selectFrom('patients')
-    .select(['localId', 'serverId', 'personId'])
-    .where('localId', 'in', localIds)
-    .execute();
+  const stored = await trx.selectFrom('patients').selectAll().where('localId', 'in', localIds).execute();
   const latest = new Map(
-    [...records, ...stored].map(({ localId, serverId, personId }) => [localId, { localId, serverId, personId }]),
+    [...records, ...stored.map((row) => ({ ...row, firstVitalsId: firstVitalsIdOf(row) }))].map(
+      ({ localId, serverId, personId, firstVitalsId }) => [localId, { localId, serverId, personId, firstVitalsId }],
+    ),
   );
   await trx
     .insertInto('erasures')

@@ -4,6 +4,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { personOf, type Links } from '@/lib/domain/people/links';
 import type { Timestamp } from '@/lib/domain/time/moments';
 
+import { noteAgain } from '../changes/log';
 import type { Database, Tables } from '../database/tables';
 import type { PatientTables } from '../database/tables/patients';
 
@@ -111,6 +112,7 @@ export async function personWith(db: Database, localId: string): Promise<Person>
 export async function restampVisitsAfter(trx: Database, relinked: string[], storedAt: Timestamp): Promise<void> {
   const later = await idsLeadingTo(trx, relinked);
   if (later.length > 0) await trx.updateTable('patients').set({ storedAt }).where('localId', 'in', later).execute();
+  await noteAgain(trx, later);
 }
 
 /**

@@ -3,6 +3,7 @@ import { LIMITS } from '@/lib/domain/limits';
 import { checkWirePatient, type WirePatient } from '@/lib/domain/wire/patient';
 import type { BatchReply, ReceiptRequest } from '@/lib/domain/wire/uploads';
 
+import { storeSealedErasures, storeSealedPatients } from '../changes/givenBack';
 import type { Database } from '../database/tables';
 import { inWriteTurn } from '../database/transactions';
 import { entryId } from '../master/lists';
@@ -10,7 +11,7 @@ import { existingEntryIds } from '../master/read';
 import { giveReceipt } from '../receipts/receipts';
 import { storeWithdrawnLinks, type WithdrawnLink } from './links';
 import { storedId } from './rows';
-import { storePatients, storeWithdrawals } from './store';
+import { storeWithdrawals } from './store';
 
 type Checked = ReturnType<typeof checkWirePatient>;
 
@@ -52,7 +53,7 @@ export async function receiveBatch(
   const accepted = checked.flatMap((item) => (item.ok ? [item.patient] : []));
   const current = await inWriteTurn(db, 'patients', async (trx, storedAt) => {
     if (receipt && !(await giveReceipt(trx, receipt))) return null;
-    return accepted.length > 0 ? storePatients(trx, accepted, { storedAt, uploadedBy }) : undefined;
+    return accepted.length > 0 ? storeSealedPatients(trx, accepted, { storedAt, uploadedBy }) : undefined;
   });
   if (current === null) return null;
   return checked.map((item, index) => {
@@ -75,13 +76,14 @@ export function withdraw(
   db: Database,
   localIds: string[],
   withdrawnBy: string,
-  { receipt, links }: { receipt?: ReceiptRequest; links?: Record<string, string> } = {},
+  { receipt, links, seals }: { receipt?: ReceiptRequest; links?: Record<string, string>; seals?: string[] } = {},
 ): Promise<boolean> {
   return inWriteTurn(db, 'patients', async (trx, withdrawnAt) => {
     if (receipt && !(await giveReceipt(trx, receipt))) return false;
     if (localIds.length === 0) return true;
     const added = await storeWithdrawals(trx, localIds, { withdrawnAt, withdrawnBy });
     if (links) await storeWithdrawnLinks(trx, linksToKeep(localIds, added, links), withdrawnAt);
+    if (seals) await storeSealedErasures(trx, seals, withdrawnAt);
     return true;
   });
 }

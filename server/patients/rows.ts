@@ -26,12 +26,18 @@ export function toRow(patient: WirePatient, arrival: Arrival, placeInBatch: numb
     createdAt,
     updatedAt,
     vitalsId: vitals.id,
+    firstVitalsId: null,
     bmi: bmiOf(vitals),
     takenAt: vitals.takenAt,
     arrivedAt: arrivalTime(vitals.takenAt, arrival.storedAt),
     placeInBatch,
     correction: null,
   });
+}
+
+/** No later version changes it, or whoever knew a record's `localId` could send one, and then pass for its holder. */
+export function firstVitalsIdOf(row: Pick<PatientRow, 'vitalsId' | 'firstVitalsId'>): string {
+  return row.firstVitalsId ?? row.vitalsId;
 }
 
 export function fromRow(row: PatientRow): ExportedPatient {

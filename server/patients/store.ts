@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import type { Timestamp } from '@/lib/domain/time/moments';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 
+import { noteAgain } from '../changes/log';
 import type { Database } from '../database/tables';
 import type { PatientRow } from '../database/tables/patients';
 import { correctionOf, keepingCorrection } from './corrections';
 import type { RecordIds } from './find';
 import { restampVisitsAfter } from './links';
-import { storedId, toRow, type Arrival } from './rows';
+import { firstVitalsIdOf, storedId, toRow, type Arrival } from './rows';
 
 /** Writes `current`, in place of those `superseded` versions that are stored. */
 export async function writeVersions(trx: Database, current: PatientRow[], superseded: PatientRow[]): Promise<void> {
@@ -61,6 +62,7 @@ export async function storePatients(
     if (!previous) continue;
 
     row.createdBy = previous.createdBy;
+    row.firstVitalsId = firstVitalsIdOf(previous);
     row.arrivedAt = previous.arrivedAt;
     superseded.push(previous);
     const correction = correctionOf(previous);
@@ -76,6 +78,7 @@ export async function storePatients(
   const relinked = written.filter(({ localId, personId }) => personId !== (linkBefore.get(localId) ?? null));
   const erasedAndLinked = await keepLinksOfErased(trx, erasures, patients);
   await restampVisitsAfter(trx, [...relinked.map(({ localId }) => localId), ...erasedAndLinked], storedAt);
+  await noteAgain(trx, localIds);
   return new Map([...current, ...erased]);
 }
 

@@ -144,7 +144,12 @@ describe.each(ENGINES)('one person’s visits on %s', (engine) => {
     expect(await firstVisits()).toEqual({ A: null, C: a.localId });
     expect([await visitsWith(a), await visitsWith(b), await visitsWith(c)]).toEqual([['C'], ['A', 'C'], ['A']]);
     expect(await db.selectFrom('erasures').selectAll().execute()).toEqual([
-      { localId: b.localId, serverId: expect.any(String), personId: a.localId },
+      {
+        localId: b.localId,
+        serverId: expect.any(String),
+        personId: a.localId,
+        firstVitalsId: when === 'after' ? b.vitals.id : null,
+      },
     ]);
   });
 

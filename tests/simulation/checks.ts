@@ -20,11 +20,13 @@ async function checkUploaded(world: World, seen: Set<string>) {
   }
   if (fresh.length === 0) return;
   const stored = await world.server.exportPatients();
+  const erasures = await world.server.db.selectFrom('erasures').select('localId').execute();
   for (const { localId, serverId } of fresh) {
+    seen.add(localId);
+    if (erasures.some((erasure) => erasure.localId === localId)) continue;
     const row = stored.find((patient) => patient.localId === localId);
     assert.deepEqual(held(row), expected(world.saved.get(localId)!), `${localId} shows Uploaded`);
     assert.equal(serverId, row?.serverId);
-    seen.add(localId);
   }
 }
 
@@ -79,8 +81,12 @@ async function checkDevice(world: World, everHeld: Set<string>) {
 }
 
 /** `beforeRestores` has each version that the server held just before a restore. */
-export async function checkEnd(worlds: World[], beforeRestores: Set<string>) {
+export async function checkEnd(worlds: World[], beforeRestores: Set<string>, everErased: Set<string>) {
   const stored = await worlds[0]!.server.exportPatients();
+  // An erased record counts as one that the server held. A phone that still shows it fails the last check below.
+  for (const localId of everErased) {
+    for (const { saved } of worlds) beforeRestores.add(versionOf(localId, saved.get(localId)?.text.notes ?? null));
+  }
   const everHeld = new Set([...beforeRestores, ...stored.map(({ localId, notes }) => versionOf(localId, notes))]);
   const submitted: [string, Saved][] = [];
   // What the device lost after uploading it, it can't send again after a restore.

@@ -7,6 +7,7 @@ import { NOON } from '../support/device';
 import { seededRandom } from '../support/random';
 import { startInProcessServer } from '../support/server';
 import { checkEnd, checkStep, versionOf } from './checks';
+import { Clerk } from './clerk';
 import { ANYONE, World } from './world';
 
 const STEPS = 70;
@@ -37,6 +38,12 @@ const WEIGHTS = {
   killWhileEditing: 1.5,
   restore: 1.5,
   signInThenRestore: 1,
+  returnVisit: 3,
+  correct: 3,
+  erase: 1,
+  link: 4,
+  correctAroundRestore: 1.5,
+  eraseThenRestore: 1,
   damageFile: 2,
   killBetweenFiles: 2,
   failBetweenFiles: 0.5,
@@ -61,10 +68,17 @@ interface Office {
   seenUploaded: Set<string>;
   clockAhead: number;
   passwordsChanged: boolean;
+  clerk: Clerk;
+}
+
+async function observe(world: World, office: Office) {
+  office.clerk.noteLearnt(world);
+  await checkStep(world, office.seenUploaded);
 }
 
 function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, () => Promise<unknown> | void> {
   const { random, network, device, server } = world;
+  const { clerk } = office;
   const register = () => world.openNew().then(() => world.save());
   const editAndSave = () => world.openEdit().then(() => world.save());
   const upload = () => world.app.uploader.run(random.pick(['automatic', 'background', 'manual']));
@@ -75,6 +89,7 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
     for (const { localId, notes } of await server.exportPatients())
       office.beforeRestores.add(versionOf(localId, notes));
     await server.restore(backup);
+    await clerk.noteRestore();
   }
 
   /** "Upload now", by someone who first sees to the signal and the sign-in. */
@@ -99,6 +114,16 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
     await startUpload();
     await deliver(4, BATCH);
     return network.inFlight[0]?.request.path === BATCH ? network.inFlight.shift() : undefined;
+  }
+
+  /** One whole pass on a good link. Resolves to false if the phone sent nothing, as when it was told to wait. */
+  async function connect() {
+    await deliver(Infinity);
+    await startUpload();
+    const connected = network.inFlight.some(({ request }) => request.path === '/health');
+    await deliver(Infinity);
+    await observe(world, office);
+    return connected;
   }
 
   return {
@@ -182,8 +207,27 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
       await world.act(register);
       await startUpload();
       await deliver(4);
-      await checkStep(world, office.seenUploaded);
+      await observe(world, office);
       await restore(backup);
+    },
+    returnVisit: () => world.act(() => world.openNew().then(() => (world.linkForm(), world.save()))),
+    correct: () => clerk.correct(world),
+    erase: () => clerk.erase(world),
+    link: () => clerk.link(world),
+    async correctAroundRestore() {
+      const backup = server.backUp();
+      const corrected = await clerk.correct(world);
+      await connect();
+      await restore(backup);
+      if (random.chance(0.6)) await clerk.correct(world, corrected?.localId);
+    },
+    async eraseThenRestore() {
+      const backup = random.chance(0.6) ? server.backUp() : undefined;
+      await clerk.erase(world);
+      await connect();
+      await restore(backup);
+      if (random.chance(0.5) || !(await connect())) return;
+      if (!pauseOf(await world.app.sessions.current(), device.time)) await clerk.checkErasuresHold(world);
     },
     jumpServerClock: () => void (office.clockAhead = office.clockAhead ? 0 : SERVER_CLOCK_JUMP),
 
@@ -265,6 +309,7 @@ export async function simulate(seed: number, onStep?: (line: string) => void) {
     beforeRestores: new Set(),
     clockAhead: 0,
     passwordsChanged: false,
+    clerk: new Clerk(random, server),
   };
   const story: string[] = [];
   const tellOf = (at: number) => (event: string) => {
@@ -286,11 +331,17 @@ export async function simulate(seed: number, onStep?: (line: string) => void) {
       const outcome = await actions[at]![name]();
       tellOf(at)(typeof outcome === 'string' ? outcome : name);
       worlds[at]!.files.noteStates();
-      await checkStep(worlds[at]!, office.seenUploaded);
+      await observe(worlds[at]!, office);
     }
     office.clockAhead = 0;
     for (const [at, world] of worlds.entries()) await heal(world, office, tellOf(at));
-    await checkEnd(worlds, office.beforeRestores);
+    for (const world of worlds) {
+      // What one phone has sent can change who is who on the other.
+      await world.app.uploader.run('automatic');
+      office.clerk.noteLearnt(world);
+    }
+    await checkEnd(worlds, office.beforeRestores, office.clerk.erased);
+    for (const world of worlds) await office.clerk.checkEnd(world);
     return story;
   } finally {
     Date.now = trueNow;

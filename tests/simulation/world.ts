@@ -55,6 +55,8 @@ export class World {
   readonly saved = new Map<string, Saved>();
   /** Submitted records that the current user has typed changes to. */
   readonly edited = new Set<string>();
+  /** Records whose erasure the phone has learnt of. They are no longer in `saved`. */
+  readonly erased = new Set<string>();
   life!: Life;
   app!: Launched;
   viewer!: StaffSession;
@@ -195,6 +197,13 @@ export class World {
 
   async openNew() {
     this.editor ??= await this.app.forms.open(this.viewer, { kind: 'new', siteId: this.siteId });
+  }
+
+  /** As to another user's patient, who lends nothing. */
+  linkForm() {
+    const localId = this.anyRecord();
+    if (this.editor?.subject === 'new' && this.saved.get(localId)?.submitted)
+      this.editor.link({ localId, patient: null });
   }
 
   async openEdit() {

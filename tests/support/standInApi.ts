@@ -81,6 +81,8 @@ export function createStandInApi(accounts: StandInAccount[], master: MasterReply
     health: () => respond(() => answer({ ok: true, lastReceipt: 0 })),
 
     reportMistakes: () => respond(() => failedReply('not_found', 404)),
+    changeHints: () => respond(() => failedReply('not_found', 404)),
+    changesTo: () => respond(() => failedReply('not_found', 404)),
     knownAuthors: () => respond(() => failedReply('not_found', 404)),
 
     pullMaster: (token, since) =>

@@ -54,6 +54,9 @@ export function ownerShownTo({ userId, role }: Viewer): string | null {
   return role === 'supervisor' ? null : userId;
 }
 
+/** For the app's own work on the records, whoever is signed in. */
+export const SEES_ALL: Viewer = { userId: '', role: 'supervisor' };
+
 export function hasExpired({ lastOnlineAuthAt, tokenExpiresAt }: CheckedAccount, now: number): boolean {
   const age = now - Date.parse(lastOnlineAuthAt);
   // `tokenExpiresAt` is by the server's clock, and on a phone that runs ahead it would end every fresh sign-in.

@@ -9,6 +9,8 @@ const originsSchema = z.object({
   saidNo: z.boolean(),
   /** Whether the form began with "Same household". */
   sameHousehold: z.boolean(),
+  /** A record whose values were taken out of the form, because the office erased it. */
+  erased: z.string().optional(),
 });
 
 /** How a form came to hold what it does. It stays with the record on the device, and is never uploaded. */

@@ -68,7 +68,7 @@ export interface StatusEvent {
   at: Timestamp;
   /** Who saved the record, where a save is the event. */
   userId: string | null;
-  message: Failure['code'] | 'edited' | 'handed_over' | 'damaged' | 'interrupted' | 'postponed' | null;
+  message: Failure['code'] | 'edited' | 'corrected' | 'handed_over' | 'damaged' | 'interrupted' | 'postponed' | null;
 }
 
 /** As much of a local ID as staff see, and as the upload log keeps. */

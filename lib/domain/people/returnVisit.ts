@@ -100,6 +100,13 @@ export function unlinked(form: Linkable): Linkable {
   return { text, personId: null, origins: { ...origins, notSame: [...origins.notSame, form.personId], saidNo: true } };
 }
 
+/** Takes out what an erased record lent, and leaves what staff typed. The link stays, for the person's other visits. */
+export function withoutErased(form: Linkable, erasedId: string): Linkable {
+  if (form.personId !== erasedId) return form;
+  const { text, personId, origins } = giveBack(form, IDENTITY_PARTS.flat());
+  return { text, personId, origins: { ...origins, erased: erasedId } };
+}
+
 /**
  * A value that staff choose, or type from its first character, is theirs from then on. One that they only touch, and
  * leave as it was lent, is still borrowed.

@@ -25,7 +25,7 @@ function schemaOf({ kind, required }: Field): z.ZodType {
 
 type Shape<Values> = { [Name in keyof Values]: z.ZodType<Values[Name]> };
 
-const wirePatientSchema = z.object({
+export const wirePatientSchema = z.object({
   localId: localIdSchema,
   siteId: reference,
   personId: optional(localIdSchema),
@@ -43,6 +43,10 @@ const wirePatientSchema = z.object({
 });
 export type WirePatient = z.infer<typeof wirePatientSchema>;
 
+/** A record that is sent again after a restore carries the seal of the office's correction, if it has one. */
+const sealedPatientSchema = wirePatientSchema.extend({ seal: z.string().optional() });
+export type SealedPatient = z.infer<typeof sealedPatientSchema>;
+
 export function fieldValuesOf(patient: WirePatient): FieldValues {
   return Object.assign(detailsIn(patient), measurementsIn(patient.vitals));
 }
@@ -54,8 +58,8 @@ export const ADDED_FIELDS: (FieldName | 'personId')[] = [
 ];
 
 /** Checks one uploaded record by the fixed rules. An error names fields and codes, never values. */
-export function checkWirePatient(item: unknown): { ok: true; patient: WirePatient } | { ok: false; error: string } {
-  const shape = wirePatientSchema.safeParse(item);
+export function checkWirePatient(item: unknown): { ok: true; patient: SealedPatient } | { ok: false; error: string } {
+  const shape = sealedPatientSchema.safeParse(item);
   const faults = shape.success
     ? Object.entries(valueProblems(fieldValuesOf(shape.data))).map(([field, problem]) => `${field}: ${problem.code}`)
     : shape.error.issues.map((issue) => `${issue.path.join('.') || 'record'}: ${issue.code}`);

@@ -24,11 +24,13 @@ const registrySchema = z.object({
 });
 export type Registry = z.infer<typeof registrySchema>;
 
-/** Only a server that gives receipts adds the last two. `lastReceipt` is the highest that it holds for this device. */
+/** Only a server that gives receipts adds more than `ok`. `lastReceipt` is the highest that it holds for this device. */
 export const healthReplySchema = z.object({
   ok: z.literal(true),
   registry: registrySchema.optional().catch(undefined),
   lastReceipt: z.int().default(0),
+  /** The cursor of the office's latest change, from a server that tells devices of them. */
+  lastChange: reference.optional().catch(undefined),
 });
 export type HealthReply = z.infer<typeof healthReplySchema>;
 
@@ -45,7 +47,7 @@ export const receiptRequestSchema = z.object({
 export type ReceiptRequest = z.infer<typeof receiptRequestSchema>;
 
 /** Only a request that asks for a receipt gets either. `declined` means that nothing was stored: check in again. */
-const receiptReplySchema = z.object({ receipt: z.int().optional(), declined: z.boolean().optional() });
+export const receiptReplySchema = z.object({ receipt: z.int().optional(), declined: z.boolean().optional() });
 export type ReceiptReply = z.infer<typeof receiptReplySchema>;
 
 export const batchReplySchema = receiptReplySchema.extend({

@@ -2,6 +2,7 @@ import type { LinkRepository } from './links';
 import type { MasterRepository } from './master';
 import type { MatchingRepository } from './matching';
 import type { MistakeRepository } from './mistakes';
+import type { OfficeRepository } from './office';
 import type { OverviewRepository } from './overview';
 import type { PatientRepository } from './patients';
 import type { QueueRepository, WithdrawalRepository } from './queue';
@@ -17,6 +18,7 @@ export interface Repository {
   matching: MatchingRepository;
   overview: OverviewRepository;
   queue: QueueRepository;
+  office: OfficeRepository;
   receipts: ReceiptRepository;
   withdrawals: WithdrawalRepository;
   mistakes: MistakeRepository;

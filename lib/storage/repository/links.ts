@@ -6,7 +6,7 @@ export type Sighting = Pick<Patient, 'createdAt' | 'siteId'>;
 
 /** These cover everyone's records, so they give no value that was typed. */
 export interface LinkRepository {
-  /** At least every link that is joined to one of these records, however many others lie between. */
+  /** At least every link that is joined to one of these records, however many lie between. The office's prevail. */
   around(localIds: string[]): Promise<Links>;
   /** Of the newest of these records. Null if all are deleted. */
   lastSighting(localIds: string[]): Promise<Sighting | null>;

@@ -87,6 +87,8 @@ export interface QueueValues {
   };
   /** The highest receipt number that this device has asked for. */
   receiptCounter: number;
+  /** How far the device has learnt of the office's changes. */
+  changesCursor: string;
   /** Set when the server was restored or replaced, until a fresh pull of the lists has been asked for. */
   listsStale: true;
   /** The registry to which a supervisor chose not to send other registries' records. */

@@ -30,6 +30,8 @@ export interface ReceiptRepository {
   keep(localIds: string[], receipt: Receipt): Promise<void>;
   /** 0 if there is none. */
   last(registryId: string): Promise<number>;
+  /** Whether the registry has given a receipt for this record, and not lost it since. */
+  isHeldBy(registryId: string, localId: string): Promise<boolean>;
   /** Makes all that came after `number` owed. */
   voidAfter(registryId: string, number: number): Promise<void>;
   /** The authors of records whose registry is unknown. */

@@ -21,6 +21,8 @@ export interface UnsavedFormRepository {
   put(row: UnsavedFormRow): Promise<void>;
   /** Newest first. */
   ofUser(userId: string): Promise<UnsavedFormRow[]>;
+  /** Everyone's forms that are linked to this record. */
+  linkedTo(personId: string): Promise<UnsavedFormRow[]>;
   heldIds(): Promise<string[]>;
   endHoldsOfOthers(userId: string): Promise<void>;
   /** With a null user, everyone's. Unless the text was `saved`, it must leave no trace in the files. */

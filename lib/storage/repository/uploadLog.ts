@@ -13,6 +13,8 @@ export interface UploadLogEntry {
     | 'server_restored'
     | 'other_registry'
     | 'sent_again'
+    | 'corrected'
+    | 'erased'
     | 'unknown_code';
   shortIds: string[];
 }

@@ -7,7 +7,8 @@ import { patients } from './schema/patients';
 
 type Link = [localId: string, personId: string];
 
-const LINK_TABLES = ['patients', 'deleted_links'];
+/** A record's link in a later table takes the place of its link in an earlier one. */
+export const LINK_TABLES = ['patients', 'deleted_links', 'office_links'];
 
 const STEPS_FROM_JOINED = LINK_TABLES.flatMap((table) => [
   `SELECT person_id FROM joined CROSS JOIN ${table} ON local_id = id WHERE person_id IS NOT NULL`,

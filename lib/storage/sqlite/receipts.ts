@@ -60,6 +60,11 @@ export function sqliteReceipts(db: Database, announce: Announce): ReceiptReposit
       return Math.max(row?.number ?? 0, reported?.number ?? 0);
     },
 
+    async isHeldBy(registryId, localId) {
+      const [row] = await db.select().from(receipts).where(eq(receipts.localId, localId));
+      return row?.registryId === registryId && row.number !== null;
+    },
+
     async voidAfter(registryId, number) {
       await owe(registryId, and(eq(receipts.registryId, registryId), gt(receipts.number, number)));
       await oweMistakes(and(eq(mistakes.registryId, registryId), gt(mistakes.receipt, number)));

@@ -5,6 +5,7 @@ import { sqliteLinks } from './links';
 import { sqliteMaster } from './master';
 import { sqliteMatching } from './matching';
 import { sqliteMistakes } from './mistakes';
+import { sqliteOffice } from './office';
 import { sqliteOverview } from './overview';
 import { sqlitePatients } from './patients';
 import { sqliteQueue } from './queue';
@@ -21,6 +22,7 @@ export function sqliteRepository(db: Database, announce: Announce): Repository {
     matching: sqliteMatching(db),
     overview: sqliteOverview(db),
     queue: sqliteQueue(db, announce),
+    office: sqliteOffice(db, announce),
     receipts: sqliteReceipts(db, announce),
     withdrawals: sqliteWithdrawals(db, announce),
     mistakes: sqliteMistakes(db, announce),

@@ -20,6 +20,7 @@ export function sqliteUnsavedForms(db: Database, announce: Announce): UnsavedFor
         .from(unsavedForms)
         .where(eq(unsavedForms.userId, userId))
         .orderBy(sql`rowid DESC`),
+    linkedTo: (personId) => db.select().from(unsavedForms).where(eq(unsavedForms.personId, personId)),
     async heldIds() {
       const rows = await db
         .select({ localId: unsavedForms.localId })

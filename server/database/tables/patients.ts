@@ -7,6 +7,8 @@ import type { DeviceRow } from './devices';
 /** A patient and their vitals are one row, so they can only be replaced together. */
 export interface PatientRow extends Omit<WirePatient, 'vitals'>, Measurements {
   vitalsId: string;
+  /** The first version's `vitalsId`, by which a device proves that it holds the record. Null on that version. */
+  firstVitalsId: string | null;
   bmi: number | null;
   takenAt: Timestamp;
   serverId: string;
@@ -25,7 +27,7 @@ export interface PatientTables {
   supersededPatients: PatientRow;
   withdrawals: { localId: string; withdrawnAt: Timestamp; withdrawnBy: string };
   /** All that is left of an erased record, besides its withdrawal. */
-  erasures: Pick<PatientRow, 'localId' | 'serverId' | 'personId'>;
+  erasures: Pick<PatientRow, 'localId' | 'serverId' | 'personId' | 'firstVitalsId'>;
   /** Stands in place of the link in a withdrawn record's own row, if the server has one. */
   withdrawnLinks: Pick<PatientRow, 'localId' | 'personId'>;
   /** Each `link` of two records by the office, or with no `otherId` each `unlink`. They are numbered in order. */

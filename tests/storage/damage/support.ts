@@ -204,7 +204,7 @@ export function leavesOf({ database }, name) {
 export const rootOf = ({ database }, name) =>
   database.prepare('SELECT rootpage FROM sqlite_master WHERE name = ?').pluck().get(name);
 
-const walSize = (clinic) =>
+export const walSize = (clinic) =>
   Object.entries(clinic.files()).reduce((sum, [name, { length }]) => sum + (name.endsWith('-wal') ? length : 0), 0);
 
 // An encrypted file hides the name either way, so the -wal files must also be empty.

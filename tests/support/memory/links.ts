@@ -5,7 +5,7 @@ import type { MemoryState } from './state';
 export function memoryLinks(state: MemoryState): LinkRepository {
   const linksIn = (rows: { localId: string; personId: string | null }[]) =>
     new Map(rows.flatMap(({ localId, personId }) => (personId ? [[localId, personId] as const] : [])));
-  const stored = () => [...state.rows.map(({ patient }) => patient), ...state.deletedLinks];
+  const stored = () => [...state.rows.map(({ patient }) => patient), ...state.deletedLinks, ...state.officeLinks];
   return {
     around: async () => linksIn(stored()),
     async lastSighting(localIds) {

@@ -7,6 +7,7 @@ import { memoryLinks } from './links';
 import { memoryMaster } from './master';
 import { memoryMatching } from './matching';
 import { memoryMistakes } from './mistakes';
+import { memoryOffice } from './office';
 import { memoryOverview } from './overview';
 import { memoryPatients } from './patients';
 import { memoryQueue, memoryUploadLog, memoryWithdrawals } from './queue';
@@ -19,6 +20,7 @@ function memoryUnsavedForms(state: MemoryState): UnsavedFormRepository {
       state.unsaved = upserted(state.unsaved, row, (old) => old.userId === row.userId && old.localId === row.localId);
     },
     ofUser: async (userId) => state.unsaved.filter((row) => row.userId === userId).reverse(),
+    linkedTo: async (personId) => state.unsaved.filter((row) => row.personId === personId),
     heldIds: async () => state.unsaved.filter((row) => row.holdsUpload).map((row) => row.localId),
     async endHoldsOfOthers(userId) {
       state.unsaved = state.unsaved.map((row) => (row.userId === userId ? row : { ...row, holdsUpload: false }));
@@ -36,6 +38,8 @@ export function createMemoryStore(): Store {
     rows: [],
     events: [],
     deletedLinks: [],
+    officeLinks: [],
+    seals: {},
     withdrawals: [],
     receipts: [],
     mistakes: [],
@@ -48,6 +52,7 @@ export function createMemoryStore(): Store {
   const repository: Repository = {
     patients: memoryPatients(state),
     links: memoryLinks(state),
+    office: memoryOffice(state),
     overview: memoryOverview(state),
     queue: memoryQueue(state),
     master: memoryMaster(state),

@@ -39,6 +39,8 @@ export function memoryReceipts(state: MemoryState): ReceiptRepository {
       await owe(registryId, (row) => row.registryId === registryId && (row.number ?? 0) > number);
       oweMistakes((row) => row.registryId === registryId && (row.receipt ?? 0) > number);
     },
+    isHeldBy: async (registryId, localId) =>
+      state.receipts.some((row) => row.localId === localId && row.registryId === registryId && row.number !== null),
     unplacedAuthors: async (limit) =>
       [...new Set(state.receipts.filter(owedTo(null)).flatMap(({ author }) => author ?? []))].slice(0, limit),
     place: (authors, registryId) => owe(registryId, (row) => owedTo(null)(row) && authors.includes(row.author!)),

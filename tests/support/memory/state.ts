@@ -21,6 +21,8 @@ export interface MemoryState {
   rows: { seq: number; patient: Patient }[];
   events: StatusEvent[];
   deletedLinks: { localId: string; personId: string }[];
+  officeLinks: { localId: string; personId: string }[];
+  seals: Record<string, string>;
   withdrawals: string[];
   receipts: MemoryReceipt[];
   mistakes: Sequenced<Mistake>[];

@@ -8,6 +8,7 @@ import { listLabels } from './listLabels';
 import { masterLists } from './masterLists';
 import { matching } from './matching';
 import { mistakes } from './mistakes';
+import { officeChanges } from './officeChanges';
 import { receipts } from './receipts';
 import { secondCopy } from './secondCopy';
 import { signInWithoutHash } from './signInWithoutHash';
@@ -30,4 +31,5 @@ export const MIGRATIONS: Migration[] = [
   secondCopy,
   mistakes,
   listLabels,
+  officeChanges,
 ];

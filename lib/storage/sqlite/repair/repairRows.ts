@@ -34,6 +34,9 @@ const PULL_EVERYTHING = `
   UPDATE stored_values SET value = json_remove(json_set(value, '$.lastPulledAt', NULL), '$.cursor')
     WHERE key = 'masterState';`;
 
+// What the device had learnt from the office may be gone too. No server knows this cursor, so it tells all again.
+const LEARN_EVERYTHING = `UPDATE stored_values SET value = '"lost"' WHERE key = 'changesCursor';`;
+
 /** First empties each cut value, or drops its row if it can't be empty, since a migration may read them. */
 export async function migrateDespiteCutJson(database: SqlConnection): Promise<void> {
   for (const [table, column] of JSON_COLUMNS.map((name) => name.split('.'))) {
@@ -88,7 +91,7 @@ export async function repairRows(database: SqlConnection, old: DatabaseFile, cop
     const dropped = await firstColumn(database, DROP_BROKEN);
     if (dropped.length > 0 || database !== old) await rebuildPatientKeys(databaseOver(database));
     if (copy) await restoreEntries(copy, database);
-    await database.exec(ADD_MISSING_RECEIPTS + PULL_EVERYTHING);
+    await database.exec(ADD_MISSING_RECEIPTS + PULL_EVERYTHING + LEARN_EVERYTHING);
     await countLosses(database, expected ?? null, database === copy?.database);
   });
 }

@@ -18,6 +18,8 @@ const OWN_ROWS: Record<string, [column: string, needed: string]> = {
   receipts: ['local_id', `patient_seq IS NULL OR (number IS NULL AND registry_id != '')`],
   withdrawals: ['local_id', 'true'],
   deleted_links: ['local_id', 'true'],
+  office_links: ['local_id', 'false'],
+  office_seals: ['local_id', 'false'],
   unsaved_forms: ['local_id', 'true'],
   stored_values: ['key', 'true'],
 };
