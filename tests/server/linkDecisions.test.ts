@@ -51,6 +51,7 @@ async function beginStory(db, random) {
     live.delete(localId);
     return withdraw(db, [localId], 'user', { links: personId ? { [localId]: personId } : {} });
   };
+  const takeBack = ({ kind, id, other }) => (kind === 'link' ? undoLink(db, id, other) : undoUnlink(db, id));
 
   const actions = {
     async visit() {
@@ -79,17 +80,27 @@ async function beginStory(db, random) {
       await unlinkVisit(db, id);
       history.push({ kind: 'unlink', id, left });
     },
+    async undoLast() {
+      const last = history.findLast(({ kind }) => kind !== 'visit');
+      if (last) await takeBack(history.splice(history.indexOf(last), 1)[0]);
+    },
     async undo() {
       const decisions = history.filter(({ kind }) => kind !== 'visit');
       const chosen = random.pick(decisions.slice(-3));
       if (!chosen) return;
-      const named = ({ id, other }) => [id, other].sort().join();
-      const meant = decisions.findLast((decision) => named(decision) === named(chosen));
-      await (chosen.kind === 'link' ? undoLink(db, chosen.id, chosen.other) : undoUnlink(db, chosen.id)).then(
+      const areOneBefore = (event) =>
+        peopleAfter(history.slice(0, history.indexOf(event))).some(
+          (ids) => ids.includes(chosen.id) && ids.includes(chosen.other),
+        );
+      // Two IDs name the link that last joined them, and one its last unlink.
+      const meant = decisions.findLast((decision) =>
+        chosen.kind === 'link' ? !areOneBefore(decision) : decision.kind === 'unlink' && decision.id === chosen.id,
+      );
+      await takeBack(chosen).then(
         () => history.splice(history.indexOf(meant), 1),
         (error) => {
           expect(error.message).toMatch(/^Nothing was changed/);
-          expect(meant).not.toBe(decisions.at(-1));
+          expect(chosen).not.toBe(decisions.at(-1));
         },
       );
     },
@@ -142,7 +153,7 @@ describe.each(ENGINES)('the office’s decisions on %s', (engine) => {
         return pairs.map(([a, b]) => personOf(a, links) === personOf(b, links));
       };
       for (let step = 0; step < STEPS; step += 1) {
-        if (random.chance(0.4)) await act(random.weighted({ link: 5, unlink: 2, undo: 1 }));
+        if (random.chance(0.4)) await act(random.weighted({ link: 5, unlink: 2, undoLast: 1 }));
         const before = await decidedPairs();
         await act(random.weighted({ ...HARMLESS, editLink: 12, withdrawWithOtherLink: 1 }));
         expect(await decidedPairs()).toEqual(before);
