@@ -6,6 +6,7 @@ import { editsBetween } from '../text/spelling';
 import { daysBetween, type CalendarDate } from '../time/calendar';
 
 export interface AgedBirth extends Birth {
+  days: number;
   years: number;
 }
 
@@ -21,9 +22,12 @@ const DAYS_PER_YEAR = 365.25;
 const NEARLY_A_YEAR = 0.99;
 
 /** An estimate of 30 means 30 and some months. */
-export function withAge(birth: Birth, today: CalendarDate): AgedBirth {
-  return { ...birth, years: daysBetween(birth.bornOn, today) / DAYS_PER_YEAR + (birth.estimated ? 0.5 : 0) };
+function atAge({ bornOn, estimated }: Birth, days: number): AgedBirth {
+  return { bornOn, estimated, days, years: days / DAYS_PER_YEAR + (estimated ? 0.5 : 0) };
 }
+
+export const withAge = (birth: Birth, today: CalendarDate): AgedBirth => atAge(birth, daysBetween(birth.bornOn, today));
+export const olderBy = (birth: AgedBirth, days: number): AgedBirth => atAge(birth, birth.days + days);
 
 /** Where births go unrecorded, papers say 1 January. */
 const isGuessed = ({ bornOn, estimated }: Birth): boolean => estimated || bornOn.endsWith('-01-01');

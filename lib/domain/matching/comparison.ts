@@ -3,7 +3,7 @@ import { AGE_WHEN_NAMED } from '@/data/matchWeights';
 
 import { editsBetween } from '../text/spelling';
 import type { CalendarDate } from '../time/calendar';
-import { compareBirths, withAge, type AgedBirth, type BirthAgreement } from './birthAgreement';
+import { compareBirths, olderBy, withAge, type AgedBirth, type BirthAgreement } from './birthAgreement';
 import type { Identity } from './identity';
 import { compareNames, type NameAgreement } from './nameAgreement';
 import { readName, type Name } from './placeholders';
@@ -15,6 +15,8 @@ export interface Subject extends Registration {
   birth: AgedBirth | null;
   /** Kept by `nameOf`, since reading a name is slow and one is compared with many. */
   name?: Name;
+  /** Likewise kept by `mostWeight`. A subject is only ever weighed under one census. */
+  nameBits?: number;
 }
 
 /** A field is null where either lacks it. */
@@ -35,8 +37,18 @@ export function subjectOf(registration: Registration, today: CalendarDate): Subj
   return { ...registration, birth: registration.birth && withAge(registration.birth, today) };
 }
 
-function nameOf(subject: Subject): Name {
-  return (subject.name ??= readName(subject.nameKey, !subject.birth || subject.birth.years < AGE_WHEN_NAMED));
+const mayBeUnnamed = ({ birth }: Subject): boolean => !birth || birth.years < AGE_WHEN_NAMED;
+
+/** Moves a subject to another day. What is known of its name is kept, unless age changes how that reads. */
+export function moveByDays(subject: Subject, days: number): void {
+  if (!subject.birth) return;
+  const wasYoung = mayBeUnnamed(subject);
+  subject.birth = olderBy(subject.birth, days);
+  if (mayBeUnnamed(subject) !== wasYoung) subject.name = subject.nameBits = undefined;
+}
+
+export function nameOf(subject: Subject): Name {
+  return (subject.name ??= readName(subject.nameKey, mayBeUnnamed(subject)));
 }
 
 function compareCodes(a: string | null, b: string | null): 'same' | 'other' | null {

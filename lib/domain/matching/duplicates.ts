@@ -2,8 +2,16 @@
 import { MARGIN, MOST_HOLDERS_OF_AN_ID } from '@/data/matchWeights';
 
 import type { CalendarDate } from '../time/calendar';
-import { compareFields, subjectOf, withNames, type Comparison, type Registration, type Subject } from './comparison';
-import { holders, peopleIn, weigh, type Census, type Evidence } from './evidence';
+import {
+  compareFields,
+  subjectOf,
+  withNames,
+  type Comparison,
+  type FieldComparison,
+  type Registration,
+  type Subject,
+} from './comparison';
+import { holders, mostWeight, peopleIn, weigh, type Census, type Evidence } from './evidence';
 import { exactKeyOf, identityOf, TRAITS, traitsOf, type Identified } from './identity';
 import { areTwoPeople, doFieldsDivide } from './relatives';
 
@@ -30,8 +38,8 @@ export function sameIdentity(a: Identified, b: Identified): boolean {
   return JSON.stringify(identityOf(a)) === JSON.stringify(identityOf(b));
 }
 
-function meetExactRule({ subjects: [a, b] }: Comparison): boolean {
-  const key = exactKeyOf(a);
+function meetExactRule({ subjects: [a, b] }: FieldComparison): boolean {
+  const key = a.birth?.bornOn === b.birth?.bornOn ? exactKeyOf(a) : null;
   return key !== null && key === exactKeyOf(b);
 }
 
@@ -48,7 +56,7 @@ export function countIdHolders(records: Subject[]): number | null {
   return people.length;
 }
 
-export function hasOwnId({ idKey }: Registration, census: Census): boolean {
+function hasOwnId({ idKey }: Registration, census: Census): boolean {
   return holders(TRAITS.id(idKey ?? ''), census) <= MOST_HOLDERS_OF_AN_ID;
 }
 
@@ -58,10 +66,15 @@ function withIdHoldersAsPeople(census: Census, entered: Subject, others: Subject
   return people ? { get: (trait) => (trait === TRAITS.id(entered.idKey ?? '') ? people : census.get(trait)) } : census;
 }
 
-/** Null if the two aren't worth weighing. */
-export function pairOf(a: Subject, b: Subject, sameHousehold = false): Pair | null {
+const weightNeeded = (census: Census): number => Math.log2(peopleIn(census)) + MARGIN;
+
+/** Null if the two aren't worth weighing. A census, where there is one already, saves comparing most names. */
+export function pairOf(a: Subject, b: Subject, sameHousehold: boolean, census?: Census): Pair | null {
   const fields = compareFields(a, b);
-  if (fields.ids !== 'same' && doFieldsDivide(fields, sameHousehold)) return null;
+  if (fields.ids !== 'same') {
+    if (doFieldsDivide(fields, sameHousehold)) return null;
+    if (census && mostWeight(fields, census) < weightNeeded(census) && !meetExactRule(fields)) return null;
+  }
   const comparison = withNames(fields);
   const exact = meetExactRule(comparison);
   const divided = areTwoPeople(comparison, sameHousehold);
@@ -70,7 +83,7 @@ export function pairOf(a: Subject, b: Subject, sameHousehold = false): Pair | nu
 
 /** Null if the evidence is too weak to warn of. */
 export function matchOf({ comparison, exact, divided }: Pair, census: Census): Evidence | null {
-  const needed = Math.log2(peopleIn(census)) + MARGIN;
+  const needed = weightNeeded(census);
   const { weight, reasons } = weigh(comparison, census);
   if (!divided && weight >= needed) return { weight, reasons };
   const alwaysWarns = exact || (comparison.ids === 'same' && hasOwnId(comparison.subjects[0], census));

@@ -1,7 +1,7 @@
 // What a comparison is worth, field by field, as in Fellegi and Sunter's record linkage.
 import { UNSEEN_PEOPLE, WEIGHTS } from '@/data/matchWeights';
 
-import type { Comparison } from './comparison';
+import { nameOf, type Comparison, type FieldComparison, type Subject } from './comparison';
 import { TRAITS } from './identity';
 import type { WordPair } from './nameAgreement';
 import { areBirthsDistant } from './relatives';
@@ -87,7 +87,7 @@ function weighNames(comparison: Comparison, census: Census): Finding {
     : [weight + WEIGHTS.otherFamilyName, reasonForBox(comparison, 'given')];
 }
 
-function weighBirths({ subjects: [a, b], births }: Comparison): Finding {
+function weighBirths({ subjects: [a, b], births }: FieldComparison): Finding {
   if (!births) return NOTHING;
   if (areBirthsDistant({ births })) return [WEIGHTS.distantBirthDate];
   const { dates, ages } = births;
@@ -103,41 +103,53 @@ function weighBirths({ subjects: [a, b], births }: Comparison): Finding {
   return [WEIGHTS.sameAge, typedAlike ? 'same_birth_date' : 'same_age'];
 }
 
-function weighSexes({ sexes }: Comparison): Finding {
+function weighSexes({ sexes }: FieldComparison): Finding {
   return sexes ? [sexes === 'same' ? WEIGHTS.sameSex : WEIGHTS.otherSex] : NOTHING;
 }
 
-function weighVillages({ subjects: [{ villageCode }], villages }: Comparison, census: Census): Finding {
+function weighVillages({ subjects: [{ villageCode }], villages }: FieldComparison, census: Census): Finding {
   if (!villages || !villageCode) return NOTHING;
   if (villages === 'other') return [WEIGHTS.otherVillage];
   return [Math.min(WEIGHTS.sameVillage, rarity(TRAITS.village(villageCode), census)), 'same_village'];
 }
 
-function weighPhones({ subjects: [{ phoneKey }], phones }: Comparison, census: Census): Finding {
+function weighPhones({ subjects: [{ phoneKey }], phones }: FieldComparison, census: Census): Finding {
   if (!phones || !phoneKey) return NOTHING;
   if (phones === 'other') return [WEIGHTS.otherPhone];
   return [Math.min(WEIGHTS.samePhone, rarity(TRAITS.phone(phoneKey), census)), 'same_phone'];
 }
 
-function weighIds({ subjects: [{ idKey }], ids }: Comparison, census: Census): Finding {
+function weighIds({ subjects: [{ idKey }], ids }: FieldComparison, census: Census): Finding {
   if (!ids || !idKey) return NOTHING;
   if (ids !== 'same') return [ids === 'slip' ? WEIGHTS.idSlip : WEIGHTS.otherId];
   return [Math.min(WEIGHTS.sameId, rarity(TRAITS.id(idKey), census)), 'same_id'];
 }
 
-export function weigh(comparison: Comparison, census: Census): Evidence {
-  const [a, b] = comparison.subjects;
-  const findings: Finding[] = [
-    weighNames(comparison, census),
-    weighSexes(comparison),
-    weighBirths(comparison),
-    weighVillages(comparison, census),
-    weighPhones(comparison, census),
-    weighIds(comparison, census),
+function weighFields(fields: FieldComparison, census: Census): Finding[] {
+  const [a, b] = fields.subjects;
+  return [
+    weighSexes(fields),
+    weighBirths(fields),
+    weighVillages(fields, census),
+    weighPhones(fields, census),
+    weighIds(fields, census),
     [a.siteId === b.siteId ? 0 : WEIGHTS.otherSite],
   ];
-  return {
-    weight: findings.reduce((sum, [bits]) => sum + bits, 0),
-    reasons: findings.flatMap(([, reason]) => reason ?? []),
-  };
+}
+
+const sumOf = (findings: Finding[]): number => findings.reduce((sum, [bits]) => sum + bits, 0);
+
+export function weigh(comparison: Comparison, census: Census): Evidence {
+  const findings = [weighNames(comparison, census), ...weighFields(comparison, census)];
+  return { weight: sumOf(findings), reasons: findings.flatMap(([, reason]) => reason ?? []) };
+}
+
+/** What `weigh` can give at most, without comparing the names. A pair of words is worth no more than either word. */
+export function mostWeight(fields: FieldComparison, census: Census): number {
+  const bitsOf = (subject: Subject): number =>
+    (subject.nameBits ??= nameOf(subject).words.reduce((sum, word) => sum + rarity(TRAITS.name(word), census), 0));
+  const [a, b] = fields.subjects;
+  // Words that are joined take the worth of the other name's word. With three words each, that can happen both ways.
+  const bothMayJoin = fields.subjects.every((subject) => nameOf(subject).words.length > 2);
+  return sumOf(weighFields(fields, census)) + (bothMayJoin ? bitsOf(a) + bitsOf(b) : Math.max(bitsOf(a), bitsOf(b)));
 }

@@ -68,7 +68,9 @@ function restOf(names: NameWord[][], pairs: WordPair[]): NameAgreement['rest'] {
 }
 
 function combinations(ours: NameWord[], theirs: NameWord[]): WordPair['words'][] {
-  return ours.flatMap((our) => theirs.map((their): WordPair['words'] => [our, their]));
+  const all: WordPair['words'][] = [];
+  for (const our of ours) for (const their of theirs) all.push([our, their]);
+  return all;
 }
 
 /** Adds each pair in turn, unless one of its words is taken. */

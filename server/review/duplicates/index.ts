@@ -1,7 +1,7 @@
 // Puts the whole registry through the device's own matcher.
-import { subjectOf, type Subject } from '@/lib/domain/matching/comparison';
+import { moveByDays } from '@/lib/domain/matching/comparison';
 import { matchOf, pairOf } from '@/lib/domain/matching/duplicates';
-import type { CalendarDate } from '@/lib/domain/time/calendar';
+import type { Census, Evidence } from '@/lib/domain/matching/evidence';
 
 import type { Database } from '../../database/tables';
 import { countPatients } from '../../patients/export/pages';
@@ -19,10 +19,13 @@ export type OnProgress = (done: number, total: number) => void;
 /** About this much of the time goes on reading the records, and the rest on comparing them. */
 const READING_SHARE = 0.3;
 
-/** A visit is compared with several others, mostly as of one day, so its last reading is kept. */
-function subjectOn(visit: Visit & { read?: { day: CalendarDate; subject: Subject } }, day: CalendarDate): Subject {
-  if (visit.read?.day !== day) visit.read = { day, subject: subjectOf(visit.registration, day) };
-  return visit.read.subject;
+/** Ages are taken at the later visit, as its device would have, so the passing of time changes no pair. */
+function matchAtLaterVisit(earlier: Visit, later: Visit, census: Census): Evidence | null {
+  moveByDays(earlier.subject, later.day - earlier.day);
+  const pair = pairOf(later.subject, earlier.subject, false, census);
+  const match = pair && matchOf(pair, census);
+  moveByDays(earlier.subject, earlier.day - later.day);
+  return match;
 }
 
 function compareNeighbours(
@@ -35,10 +38,8 @@ function compareNeighbours(
   for (const { visit, neighbours, progress } of neighbourhoods(index)) {
     for (const other of neighbours) {
       if (other.person === visit.person || !(other.wanted || visit.wanted)) continue;
-      // Ages are taken at the later visit, as its device would have, so the passing of time changes no pair.
       const [earlier, later] = other.day <= visit.day ? [other, visit] : [visit, other];
-      const pair = pairOf(subjectOn(later, later.day), subjectOn(earlier, later.day));
-      const match = pair && matchOf(pair, census);
+      const match = matchAtLaterVisit(earlier, later, census);
       if (!match) continue;
       const people = pairKey(visit.person, other.person);
       const found: LikelyDuplicate = { localIds: [earlier.localId, later.localId], reasons: match.reasons };

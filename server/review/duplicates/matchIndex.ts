@@ -2,7 +2,6 @@
 import { LruMap } from 'toad-cache';
 
 import { MOST_HOLDERS_OF_AN_ID } from '@/data/matchWeights';
-import { subjectOf } from '@/lib/domain/matching/comparison';
 import { countIdHolders, type Census } from '@/lib/domain/matching/duplicates';
 import {
   decisiveKeysOf,
@@ -43,22 +42,24 @@ export async function fillIndex(
   let seq = 0;
   for await (const page of visits) {
     for (const visit of page) {
-      const { localId, person, registration, wanted } = visit;
+      const { localId, person, subject, wanted } = visit;
+      const { birth, ...fields } = subject;
+      const likeness = JSON.stringify([person, fields, birth?.bornOn, birth?.estimated, wanted]);
       seq += 1;
-      addVisit.run(seq, digest(JSON.stringify([person, registration, wanted])), seal(seq, JSON.stringify(visit)));
-      const decisive = decisiveKeysOf(registration);
-      for (const key of matchKeysOf(registration)) {
+      addVisit.run(seq, digest(likeness), seal(seq, JSON.stringify(visit)));
+      const decisive = decisiveKeysOf(subject);
+      for (const key of matchKeysOf(subject)) {
         const reach = decisive.includes(key) ? NEAREST_PER_DECISIVE_KEY : NEAREST_PER_KEY;
-        addKey.run(digest(key), registration.birth?.bornOn ?? '', seq, reach, Number(wanted));
+        addKey.run(digest(key), birth?.bornOn ?? '', seq, reach, Number(wanted));
       }
-      if (localId === person) for (const trait of traitsOf(registration)) addTrait.run(digest(trait));
+      if (localId === person) for (const trait of traitsOf(subject)) addTrait.run(digest(trait));
     }
     onRead(seq);
   }
   // Of a person's visits that read alike one is enough, and more would crowd other people out.
   db.exec(`
     delete from keys where seq in (select seq from visits except select min(seq) from visits group by likeness);
-    create index keys_by_birth on keys (key, born_on, seq, reach, wanted);
+    create index keys_by_key on keys (key, wanted);
     create table shared_keys (key integer primary key, holders integer);
     insert into shared_keys select key, count(*) from keys group by key having count(*) > 1 and max(wanted);
     create table census (trait integer primary key, people integer);
@@ -67,9 +68,11 @@ export async function fillIndex(
 
 export function* neighbourhoods({ db, unseal }: Scratch): Generator<Neighbourhood> {
   const total = db.prepare<[], number>('select sum(holders) from shared_keys').pluck().get() ?? 0;
+  // Sorting the visits along with their keys is quicker than seeking each one on the disk.
   const postings = db.prepare<[], Posting>(`
-    select key, seq, reach, sealed from shared_keys cross join keys using (key) cross join visits using (seq)
-    order by shared_keys.key, born_on, keys.seq`);
+    select key, seq, reach, sealed from keys not indexed
+    cross join shared_keys using (key) cross join visits using (seq)
+    order by keys.key, born_on, keys.seq`);
   let [read, lastKey] = [0, -1];
   let neighbours: Visit[] = [];
   for (const [key, seq, reach, sealed] of postings.raw().iterate()) {
@@ -88,7 +91,7 @@ export function censusOf({ db, digest, unseal }: Scratch): Census {
     order by born_on, keys.seq limit ${2 * NEAREST_PER_DECISIVE_KEY}`);
   const peopleWithId = (trait: string): number | null => {
     const visits = underKey.all(digest(trait)).map(({ seq, sealed }): Visit => JSON.parse(unseal(seq, sealed)));
-    return countIdHolders(visits.map(({ registration, day }) => subjectOf(registration, day)));
+    return countIdHolders(visits.map(({ subject }) => subject));
   };
   const holdersOf = (trait: string): number => {
     const counted = countOf.get(digest(trait)) ?? 0;

@@ -1,8 +1,8 @@
-import type { Registration } from '@/lib/domain/matching/duplicates';
+import { subjectOf, type Subject } from '@/lib/domain/matching/comparison';
 import { identityOf } from '@/lib/domain/matching/identity';
 import { birthFrom } from '@/lib/domain/people/age';
 import { personOf } from '@/lib/domain/people/links';
-import type { CalendarDate } from '@/lib/domain/time/calendar';
+import { DAY } from '@/lib/domain/time/moments';
 
 import type { Database } from '../../database/tables';
 import { linksFrom } from '../../patients/links';
@@ -13,8 +13,10 @@ import { recordPages } from '../records';
 export interface Visit {
   localId: string;
   person: string;
-  day: CalendarDate;
-  registration: Registration;
+  /** In days since 1970. */
+  day: number;
+  /** As read on that day. */
+  subject: Subject;
   /** A pair counts only if this is true of one of the two. */
   wanted: boolean;
 }
@@ -35,8 +37,9 @@ export async function* visitPages(db: Database, among?: ReadonlySet<string>): As
       const { localId, siteId } = row;
       // In UTC, so that every command finds the same pairs.
       const day = countedDay(row, (moment) => moment.slice(0, 10));
-      const registration = { ...identityOf({ details: row, birth: birthFrom(row, day) }), siteId };
-      return { localId, person: personOf(localId, links), day, registration, wanted: among?.has(localId) ?? true };
+      const subject = subjectOf({ ...identityOf({ details: row, birth: birthFrom(row, day) }), siteId }, day);
+      const wanted = among?.has(localId) ?? true;
+      return { localId, person: personOf(localId, links), day: Date.parse(day) / DAY, subject, wanted };
     });
   }
 }
