@@ -26,6 +26,8 @@ addPatientCommands(program);
 addReportCommand(program);
 addDeviceCommands(program);
 addBackupCommand(program);
+// Set last, so that only an unknown command brings the whole list.
+program.showHelpAfterError().showSuggestionAfterError(false);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   process.exitCode = 1;

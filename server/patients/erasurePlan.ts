@@ -1,8 +1,11 @@
 // Which other visits an erasure of some records concerns. A wrong link must not cost someone else her record.
+import type { DetailName } from '@/lib/domain/form/fields';
+
 import type { Database } from '../database/tables';
 import type { PatientRow } from '../database/tables/patients';
 import { isStored, otherVisitsOf, visitsAmong, type FoundRecord } from './find';
-import { lookLikeTwoPeople } from './likeness';
+import { lookLikeTwoPeople, sharedDetails } from './likeness';
+import { partedPairs } from './linkDecisions';
 
 export interface ErasurePlan {
   named: FoundRecord[];
@@ -11,6 +14,14 @@ export interface ErasurePlan {
   /** Visits that are linked to them, but look like someone else's. */
   strangers: PatientRow[];
 }
+
+export interface Sharer {
+  localId: string;
+  fields: DetailName[];
+}
+
+/** Two people seldom share one of these by chance. */
+const TELLING_DETAILS: DetailName[] = ['dateOfBirth', 'phone', 'idDocNumber'];
 
 export const idsOf = (records: FoundRecord[]): string[] => records.map(({ localId }) => localId);
 
@@ -54,4 +65,14 @@ export async function rememberStrangers(db: Database, { named, strangers }: Eras
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
+}
+
+/** Visits that the office has unlinked from these records, and that may still hold values copied from them. */
+export async function unlinkedSharers(db: Database, records: PatientRow[]): Promise<Sharer[]> {
+  const own = new Set(idsOf(records));
+  const parted = (await partedPairs(db)).filter((pair) => pair.some((id) => own.has(id))).flat();
+  return distinct(await visitsAmong(db, parted), records).flatMap((visit) => {
+    const fields = sharedDetails(visit, records).filter((name) => TELLING_DETAILS.includes(name));
+    return fields.length > 0 ? { localId: visit.localId, fields } : [];
+  });
 }

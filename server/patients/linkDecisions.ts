@@ -14,6 +14,14 @@ import { linksFrom, officeLinksOf, personWith, type Person } from './links';
 type Decision = PatientTables['linkDecisions'];
 type NewLinks = Map<string, string | null>;
 
+export interface Unlinked {
+  visit: PatientRow;
+  /** The visits of the person whom it has left. */
+  left: PatientRow[];
+  /** The office's decision about that person before this one. */
+  previous?: Decision;
+}
+
 /** Runs a change to the links among `localIds`. Devices learn of it, and `--since` brings each record whose person it changes. */
 async function relink(
   trx: Database,
@@ -99,10 +107,10 @@ export function linkPeople(db: Database, typed: string, typedOther: string): Pro
 }
 
 /**
- * Makes a visit a person of its own, and resolves to the visits that it has left. Every record's link is set, so that
- * they stay one person without it, and no later version of any of them can join it again.
+ * Makes a visit a person of its own. Every record's link is set, so that the others stay one person without it, and no
+ * later version of any of them can join it again.
  */
-export function unlinkVisit(db: Database, typed: string): Promise<{ visit: PatientRow; left: PatientRow[] }> {
+export function unlinkVisit(db: Database, typed: string): Promise<Unlinked> {
   return inWriteTurn(db, 'patients', async (trx, storedAt) => {
     const visit = await findVisit(trx, typed);
     const { localId } = visit;
@@ -112,10 +120,11 @@ export function unlinkVisit(db: Database, typed: string): Promise<{ visit: Patie
     const first = person.id === localId ? (left[0]?.localId ?? rest[0]) : person.id;
     if (!first) throw new InputError(`Nothing was changed: ${shortId(localId)} is not linked to any other visit.`);
 
+    const [previous] = await decisionsAbout(trx, person.localIds);
     const links: NewLinks = new Map(rest.map((id) => [id, first]));
     links.set(first, null).set(localId, null);
     await relink(trx, person.localIds, storedAt, () => addDecision(trx, { localId, otherId: null }, links));
-    return { visit, left };
+    return { visit, left, previous };
   });
 }
 

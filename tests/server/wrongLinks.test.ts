@@ -66,7 +66,7 @@ describe.each(ENGINES)('erase --all-visits on %s', (engine) => {
     const shared = (await unlink(db, isatu)).match(/(?<=^ {2})\w+=.*/gm);
     const { givenName: _own, ...borrowed } = MARIAM;
     expect(shared).toEqual(Object.entries(borrowed).flatMap(([name, value]) => (value ? `${name}=${value}` : [])));
-    await erase(db, [mariam], ALL_VISITS);
+    expect(await erase(db, [mariam], ALL_VISITS)).toContain(`${isatu}  dateOfBirth, phone, idDocNumber`);
     expect(await kept()).toEqual([isatu]);
   });
 
@@ -123,6 +123,8 @@ describe.each(ENGINES)('link and unlink on %s', (engine) => {
     await expect(takeLinkBack(db, mariam.localId, hers.localId)).rejects.toThrow('Nothing was changed');
     expect(new Set(Object.values(await people())).size).toBe(1);
 
+    expect(await unlink(db, joseph.localId)).toContain(`link ${hers.localId} ${joseph.localId} --undo`);
+    await takeUnlinkBack(db, joseph.localId);
     await takeLinkBack(db, his.localId, mariam.localId);
     await expect(takeLinkBack(db, his.localId, mariam.localId)).rejects.toThrow('two people already');
     await expect(takeLinkBack(db, mariam.localId, hers.localId)).rejects.toThrow('staff linked those visits');

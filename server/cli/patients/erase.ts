@@ -8,7 +8,14 @@ import { describeMatch } from '@/constants/words/matching';
 import type { Database } from '../../database/tables';
 import { InputError } from '../../inputError';
 import { absentRecord, erasePatients } from '../../patients/erase';
-import { idsOf, planErasure, rememberStrangers, type ErasurePlan } from '../../patients/erasurePlan';
+import {
+  idsOf,
+  planErasure,
+  rememberStrangers,
+  unlinkedSharers,
+  type ErasurePlan,
+  type Sharer,
+} from '../../patients/erasurePlan';
 import { findRecord, isStored, visitsAmong, type FoundRecord } from '../../patients/find';
 import { likelyDuplicatesOf, type LikelyDuplicate } from '../../review/duplicates';
 import { withProgress } from '../progress';
@@ -57,17 +64,27 @@ async function confirmErasure(db: Database, records: FoundRecord[], duplicates: 
   if (value.trim().toLowerCase() !== 'yes') throw new InputError('Nothing was erased.');
 }
 
-function strangersNote(strangers: FoundRecord[]): string {
-  const lines = strangers.map(({ localId }) => `  ${localId}`);
-  return ["These linked visits look like someone else's, and were kept:", ...lines].join('\n');
-}
-
-function duplicatesNote(duplicates: LikelyDuplicate[]): string {
+/** What stays that may be the erased person's, or was linked to them. */
+function whatStays(strangers: FoundRecord[], sharers: Sharer[], duplicates: LikelyDuplicate[]): string[] {
+  const note = (heading: string, lines: string[], advice: string): string[] =>
+    lines.length > 0 ? [heading, ...lines.map((line) => `  ${line}`), advice] : [];
   return [
-    "These records may be the same person's. They are not linked, and were NOT erased:",
-    ...duplicates.map(({ localIds: [, other], reasons }) => `  ${other}  ${describeMatch(english, reasons)}`),
-    'See each with "patients find ID". If it is theirs, use "patients erase ID --all-visits".',
-  ].join('\n');
+    ...note(
+      "These linked visits look like someone else's, and were kept:",
+      idsOf(strangers),
+      'See each with "patients find ID".',
+    ),
+    ...note(
+      'These visits were unlinked from that person, but still have the same values in these fields:',
+      sharers.map(({ localId, fields }) => `${localId}  ${fields.join(', ')}`),
+      'If a value was copied, use "patients correct ID FIELD=VALUE".',
+    ),
+    ...note(
+      "These records may be the same person's. They are not linked, and were NOT erased:",
+      duplicates.map(({ localIds: [, other], reasons }) => `${other}  ${describeMatch(english, reasons)}`),
+      'See each with "patients find ID". If it is theirs, use "patients erase ID --all-visits".',
+    ),
+  ];
 }
 
 /** Resolves to what the clerk is told. That has no names, so that it can be kept for repeating after a restore. */
@@ -88,8 +105,7 @@ export async function erase(db: Database, ids: string[], options: EraseOptions):
     ...(!allVisits && otherVisits.length > 0
       ? [otherVisitsNote(otherVisits, 'To erase them too, add --all-visits.')]
       : []),
-    ...(strangers.length > 0 ? [strangersNote(strangers)] : []),
-    ...(duplicates.length > 0 ? [duplicatesNote(duplicates)] : []),
+    ...whatStays(strangers, await unlinkedSharers(db, theirs.filter(isStored)), duplicates),
   ];
   await rememberStrangers(db, plan);
   await erasePatients(db, records).catch((error: Error) => {

@@ -10,7 +10,7 @@ import { addReviewCommand } from './review';
 import { addUnlinkCommand } from './unlink';
 
 export function addPatientCommands(program: Command): void {
-  const patients = program.command('patients').description('work with the records that phones upload');
+  const patients = program.command('patients').description('export, find, review, link, correct and erase records');
   addExportCommand(patients);
   addFindCommand(patients);
   addReviewCommand(patients);

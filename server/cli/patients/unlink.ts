@@ -4,7 +4,7 @@ import type { Database } from '../../database/tables';
 import type { PatientRow } from '../../database/tables/patients';
 import { knownRecord, visitsOfPerson } from '../../patients/find';
 import { lookLikeTwoPeople, sharedDetails } from '../../patients/likeness';
-import { undoUnlink, unlinkVisit } from '../../patients/linkDecisions';
+import { undoUnlink, unlinkVisit, type Unlinked } from '../../patients/linkDecisions';
 import { assignmentOf } from '../../patients/typedCorrection';
 import { printable } from '../../terminal';
 import { withDatabase } from '../settings';
@@ -22,10 +22,21 @@ function sharedNote(visit: PatientRow, left: PatientRow[]): string[] {
   return [lines.join('\n')];
 }
 
+/** A clerk who has just linked the wrong two people reaches for `unlink`, which moves only one of their visits. */
+function wrongLinkNote({ visit, left, previous }: Unlinked): string[] | null {
+  if (!previous?.otherId || ![previous.localId, previous.otherId].includes(visit.localId) || left.length < 2)
+    return null;
+  const lines = [
+    "Only this visit has moved. If the office's link of the two people was wrong, this gives each all their visits:",
+    commandLine('unlink', visit.localId, '--undo'),
+    commandLine('link', previous.localId, previous.otherId, '--undo'),
+  ];
+  return [lines.join('\n')];
+}
+
 /** Someone who was wrongly linked may have come again since. */
-function leftBehindNote(visit: PatientRow, left: PatientRow[]): string[] {
-  const alike = left.filter((other) => !lookLikeTwoPeople(visit, other));
-  if (alike.length === 0 || alike.length === left.length) return [];
+function leftBehindNote(visit: PatientRow, alike: PatientRow[]): string[] {
+  if (alike.length === 0) return [];
   const commands = alike.flatMap(({ localId }) => [
     commandLine('unlink', localId),
     commandLine('link', visit.localId, localId),
@@ -35,12 +46,16 @@ function leftBehindNote(visit: PatientRow, left: PatientRow[]): string[] {
 
 /** Resolves to what the clerk is told. */
 export async function unlink(db: Database, id: string): Promise<string> {
-  const { visit, left } = await unlinkVisit(db, id);
+  const unlinked = await unlinkVisit(db, id);
+  const { visit, left } = unlinked;
+  const unlike = left.filter((other) => lookLikeTwoPeople(visit, other));
+  const otherPerson = unlike.length > 0 ? unlike : left;
+  const leftBehind = left.filter((other) => !otherPerson.includes(other));
   return [
     `Unlinked. This visit is now a person of its own:\n${await visitTable(db, [visit])}`,
     ...(left.length > 0 ? [`The person whom it has left:\n${await visitTable(db, left)}`] : []),
-    ...sharedNote(visit, left),
-    ...leftBehindNote(visit, left),
+    ...sharedNote(visit, otherPerson),
+    ...(wrongLinkNote(unlinked) ?? leftBehindNote(visit, leftBehind)),
     `To take this back:\n${commandLine('unlink', visit.localId, '--undo')}`,
   ].join('\n\n');
 }
