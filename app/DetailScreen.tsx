@@ -1,6 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ReportMistake } from '@/components/mistakes/ReportMistake';
+import { UnfinishedReports } from '@/components/mistakes/UnfinishedReports';
+import { WaitingReports } from '@/components/mistakes/WaitingReports';
 import { History, Provenance } from '@/components/patients/History';
 import { LinkedTo } from '@/components/patients/LinkedTo';
 import { PatientRow } from '@/components/patients/PatientRow';
@@ -50,6 +53,8 @@ function RecordBody({
   const linkedTo = useLinkedPerson(patient.localId, linkedId);
   return (
     <>
+      <UnfinishedReports localId={patient.localId} />
+      <WaitingReports localId={patient.localId} />
       <PersonLine patient={summaryOf(patient)} instead="" style={styles.person} />
       {linkedTo ? <LinkedTo person={linkedTo} /> : null}
       <VitalTiles patient={patient} />
@@ -70,7 +75,7 @@ function RecordBody({
           </View>
         </>
       ) : null}
-      <History events={history} />
+      <History localId={patient.localId} events={history} />
     </>
   );
 }
@@ -84,6 +89,8 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
   const record = useRecord(localId);
   const { open, offers } = useFormOpener((request) => navigation.navigate('Form', { request }), localId);
   const [deleting, setDeleting] = useState<'asking' | 'agreed' | 'refused' | null>(null);
+  // Each closing of the box starts the body from its top, where it says what became of the words.
+  const [closings, setClosings] = useState(0);
   const { run, error } = useAction();
   const patient = record?.patient;
   const name = patient && (fullName(patient.details) || t('common.noName'));
@@ -109,7 +116,7 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
       aside={patient ? <Badge status={patient.upload.status} /> : null}
       onBack={() => navigation.goBack()}
     >
-      <ScrollArea key={localId} style={styles.body}>
+      <ScrollArea key={`${localId} ${closings}`} style={styles.body}>
         <View style={styles.fullWidth}>{offers}</View>
         <Notice tone="info" message={record === null ? t('detail.gone') : null} />
         {record ? <RecordBody {...record} onOpen={(other) => navigation.push('Detail', { localId: other })} /> : null}
@@ -119,6 +126,9 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
         <Row wrap>
           {editable && !deciding ? (
             <Button variant="danger" label={t('detail.delete')} onPress={() => setDeleting('asking')} />
+          ) : null}
+          {patient?.upload.status === 'uploaded' ? (
+            <ReportMistake localId={localId} onClosed={() => setClosings(closings + 1)} />
           ) : null}
           {patient && !patient.draftText && site?.active ? (
             <Button

@@ -50,6 +50,7 @@ function SignOutQuestion({ onSwitchUser, onClose }: SignOutProps & { onClose(): 
       ]}
     >
       <Notice tone="error" message={error} />
+      <Notice tone="info" message={status.mistakes > 0 ? t('mistakes.waiting', { count: status.mistakes }) : null} />
       <Notice tone="warning" message={held > 0 ? t('notes.held', { count: held }) : null} />
       <Notice
         tone="info"

@@ -12,6 +12,7 @@ const STATUS_TOPICS: Topic[] = [
   'records',
   'withdrawals',
   'unsaved',
+  'mistakes',
   'server',
   'keptFrom',
   'session',

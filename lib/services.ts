@@ -50,7 +50,7 @@ export async function launchServices(dependencies: Dependencies): Promise<Servic
   const sessions = createSessions(dependencies, settings);
   const claims = createClaims(dependencies, holds);
   const resends = createResends(dependencies);
-  const mistakes = createMistakeQueue(dependencies, holds);
+  const mistakes = createMistakeQueue(dependencies);
   const gate = createGate(dependencies, sessions, settings);
   const uploader = createUploader({
     dependencies,

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UnfinishedReports } from '@/components/mistakes/UnfinishedReports';
 import { DamageNotice } from '@/components/patients/DamageNotice';
 import { PatientRows } from '@/components/patients/PatientRows';
 import { SavedBar } from '@/components/patients/SavedBar';
@@ -111,6 +112,7 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
               {chipsScroll ? chips : null}
               <DamageNotice />
               {offers}
+              <UnfinishedReports />
             </>
           }
           onOpen={openDetail}

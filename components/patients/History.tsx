@@ -6,11 +6,13 @@ import { formatMoment } from '@/constants/words/dates';
 import { eventName } from '@/constants/words/uploads';
 import { useWords } from '@/contexts/LanguageContext';
 import { useSite } from '@/hooks/listQueries';
+import { useReportedMistakes } from '@/hooks/mistakeQueries';
 import { useStaffName } from '@/hooks/useStaffName';
 import { useToday } from '@/hooks/useToday';
 import { hasTypedVital } from '@/lib/domain/form/formText';
 import { shortId, type StatusEvent } from '@/lib/domain/people/patient';
 import { textOf } from '@/lib/domain/people/returnVisit';
+import type { Mistake } from '@/lib/domain/queue/mistake';
 import type { OpenedRecord } from '@/lib/registration/records';
 
 function HistoryLine({ event: { at, toStatus, message, userId } }: { event: StatusEvent }): ReactNode {
@@ -22,6 +24,17 @@ function HistoryLine({ event: { at, toStatus, message, userId } }: { event: Stat
       value={t(`statuses.${toStatus}`) + (message ? ` – ${eventName(t, message)}` : '')}
     >
       {userId ? <Txt variant="hint">{who}</Txt> : null}
+    </LabelledValue>
+  );
+}
+
+function MistakeLine({ mistake: { updatedAt, text, status, createdBy } }: { mistake: Mistake }): ReactNode {
+  const t = useWords();
+  const value = t(status === 'uploaded' ? 'events.reported' : 'mistakes.notSentYet');
+  return (
+    <LabelledValue label={formatMoment(t, updatedAt, useToday())} value={value}>
+      <Txt variant="strong">{text}</Txt>
+      <Txt variant="hint">{useStaffName(createdBy)}</Txt>
     </LabelledValue>
   );
 }
@@ -53,14 +66,20 @@ export function Provenance({ patient, history }: Pick<OpenedRecord, 'patient' | 
   );
 }
 
-export function History({ events }: { events: StatusEvent[] }): ReactNode {
+export function History({ localId, events }: { localId: string; events: StatusEvent[] }): ReactNode {
   const t = useWords();
+  const lines: (StatusEvent | Mistake)[] = [...events];
+  // Reports follow the upload whatever the clock said. After that, the time places them among the office's changes.
+  for (const mistake of useReportedMistakes(localId)) {
+    const later = events.find(({ fromStatus, at }) => fromStatus === 'uploaded' && at > mistake.updatedAt);
+    lines.splice(later ? lines.indexOf(later) : lines.length, 0, mistake);
+  }
   return (
     <>
       <Txt variant="heading">{t('detail.history')}</Txt>
-      {events.map((event) => (
-        <HistoryLine key={event.id} event={event} />
-      ))}
+      {lines.map((line) =>
+        'id' in line ? <HistoryLine key={line.id} event={line} /> : <MistakeLine key={line.localId} mistake={line} />,
+      )}
     </>
   );
 }

@@ -69,6 +69,7 @@ export function statusNotes(t: Words, status: SyncStatus, today: CalendarDate): 
     awaitingUpgrade > 0 && t('notes.awaitingUpgrade', { count: awaitingUpgrade }),
     resendsRefused > 0 && t('notes.resendRefused', { count: resendsRefused }),
     status.elsewhere > 0 && !status.keptBack && t('notes.elsewhere', { count: status.elsewhere }),
+    status.mistakes > 0 && t('mistakes.waiting', { count: status.mistakes }),
     !clockWrong && daysWaited >= URGENT_DAYS && t('notes.waitedLong', { count: daysWaited }),
   ]);
   return present<Note>([

@@ -11,13 +11,21 @@ import type { Repository } from '@/lib/storage/repository';
 import type { Holds } from '@/lib/sync/holds';
 import { serverTakesMistakes } from '@/lib/sync/mistakeQueue';
 
+import { createRecoveryCopy, type RecoveryCopy } from './recoveryCopy';
+
 /** A report, with the name of the patient that it is about. */
 export interface NamedMistake {
   mistake: Mistake;
   name: string;
 }
 
-/** "Report a mistake". The server keeps a report's newest version, so one can be changed even while it is on its way. */
+/** An open box, whose text is kept on disk as it is typed. */
+export interface MistakeTyping extends RecoveryCopy {
+  type(text: string): void;
+  send(): Promise<Problem | undefined>;
+}
+
+/** "Report a mistake". */
 export interface Mistakes {
   /** Whether the server takes reports, as the last check-in found. */
   offered(): Promise<boolean>;
@@ -25,8 +33,10 @@ export interface Mistakes {
   begin(viewer: Viewer, patientLocalId: string): Promise<NamedMistake | null>;
   /** Keeps what is in the box, to be offered back. Blank text discards it. */
   keepTyping(mistake: Mistake, typed: string): Promise<void>;
-  /** Queues the words in place of the report's earlier ones, or resolves to why not. */
+  /** Queues the words, or resolves to why not. */
   send(mistake: Mistake, typed: string): Promise<Problem | undefined>;
+  typingOn(mistake: Mistake): MistakeTyping;
+  /** Turns the words back into typing. If they may have gone, even just now, the server is told to drop them. */
   takeBack(mistake: Mistake): Promise<void>;
   /** Those that were sent and not taken back, oldest first. */
   ofRecord(viewer: Viewer, patientLocalId: string): Promise<Mistake[]>;
@@ -36,13 +46,12 @@ export interface Mistakes {
 
 /** A report with no words is kept only if the server may have to hear that it was taken back. */
 async function replace({ mistakes }: Repository, old: Mistake, next: Mistake): Promise<void> {
-  if (next.text === null && next.typing === null && !next.everClaimed) return mistakes.remove(next.localId);
-  const takenBack = old.text !== null && next.text === null;
-  const discarded = old.typing !== null && next.typing === null && next.text === old.text;
-  await mistakes.put(next, { erasing: takenBack || discarded });
+  if (next.text === old.text && next.typing === old.typing) return;
+  const wordless = next.text === null && next.typing === null;
+  await (wordless && !next.everClaimed ? mistakes.remove(next.localId) : mistakes.put(next, { erasing: wordless }));
 }
 
-export function createMistakes({ store, now, newId }: Dependencies, holds: Holds): Mistakes {
+export function createMistakes({ store, now, newId, report }: Dependencies, holds: Holds): Mistakes {
   const blank = ({
     localId,
     patientLocalId,
@@ -59,13 +68,10 @@ export function createMistakes({ store, now, newId }: Dependencies, holds: Holds
     everClaimed: false,
   });
 
-  const nextVersion = (old: Mistake, text: string | null): Mistake => ({
+  const nextVersion = (old: Mistake): Mistake => ({
     ...old,
     ...DUE_AT_ONCE,
-    text,
-    typing: null,
     updatedAt: timestamp(nextVersionTime(old.updatedAt, now())),
-    graceEndsAt: text === null ? null : now() + GRACE_PERIOD,
   });
 
   const change = (mistake: Mistake, changed: (stored: Mistake) => Mistake): Promise<void> =>
@@ -76,9 +82,17 @@ export function createMistakes({ store, now, newId }: Dependencies, holds: Holds
       await replace(repository, old, changed(old));
     });
 
-  async function queue(mistake: Mistake, text: string | null): Promise<void> {
-    await change(mistake, (old) => (old.text === text ? { ...old, typing: null } : nextVersion(old, text)));
+  // A box stores its text once more as it closes, which may be after its Send.
+  const keepTyping = (mistake: Mistake, typed: string): Promise<void> =>
+    change(mistake, (old) => (old.text === null ? { ...old, typing: typed.trim() ? typed : null } : old));
+
+  async function send(mistake: Mistake, typed: string): Promise<Problem | undefined> {
+    const text = tidyParagraphs(typed);
+    const problem = mistakeProblem(text);
+    if (problem) return problem;
+    await change(mistake, (old) => ({ ...nextVersion(old), text, typing: null, graceEndsAt: now() + GRACE_PERIOD }));
     holds.released.emit();
+    return undefined;
   }
 
   return {
@@ -89,23 +103,37 @@ export function createMistakes({ store, now, newId }: Dependencies, holds: Holds
         const patient = await patients.get(viewer, patientLocalId);
         if (patient?.upload.status !== 'uploaded') return null;
         const left = (await mistakes.ofRecord(patientLocalId)).find(
-          ({ status, createdBy }) => status === 'draft' && createdBy === viewer.userId,
+          ({ typing, createdBy }) => typing !== null && createdBy === viewer.userId,
         );
         const mistake = left ?? blank({ localId: newId(), patientLocalId, createdBy: viewer.userId });
         return { mistake, name: fullName(patient.details) };
       }),
 
-    keepTyping: (mistake, typed) =>
-      change(mistake, (old) => ({ ...old, typing: ['', old.text].includes(tidyParagraphs(typed)) ? null : typed })),
+    keepTyping,
+    send,
 
-    async send(mistake, typed) {
-      const text = tidyParagraphs(typed);
-      const problem = mistakeProblem(text);
-      if (!problem) await queue(mistake, text);
-      return problem;
+    typingOn(mistake) {
+      let typed = mistake.typing ?? '';
+      const copy = createRecoveryCopy(() => keepTyping(mistake, typed), report);
+      return {
+        ...copy,
+        type(text) {
+          typed = text;
+          copy.schedule();
+        },
+        send: () => send(mistake, typed),
+      };
     },
 
-    takeBack: (mistake) => queue(mistake, null),
+    async takeBack(mistake) {
+      await change(mistake, (old) => ({
+        ...nextVersion(old),
+        status: old.everClaimed ? 'pending' : 'draft',
+        text: null,
+        typing: old.text ?? old.typing,
+      }));
+      holds.released.emit();
+    },
 
     ofRecord: (viewer, patientLocalId) =>
       store.read(async ({ patients, mistakes }) =>

@@ -1,15 +1,16 @@
 import type { Dependencies } from '@/lib/dependencies';
+import { LIMITS } from '@/lib/domain/limits';
 import type { Sequenced } from '@/lib/domain/people/patient';
 import { DUE_AT_ONCE, type Mistake } from '@/lib/domain/queue/mistake';
 import { backoffAfter, GRACE_PERIOD, LONGEST_BACKOFF } from '@/lib/domain/queue/uploadState';
-import { LIMITS } from '@/lib/domain/limits';
+import { pendingMistakes } from '@/lib/storage/notUploaded';
 import type { Repository } from '@/lib/storage/repository';
 
 import { firstBatch, type Batch, type BatchSource, type Mode } from './batches';
 import type { Claims } from './claims';
-import type { Holds } from './holds';
 import { logVerdicts } from './log';
 import { isInTurn, knownRegistry } from './receipts';
+import type { Verdict } from './verdicts';
 
 export type MistakeQueue = BatchSource & Pick<Claims, 'endGracePeriods'>;
 
@@ -17,28 +18,14 @@ export async function serverTakesMistakes(repository: Repository): Promise<boole
   return (await knownRegistry(repository))?.takesMistakes === true;
 }
 
-/** An unfinished edit holds a report back, but only while its author is the one signed in. */
-export async function pendingMistakes(
-  { mistakes, values }: Repository,
-  holds: Holds,
-): Promise<(Sequenced<Mistake> & { held: boolean })[]> {
-  const pending = (await mistakes.unsent()).filter(({ status }) => status === 'pending');
-  if (pending.length === 0) return [];
-  const userId = (await values.get('session'))?.userId;
-  return pending.map((mistake) => ({
-    ...mistake,
-    held: holds.isOpen(mistake.localId) || (mistake.typing !== null && mistake.createdBy === userId),
-  }));
-}
-
 /** A wait that ends after `latest` was set before the clock went back. */
 const isOver = (end: number | null, now: number, latest: number): boolean => end === null || end <= now || end > latest;
 
 /** The reported mistakes. A result counts only for the version that was sent, so a claim needn't lock a report. */
-export function createMistakeQueue({ store, api, now }: Dependencies, holds: Holds): MistakeQueue {
+export function createMistakeQueue({ store, api, now }: Dependencies): MistakeQueue {
   async function due(repository: Repository, mode: Mode, afterSeq: number): Promise<Sequenced<Mistake>[]> {
-    const ready = (await pendingMistakes(repository, holds))
-      .filter(({ seq, held }) => seq > afterSeq && !held)
+    const ready = (await pendingMistakes(repository))
+      .filter(({ seq }) => seq > afterSeq)
       .filter(({ graceEndsAt }) => mode !== 'automatic' || isOver(graceEndsAt, now(), now() + GRACE_PERIOD))
       .filter(({ retryAt }) => mode === 'manual' || isOver(retryAt, now(), now() + LONGEST_BACKOFF));
     return ready.length > 0 && (await serverTakesMistakes(repository)) ? ready.slice(0, LIMITS.batchSize) : [];
@@ -49,11 +36,12 @@ export function createMistakeQueue({ store, api, now }: Dependencies, holds: Hol
     upload: api.reportMistakes,
     async settle(repository, verdicts, receipt) {
       const { mistakes } = repository;
+      const sent = (localId: string): Mistake | undefined => items.find((item) => item.localId === localId);
       const vouchedFor = !receipt || (await isInTurn(repository, receipt));
       const kept = { registryId: receipt?.registryId ?? null, receipt: receipt?.number ?? null };
       for (const { localId, kind } of verdicts) {
         const stored = await mistakes.get(localId);
-        if (!stored || stored.updatedAt !== items.find((sent) => sent.localId === localId)?.updatedAt) continue;
+        if (!stored || stored.updatedAt !== sent(localId)?.updatedAt) continue;
         if (kind === 'uploaded' && vouchedFor) {
           await mistakes.put({ ...stored, ...DUE_AT_ONCE, ...kept, status: 'uploaded' });
         } else if (kind === 'failed') {
@@ -61,7 +49,10 @@ export function createMistakeQueue({ store, api, now }: Dependencies, holds: Hol
           await mistakes.put({ ...stored, attemptCount, retryAt: now() + backoffAfter(attemptCount) });
         }
       }
-      await logVerdicts(repository, now(), verdicts, 'uploaded');
+      const takesBack = ({ localId }: Verdict): boolean => sent(localId)?.text === null;
+      await logVerdicts(repository, now(), verdicts.filter(takesBack), 'withdrawn');
+      const others = verdicts.filter((verdict) => !takesBack(verdict));
+      await logVerdicts(repository, now(), others, 'reported');
     },
   });
 

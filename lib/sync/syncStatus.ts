@@ -3,7 +3,7 @@ import { OFFLINE_DAYS, ownerShownTo, type Viewer } from '@/lib/domain/accounts/s
 import { isQueued, queuedCount } from '@/lib/domain/queue/uploadState';
 import { DAY, timestamp } from '@/lib/domain/time/moments';
 import { fieldsDroppedBy, type AddedField } from '@/lib/domain/wire/addedFields';
-import { countLostErasures, countNotUploaded } from '@/lib/storage/notUploaded';
+import { countLostErasures, countNotUploaded, pendingMistakes } from '@/lib/storage/notUploaded';
 import type { Repository } from '@/lib/storage/repository';
 import type { QueueCounts } from '@/lib/storage/repository/queue';
 
@@ -11,7 +11,6 @@ import type { ClockWatcher } from './clockWatcher';
 import type { Gate, Obstacle } from './gate';
 import type { Holds } from './holds';
 import type { MasterSync, MasterSyncState } from './masterSync';
-import { pendingMistakes } from './mistakeQueue';
 import type { Uploader, UploaderActivity } from './uploader';
 
 /** What the queue is doing, or the first reason why it isn't moving. */
@@ -96,7 +95,7 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
   const dropped = server ? fieldsDroppedBy(server.registry) : [];
   const believedFrom = timestamp(now - LONGEST_BELIEVED_WAIT);
   const { waitingSince, nextRetryAt, awaitingUpgrade } = await queue.delays(dropped, believedFrom);
-  const pending = await pendingMistakes(repository, holds);
+  const pending = await pendingMistakes(repository);
   const reports = pending.filter(({ text }) => text !== null);
   const [oldest] = [waitingSince ?? '', ...reports.map(({ updatedAt }) => updatedAt)]
     .filter((at) => at >= believedFrom)
@@ -115,8 +114,7 @@ async function readStored(repository: Repository, holds: Holds, now: number): Pr
       queuedCount(counts) -
       queuedCount(own) +
       reports.filter(({ createdBy }) => session && createdBy !== session.userId).length,
-    held:
-      heldEntries.filter(({ upload }) => isQueued(upload.status)).length + reports.filter(({ held }) => held).length,
+    held: heldEntries.filter(({ upload }) => isQueued(upload.status)).length,
     awaitingUpgrade: awaitingUpgrade + (server?.registry?.takesMistakes ? 0 : reports.length),
     refusals,
     dropped,

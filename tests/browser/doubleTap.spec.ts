@@ -250,6 +250,9 @@ test(
       answer('Upload now'),
       answer('Cancel'),
     );
+    await tap(tab('Patients'), row('Aminah'), 'Report a mistake');
+    await onEach((app) => app.field('What is wrong').fill('The weight is 58'));
+    await tap(answer('Close'), 'Resume', answer('Send'), 'Take back', 'Discard', answer('Discard'), 'Back');
     await tap(
       tab('Sync'),
       'Upload now',

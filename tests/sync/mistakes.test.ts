@@ -140,11 +140,12 @@ describe('a report', () => {
 });
 
 describe('a wrong Send', () => {
-  test('that is deleted in time never leaves the phone', async () => {
-    const { clinic, localId, shown } = await withUploadedRecord();
+  test('that is taken back in time never leaves the phone, and its words are offered back', async () => {
+    const { clinic, localId, shown, typed } = await withUploadedRecord();
     await clinic.app.mistakes.takeBack(await clinic.report(localId, WORDS));
     await clinic.uploadNow();
     expect([await shown(), clinic.sent(MISTAKES), await clinic.queueState()]).toEqual([[], [], 'all_sent']);
+    expect(await typed()).toEqual([WORDS]);
   });
 
   test('is withdrawn if it may have gone, and a late arrival doesn’t bring it back', async () => {
@@ -158,33 +159,22 @@ describe('a wrong Send', () => {
     await clinic.sync();
     await clinic.sent(MISTAKES)[0].deliver();
     expect([await heard(), await clinic.queueState()]).toEqual([[], 'all_sent']);
+    expect(clinic.sent(MISTAKES)[1].body).not.toContain(WORDS);
   });
 
-  test('that is edited on its way, under a clock set back, ends as it was last sent', async () => {
+  test('that is taken back and mended on its way, under a clock set back, ends as it was last sent', async () => {
     const { clinic, localId, heard, shown } = await withUploadedRecord();
     const mistake = await clinic.report(localId, 'Weight is 55');
     const [stalled, pass] = [clinic.stall(MISTAKES), clinic.sync()];
     const goOn = await stalled;
     clinic.device.time -= DAY;
+    await clinic.app.mistakes.takeBack(mistake);
     await clinic.app.mistakes.send(mistake, WORDS);
     goOn();
     await pass;
     expect(await shown()).toEqual([`pending: ${WORDS}`]);
     await clinic.sync();
     expect(await heard()).toEqual([WORDS]);
-  });
-
-  test('is held by an unfinished edit until another user signs in, and the typing stays on the phone', async () => {
-    const { clinic, localId, heard, typed } = await withUploadedRecord();
-    await clinic.app.mistakes.keepTyping(await clinic.report(localId, WORDS), 'Halftyped');
-    await clinic.relaunch();
-    await clinic.uploadNow();
-    expect([await heard(), (await clinic.app.syncStatus()).held]).toEqual([[], 1]);
-    await clinic.signIn(SECOND_REGISTRAR);
-    await clinic.sync();
-    await clinic.signIn(REGISTRAR);
-    expect([await heard(), await typed()]).toEqual([[WORDS], ['Halftyped']]);
-    expect(clinic.sent(MISTAKES)[0].body).not.toContain('Halftyped');
   });
 });
 
@@ -198,8 +188,8 @@ describe('after a restore', () => {
     await clinic.sync();
     clinic.faults.clear();
     const backup = clinic.server.backUp();
-    await clinic.app.mistakes.takeBack(wrong);
     await clinic.report(localId, 'Since');
+    await clinic.app.mistakes.takeBack(wrong);
     await clinic.sync();
 
     await clinic.server.restore(backup);

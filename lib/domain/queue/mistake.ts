@@ -13,8 +13,9 @@ export interface Mistake {
   updatedAt: Timestamp;
   /** The words of the last Send. Null before the first, and once the report is taken back. */
   text: string | null;
-  /** Other words, left in the box with no Send. */
+  /** Words that were left in the box, or taken back. They never leave the device. */
   typing: string | null;
+  /** One that was taken back after a claim is Pending, with no text, until the server has heard. */
   status: 'draft' | 'pending' | 'uploaded';
   /** Once true, the server may hold a copy even if it never said so. */
   everClaimed: boolean;

@@ -15,6 +15,7 @@ export interface UploadLogEntry {
     | 'sent_again'
     | 'corrected'
     | 'erased'
+    | 'reported'
     | 'unknown_code';
   shortIds: string[];
 }
