@@ -19,6 +19,10 @@ export function shellWord(text: string): string {
   return `'${text.replaceAll("'", "'\\''").replace(UNSAFE, (character) => `'$'${asBytes(character)}''`)}'`;
 }
 
+export function patientsCommand(...words: string[]): string {
+  return `npx patient-registry patients ${words.map(shellWord).join(' ')}`;
+}
+
 /** Rows of cells, as lines with their columns aligned. */
 export function table(rows: string[][]): string {
   const cells = rows.map((row) => row.map(printable));

@@ -43,6 +43,9 @@ export function destinationOf<Format extends string>(
   const file = options.output === undefined ? undefined : typedPath(options.output);
   const extension = path.extname(file ?? '').toLowerCase();
   const format = options.format ?? formats.find((known) => extension === `.${known}`) ?? formats[0];
+  if (!options.format && /^\.(csv|json|xlsx)$/.test(extension) && extension !== `.${format}`) {
+    throw new InputError(`This command can't write a ${extension} file. Its formats are ${formats.join(', ')}.`);
+  }
   const toTerminal = !file && process.stdout.isTTY;
   if (toTerminal && format === 'xlsx') throw new InputError('xlsx needs a file: add --output NAME.xlsx.');
   if (file) refuseDatabaseFile(file);

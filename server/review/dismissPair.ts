@@ -4,12 +4,12 @@ import { inWriteTurn } from '../database/transactions';
 import { InputError } from '../inputError';
 import { findVisit } from '../patients/find';
 import { personWith } from '../patients/links';
-import { pairKey, peopleKeptApart } from './duplicates/apart';
+import { areKeptApart } from './duplicates/apart';
 
 async function keepApart(trx: Database, localId: string, otherId: string): Promise<void> {
   if ((await personWith(trx, localId)).localIds.includes(otherId)) {
     throw new InputError(
-      'Nothing was changed: these are visits of one person. To part them, use "patients unlink ID".',
+      'Nothing was changed: these are visits of one person. To part them, use "patients link ID ID --undo" if the office linked them, or else "patients unlink ID".',
     );
   }
   await trx
@@ -33,7 +33,7 @@ async function offerAgain(trx: Database, localId: string, otherId: string): Prom
     .returning('localId')
     .execute();
   if (removed.length > 0) return;
-  const unlinked = (await peopleKeptApart(trx)).has(pairKey(one.id, other.id));
+  const unlinked = await areKeptApart(trx, localId, otherId);
   const advice = unlinked ? ' They were unlinked: use "patients link ID ID" if they are one person.' : '';
   throw new InputError(`Nothing was changed: this pair was not dismissed.${advice}`);
 }

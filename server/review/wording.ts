@@ -10,7 +10,7 @@ import { correctionOf, fieldsIn, valuesOf, type Correctable } from '../patients/
 import type { Cell } from '../patients/export/records';
 import { assignmentOf } from '../patients/typedCorrection';
 import { countedDay } from '../patients/visitDay';
-import { shellWord } from '../terminal';
+import { patientsCommand } from '../terminal';
 import { keyOf, type Concern } from './concerns';
 import type { LikelyDuplicate } from './duplicates';
 
@@ -32,15 +32,13 @@ interface Remedies {
   dismiss: string;
 }
 
-const command = (...words: string[]): string => ['patients', ...words.map(shellWord)].join(' ');
-
 export function wordDuplicate({ localIds, reasons }: LikelyDuplicate): Wording {
   return {
     summary: describeMatch(english, reasons),
     facts: { reasons },
     commands: [
-      { if: 'One person', run: command('link', ...localIds) },
-      { if: 'Two people', run: command('dismiss', ...localIds) },
+      { if: 'One person', run: patientsCommand('link', ...localIds) },
+      { if: 'Two people', run: patientsCommand('dismiss', ...localIds) },
     ],
   };
 }
@@ -93,8 +91,8 @@ function wordDay(row: PatientRow, dayOf: DayOf, { correct, dismiss }: Remedies):
 export function wordConcern(concern: Concern, { dayOf, timeZone }: Zone): Wording {
   const zone = timeZone === undefined ? [] : ['--time-zone', timeZone];
   const remedies: Remedies = {
-    correct: (...assignments) => command('correct', concern.localId, ...assignments, ...zone),
-    dismiss: command('dismiss', concern.localId, '--entry', keyOf(concern), ...zone),
+    correct: (...assignments) => patientsCommand('correct', concern.localId, ...assignments, ...zone),
+    dismiss: patientsCommand('dismiss', concern.localId, '--entry', keyOf(concern), ...zone),
   };
   if (concern.kind === 'reported') return wordReport(concern.mistake, dayOf, remedies);
   if (concern.kind === 'disputed') return wordDispute(concern.row, concern.field, dayOf, remedies);

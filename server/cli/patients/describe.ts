@@ -6,7 +6,7 @@ import { visitReader } from '../../patients/export/records';
 import { isStored, type FoundRecord } from '../../patients/find';
 import { recordTable, shownRecord } from '../../patients/shown';
 import { countedDay } from '../../patients/visitDay';
-import { shellWord, table } from '../../terminal';
+import { patientsCommand, table } from '../../terminal';
 
 export function describe(records: FoundRecord[]): string {
   const about = (record: FoundRecord): string[] =>
@@ -28,5 +28,5 @@ export async function visitTable(db: Database, visits: PatientRow[]): Promise<st
 
 /** A line that can be pasted. */
 export function commandLine(...words: string[]): string {
-  return `  npx patient-registry patients ${words.map(shellWord).join(' ')}`;
+  return `  ${patientsCommand(...words)}`;
 }

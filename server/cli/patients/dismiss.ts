@@ -6,7 +6,7 @@ import { dismissConcern, type DismissOptions } from '../../review/dismissConcern
 import { dismissPair } from '../../review/dismissPair';
 import { timeZoneOption } from '../days';
 import { withDatabase } from '../settings';
-import { describe } from './describe';
+import { visitTable } from './describe';
 
 async function dismiss(
   db: Database,
@@ -16,7 +16,7 @@ async function dismiss(
 ): Promise<string> {
   if (otherId === undefined) return dismissConcern(db, id, options);
   if (options.entry !== undefined) throw new InputError('Nothing was changed: --entry goes with one ID, not two.');
-  const records = describe(await dismissPair(db, id, otherId, options.undo));
+  const records = await visitTable(db, await dismissPair(db, id, otherId, options.undo));
   return options.undo
     ? `Review may offer these as a likely duplicate again:\n${records}`
     : `These are two people, and review won't offer them as a likely duplicate:\n${records}\nTo take this back, add --undo.`;

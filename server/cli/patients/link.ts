@@ -6,12 +6,14 @@ import type { Database } from '../../database/tables';
 import { findVisit, knownRecord, visitsOfPerson } from '../../patients/find';
 import { lookLikeTwoPeople } from '../../patients/likeness';
 import { linkPeople, undoLink } from '../../patients/linkDecisions';
+import { areKeptApart } from '../../review/duplicates/apart';
 import { withDatabase } from '../settings';
 import { commandLine, visitTable } from './describe';
 
 /** Resolves to what the clerk is told. */
 export async function link(db: Database, id: string, otherId: string): Promise<string> {
   const [one, other] = [await findVisit(db, id), await findVisit(db, otherId)];
+  const wereApart = await areKeptApart(db, one.localId, other.localId);
   const isNew = await linkPeople(db, one.localId, other.localId);
   const visits = await visitTable(db, await visitsOfPerson(db, one.localId));
   if (!isNew) return `These visits were one person already:\n${visits}`;
@@ -20,6 +22,7 @@ export async function link(db: Database, id: string, otherId: string): Promise<s
     ...(lookLikeTwoPeople(one, other)
       ? [`Check this: by their details, ${shortId(one.localId)} and ${shortId(other.localId)} look like two people.`]
       : []),
+    ...(wereApart ? ['Check this: the office had said that they are two people, by dismiss or unlink.'] : []),
     `To take this back:\n${commandLine('link', one.localId, other.localId, '--undo')}`,
   ].join('\n\n');
 }

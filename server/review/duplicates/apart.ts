@@ -22,3 +22,9 @@ export async function peopleKeptApart(db: Database): Promise<Set<string>> {
   }
   return apart;
 }
+
+/** Whether the office has said that these records' people are two. */
+export async function areKeptApart(db: Database, localId: string, otherId: string): Promise<boolean> {
+  const links = await linksFrom(db, [localId, otherId]);
+  return (await peopleKeptApart(db)).has(pairKey(personOf(localId, links), personOf(otherId, links)));
+}

@@ -1,4 +1,6 @@
 // Puts the whole registry through the device's own matcher.
+import { setImmediate } from 'node:timers/promises';
+
 import { moveByDays } from '@/lib/domain/matching/comparison';
 import { matchOf, pairOf } from '@/lib/domain/matching/duplicates';
 import type { Census, Evidence } from '@/lib/domain/matching/evidence';
@@ -9,7 +11,7 @@ import { inPages } from '../records';
 import { pairKey, peopleKeptApart } from './apart';
 import { censusOf, fillIndex, neighbourhoods } from './matchIndex';
 import { bestPairsIn, type BestPairs, type LikelyDuplicate } from './pairs';
-import { openScratch, type Scratch } from './scratch';
+import { namingFullFolder, openScratch, type Scratch } from './scratch';
 import { visitPages, type Visit } from './visits';
 
 export type { LikelyDuplicate } from './pairs';
@@ -18,6 +20,8 @@ export type OnProgress = (done: number, total: number) => void;
 
 /** About this much of the time goes on reading the records, and the rest on comparing them. */
 const READING_SHARE = 0.3;
+/** The event loop must turn now and then, or Ctrl+C would go unheard. */
+const VISITS_PER_TURN = 1000;
 
 /** Ages are taken at the later visit, as its device would have, so the passing of time changes no pair. */
 function matchAtLaterVisit(earlier: Visit, later: Visit, census: Census): Evidence | null {
@@ -28,14 +32,14 @@ function matchAtLaterVisit(earlier: Visit, later: Visit, census: Census): Eviden
   return match;
 }
 
-function compareNeighbours(
+async function compareNeighbours(
   index: Scratch,
   apart: Set<string>,
   best: BestPairs,
   onShare: (share: number) => void,
-): void {
+): Promise<void> {
   const census = censusOf(index);
-  for (const { visit, neighbours, progress } of neighbourhoods(index)) {
+  for (const { visit, neighbours, read, total } of neighbourhoods(index)) {
     for (const other of neighbours) {
       if (other.person === visit.person || !(other.wanted || visit.wanted)) continue;
       const [earlier, later] = other.day <= visit.day ? [other, visit] : [visit, other];
@@ -45,7 +49,8 @@ function compareNeighbours(
       const found: LikelyDuplicate = { localIds: [earlier.localId, later.localId], reasons: match.reasons };
       if (!apart.has(people)) best.add(people, match.weight, found);
     }
-    onShare(progress);
+    onShare(read / total);
+    if (read % VISITS_PER_TURN === 0) await setImmediate();
   }
 }
 
@@ -66,8 +71,12 @@ export async function* openDuplicates(
   try {
     await fillIndex(index, visitPages(db, among), (read) => show(READING_SHARE * Math.min(1, read / total)));
     const best = bestPairsIn(found);
-    compareNeighbours(index, await peopleKeptApart(db), best, (share) => show(1 - (1 - READING_SHARE) * (1 - share)));
+    await compareNeighbours(index, await peopleKeptApart(db), best, (share) =>
+      show(1 - (1 - READING_SHARE) * (1 - share)),
+    );
     yield* inPages(best.strongestFirst());
+  } catch (error) {
+    throw namingFullFolder(error);
   } finally {
     index.db.close();
     found.db.close();

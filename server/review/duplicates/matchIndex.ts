@@ -1,4 +1,6 @@
 // The match keys and trait counts that a device keeps of its own records, made of the whole registry for one search.
+import { setImmediate } from 'node:timers/promises';
+
 import { LruMap } from 'toad-cache';
 
 import { MOST_HOLDERS_OF_AN_ID } from '@/data/matchWeights';
@@ -23,8 +25,9 @@ type Posting = [key: number, seq: number, reach: number, sealed: Buffer];
 export interface Neighbourhood {
   visit: Visit;
   neighbours: Visit[];
-  /** How much of the index has been read, from 0 to 1. */
-  progress: number;
+  /** How many of these there have been, and will be in all. */
+  read: number;
+  total: number;
 }
 
 export async function fillIndex(
@@ -55,6 +58,7 @@ export async function fillIndex(
       if (localId === person) for (const trait of traitsOf(subject)) addTrait.run(digest(trait));
     }
     onRead(seq);
+    await setImmediate();
   }
   // Of a person's visits that read alike one is enough, and more would crowd other people out.
   db.exec(`
@@ -79,7 +83,7 @@ export function* neighbourhoods({ db, unseal }: Scratch): Generator<Neighbourhoo
     const visit: Visit = JSON.parse(unseal(seq, sealed));
     neighbours = key === lastKey ? neighbours.slice(-reach) : [];
     lastKey = key;
-    yield { visit, neighbours, progress: (read += 1) / total };
+    yield { visit, neighbours, read: (read += 1), total };
     neighbours.push(visit);
   }
 }

@@ -2,6 +2,8 @@ import { createCipheriv, createDecipheriv, generateKeySync, hash, randomBytes } 
 
 import Sqlite from 'better-sqlite3';
 
+import { InputError } from '../../inputError';
+
 const CIPHER = 'aes-256-ctr';
 const IV_BYTES = 16;
 /** As many as a number holds exactly. */
@@ -38,4 +40,11 @@ export function openScratch(): Scratch {
     seal: (number, text) => createCipheriv(CIPHER, key, ivOf(number)).update(text),
     unseal: (number, sealed) => createDecipheriv(CIPHER, key, ivOf(number)).update(sealed).toString(),
   };
+}
+
+/** SQLite's own words would send the clerk to look at the registry's disk. */
+export function namingFullFolder(error: unknown): unknown {
+  return error instanceof Sqlite.SqliteError && error.code === 'SQLITE_FULL'
+    ? new InputError('The search for duplicates filled the temporary folder. Free some room, or set TMPDIR to another.')
+    : error;
 }

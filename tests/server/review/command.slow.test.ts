@@ -17,7 +17,13 @@ describe.each(ENGINES)('patients review on %s', (engine) => {
     const { location, report, kinds } = await officeWith(engine, patient, visit(HALIMA));
     await report(patient, 'Weight is 58');
     const { run, runInShell } = commandOn(location);
-    const paste = async (line: string) => expect(await runInShell(`"$@" ${line}`, [])).toMatchObject({ code: 0 });
+    const paste = async (line: string) =>
+      expect(
+        await runInShell(
+          line.replace('npx patient-registry', () => '"$@"'),
+          [],
+        ),
+      ).toMatchObject({ code: 0 });
     const entries: Entry[] = JSON.parse((await run(['patients', 'review', '--format', 'json'])).stdout);
     expect(await run(['patients', 'dismiss', patient.localId])).toEqual(refusal('2 open entries'));
 
@@ -41,5 +47,6 @@ describe.each(ENGINES)('patients review on %s', (engine) => {
     await run(['patients', 'review', '--output', file]);
     expect(readFileSync(file, 'utf8')).toMatch(/kind,localId,.*\r\nduplicate,/);
     expect(permissionsOf(file)).toBe('600');
+    expect(await run(['patients', 'review', '--output', `${file}.xlsx`])).toEqual(refusal('table, csv, json'));
   });
 });

@@ -1,5 +1,10 @@
 import { describe, expect, test, vi } from 'vitest';
 
+import { subjectOf } from '@/lib/domain/matching/comparison';
+import { pairOf } from '@/lib/domain/matching/duplicates';
+import { mostWeight, weigh } from '@/lib/domain/matching/evidence';
+import { identityOf, traitsOf } from '@/lib/domain/matching/identity';
+import { link } from '@/server/cli/patients/link';
 import { erasePatients } from '@/server/patients/erase';
 import { findVisit } from '@/server/patients/find';
 import { linkPeople, unlinkVisit } from '@/server/patients/linkDecisions';
@@ -7,11 +12,13 @@ import { withdraw } from '@/server/patients/receive';
 import { dismissPair } from '@/server/review/dismissPair';
 import { countOpenDuplicates, likelyDuplicatesOf, openDuplicates } from '@/server/review/duplicates';
 import { fillIndex } from '@/server/review/duplicates/matchIndex';
-import { openScratch } from '@/server/review/duplicates/scratch';
+import { namingFullFolder, openScratch } from '@/server/review/duplicates/scratch';
 import { visitPages } from '@/server/review/duplicates/visits';
 
+import { campPatient } from '../../support/camp';
 import { scoreReview } from '../../support/campAtOffice';
-import { inventCamp, manyNames } from '../../support/inventCamp';
+import { FEW_NAMES, inventCamp, manyNames } from '../../support/inventCamp';
+import { storedPatient, TODAY } from '../../support/patients';
 import { ENGINES, store } from '../harness';
 import { HALIMA, officeWith, pair, visit } from './office';
 
@@ -74,6 +81,14 @@ describe.each(ENGINES)('likely duplicates on %s', (engine) => {
     await expect(dismissPair(db, one.localId, one.localId)).rejects.toThrow('the same record');
   });
 
+  test('a link from an old list says so if it joins two people who were dismissed', async () => {
+    const [one, other, third] = [visit(HALIMA), visit(HALIMAH), visit(HALIMA)];
+    const { db } = await officeWith(engine, one, other, third);
+    await dismissPair(db, one.localId, other.localId);
+    expect(await link(db, one.localId, third.localId)).not.toContain('two people');
+    expect(await link(db, third.localId, other.localId)).toContain('had said that they are two people');
+  });
+
   test('ages are those at the later visit, however long ago', async () => {
     const born = { familyName: 'Testrao', birthYear: '2026', birthMonth: '2', birthDay: '9', phone: '0755123987' };
     const baby = visit({ ...born, givenName: 'Baby of Sunita' }, {}, '2026-02-20T09:00:00.000Z');
@@ -124,6 +139,15 @@ describe.each(ENGINES)('likely duplicates on %s', (engine) => {
     expect(right / pairs).toBeGreaterThanOrEqual(0.93);
   });
 
+  test('a full temporary folder is named as the cause', async () => {
+    const { db } = await officeWith(engine, visit(JOSEPH));
+    const scratch = openScratch();
+    scratch.db.pragma('max_page_count = 4');
+    const error = await fillIndex(scratch, visitPages(db), () => undefined).catch(namingFullFolder);
+    scratch.db.close();
+    expect(String(error)).toContain('TMPDIR');
+  });
+
   test('the temporary database holds no name, phone or ID number', async () => {
     const { db } = await officeWith(engine, visit({ ...JOSEPH, idDocNumber: 'K8812093' }));
     const scratch = openScratch();
@@ -134,4 +158,19 @@ describe.each(ENGINES)('likely duplicates on %s', (engine) => {
     expect(held.length).toBeGreaterThan(5);
     expect(held.join()).not.toMatch(/joseph|mwangi|2345987|8812093/i);
   });
+});
+
+test('the bound by which the office skips names is never below their real weight', () => {
+  const joined = ['Mary Grace/Okellomwangi', 'Marygrace/Okello Mwangi', 'Marygrace/Okello', 'Mary Grace/Okello'];
+  const subjects = [
+    ...inventCamp(2, 200, FEW_NAMES).map(campPatient),
+    ...joined.map((name) => storedPatient({ givenName: name.split('/')[0], familyName: name.split('/')[1] })),
+  ].map((patient) => subjectOf({ ...identityOf(patient), siteId: 'S1' }, TODAY));
+  const census = new Map<string, number>();
+  for (const trait of subjects.flatMap(traitsOf)) census.set(trait, (census.get(trait) ?? 0) + 1);
+  const pairs = subjects.flatMap((a, at) =>
+    subjects.slice(0, at).flatMap((b) => pairOf(a, b, false)?.comparison ?? []),
+  );
+  expect(pairs.length).toBeGreaterThan(50);
+  expect(pairs.filter((one) => weigh(one, census).weight > mostWeight(one, census) + 1e-9)).toEqual([]);
 });
