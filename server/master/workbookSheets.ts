@@ -31,7 +31,7 @@ async function load(bytes: Buffer): Promise<Workbook> {
   const workbook = new excel.Workbook();
   // exceljs would make an object for each cell of a named range, which can be a million rows long.
   Object.defineProperty(workbook.definedNames, 'model', { set: () => undefined });
-  const unreadable = new InputError(`The file is damaged, or is not an xlsx. ${HOW_TO_SAVE}`);
+  const unreadable = new InputError(`The file can't be read as an xlsx. ${HOW_TO_SAVE}`);
   try {
     refuseTooLarge(bytes);
     await workbook.xlsx.load(new Uint8Array(bytes).buffer, { ignoreNodes: UNREAD_NODES });

@@ -97,9 +97,9 @@ test('each visible sheet with the header is read, and the others are named', asy
 test('a workbook that cannot be read says why', async () => {
   const file = await xlsx({ Notes: [['No lists here']] });
   await expect(readChanges(file)).rejects.toThrow(/no header row .* on any visible sheet/);
-  await expect(readChanges(file.subarray(0, 2000))).rejects.toThrow(/damaged, or is not an xlsx.*Save As/);
+  await expect(readChanges(file.subarray(0, 2000))).rejects.toThrow(/can't be read as an xlsx.*Save As/);
   const zipOf = (name) => Buffer.from(zipSync({ [name]: strToU8('<a/>') }, { level: 0 }));
-  await expect(readChanges(zipOf('content.xml'))).rejects.toThrow(/damaged, or is not an xlsx/);
+  await expect(readChanges(zipOf('content.xml'))).rejects.toThrow(/can't be read as an xlsx/);
 
   const huge = zipOf('xl/worksheets/sheet1.xml');
   const unpackedSizeAt = huge.indexOf('PK\x01\x02') + 24;
