@@ -53,6 +53,22 @@ test('pages outlive a restart, show their progress, and change the lists only wi
   expect([await item(clinic, 'P0'), await item(clinic, 'V1')]).toMatchObject([{ active: true }, { active: true }]);
 });
 
+test('a phone that pulled the lists before it knew of labels gets them after its upgrade', async () => {
+  const clinic = await openClinic();
+  await clinic.server.importMaster('list,code,label,label_fr\nvillage,N1,Newtown,Villeneuve');
+  const { token } = await clinic.app.sessions.credentials();
+  clinic.faults.set('/master', async ({ url }) => {
+    const asReleased = { url: url.replace('&labels=true', ''), headers: { authorization: `Bearer ${token}` } };
+    return json(200, (await clinic.server.app.inject(asReleased)).json());
+  });
+  await clinic.app.masterSync.pull('everything');
+  expect(await item(clinic, 'N1')).toMatchObject({ label: 'Newtown', labels: null });
+
+  clinic.faults.delete('/master');
+  await clinic.app.masterSync.pull('changes');
+  expect(await item(clinic, 'N1')).toMatchObject({ labels: { fr: 'Villeneuve' } });
+});
+
 test('lists that change between pages arrive as they stood at the last', async () => {
   const clinic = await openClinic();
   await clinic.server.importMaster(VILLAGES);
