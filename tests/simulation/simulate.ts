@@ -8,11 +8,13 @@ import { seededRandom } from '../support/random';
 import { startInProcessServer } from '../support/server';
 import { checkEnd, checkStep, versionOf } from './checks';
 import { Clerk } from './clerk';
+import { Reports } from './reports';
 import { ANYONE, World } from './world';
 
 const STEPS = 70;
 const HOURS_LEFT_OPEN = 3;
 const BATCH = '/patients/batch';
+const MISTAKES = '/patients/mistakes';
 const SECOND_DEVICES_SHARE = 0.3;
 const SERVER_CLOCK_JUMP = 3650 * DAY;
 
@@ -44,6 +46,9 @@ const WEIGHTS = {
   link: 4,
   correctAroundRestore: 1.5,
   eraseThenRestore: 1,
+  report: 3,
+  reportWithSignal: 3,
+  takeReportBack: 2,
   damageFile: 2,
   killBetweenFiles: 2,
   failBetweenFiles: 0.5,
@@ -69,6 +74,7 @@ interface Office {
   clockAhead: number;
   passwordsChanged: boolean;
   clerk: Clerk;
+  reports: Reports;
 }
 
 async function observe(world: World, office: Office) {
@@ -78,7 +84,7 @@ async function observe(world: World, office: Office) {
 
 function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, () => Promise<unknown> | void> {
   const { random, network, device, server } = world;
-  const { clerk } = office;
+  const { clerk, reports } = office;
   const register = () => world.openNew().then(() => world.save());
   const editAndSave = () => world.openEdit().then(() => world.save());
   const upload = () => world.app.uploader.run(random.pick(['automatic', 'background', 'manual']));
@@ -88,6 +94,7 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
   async function restore(backup = random.pick(office.backups.slice(random.chance(0.6) ? -12 : 0))) {
     for (const { localId, notes } of await server.exportPatients())
       office.beforeRestores.add(versionOf(localId, notes));
+    await reports.noteComingRestore();
     await server.restore(backup);
     await clerk.noteRestore();
   }
@@ -229,6 +236,16 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
       if (random.chance(0.5) || !(await connect())) return;
       if (!pauseOf(await world.app.sessions.current(), device.time)) await clerk.checkErasuresHold(world);
     },
+    report: () => world.act(() => reports.write(world)),
+    // The report is left on its way, or has just arrived.
+    async reportWithSignal() {
+      await world.act(register);
+      await connect();
+      await world.act(() => reports.write(world));
+      await startUpload();
+      await deliver(4, random.chance(0.6) ? MISTAKES : undefined);
+    },
+    takeReportBack: () => world.act(() => reports.takeBack(world)),
     jumpServerClock: () => void (office.clockAhead = office.clockAhead ? 0 : SERVER_CLOCK_JUMP),
 
     kill: () => world.act(async () => world.life.kill()),
@@ -280,6 +297,7 @@ async function heal(world: World, office: Office, tell: (event: string) => void)
     await app.forms.discardUnsaved(world.viewer, localId);
   // This finds any damage that the checks would.
   for (const localId of files.sound ? [] : world.saved.keys()) await app.records.open(ANYONE, localId);
+  for (const localId of files.sound ? [] : world.saved.keys()) await app.mistakes.ofRecord(ANYONE, localId);
 
   for (let hour = 0; hour < HOURS_LEFT_OPEN; hour += 1) {
     device.time += 61 * MINUTE;
@@ -310,6 +328,7 @@ export async function simulate(seed: number, onStep?: (line: string) => void) {
     clockAhead: 0,
     passwordsChanged: false,
     clerk: new Clerk(random, server),
+    reports: new Reports(server),
   };
   const story: string[] = [];
   const tellOf = (at: number) => (event: string) => {
@@ -338,10 +357,16 @@ export async function simulate(seed: number, onStep?: (line: string) => void) {
     for (const world of worlds) {
       // What one phone has sent can change who is who on the other.
       await world.app.uploader.run('automatic');
+      // With nothing to send, this may have been the first use of a token that has ended.
+      if ((await world.app.syncStatus()).queueState === 'sign_in' && (await mayNeedSignIn(world, office))) {
+        await world.signIn();
+        await world.app.uploader.run('automatic');
+      }
       office.clerk.noteLearnt(world);
     }
     await checkEnd(worlds, office.beforeRestores, office.clerk.erased);
     for (const world of worlds) await office.clerk.checkEnd(world);
+    await office.reports.checkEnd(office.clerk.erased);
     return story;
   } finally {
     Date.now = trueNow;
