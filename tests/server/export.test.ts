@@ -118,7 +118,7 @@ describe.each(ENGINES)('the export on %s', (engine) => {
   test('the added columns follow the first release’s, and stay where they are', async () => {
     const { db } = await demoRegistry(engine);
     const header = (await exportText(db, { format: 'csv' })).trim().split(',');
-    expect(header.slice(31, 50).join(' ')).toBe(
+    expect(header.slice(31, 51).join(' ')).toBe(
       'storedAt siteLabel sexLabel villageLabel idDocTypeLabel visitTypeLabel programLabel payerLabel ' +
         'createdByEmail uploadedByEmail ageYears ageMonths flags personId estimatedAgeMonths localDay ' +
         'withdrawnAt correctedAt disputed person',
