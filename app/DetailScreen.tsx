@@ -135,7 +135,7 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
               variant={editable ? 'outline' : 'primary'}
               label={t('detail.newVisit')}
               onPress={() => open({ kind: 'return_visit', siteId: site.id, of: localId })}
-              style={!editable && screenStyles.grow}
+              style={screenStyles.grow}
             />
           ) : null}
           {editable ? (

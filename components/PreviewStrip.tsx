@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     padding: 1,
     backgroundColor: colors.secondary,
     color: colors.textOnFill,
-    fontSize: fontSize.xs,
+    fontSize: fontSize.sm,
     fontWeight: '700',
     textAlign: 'center',
   },

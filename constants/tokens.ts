@@ -34,14 +34,22 @@ export const statusColors: Record<Status, string> = {
 };
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
-export const fontSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 24 } as const;
+/** Nothing smaller can be read on a cheap screen in the sun. */
+export const fontSize = { sm: 14, md: 16, lg: 18, xl: 24 } as const;
 export const stroke = { thin: 2, thick: 4 } as const;
 export const radius = { badge: 2, control: 4, card: 8, pill: 12 } as const;
 
+/** The least height of a line of small type. Any less cuts the marks above and below Bengali's letters. */
+export const SMALL_LINE = 18;
 export const TOUCH_TARGET = 48;
 export const SHADOW_OFFSET = 4;
 
 // Android's `elevation` can't draw a shadow with no blur.
 export const hardShadow = `${SHADOW_OFFSET}px ${SHADOW_OFFSET}px 0 ${colors.outline}`;
 
-export const capitals = { fontWeight: '800', letterSpacing: 1, textTransform: 'uppercase' } as const;
+export const capitals = { fontWeight: '800', textTransform: 'uppercase' } as const;
+
+/** Capitals are spaced out. A script that has none is not, since that would pull its joined letters apart. */
+export function trackingOf(text: string): { letterSpacing: number } {
+  return { letterSpacing: /\p{Lo}/u.test(text) ? 0 : 1 };
+}

@@ -16,7 +16,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Txt } from '@/components/ui/Txt';
-import { fontSize, space } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import { useWords } from '@/contexts/LanguageContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite } from '@/hooks/accountQueries';
@@ -34,7 +34,7 @@ function SiteAndUser({ site, email }: { site: string | undefined; email: string 
       <Txt variant="label" numberOfLines={3} style={styles.site}>
         {site}
       </Txt>
-      <Txt numberOfLines={1} style={styles.email}>
+      <Txt variant="small" testID="may-be-shortened" numberOfLines={1}>
         {email}
       </Txt>
     </View>
@@ -142,9 +142,8 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>): Rea
 
 const styles = StyleSheet.create({
   // It takes only the room that the title leaves.
-  who: { flexGrow: 99, flexBasis: 0, alignItems: 'flex-end' },
+  who: { flexGrow: 99, flexBasis: 0, alignItems: 'flex-end', paddingVertical: space.xs / 2 },
   site: { textAlign: 'right' },
-  email: { fontSize: fontSize.xs },
   // If anything must give way, it is this, and never the buttons under it.
   work: { flex: 1, overflow: 'hidden' },
   tools: { columnGap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.xs },

@@ -38,7 +38,10 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
     <Screen inTab title={t('tabs.Settings')} aside={<LanguageButton onChoose={languageChoices.choose} />}>
       <ScreenBody>
         <Card title={t('settings.account')}>
-          <LabelledValue label={t(`settings.roles.${role}`)} value={email} />
+          <View>
+            <Txt variant="strong">{email}</Txt>
+            <Txt variant="hint">{t(`settings.roles.${role}`)}</Txt>
+          </View>
           <LabelledValue label={t('settings.device')} value={shortId(deviceId)} />
           <Button variant="outline" label={t('settings.switchUser')} onPress={switchUser} />
           <SignOutButton onSwitchUser={switchUser} />

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { capitals, colors, fontSize, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { capitals, colors, fontSize, SMALL_LINE, stroke, TOUCH_TARGET, trackingOf } from '@/constants/tokens';
 import { useWords } from '@/contexts/LanguageContext';
 import { useCompact } from '@/hooks/useCompact';
 import { lightBuzz } from '@/lib/platform/haptics';
@@ -17,7 +17,6 @@ import { SyncScreen } from './SyncScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const LABEL_HEIGHT = 16;
 const ICONS: Record<keyof TabRoutes, IconName> = { Patients: 'people', Sync: 'sync', Settings: 'settings' };
 
 export function Tabs(): ReactNode {
@@ -25,7 +24,7 @@ export function Tabs(): ReactNode {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const compact = useCompact();
-  const height = TOUCH_TARGET + (compact ? stroke.thick : LABEL_HEIGHT * fontScale) + insets.bottom;
+  const height = TOUCH_TARGET + (compact ? stroke.thick : SMALL_LINE * fontScale) + insets.bottom;
 
   const optionsFor = ({ name, params }: RouteProp<TabRoutes>): BottomTabNavigationOptions => ({
     headerShown: false,
@@ -38,7 +37,7 @@ export function Tabs(): ReactNode {
     tabBarLabelPosition: compact ? 'beside-icon' : 'below-icon',
     // A low window keeps the words, which wouldn't fit beside the icons.
     tabBarIconStyle: compact && styles.hidden,
-    tabBarLabelStyle: styles.label,
+    tabBarLabelStyle: [styles.label, trackingOf(t(`tabs.${name}`))],
     tabBarStyle: [styles.bar, { height }, params?.hidesTabs && styles.hidden],
   });
 
@@ -54,5 +53,6 @@ export function Tabs(): ReactNode {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: stroke.thick, borderTopColor: colors.outline },
   hidden: { display: 'none' },
-  label: { ...capitals, fontSize: fontSize.xs, marginStart: 0, marginEnd: 0 },
+  // The same typeface as all other text. In a browser the navigator would choose a wider one.
+  label: { ...capitals, fontFamily: 'System', fontSize: fontSize.sm, marginStart: 0, marginEnd: 0 },
 });

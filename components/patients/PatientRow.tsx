@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { colors, fontSize, space } from '@/constants/tokens';
+import { colors, fontSize, SMALL_LINE, space } from '@/constants/tokens';
 import { formatMomentBriefly } from '@/constants/words/dates';
 import { dotted } from '@/constants/words/lines';
 import { whatIsLacking } from '@/constants/words/problems';
@@ -23,8 +23,8 @@ import { FlaggedReadings } from './FlaggedReadings';
 import { FlagPill } from './FlagPill';
 import { PersonLine } from './PersonLine';
 
-const TEXT_HEIGHT = 48;
-const OWNER_LINE_HEIGHT = 16;
+const TEXT_HEIGHT = 50;
+const OWNER_LINE_HEIGHT = 20;
 /** A longer name gets two lines of smaller type. */
 const LONG_NAME = 22;
 
@@ -110,6 +110,7 @@ export function FlaggedRow({ patient, onOpen }: RowProps<Patient>): ReactNode {
   return (
     <Pressable
       role="button"
+      testID="may-be-shortened"
       onPress={() => onOpen(patient.localId)}
       style={({ pressed }) => [styles.row, styles.roomy, pressed && styles.pressed]}
     >
@@ -129,9 +130,9 @@ const styles = StyleSheet.create({
   },
   roomy: { paddingTop: space.sm, paddingBottom: space.xs },
   pressed: { backgroundColor: colors.blueTint },
-  longName: { fontSize: fontSize.sm, lineHeight: fontSize.md },
+  longName: { fontSize: fontSize.sm, lineHeight: SMALL_LINE },
   badge: { marginLeft: 'auto' },
   person: { flex: 1 },
-  owner: { flexShrink: 0, fontSize: fontSize.xs },
+  owner: { flexShrink: 0 },
   time: { flexShrink: 0 },
 });

@@ -50,17 +50,17 @@ function SavedRecord({
       <Row style={styles.top}>
         <Icon name="check-circle" size={20} />
         <Announced message={spoken.join('. ')} style={styles.words}>
-          <Txt variant="small" numberOfLines={2} style={styles.headline}>
+          <Txt variant="small" testID="may-be-shortened" numberOfLines={2} style={styles.headline}>
             {message}
           </Txt>
-          {outlook ? (
-            <Txt variant="label" style={styles.waits}>
-              {outlook}
-            </Txt>
-          ) : null}
         </Announced>
         {isEditable(upload.status) ? <Button variant="plain" label={t('detail.edit')} onPress={onEdit} /> : null}
       </Row>
+      {outlook ? (
+        <Txt variant="small" style={styles.outlook}>
+          {outlook}
+        </Txt>
+      ) : null}
       <FlaggedReadings readings={readings} />
       <Row>
         <Button
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   top: { minHeight: TOUCH_TARGET },
   words: { flex: 1, paddingVertical: space.xs },
   headline: { fontWeight: '700' },
-  waits: { fontWeight: '400' },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 0 },
+  outlook: { paddingBottom: space.xs },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs / 2 },
 });

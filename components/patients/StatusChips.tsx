@@ -15,7 +15,7 @@ interface StatusChipsProps {
   onChoose(status: Status | null): void;
 }
 
-/** Each count stands under its word, so that all six fit a 360 dp screen and Failed is never out of sight there. */
+/** Each count stands under its word, so that Failed is never out of sight on a 360 dp screen. */
 export function StatusChips({ filter, onChoose }: StatusChipsProps): ReactNode {
   const t = useWords();
   const counts = useOwnCounts();
@@ -49,5 +49,5 @@ export function StatusChips({ filter, onChoose }: StatusChipsProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.sm, paddingBottom: space.xs },
+  chips: { flexGrow: 1, paddingHorizontal: space.sm, paddingBottom: space.xs },
 });

@@ -19,13 +19,21 @@ function Tile({ label, value, unit, flag }: { label: string; value: string; unit
   const t = useWords();
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={[styles.tile, { flexBasis: `${30 * fontScale}%` }, flag && styles.flagged]}>
+    <View
+      style={[styles.tile, { minWidth: `${Math.min(100, (flag ? 45 : 30) * fontScale)}%` }, flag && styles.flagged]}
+    >
       <Txt style={styles.small}>{label}</Txt>
       <Txt variant="name">
         {value}
         {unit ? <Txt style={styles.small}>{` ${unit}`}</Txt> : null}
       </Txt>
-      {flag ? <Txt variant="label">{flagAdvice(t, flag)}</Txt> : null}
+      {flag ? (
+        <Row>
+          <Txt variant="label" style={styles.advice}>
+            {flagAdvice(t, flag)}
+          </Txt>
+        </Row>
+      ) : null}
     </View>
   );
 }
@@ -58,6 +66,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     borderRadius: radius.control,
   },
+  // It wraps, and leaves the tile's width to the label and the value.
+  advice: { width: 0, flexGrow: 1 },
   flagged: { backgroundColor: colors.flag },
-  small: { fontSize: fontSize.xs, fontWeight: '400' },
+  small: { fontSize: fontSize.sm, fontWeight: '400' },
 });

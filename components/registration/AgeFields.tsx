@@ -23,7 +23,7 @@ import { TypedField } from './TypedField';
 const BOXES = [...BIRTH_FIELDS, 'estimatedAgeYears'] as const;
 
 /** The inputs' shares of a line at the usual size of text. */
-const WIDTHS = { birthDay: 48, birthMonth: 52, birthYear: 64, estimatedAgeYears: 100 };
+const WIDTHS = { birthDay: 48, birthMonth: 52, birthYear: 62, estimatedAgeYears: 106 };
 
 /** The month in words shows at once if day and month were swapped. */
 function Echo(): ReactNode {

@@ -13,7 +13,6 @@ import { formatDate } from '@/constants/words/dates';
 import { dotted } from '@/constants/words/lines';
 import { describeMatch } from '@/constants/words/matching';
 import { useWords } from '@/contexts/LanguageContext';
-import { useCompact } from '@/hooks/useCompact';
 import { fullName } from '@/lib/domain/form/names';
 import { summaryOf, type Patient } from '@/lib/domain/people/patient';
 import type { ShownMatch } from '@/lib/registration/shownMatches';
@@ -81,24 +80,15 @@ interface DuplicatePromptProps extends MatchChoices {
 
 export function DuplicatePrompt({ matches, onSomeoneElse, onDismiss, ...choices }: DuplicatePromptProps): ReactNode {
   const t = useWords();
-  // A low window has no room for every answer, and "No" must not be the only one in view.
-  const compact = useCompact();
   const answers: ButtonProps[] = [
-    { label: t('questions.keepEditing'), onPress: onDismiss, variant: 'plain' },
-    { label: t('questions.someoneElse'), onPress: onSomeoneElse, variant: 'outline' },
+    { label: t('questions.keepEditing'), onPress: onDismiss, variant: 'plain', style: styles.choice },
+    { label: t('questions.someoneElse'), onPress: onSomeoneElse, variant: 'outline', style: styles.choice },
   ];
   return (
-    <Prompt title={t('questions.duplicate')} onDismiss={onDismiss} actions={compact ? [] : answers}>
+    <Prompt title={t('questions.duplicate')} onDismiss={onDismiss} actions={answers}>
       {matches.map((match) => (
         <Match key={match.localId} match={match} {...choices} />
       ))}
-      {compact ? (
-        <Row spread>
-          {answers.map((answer) => (
-            <Button key={answer.label} {...answer} />
-          ))}
-        </Row>
-      ) : null}
     </Prompt>
   );
 }
@@ -113,7 +103,7 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   choices: { alignItems: 'stretch' },
-  choice: { flex: 1, paddingHorizontal: 0 },
+  choice: { flex: 1, paddingHorizontal: space.xs / 2 },
   note: { marginTop: space.xs },
   reasons: { fontWeight: '700', marginBottom: space.xs },
 });

@@ -18,10 +18,10 @@ export function FormHeading({ step }: { step: Step | null }): ReactNode {
   const site = useSite(useFormValue(({ siteId }) => siteId));
   return (
     <View>
-      <Txt variant="name" role="heading" numberOfLines={1}>
+      <Txt variant="name" role="heading" numberOfLines={1} testID="may-be-shortened">
         {name || t(`form.titles.${editor.subject}`)}
       </Txt>
-      <Txt variant="hint" numberOfLines={1}>
+      <Txt variant="hint" numberOfLines={3}>
         {dotted(name && editor.subject === 'submitted' && t('form.editing'), step && t(`steps.${step}`), site?.name)}
       </Txt>
     </View>

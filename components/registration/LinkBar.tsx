@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LinkedTo } from '@/components/patients/LinkedTo';
+import { LinkedTo, SeenLine } from '@/components/patients/LinkedTo';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
@@ -11,13 +11,15 @@ import { dotted } from '@/constants/words/lines';
 import { formatReading } from '@/constants/words/vitals';
 import { useWords } from '@/contexts/LanguageContext';
 import type { Step } from '@/data/fields';
+import { useCompact } from '@/hooks/useCompact';
 import { useToday } from '@/hooks/useToday';
 import { VITAL_NAMES } from '@/lib/domain/form/fields';
-import type { VitalSigns } from '@/lib/domain/people/patient';
 
 import { useFormValue, useFormWiring, useLinkedTo } from './FormContext';
 
-function LastReadings({ readings }: { readings: VitalSigns[] }): ReactNode {
+/** On a linked form, the vitals of the visit before. */
+export function LastReadings(): ReactNode {
+  const readings = useLinkedTo()?.readings ?? [];
   const t = useWords();
   const { editor } = useFormWiring();
   const today = useToday();
@@ -38,6 +40,7 @@ export function LinkBar({ step }: { step: Step }): ReactNode {
   const t = useWords();
   const { unlink, checkAgain } = useFormWiring();
   const person = useLinkedTo();
+  const compact = useCompact();
   const erased = useFormValue(({ personId, origins }) => personId === origins.erased);
   const saidNo = useFormValue(({ personId, origins }) => personId === null && origins.saidNo);
 
@@ -46,16 +49,21 @@ export function LinkBar({ step }: { step: Step }): ReactNode {
       <View style={styles.bar}>
         <Row wrap style={styles.line}>
           <View style={styles.words}>
-            <LinkedTo person={person} brief={step !== 'identity'} />
+            <LinkedTo person={person} brief />
           </View>
           <Button variant="plain" label={t('returnVisit.notSame')} onPress={unlink} />
         </Row>
+        {step === 'identity' && !compact && person.seen ? (
+          <View style={styles.note}>
+            <SeenLine seen={person.seen} />
+          </View>
+        ) : null}
         {erased ? (
           <Txt variant="small" style={styles.note}>
             {t('returnVisit.erased')}
           </Txt>
         ) : null}
-        {step === 'vitals' ? <LastReadings readings={person.readings} /> : null}
+        {step === 'vitals' && !compact ? <LastReadings /> : null}
       </View>
     );
   }

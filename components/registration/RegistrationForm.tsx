@@ -1,5 +1,5 @@
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -30,6 +30,9 @@ import { StepTabs } from './StepTabs';
 import { useFormSteps } from './useFormSteps';
 import { useQuestion } from './useQuestion';
 
+/** A longer label takes two lines, and leaves the room to the patient's name and the site. */
+const SAVE_DRAFT_WIDTH = 112;
+
 interface RegistrationFormProps {
   editor: Editor;
   onOpenMatch(localId: string, opens: ShownMatch['opens']): void;
@@ -45,6 +48,7 @@ export function RegistrationForm({ editor, onOpenMatch, onSaved, onLeft }: Regis
   const { position, goTo, goOn, goToProblem, attach, focusAfter } = useFormSteps(editor, askAboutMatches);
   const action = useAction();
   const compact = useCompact();
+  const { width, fontScale } = useWindowDimensions();
   const recoveryFailing = useSyncExternalStore(editor.recovery.failingChanged.subscribe, editor.recovery.failing);
   const { step } = position;
   const previous = STEPS[STEPS.indexOf(step) - 1];
@@ -148,7 +152,7 @@ export function RegistrationForm({ editor, onOpenMatch, onSaved, onLeft }: Regis
               variant="plain"
               label={t('form.saveDraft')}
               onPress={() => save('draft')}
-              style={styles.saveDraft}
+              style={[styles.saveDraft, { maxWidth: Math.min(SAVE_DRAFT_WIDTH * fontScale, width / 2) }]}
             />
           )
         }
@@ -194,6 +198,6 @@ export function RegistrationForm({ editor, onOpenMatch, onSaved, onLeft }: Regis
 }
 
 const styles = StyleSheet.create({
-  saveDraft: { maxWidth: '45%', marginRight: -space.sm },
+  saveDraft: { marginRight: -space.sm },
   rule: { height: stroke.thin, backgroundColor: colors.primary },
 });

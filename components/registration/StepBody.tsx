@@ -16,7 +16,7 @@ import { AgeFields } from './AgeFields';
 import { ChipsField } from './ChipsField';
 import { useFormValue } from './FormContext';
 import { FormLine } from './FormLine';
-import { LinkBar } from './LinkBar';
+import { LastReadings, LinkBar } from './LinkBar';
 import { OtherValue } from './OtherValue';
 import { SiteField } from './SiteField';
 import { Summary } from './Summary';
@@ -71,7 +71,9 @@ export function StepBody({ step }: { step: Step }): ReactNode {
         </Fragment>
       ))}
       {isLast ? <SiteField /> : null}
+      {/* Above the keyboard the inputs come first. */}
       {isLast && compact ? <Summary /> : null}
+      {step === 'vitals' && compact ? <LastReadings /> : null}
     </ScrollArea>
   );
 }

@@ -5,7 +5,7 @@ import { Announced } from '@/components/ui/Announced';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
-import { colors, fontSize, space, stroke } from '@/constants/tokens';
+import { colors, fontSize, SMALL_LINE, space, stroke } from '@/constants/tokens';
 import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSyncStatus } from '@/hooks/syncQueries';
@@ -15,7 +15,6 @@ import { useToday } from '@/hooks/useToday';
 
 import { listsLine, statusDetail, statusLine, statusNotes, type Note } from './statusWords';
 
-const LINE_HEIGHT = 32;
 /** The share of the window that notes may take before they scroll. */
 const NOTES_SHARE = 0.3;
 
@@ -81,14 +80,15 @@ export function SyncBanner({ onSignIn }: { onSignIn(): void }): ReactNode {
 
 const styles = StyleSheet.create({
   line: {
-    minHeight: LINE_HEIGHT,
+    // Room for two rows, so that the list stays still as the second comes and goes.
+    minHeight: 2 * SMALL_LINE,
     flexDirection: 'row',
     alignItems: 'center',
-    columnGap: space.sm,
-    paddingHorizontal: space.md,
+    columnGap: space.xs,
+    paddingHorizontal: space.sm,
     backgroundColor: colors.secondary,
   },
-  type: { color: colors.textOnFill, fontSize: fontSize.sm, lineHeight: LINE_HEIGHT / 2 },
+  type: { color: colors.textOnFill, fontSize: fontSize.sm, lineHeight: SMALL_LINE },
   bold: { fontWeight: '700' },
   state: { flex: 1 },
   lists: { flexShrink: 0 },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, fontSize, hardShadow, radius, SHADOW_OFFSET, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { colors, hardShadow, radius, SHADOW_OFFSET, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: stroke.thick,
     borderRadius: radius.control,
   },
-  label: { fontSize: fontSize.sm, textAlign: 'center' },
+  label: { textAlign: 'center' },
   sunk: { boxShadow: 'none', transform: [{ translateX: SHADOW_OFFSET }, { translateY: SHADOW_OFFSET }] },
   tinted: { backgroundColor: colors.blueTint },
   disabled: { backgroundColor: colors.surface, borderColor: colors.grey, boxShadow: 'none' },

@@ -11,7 +11,7 @@ interface ChoiceProps {
   note?: string;
   chosen: boolean;
   onChoose(): void;
-  /** Chips are compact, and show that they are chosen by their fill. A filter's label is smaller, and its note a count. */
+  /** Chips are compact, and show that they are chosen by their fill. A filter's note is a count. */
   variant?: 'row' | 'chip' | 'filter';
   style?: StyleProp<ViewStyle>;
 }
@@ -19,7 +19,7 @@ interface ChoiceProps {
 /** One radio of a group. */
 export function Choice({ label, note, chosen, onChoose, variant = 'row', style }: ChoiceProps): ReactNode {
   const color = chosen ? colors.textOnFill : colors.text;
-  const centred = variant !== 'row' && styles.centred;
+  const onChip = variant !== 'row' && styles.onChip;
   return (
     <Pressable
       role="radio"
@@ -39,10 +39,14 @@ export function Choice({ label, note, chosen, onChoose, variant = 'row', style }
         <Icon name={chosen ? 'radio-button-checked' : 'radio-button-unchecked'} color={color} />
       ) : null}
       <View style={styles.words}>
-        <Txt variant="strong" style={[labels[variant], centred, { color }]}>
+        <Txt variant="strong" style={[onChip, { color }]}>
           {label}
         </Txt>
-        {note ? <Txt style={[notes[variant], centred, { color }]}>{note}</Txt> : null}
+        {note ? (
+          <Txt variant="small" style={[onChip, variant === 'filter' && styles.count, { color }]}>
+            {note}
+          </Txt>
+        ) : null}
       </View>
     </Pressable>
   );
@@ -51,15 +55,8 @@ export function Choice({ label, note, chosen, onChoose, variant = 'row', style }
 const frames = StyleSheet.create({
   row: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   chip: { justifyContent: 'center', paddingHorizontal: space.xs },
-  filter: { justifyContent: 'center', paddingHorizontal: space.xs / 2 },
-});
-
-const labels = StyleSheet.create({ row: {}, chip: { fontSize: fontSize.sm }, filter: { fontSize: fontSize.xs } });
-
-const notes = StyleSheet.create({
-  row: { fontSize: fontSize.sm },
-  chip: { fontSize: fontSize.xs },
-  filter: { fontSize: fontSize.md, fontWeight: '800' },
+  // Filters share their outlines, to leave the room to their words.
+  filter: { justifyContent: 'center', paddingHorizontal: space.xs / 2, marginRight: -stroke.thin, borderRadius: 0 },
 });
 
 const styles = StyleSheet.create({
@@ -76,7 +73,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   words: { flexShrink: 1 },
-  centred: { textAlign: 'center' },
+  onChip: { fontSize: fontSize.sm, textAlign: 'center' },
+  count: { fontSize: fontSize.md, fontWeight: '800' },
   pressed: { backgroundColor: colors.blueTint },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
 });

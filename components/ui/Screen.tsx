@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
   header: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md },
   headerWithBack: { paddingLeft: space.xs, columnGap: space.xs },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs / 2 },
   footer: {
     gap: space.xs,
     paddingHorizontal: space.md,

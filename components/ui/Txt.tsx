@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { capitals, colors, fontSize } from '@/constants/tokens';
+import { capitals, colors, fontSize, trackingOf } from '@/constants/tokens';
 
 type Variant = keyof typeof variants;
 
 export function Txt({ variant = 'body', style, ...props }: TextProps & { variant?: Variant }): ReactNode {
   const role = variant === 'title' || variant === 'heading' ? 'heading' : undefined;
-  return <Text role={role} {...props} style={[styles.base, variants[variant], style]} />;
+  const tracking = role || variant === 'caps' ? trackingOf(String(props.children)) : null;
+  return <Text role={role} {...props} style={[styles.base, variants[variant], tracking, style]} />;
 }
 
 const styles = StyleSheet.create({
@@ -18,8 +19,8 @@ const styles = StyleSheet.create({
 const variants = StyleSheet.create({
   title: { ...capitals, fontSize: fontSize.xl, fontWeight: '900' },
   heading: { ...capitals, fontSize: fontSize.lg },
-  caps: { ...capitals, fontSize: fontSize.xs },
-  label: { fontSize: fontSize.xs, fontWeight: '700' },
+  caps: { ...capitals, fontSize: fontSize.sm },
+  label: { fontSize: fontSize.sm, fontWeight: '700' },
   name: { fontSize: fontSize.lg, fontWeight: '800' },
   strong: { fontSize: fontSize.md, fontWeight: '700' },
   body: { fontSize: fontSize.md },

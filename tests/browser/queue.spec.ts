@@ -28,7 +28,7 @@ test(
   },
 );
 
-test('the banner is one line of 32 px with a colleague’s records and a draft, also on a narrow phone', async ({
+test('the banner is one line of 36 px with a colleague’s records and a draft, also on a narrow phone', async ({
   app,
 }) => {
   await app.start();
@@ -42,7 +42,7 @@ test('the banner is one line of 32 px with a colleague’s records and a draft, 
   await expect(app.banner()).toContainText(/Offline · 1 pending\s1 from another userLists \d\d:\d\d/);
   for (const width of [360, 320]) {
     await app.page.setViewportSize({ width, height: 568 });
-    await expect.poll(() => app.banner().boundingBox()).toMatchObject({ x: 0, width, height: 32 });
+    await expect.poll(() => app.banner().boundingBox()).toMatchObject({ x: 0, width, height: 36 });
   }
 });
 
