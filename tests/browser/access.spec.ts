@@ -2,56 +2,12 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { API_ROUTES, patient } from './support/app';
 import { expect, test } from './support/fixtures';
+import { layoutFaults } from './support/layout';
 
 const BORN = { Day: '1', Month: '3', Year: '1988' };
 const LONG = { 'Family name': 'M'.repeat(60), ...BORN };
 const LONG_GIVEN = 'W'.repeat(60);
 const RIGHT_TO_LEFT = 'عبد الرحمن بن محمد بن عبد الله بن إبراهيم الهاشمي القرشي';
-
-/** Runs in the page, on the dialog if one is open, and lists what is too small, cut off or overlapping. */
-function layoutFaults() {
-  const root = document.querySelector('[role=dialog]') ?? document.body;
-  const shown = (element) =>
-    element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden=true]');
-  const name = (element) => (element.ariaLabel ?? element.textContent).slice(0, 30);
-  const faults = [];
-
-  for (const target of [
-    ...root.querySelectorAll('input, textarea, [role=button], [role=radio], [role=checkbox], [role=tab]'),
-  ].filter(shown)) {
-    const { width, height } = target.getBoundingClientRect();
-    if (Math.min(width, height) < 47.5) faults.push(`small: ${name(target)}`);
-  }
-
-  const scrollerOf = (element) =>
-    !element || /auto|scroll/.test(getComputedStyle(element).overflowY) ? element : scrollerOf(element.parentElement);
-  const texts = [];
-  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
-  while (walker.nextNode()) {
-    const element = walker.currentNode.parentElement;
-    if (!shown(element) || !walker.currentNode.data.trim() || element.closest('textarea')) continue;
-    const range = document.createRange();
-    range.selectNode(walker.currentNode);
-    const box = range.getBoundingClientRect();
-    const scroller = scrollerOf(element);
-    const frame = (
-      element.closest('[role=button], [role=radio], [role=checkbox], [role=tab]') ?? root
-    ).getBoundingClientRect();
-    const outside =
-      box.left < frame.left - 1 || box.right > frame.right + 1 || (!scroller && box.bottom > innerHeight + 1);
-    // Rows and the form's heading shorten a name with an ellipsis.
-    const style = getComputedStyle(element);
-    if (style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none') continue;
-    if (outside || element.scrollWidth > element.clientWidth + 1) faults.push(`cut off: ${name(element)}`);
-    for (const other of texts.filter((text) => text.scroller === scroller && !text.element.contains(element))) {
-      const across = Math.min(box.right, other.box.right) - Math.max(box.left, other.box.left);
-      const down = Math.min(box.bottom, other.box.bottom) - Math.max(box.top, other.box.top);
-      if (across > 1 && down > 4) faults.push(`overlap: ${name(element)} / ${name(other.element)}`);
-    }
-    texts.push({ element, box, scroller });
-  }
-  return faults;
-}
 
 async function check(app, screen, landmark) {
   await expect(landmark).toBeVisible();
@@ -113,6 +69,13 @@ for (const { tag, ...viewport } of [
       await app.begin({ 'Given name': LONG_GIVEN, Sex: 'Female', ...LONG });
       await app.tap('Next');
       await check(app, 'Possible duplicate', app.dialog());
+      // What doesn't fit scrolls, with a sign of it, above answers that stay in view.
+      await expect(app.button('Keep editing')).toBeInViewport({ ratio: 0.99 });
+      if (viewport.height === 352) {
+        await expect(app.page.getByTestId('more-below')).toBeVisible();
+        await app.text('If you open it').evaluate((last) => last.scrollIntoView());
+        await expect(app.page.getByTestId('more-below')).toHaveCount(0);
+      }
       await app.answer('Same person');
       await app.fill({ 'Family name': 'Example' });
       await check(app, 'Linked visit', app.button('Not the same'));

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { wholeLines } from './support/layout';
 
 /** The page counts the taps. */
 async function tapsFor(app, job) {
@@ -95,18 +96,6 @@ test.describe('taps', () => {
   });
 });
 
-/** Runs in the page: how many lines of inputs lie wholly within the part that scrolls. */
-function wholeLines() {
-  const scrollerOf = (element) =>
-    getComputedStyle(element).overflowY === 'auto' ? element : scrollerOf(element.parentElement);
-  const tops = [...document.querySelectorAll('input, textarea, [role=radio], [aria-label="Change site"]')]
-    .filter((input) => input.checkVisibility())
-    .map((input) => [input.getBoundingClientRect(), scrollerOf(input.parentElement).getBoundingClientRect()])
-    .filter(([input, frame]) => input.top >= frame.top - 0.5 && input.bottom <= frame.bottom + 0.5)
-    .map(([{ top }]) => Math.round(top));
-  return new Set(tops).size;
-}
-
 test.describe('above the keyboard', () => {
   test.use({ viewport: { width: 360, height: 352 } });
 
@@ -131,7 +120,7 @@ test.describe('above the keyboard', () => {
       await app.field(label).focus();
       await expect(app.field(label)).toBeInViewport({ ratio: 1 });
       if (error) await expect(app.text(error), label).toBeInViewport({ ratio: 1 });
-      await expect.poll(() => app.page.evaluate(wholeLines), label).toBeGreaterThanOrEqual(3);
+      await expect.poll(() => app.page.evaluate(wholeLines, 'Change site'), label).toBeGreaterThanOrEqual(3);
       await app.field(label).fill('');
     }
   });

@@ -1,7 +1,9 @@
 import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 
+import { wordsIn } from '@/constants/languages';
 import { english } from '@/constants/words/english';
 import { STEPS } from '@/data/fields';
+import type { Language } from '@/data/languages';
 import { isCodedField } from '@/lib/domain/form/fields';
 import { FIELDS_OF_STEP } from '@/lib/domain/form/formText';
 
@@ -12,9 +14,8 @@ import { changeDatabaseFile } from './deviceDatabase';
 export const API_ROUTES = /\/(auth\/\w+|health|master|patients\/\w+)(\?|$)/;
 export const BATCH_ROUTE = '**/patients/batch';
 
+/** By each field's English label, whatever the app's language. */
 export type Entries = Record<string, string>;
-
-const STEP_NAMES = STEPS.map((step) => english(`steps.${step}`));
 
 const startsWith = (text: string) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
@@ -50,10 +51,17 @@ function watchNextPull() {
 
 /** The app as a user meets it. */
 export class App {
+  /** The language that the app is expected to show. */
+  language: Language = 'en';
+
   constructor(
     public page: Page,
     readonly url: string,
   ) {}
+
+  get t() {
+    return wordsIn(this.language);
+  }
 
   get context(): BrowserContext {
     return this.page.context();
@@ -111,14 +119,14 @@ export class App {
   }
 
   async signIn(email = REGISTRAR, password = PASSWORD) {
-    await this.field('E-mail').fill(email);
-    await this.page.getByLabel('Password', { exact: true }).fill(password);
-    await this.tap('Sign in');
+    await this.field(this.t('signIn.email')).fill(email);
+    await this.page.getByLabel(this.t('signIn.password'), { exact: true }).fill(password);
+    await this.tap(this.t('signIn.title'));
   }
 
   async pickSite(name = 'Riverbend Clinic') {
     await this.radio(name).click();
-    await expect(this.button('Register patient')).toBeVisible();
+    await expect(this.button(this.t('list.register'))).toBeVisible();
   }
 
   async start(email = REGISTRAR) {
@@ -128,25 +136,26 @@ export class App {
   }
 
   async switchUser(email: string) {
-    await this.tab('Settings').click();
-    await this.tap('Switch user');
+    await this.tab(this.t('tabs.Settings')).click();
+    await this.tap(this.t('settings.switchUser'));
     await this.signIn(email);
   }
 
   /** With the keyboard up the steps' tabs are out of sight, and Next and Back lead there. */
   async goToStep(name: string) {
-    await this.button('Submit').waitFor();
+    await this.button(this.t('form.submit')).waitFor();
     await this.settled();
-    if (await this.tab('Identity').isVisible()) {
+    if (await this.tab(this.t('steps.identity')).isVisible()) {
       await this.tab(name).click();
       // A step takes or drops the focus as it opens, which would send typing astray.
       return this.settled();
     }
+    const names: string[] = STEPS.map((step) => this.t(`steps.${step}`));
     for (;;) {
-      const heading = await this.text(new RegExp(`^(${STEP_NAMES.join('|')}) · `)).textContent();
-      const at = STEP_NAMES.findIndex((step) => heading!.startsWith(step));
-      if (STEP_NAMES[at] === name) return;
-      await this.tap(at < STEP_NAMES.indexOf(name) ? 'Next' : 'Back');
+      const heading = await this.text(new RegExp(`^(${names.join('|')}) · `)).textContent();
+      const at = names.findIndex((step) => heading!.startsWith(step));
+      if (names[at] === name) return;
+      await this.tap(at < names.indexOf(name) ? this.t('form.next') : this.t('common.back'));
       await this.settled();
     }
   }
@@ -154,31 +163,33 @@ export class App {
   /** Through the whole list, unless the entry has a chip. */
   async choose(label: string, entry: string) {
     const chip = this.page.getByRole('radiogroup', { name: label }).getByRole('radio', { name: entry, exact: true });
-    if (label !== 'Village' || (await chip.isVisible())) return (await chip.isChecked()) ? undefined : chip.click();
+    if (label !== this.t('fields.villageCode') || (await chip.isVisible()))
+      return (await chip.isChecked()) ? undefined : chip.click();
     await this.picker(label).click();
-    await this.field('Search this list').fill(entry);
+    await this.field(this.t('pickList.search')).fill(entry);
     await this.dialog().getByRole('radio', { name: entry, exact: true }).click();
   }
 
   async fill(entries: Entries) {
     for (const step of STEPS) {
       const wanted = FIELDS_OF_STEP[step].filter((name) => english(`fields.${name}`) in entries);
-      if (wanted.length > 0) await this.goToStep(english(`steps.${step}`));
+      if (wanted.length > 0) await this.goToStep(this.t(`steps.${step}`));
       for (const name of wanted) {
-        const label = english(`fields.${name}`);
-        await (isCodedField(name) ? this.choose(label, entries[label]!) : this.field(label).fill(entries[label]!));
+        const label = this.t(`fields.${name}`);
+        const entry = entries[english(`fields.${name}`)]!;
+        await (isCodedField(name) ? this.choose(label, entry) : this.field(label).fill(entry));
       }
     }
   }
 
   async begin(entries: Entries) {
-    await this.tap('Register patient');
+    await this.tap(this.t('list.register'));
     await this.fill(entries);
   }
 
   async submit() {
-    await this.tap('Submit');
-    await expect(this.button('Register next')).toBeVisible();
+    await this.tap(this.t('form.submit'));
+    await expect(this.button(this.t('saved.registerNext'))).toBeVisible();
   }
 
   async register(entries: Entries) {
