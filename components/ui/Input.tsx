@@ -1,7 +1,7 @@
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, fontSize, radius, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { colors, fontSize, radius, SMALL_LINE, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 
 import { FieldFocusContext } from './Field';
 import { Txt } from './Txt';
@@ -66,7 +66,9 @@ const styles = StyleSheet.create({
     zIndex: 1,
     alignSelf: 'flex-start',
     marginLeft: space.xs,
-    marginBottom: -space.sm,
+    // Fixed, so that two boxes line up when their labels are in different scripts.
+    lineHeight: SMALL_LINE,
+    marginBottom: -(SMALL_LINE + stroke.thin) / 2,
     paddingHorizontal: space.xs / 2,
     backgroundColor: colors.ground,
     pointerEvents: 'none',
