@@ -36,6 +36,11 @@ const LOOKS = {
   note: { font: { ...FONT, size: 10 } },
 } satisfies Record<string, Look>;
 
+/** Spreadsheets don't always fit a row to its wrapped text, and then print only its first line. */
+function heightFor(text: string, width: number, { font }: Look): number {
+  return Math.ceil((text.length * font.size) / (width * FONT.size)) * font.size * LINE_SPACING;
+}
+
 function addRow(sheet: Worksheet, cells: Cells, look: Look): Row {
   const row = sheet.addRow(cells.map((cell) => (typeof cell === 'string' ? xlsxText(cell) : cell)));
   row.eachCell((cell, column) => {
@@ -45,16 +50,15 @@ function addRow(sheet: Worksheet, cells: Cells, look: Look): Row {
     };
     if (typeof cell.value !== 'string') cell.numFmt = cell.value instanceof Date ? 'yyyy-mm-dd' : '#,##0';
   });
+  row.height = heightFor(String(cells[0]), sheet.getColumn(1).width ?? 1, look);
   return row;
 }
 
-/** Across the page. Excel doesn't fit a merged row to its text, so the height is worked out here. */
 function addParagraph(sheet: Worksheet, text: string, look: Look): void {
   const row = addRow(sheet, [text], look);
   sheet.mergeCells(row.number, 1, row.number, sheet.columns.length);
   const pageWidth = sheet.columns.reduce((sum, { width = 0 }) => sum + width, 0);
-  const lines = Math.ceil((text.length * look.font.size) / (pageWidth * FONT.size));
-  row.height = lines * look.font.size * LINE_SPACING;
+  row.height = heightFor(text, pageWidth, look);
 }
 
 function addGap(sheet: Worksheet): void {

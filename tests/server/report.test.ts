@@ -130,6 +130,7 @@ describe.each(ENGINES)('the report on %s', (engine) => {
   test('as xlsx, has real numbers and labels as text, and nothing of patients or staff', async () => {
     const { db, man, importMaster } = await aMonth(engine);
     await importMaster('list,code,label\nprogram,MCH,=1+1\nsite,S1,Clinic\nsite,S2,Clinic');
+    await importMaster(`list,code,label\nvisit_type,NEW,${'Long name '.repeat(10)}`);
     await contact(db, '2027-02-03T09:00Z', 'waiting', { waiting: 14 });
     const { worksheets } = await new excel.Workbook().xlsx.load(await asXlsx(await january(db)));
     const [figures, phones] = worksheets.map(rowsOf);
@@ -140,6 +141,9 @@ describe.each(ENGINES)('the report on %s', (engine) => {
         ['=1+1', 1, 2],
       ]),
     );
+    const heightOf = (label) =>
+      worksheets[0].getRows(1, 50).find((row) => row.getCell(1).text.startsWith(label)).height;
+    expect(heightOf('Long name')).toBe(2 * heightOf('Male'));
     expect(phones).toContainEqual(['waiting', new Date('2027-02-03'), 0, 14, 0]);
     for (const secret of ['Zawadi', 'Uddin', man[0].localId.slice(0, 8), REGISTRAR, 'FOLLOW_UP']) {
       expect(JSON.stringify([figures, phones])).not.toContain(secret);
