@@ -1,4 +1,5 @@
 import { openMistakes } from '@/server/mistakes/open';
+import { absentRecord, erasePatients } from '@/server/patients/erase';
 
 import { patient } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -72,3 +73,27 @@ test(
     expect(await openMistakes(server.db)).toMatchObject([{ text: WORDS }]);
   },
 );
+
+test('an erasure closes an open box, and takes its words', { tag: '@slow' }, async ({ app, server }) => {
+  await openBox(app);
+  await app.field('What is wrong').fill(WORDS);
+  for (const name of ['Close', 'Back', 'Resume']) await app.tap(name);
+  await expect(app.field('What is wrong')).toHaveValue(WORDS);
+  const [{ localId }] = await server.exportPatients();
+  await erasePatients(server.db, [absentRecord(localId)]);
+  await app.restoreApi();
+  await app.leaveAndReturn();
+  await expect(app.dialog()).toHaveCount(0);
+  await app.typingStored();
+  await expect(app.text(/Amina|She weighs/)).toHaveCount(0);
+});
+
+test('with a plain backend there is no button', { tag: '@slow' }, async ({ app }) => {
+  await app.context.route('**/health', (route) => route.fulfill({ json: { ok: true } }));
+  await app.start();
+  await app.registerAndSend(patient('Amina'));
+  await app.row('Amina').click();
+  await expect(app.text('The office has this record')).toBeVisible();
+  await app.settled();
+  await expect(app.button('Report a mistake')).toHaveCount(0);
+});
