@@ -108,7 +108,7 @@ test('every step names the patient and the site, the last sums up, and the site 
     await expect(app.text('Riverbend Clinic').first()).toBeInViewport();
   }
   await expect(app.page.getByRole('group', { name: 'What will be saved' })).toHaveText(
-    /Male · about 30 y · Cedar Hill.*61\skg.*BMI\s21\.1.*Temperature 40\.6 °C/,
+    /Male · about 30 y · Cedar Hill.*61\skg.*BMI\s21\.1.*Temperature\s40\.6\s°C/,
   );
   await app.tap('Change site');
   await app.radio('Hilltop Outreach Camp').click();

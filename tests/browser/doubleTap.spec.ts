@@ -108,6 +108,7 @@ test(
 
     await onEach((app) => app.open().then(() => app.field('E-mail').fill(SUPERVISOR)));
     await typePassword();
+    await tap('Language', radio('English'));
     await tap('Show', 'Hide', 'Sign in', radio('Riverbend Clinic'));
     // The preview is never on Wi-Fi, so nothing uploads behind the test's back.
     await tap(

@@ -32,6 +32,7 @@ const unlikeAnyOther = (at) => ({
 });
 /** The longest that the list waits before it reads again. */
 const REST_IN_A_BURST = 250;
+const ROW_HEIGHT = 58;
 
 test(
   'through 500 random moves over 400 records that upload slowly, the rows on screen are the store’s',
@@ -153,7 +154,9 @@ test(
         const passes = (record) =>
           ['all', record.status].includes(chip.toLowerCase()) &&
           record.name.toLowerCase().includes(search.toLowerCase());
-        const expected = model.filter(passes).slice(Math.floor((from + 1) / 56), Math.ceil((from + height - 1) / 56));
+        const expected = model
+          .filter(passes)
+          .slice(Math.floor((from + 1) / ROW_HEIGHT), Math.ceil((from + height - 1) / ROW_HEIGHT));
         expect(height).toBeGreaterThan(0);
         expect(rows, `move ${count}, ${move}`).toEqual(
           expected.map(({ localId, fever, status }) => [localId, fever, status]),
