@@ -1,9 +1,13 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { wordsIn } from '@/constants/languages';
+import { formatDate } from '@/constants/words/dates';
+import { LANGUAGES } from '@/data/languages';
 import { GRACE_PERIOD } from '@/lib/domain/queue/uploadState';
 import { MINUTE } from '@/lib/domain/time/moments';
 
 import { tick, until } from '../native/support/time';
+import { startsWith } from '../native/support/user';
 import { install } from './support/app';
 import { buildReleaseBundle } from './support/build';
 
@@ -29,6 +33,27 @@ describe.each(['android', 'ios'])('the release bundle for %s', (platform) => {
     await app.sees(/Similar names/);
     await app.tap(/^Ámina/);
     await app.sees(/37\.2/);
+  });
+
+  test.each(LANGUAGES)('starts, counts and names months in %s, with no Intl.PluralRules', async (language) => {
+    const { app, device, engine } = await install(platform, bundle);
+    const t = (app.t = wordsIn(language));
+    // By Node's own rules. Without any, i18next would count as in English, which is wrong for 0 in French.
+    const seesCount = (key, count) => app.sees({ test: (text) => text?.split(/\n| · /).includes(t(key, { count })) });
+    expect(engine.global.Intl.PluralRules).toBeUndefined();
+    device.languages = ['am-ET', `${language}-001`];
+    await app.start();
+    await app.tap(startsWith(t('tally.today')));
+    await seesCount('tally.peopleTile', 0);
+    await app.tap(t('common.close'));
+
+    for (const [before, name] of ['Amina', 'Baraka'].entries()) {
+      await app.begin(name);
+      await app.type(t('fields.birthDay'), '14/8/1992');
+      await app.sees(startsWith(formatDate(t, '1992-08-14')));
+      await app.tap(t('form.saveDraft'));
+      await seesCount('banner.drafts', before + 1);
+    }
   });
 
   test('fails a batch whose link drops after the headers, and goes on with the queue', async () => {

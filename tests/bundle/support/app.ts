@@ -80,5 +80,5 @@ export async function install(platform: string, bundle: string) {
     engine.run(readFileSync(bundle, 'utf8'));
     device.showApp();
   }
-  return { app: new App(device, launch), device, server, clock };
+  return { app: new App(device, launch), device, server, clock, engine };
 }
