@@ -49,7 +49,8 @@ const WEIGHTS = {
   report: 3,
   reportWithSignal: 3,
   takeReportBack: 2,
-  damageFile: 2,
+  damageFile: 1.5,
+  damageUnsentWork: 1,
   killBetweenFiles: 2,
   failBetweenFiles: 0.5,
   jumpServerClock: 0.3,
@@ -256,6 +257,12 @@ function actionsIn(world: World, office: Office): Record<keyof typeof WEIGHTS, (
     async damageFile() {
       world.damageDue = true;
       if (random.chance(0.6)) await world.act(async () => world.life.kill());
+    },
+    async damageUnsentWork() {
+      await world.act(register);
+      await world.act(() => reports.write(world));
+      world.damageDue = true;
+      await world.act(async () => world.life.kill());
     },
     failWrite: () => world.life.plan('disk_full', random.between(1, 30)),
 
