@@ -122,6 +122,9 @@ export function decisiveKeysOf(identity: Identity): string[] {
   return present([exactKeyOf(identity), identity.idKey && TRAITS.id(identity.idKey)]);
 }
 
+/** Whether a match key says no more than that one word of the name agrees, with or without the village. */
+export const isOneWordKey = (key: string): boolean => /^(name|from):/.test(key);
+
 /** Two records are compared only if they share one of these. There are several, so that no one slip hides a match. */
 export function matchKeysOf(identity: Identity): string[] {
   const { nameKey, birth, villageCode, phoneKey, idKey } = identity;

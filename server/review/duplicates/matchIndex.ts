@@ -7,6 +7,7 @@ import { MOST_HOLDERS_OF_AN_ID } from '@/data/matchWeights';
 import { countIdHolders, type Census } from '@/lib/domain/matching/duplicates';
 import {
   decisiveKeysOf,
+  isOneWordKey,
   matchKeysOf,
   NEAREST_PER_DECISIVE_KEY,
   NEAREST_PER_KEY,
@@ -18,6 +19,8 @@ import type { Scratch } from './scratch';
 import type { Visit } from './visits';
 
 const COUNTS_REMEMBERED = 5000;
+/** Under a commoner word the nearest by birth are nearly all strangers, and the other keys find nearly all the rest. */
+const MOST_HOLDERS_OF_ONE_WORD = 50;
 
 type Posting = [key: number, seq: number, reach: number, sealed: Buffer];
 
@@ -37,10 +40,10 @@ export async function fillIndex(
 ): Promise<void> {
   db.exec(`
     create table visits (seq integer primary key, likeness integer, sealed blob);
-    create table keys (key integer, born_on text, seq integer, reach integer, wanted integer);
+    create table keys (key integer, born_on text, seq integer, reach integer, wanted integer, one_word integer);
     create table traits (trait integer)`);
   const addVisit = db.prepare('insert into visits values (?, ?, ?)');
-  const addKey = db.prepare('insert into keys values (?, ?, ?, ?, ?)');
+  const addKey = db.prepare('insert into keys values (?, ?, ?, ?, ?, ?)');
   const addTrait = db.prepare('insert into traits values (?)');
   let seq = 0;
   for await (const page of visits) {
@@ -53,7 +56,7 @@ export async function fillIndex(
       const decisive = decisiveKeysOf(subject);
       for (const key of matchKeysOf(subject)) {
         const reach = decisive.includes(key) ? NEAREST_PER_DECISIVE_KEY : NEAREST_PER_KEY;
-        addKey.run(digest(key), birth?.bornOn ?? '', seq, reach, Number(wanted));
+        addKey.run(digest(key), birth?.bornOn ?? '', seq, reach, Number(wanted), Number(isOneWordKey(key)));
       }
       if (localId === person) for (const trait of traitsOf(subject)) addTrait.run(digest(trait));
     }
@@ -63,9 +66,10 @@ export async function fillIndex(
   // Of a person's visits that read alike one is enough, and more would crowd other people out.
   db.exec(`
     delete from keys where seq in (select seq from visits except select min(seq) from visits group by likeness);
-    create index keys_by_key on keys (key, wanted);
+    create index keys_by_key on keys (key, wanted, one_word);
     create table shared_keys (key integer primary key, holders integer);
-    insert into shared_keys select key, count(*) from keys group by key having count(*) > 1 and max(wanted);
+    insert into shared_keys select key, count(*) from keys group by key
+      having count(*) > 1 and max(wanted) and not (max(one_word) and count(*) > ${MOST_HOLDERS_OF_ONE_WORD});
     create table census (trait integer primary key, people integer);
     insert into census select trait, count(*) from traits group by trait`);
 }
