@@ -53,7 +53,7 @@ for (const { tag, ...viewport } of [
       await app.fill(patient(LONG_GIVEN, LONG));
       await check(app, 'Administrative', app.field('Notes'));
       await app.fill({ Weight: '70kg5', Temperature: '39', Systolic: '150', Diastolic: '95' });
-      await check(app, 'Vitals', app.text('High – check again'));
+      await check(app, 'Vitals', app.text('High – check again').first());
       await app.goToStep('Identity');
       await app.tap('Back');
       await check(app, 'Keep a draft', app.dialog());

@@ -252,7 +252,7 @@ test(
     await expect(app.text(/Village\. Tap Edit and choose another/)).toBeVisible();
     await expect(app.text(/unknown_code|Next try/)).toHaveCount(0);
     await app.tap('Edit');
-    await expect(app.page.getByRole('alert')).toHaveText(/village/);
+    await expect(app.page.getByRole('alert')).toHaveText(/Village: the office refused this/);
     await expect(app.page.getByRole('alert')).toBeInViewport();
     await app.fill({ Village: 'Neem Hill' });
     await expect(app.page.getByRole('alert')).toHaveCount(0);
