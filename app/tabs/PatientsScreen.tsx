@@ -16,7 +16,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Txt } from '@/components/ui/Txt';
-import { space } from '@/constants/tokens';
+import { SMALL_LINE, space, TOUCH_TARGET } from '@/constants/tokens';
 import { useWords } from '@/contexts/LanguageContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useCurrentSite } from '@/hooks/accountQueries';
@@ -144,8 +144,8 @@ const styles = StyleSheet.create({
   // It takes only the room that the title leaves.
   who: { flexGrow: 99, flexBasis: 0, alignItems: 'flex-end', paddingVertical: space.xs / 2 },
   site: { textAlign: 'right' },
-  // If anything must give way, it is this, and never the buttons under it.
-  work: { flex: 1, overflow: 'hidden' },
+  // If anything must give way, it is this, down to the banner and the search box, and never the buttons under it.
+  work: { flex: 1, minHeight: 2 * SMALL_LINE + TOUCH_TARGET + space.sm, overflow: 'hidden' },
   tools: { columnGap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.xs },
   search: { flex: 1 },
   plus: { boxShadow: 'none' },

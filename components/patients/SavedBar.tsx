@@ -5,6 +5,7 @@ import { Announced } from '@/components/ui/Announced';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { ScrollWithArrow } from '@/components/ui/ScrollWithArrow';
 import { Txt } from '@/components/ui/Txt';
 import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { spokenReading } from '@/constants/words/vitals';
@@ -47,21 +48,23 @@ function SavedRecord({
   const spoken = [message, ...readings.map((reading) => spokenReading(t, reading))];
   return (
     <View testID="saved-bar" style={[styles.bar, readings.length > 0 && styles.flagged]}>
-      <Row style={styles.top}>
-        <Icon name="check-circle" size={20} />
-        <Announced message={spoken.join('. ')} style={styles.words}>
-          <Txt variant="small" testID="may-be-shortened" numberOfLines={2} style={styles.headline}>
-            {message}
+      <ScrollWithArrow keyboardShouldPersistTaps="handled">
+        <Row style={styles.top}>
+          <Icon name="check-circle" size={20} />
+          <Announced message={spoken.join('. ')} style={styles.words}>
+            <Txt variant="small" testID="may-be-shortened" numberOfLines={2} style={styles.headline}>
+              {message}
+            </Txt>
+          </Announced>
+          {isEditable(upload.status) ? <Button variant="plain" label={t('detail.edit')} onPress={onEdit} /> : null}
+        </Row>
+        <FlaggedReadings readings={readings} />
+        {outlook ? (
+          <Txt variant="small" style={styles.outlook}>
+            {outlook}
           </Txt>
-        </Announced>
-        {isEditable(upload.status) ? <Button variant="plain" label={t('detail.edit')} onPress={onEdit} /> : null}
-      </Row>
-      {outlook ? (
-        <Txt variant="small" style={styles.outlook}>
-          {outlook}
-        </Txt>
-      ) : null}
-      <FlaggedReadings readings={readings} />
+        ) : null}
+      </ScrollWithArrow>
       <Row>
         <Button
           variant="outline"
@@ -83,6 +86,8 @@ export function SavedBar(props: SavedBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: {
+    // In a low window its words scroll, and its buttons stay.
+    flexShrink: 1,
     paddingHorizontal: space.md,
     paddingBottom: space.sm,
     backgroundColor: colors.greenTint,

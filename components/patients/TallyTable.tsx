@@ -13,7 +13,8 @@ import type { Count, Line, Tally } from '@/lib/domain/people/tally';
 
 type CountedField = 'sexCode' | 'visitTypeCode' | 'programCode';
 
-const COLUMN_WIDTH = 56;
+/** As wide as the longest heading in any language, so that each figure stands under its own. */
+const COLUMN_WIDTH = 76;
 
 function Cell({ variant, children }: { variant: 'label' | 'strong' | 'body'; children: ReactNode }): ReactNode {
   const minWidth = COLUMN_WIDTH * useWindowDimensions().fontScale;

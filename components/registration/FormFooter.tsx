@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
@@ -42,10 +43,15 @@ export function FormFooter({ onBack, onNext, onSubmit, listsProblems, children }
           variant={onNext ? 'plain' : 'primary'}
           label={t('form.submit')}
           onPress={onSubmit}
-          style={!onNext && screenStyles.grow}
+          style={onNext ? styles.between : screenStyles.grow}
         />
         {onNext ? <Button label={t('form.next')} onPress={onNext} style={screenStyles.grow} /> : null}
       </Row>
     </ScreenFooter>
   );
 }
+
+const styles = StyleSheet.create({
+  // It has no outline to keep clear of, and three long words must fit one line of a narrow phone.
+  between: { paddingHorizontal: 0 },
+});
