@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
   },
   content: { flex: 1 },
-  header: { paddingTop: space.xs, paddingLeft: space.md, paddingRight: space.sm },
+  header: { flexWrap: 'nowrap', paddingTop: space.xs, paddingLeft: space.md, paddingRight: space.sm },
 });
