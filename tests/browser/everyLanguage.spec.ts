@@ -5,11 +5,12 @@ import { STEPS } from '@/data/fields';
 import { LANGUAGES } from '@/data/languages';
 
 import { REGISTRAR, SUPERVISOR } from '../support/accounts';
+import { labelIn } from '../support/demoLabels';
 import { BATCH_ROUTE } from './support/app';
 import { changeDatabaseFile, zeroingRootOf } from './support/deviceDatabase';
 import { expect, test } from './support/fixtures';
 import { layoutFaults, wholeLines } from './support/layout';
-import { labelIn, strayWords, vocabularyOf } from './support/vocabulary';
+import { strayWords, vocabularyOf } from './support/vocabulary';
 
 const USUAL = { width: 360, height: 640 };
 const ABOVE_KEYBOARD = { width: 360, height: 352 };

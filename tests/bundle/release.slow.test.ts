@@ -1,6 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { wordsIn } from '@/constants/languages';
 import { formatDate } from '@/constants/words/dates';
 import { LANGUAGES } from '@/data/languages';
 import { GRACE_PERIOD } from '@/lib/domain/queue/uploadState';
@@ -37,7 +36,8 @@ describe.each(['android', 'ios'])('the release bundle for %s', (platform) => {
 
   test.each(LANGUAGES)('starts, counts and names months in %s, with no Intl.PluralRules', async (language) => {
     const { app, device, engine } = await install(platform, bundle);
-    const t = (app.t = wordsIn(language));
+    app.language = language;
+    const { t } = app;
     // By Node's own rules. Without any, i18next would count as in English, which is wrong for 0 in French.
     const seesCount = (key, count) => app.sees({ test: (text) => text?.split(/\n| · /).includes(t(key, { count })) });
     expect(engine.global.Intl.PluralRules).toBeUndefined();

@@ -21,11 +21,6 @@ function messagesOf(language: Language) {
   return messages;
 }
 
-/** A demo list's entry, by its plain label. */
-export function labelIn(language: Language, label: string): string {
-  return DEMO_LISTS.find((entry) => entry.label === label)!.labels?.[language] ?? label;
-}
-
 /** Every word that may be shown. A message that was left in English adds none. */
 export function vocabularyOf(language: Language, typed: string[]) {
   const english = new Set(language === 'en' ? [] : messagesOf('en'));

@@ -1,6 +1,7 @@
-import { english } from '@/constants/words/english';
+import { wordsIn } from '@/constants/languages';
 
 import { PASSWORD, REGISTRAR } from '../../support/accounts';
+import { labelIn } from '../../support/demoLabels';
 
 export const startsWith = (text) => new RegExp(`^${text}`);
 /** A field's name may be followed by a unit, or by "(optional)". */
@@ -9,10 +10,14 @@ export const fieldName = (label) => new RegExp(`^${label}($|,| \\()`);
 /** What a user does, by accessible names. A subclass has `open`, `find`, `tap`, `type` and `seesRow`. */
 export class User {
   /** The language that the user expects. */
-  t = english;
+  language = 'en';
 
   constructor(device) {
     this.device = device;
+  }
+
+  get t() {
+    return wordsIn(this.language);
   }
 
   // On iOS, React Navigation calls its tabs buttons.
@@ -28,7 +33,7 @@ export class User {
   async start(options) {
     this.open(options);
     await this.signIn();
-    await this.tap(startsWith('Riverbend Clinic'), 'radio');
+    await this.tap(startsWith(labelIn(this.language, 'Riverbend Clinic')), 'radio');
     await this.find('button', this.t('list.register'));
   }
 
@@ -53,12 +58,12 @@ export class User {
   async register(name) {
     await this.begin(name);
     await this.type(this.t('fields.familyName'), 'Testperson');
-    await this.tap('Female', 'radio');
+    await this.tap(labelIn(this.language, 'Female'), 'radio');
     await this.type(this.t('fields.estimatedAgeYears'), '30');
     await this.goTo(this.t('steps.vitals'));
     await this.type(this.t('fields.temperatureC'), '37.2');
     await this.goTo(this.t('steps.administrative'));
-    await this.tap('New visit', 'radio');
+    await this.tap(labelIn(this.language, 'New visit'), 'radio');
     await this.tap(this.t('form.submit'));
     await this.seesRow(name, this.t('statuses.pending'));
   }
