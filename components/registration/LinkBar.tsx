@@ -46,7 +46,7 @@ export function LinkBar({ step }: { step: Step }): ReactNode {
 
   if (person) {
     return (
-      <View style={styles.bar}>
+      <View style={[styles.bar, compact && styles.compact]}>
         <Row wrap style={styles.line}>
           <View style={styles.words}>
             <LinkedTo person={person} brief />
@@ -68,7 +68,7 @@ export function LinkBar({ step }: { step: Step }): ReactNode {
     );
   }
   return saidNo && step === 'identity' ? (
-    <Row wrap style={[styles.bar, styles.line]}>
+    <Row wrap style={[styles.bar, styles.line, compact && styles.compact]}>
       <Txt variant="small" style={styles.words}>
         {t('returnVisit.saidNo')}
       </Txt>
@@ -79,6 +79,8 @@ export function LinkBar({ step }: { step: Step }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingLeft: space.sm, backgroundColor: colors.blueTint, borderRadius: radius.control },
+  // Leaves room for three lines of inputs above the keyboard, in a tall script too.
+  compact: { marginBottom: -space.xs, marginTop: -space.xs / 2 },
   line: { columnGap: 0, rowGap: 0 },
   words: { flexGrow: 1, flexBasis: '40%', paddingVertical: space.xs },
   note: { paddingRight: space.sm, paddingBottom: space.sm },

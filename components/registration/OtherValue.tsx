@@ -48,7 +48,7 @@ function Offer({ part, earlier }: { part: IdentityPart; earlier: FormText }): Re
   return (
     <Row style={styles.offer}>
       <Txt variant="small" style={styles.words}>
-        {t(`returnVisit.otherValue.${other.from}`)}: <Txt variant="strong">{value}</Txt>
+        {t(`returnVisit.otherValue.${other.from}`)} <Txt variant="strong">{value}</Txt>
       </Txt>
       <Button
         variant="plain"
