@@ -170,6 +170,10 @@ test('Sign out says that a deletion waits', SLOW, async ({ app }) => {
   await app.register(patient('Amina'));
   await app.leaveAndReturn();
   await expect(app.row('Amina')).toContainText('Failed');
+  // The preview is never on Wi-Fi, so no retry sends the deletion before "Upload now" does.
+  await app.tab('Settings').click();
+  await app.radio('On Wi-Fi only').click();
+  await app.tab('Patients').click();
   await app.row('Amina').click();
   await app.tap('Delete');
   await app.answer('Delete');

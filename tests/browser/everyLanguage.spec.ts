@@ -6,7 +6,7 @@ import { LANGUAGES } from '@/data/languages';
 
 import { REGISTRAR, SUPERVISOR } from '../support/accounts';
 import { labelIn } from '../support/demoLabels';
-import { BATCH_ROUTE } from './support/app';
+import { API_ROUTES } from './support/app';
 import { changeDatabaseFile, zeroingRootOf } from './support/deviceDatabase';
 import { expect, test } from './support/fixtures';
 import { layoutFaults, wholeLines } from './support/layout';
@@ -164,8 +164,10 @@ async function meetAgain({ app, t, check, label }) {
 }
 
 async function failThenUpload({ app, t, check }) {
-  await app.restoreApi();
-  await app.context.route(BATCH_ROUTE, (route) => route.fulfill({ status: 500 }));
+  // One route over the cut, so that no retry finds a moment in which uploads work.
+  await app.context.route(API_ROUTES, (route) =>
+    route.request().url().endsWith('/patients/batch') ? route.fulfill({ status: 500 }) : route.continue(),
+  );
   await app.tab(t('tabs.Sync')).click();
   await app.tap(t('syncCenter.uploadNow'));
   await check('Upload failed', app.text(t('syncCenter.failed', { count: 1 })));

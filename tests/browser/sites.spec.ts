@@ -1,7 +1,10 @@
 import { patient } from './support/app';
 import { expect, test } from './support/fixtures';
+import { withoutLongWaits } from './support/timers';
 
 test('a failed first pull can be retried from Site Picker', async ({ app }) => {
+  // Only the tap may pull again, not the app's own retry.
+  await withoutLongWaits(app.context);
   await app.context.route(/\/master/, (route) => route.abort());
   await app.open();
   await app.signIn();
