@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 
-import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
+import { DRAFT_STATE, GRACE_PERIOD } from '@/lib/domain/queue/uploadState';
 
 import { formText } from '../support/device';
 import { storedPatient } from '../support/patients';
@@ -65,7 +65,7 @@ test(
     let [chip, search] = ['All', ''];
 
     await app.start();
-    await withoutLongWaits(app.context);
+    await withoutLongWaits(app.context, { skipping: GRACE_PERIOD });
     const batch = await holdBatches(app);
     await reopenWith(app, records);
 

@@ -1,7 +1,5 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
-import { GRACE_PERIOD } from '@/lib/domain/queue/uploadState';
-
 type Held = typeof globalThis & { holding: Promise<void>; holdAfterClick(ms: number): void; release: Promise<void> };
 
 /** Runs in the page before the app. */
@@ -49,15 +47,15 @@ export async function twice(page: Page, gap: number, tap: () => Promise<unknown>
   await page.evaluate(() => (globalThis as Held).release);
 }
 
-/** The grace period ends at once, and no timeout, retry or periodic pass comes however long the test takes. */
-export function withoutLongWaits(context: BrowserContext) {
-  return context.addInitScript((gracePeriod) => {
+/** No timeout, retry or periodic pass comes however long the test takes. Every wait of `skipping` ms ends at once. */
+export function withoutLongWaits(context: BrowserContext, { skipping }: { skipping?: number } = {}) {
+  return context.addInitScript((skipped) => {
     const LONG = 3000;
     for (const name of ['setTimeout', 'setInterval'] as const) {
       const start = window[name].bind(window);
       const shortOnly = (job: () => void, ms = 0, ...args: unknown[]) =>
-        name === 'setTimeout' && ms === gracePeriod ? start(job) : start(ms < LONG ? job : () => {}, ms, ...args);
+        name === 'setTimeout' && ms === skipped ? start(job) : start(ms < LONG ? job : () => {}, ms, ...args);
       Object.assign(window, { [name]: shortOnly });
     }
-  }, GRACE_PERIOD);
+  }, skipping);
 }
