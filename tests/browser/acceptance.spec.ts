@@ -108,7 +108,7 @@ test('10. Deactivated master item', async ({ app, server }) => {
   await expect(app.radio('Female')).toBeVisible();
   await expect(app.radio('Cedar Crossing')).toHaveCount(0);
   await app.picker('Village').click();
-  await app.field('Search this list').fill('cedar');
+  await app.search('Search this list', 'cedar');
   await expect(app.dialog().getByRole('radio')).toHaveText([
     /Cedar Bridge/,
     /Cedar Hill/,

@@ -191,7 +191,7 @@ test('a long list opens ready for typing, tells namesakes apart, and has a way o
   await app.dialog().getByRole('radio').click();
   await expect(app.radio('Rampur')).toContainText('South');
   await app.picker('Village').click();
-  await app.field('Search this list').fill('Nowhere Ford');
+  await app.search('Search this list', 'Nowhere Ford');
   await expect(app.dialog()).toContainText('Put the name of the village in Notes');
   await app.answer('Put it in Notes');
   await expect(app.radio('Rampur')).toHaveCount(0);

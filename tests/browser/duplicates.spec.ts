@@ -178,7 +178,7 @@ test(
     await app.begin(patient('Halima'));
     await app.goToStep('Identity');
     await app.picker('Village').click();
-    await app.field('Search this list').fill('Far Example');
+    await app.search('Search this list', 'Far Example');
     await app.answer('Put it in Notes');
     await expect(app.text('Kept in Notes')).toBeVisible();
     await app.submit();

@@ -107,7 +107,7 @@ async function register({ app, t, check, label }) {
   await check('Errors', app.text(t('problems.no_age')));
   await app.picker(t('fields.villageCode')).click();
   await check('Villages', app.radio('Acacia Hill'));
-  await app.field(t('pickList.search')).fill('Zzz');
+  await app.search(t('pickList.search'), 'Zzz');
   await check('Village not listed', app.button(t('pickList.putInNotes')));
   await app.answer(t('common.close'));
   await app.fill({ ...AMINA, Sex: label('Female'), Phone: '0700000001', Village: 'Cedar Hill' });

@@ -28,7 +28,7 @@ test(
       ['neem hill', 'Neem Hill'],
       ['acacia bridge', 'Pont des Acacias'],
     ]) {
-      await app.field(t('pickList.search')).fill(search);
+      await app.search(t('pickList.search'), search);
       await expect(app.dialog().getByRole('radio')).toHaveText([new RegExp(found)]);
     }
     await app.dialog().getByRole('radio').click();

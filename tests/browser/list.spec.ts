@@ -20,9 +20,9 @@ test('search and chips narrow the list, and a new patient clears them', async ({
   await app.begin({ 'Given name': 'Ruma', 'Family name': '-' });
   await app.tap('Save draft');
   for (const search of ["ng'etich CHEB", '+256 700 123456', shortId, 'CM9001']) {
-    await app.field('Search patients').fill('%');
+    await app.search('Search patients', '%');
     await expect(app.text('No patient matches')).toBeVisible();
-    await app.field('Search patients').fill(search);
+    await app.search('Search patients', search);
     await expect(app.rows()).toHaveText([/^Chebet Ng’etich/]);
   }
   await app.tap('Clear search');
@@ -48,9 +48,9 @@ test('near spellings come below the exact matches, marked, and a search with no 
     app,
     ['Okelo', 'Okello'].map((familyName) => storedPatient({ familyName })),
   );
-  await app.field('Search patients').fill('Okelo');
+  await app.search('Search patients', 'Okelo');
   await expect(app.text(/Okel+o|Similar names/)).toHaveText(['Amina Okelo', 'Similar names', 'Amina Okello']);
-  await app.field('Search patients').fill('Grace Akinyi Zulu');
+  await app.search('Search patients', 'Grace Akinyi Zulu');
   await app.tap('Register this name');
   await expect(app.field('Given name')).toHaveValue('Grace Akinyi');
   await expect(app.field('Family name')).toHaveValue('Zulu');
@@ -65,7 +65,7 @@ test(
     const others = Array.from({ length: 19 }, () => storedPatient({ givenName: 'Mohamed' }));
     await reopenWith(app, [...many(10, { upload: FAILED }), oldest, ...others]);
     await expect(app.radio('Failed')).toHaveText('Failed10');
-    await app.field('Search patients').fill('Mohammed');
+    await app.search('Search patients', 'Mohammed');
     await expect(app.text('Similar names')).toBeVisible();
     await expect(async () => {
       await app.page.getByTestId('patient-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
@@ -144,7 +144,7 @@ test('five whole rows are in view, and three while searching above the keyboard'
   await expect(app.page.getByRole('img', { name: /warning/ })).toHaveAccessibleName('3 warnings');
   await expect(app.text('registrar@example.org')).toBeVisible();
   await expect.poll(async () => (await wholeRows(app)).length).toBeGreaterThanOrEqual(5);
-  await app.field('Search patients').fill('other');
+  await app.search('Search patients', 'other');
   await app.page.setViewportSize({ width: 360, height: 352 });
   await expect.poll(async () => (await wholeRows(app)).length).toBeGreaterThanOrEqual(3);
   await expect(app.radio('Failed')).toBeInViewport({ ratio: 1 });
@@ -189,7 +189,7 @@ test('going back, or saving an edit, keeps the chip, the search and the place', 
   await app.cutApi();
   await reopenWith(app, many(90, { upload: FAILED }));
   await app.radio('Failed').click();
-  await app.field('Search patients').fill('other');
+  await app.search('Search patients', 'other');
   await expect(async () => {
     // The banner's note moves the list down when it appears.
     await app.page.getByTestId('patient-list').hover();

@@ -30,6 +30,7 @@ async function pickVillage(app, name) {
   await app.picker('Village').tap();
   await expect(app.field('Search this list')).toBeFocused();
   await type(app, name);
+  await app.settled();
   await app.radio(name).tap();
 }
 

@@ -51,7 +51,7 @@ for (const [locale, language] of [
           .fill(text);
       await firstChoice(app, t('fields.sexCode')).click();
       await app.picker(t('fields.villageCode')).click();
-      await app.field(t('pickList.search')).fill('Zyzzyva');
+      await app.search(t('pickList.search'), 'Zyzzyva');
       await app.answer(t('pickList.putInNotes'));
       await app.tab(t('steps.vitals')).click();
       await app.field(t('fields.temperatureC')).fill('৩৭,২');
@@ -99,7 +99,7 @@ test('each user of a shared phone keeps their own language', SLOW, async ({ app 
   await signIn(app, fr, SECOND_REGISTRAR);
   await app.pickSite();
 
-  await app.field('Search patients').fill('Zyzzyva');
+  await app.search('Search patients', 'Zyzzyva');
   await app.tab('Settings').click();
   await chooseLanguage(app, en, 'sw');
   await app.tab(sw('tabs.Patients')).click();

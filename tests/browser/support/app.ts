@@ -160,13 +160,19 @@ export class App {
     }
   }
 
+  /** The last results stay until these arrive, so a button pressed sooner may move away before it is released. */
+  async search(box: string, text: string) {
+    await this.field(box).fill(text);
+    await this.settled();
+  }
+
   /** Through the whole list, unless the entry has a chip. */
   async choose(label: string, entry: string) {
     const chip = this.page.getByRole('radiogroup', { name: label }).getByRole('radio', { name: entry, exact: true });
     if (label !== this.t('fields.villageCode') || (await chip.isVisible()))
       return (await chip.isChecked()) ? undefined : chip.click();
     await this.picker(label).click();
-    await this.field(this.t('pickList.search')).fill(entry);
+    await this.search(this.t('pickList.search'), entry);
     await this.dialog().getByRole('radio', { name: entry, exact: true }).click();
   }
 
