@@ -1,28 +1,19 @@
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { LANGUAGES } from '@/data/languages';
 
-import { CHECKOUT } from '../support/processes';
-import { runExpo } from './runExpo';
+import { copyOfProject, prebuild } from './runExpo';
 
-const project = mkdtempSync(path.join(tmpdir(), 'native-'));
+const project = copyOfProject();
 const generated = (file) => readFileSync(path.join(project, file), 'utf8');
 const androidMain = (file) => generated(`android/app/src/main/${file}`);
 const infoPlist = () => generated('ios/PatientRegistry/Info.plist').replace(/>\s+</g, '><');
+const KEY_PASSWORD = 'a-password-from-the-environment';
 
-// The native projects are generated, not compiled. That changes package.json, so it happens in a copy.
-beforeAll(async () => {
-  for (const source of ['package.json', 'app.json', 'app.config.js', 'plugins', 'assets']) {
-    cpSync(path.join(CHECKOUT, source), path.join(project, source), { recursive: true });
-  }
-  symlinkSync(path.join(CHECKOUT, 'node_modules'), path.join(project, 'node_modules'), 'junction');
-  const template = path.join(CHECKOUT, 'node_modules/expo/template.tgz');
-  await runExpo(['prebuild', '--no-install', '--template', template], { cwd: project });
-});
+beforeAll(() => prebuild(project, ['--clean'], { ORG_GRADLE_PROJECT_REGISTRY_KEYSTORE_PASSWORD: KEY_PASSWORD }));
 afterAll(() => rmSync(project, { recursive: true }));
 
 test('Android has no backup and no plain HTTP', () => {
@@ -32,6 +23,26 @@ test('Android has no backup and no plain HTTP', () => {
 
 test('the app doesn’t install on Android 7.0, which can’t trust Let’s Encrypt', () => {
   expect(generated('android/gradle.properties')).toMatch(/^android.minSdkVersion=25$/m);
+});
+
+test('only a debug build has the debug key, and the programme’s key is applied last', () => {
+  const buildScript = generated('android/app/build.gradle');
+  expect(buildScript.match(/\w+ \{[^{]*signingConfigs\.debug/g)).toEqual([expect.stringMatching(/^debug /)]);
+  const [, applied] = /\napply from: new File\(rootDir, "(.+)"\)\n$/.exec(buildScript);
+  expect(generated(path.join('android', applied))).toContain("getByName('release').signingConfig = programmeKey");
+});
+
+test('no generated file holds the key’s password', () => {
+  const files = readdirSync(path.join(project, 'android'), { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
+  expect(files).toContain(path.join(project, 'android', 'gradle.properties'));
+  expect(files.filter((file) => readFileSync(file).includes(KEY_PASSWORD))).toEqual([]);
+});
+
+// `expo run:android` overrides this for a development build, with the architecture of the phone or emulator.
+test('the APK has 32-bit and 64-bit Arm, and no emulator’s architecture', () => {
+  expect(generated('android/gradle.properties')).toMatch(/^reactNativeArchitectures=armeabi-v7a,arm64-v8a$/m);
 });
 
 test('Android asks only for the permissions that the app uses, its libraries’ included', () => {
@@ -68,6 +79,7 @@ test('iOS refuses plain HTTP, may fetch in the background, and doesn’t ask for
   expect(infoPlist()).not.toContain('NSFaceIDUsageDescription');
 });
 
+// By `enableSceneSupport` in app.json. A background launch has no scene, so React Native doesn't start for it.
 test('iOS starts the app from a scene, without which iOS 27 ends it at launch', () => {
   expect(infoPlist()).toMatch(/UIApplicationSceneManifest[^]+EXExpoAppSceneDelegate/);
   const appDelegate = generated('ios/PatientRegistry/AppDelegate.swift');
