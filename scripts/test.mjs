@@ -42,4 +42,7 @@ if (!env.TEST_SQLCIPHER) {
 if (suite === 'slow' && !process.env.TEST_DATABASE_URL) {
   summary.push('Left out: the server on PostgreSQL. Run scripts/with-postgres.sh npm run test:slow');
 }
+if (suite === 'slow' && !process.env.TEST_GRADLE) {
+  summary.push('Left out: the release key’s script in Gradle. Set TEST_GRADLE to the path of Gradle 9.');
+}
 console.log(`\n${summary.join('\n')}`);
