@@ -1,17 +1,18 @@
 import type { DayOf } from '@/lib/domain/people/visitDay';
 
 import type { Database } from '../database/tables';
+import type { PatientRow } from '../database/tables/patients';
 import { openMistakes } from '../mistakes/open';
 import { daysIn } from '../moment';
 import { correctionOf } from '../patients/corrections';
 import { visitReader } from '../patients/export/records';
-import { visitsAmong } from '../patients/find';
+import { visitsAmong, visitsOfPerson } from '../patients/find';
 import { shownRecord, type ShownRecord } from '../patients/shown';
 import { hasDoubtfulDay } from '../patients/visitDay';
 import { disputes, doubtfulDay, keyOf, reported, type Concern } from './concerns';
 import { openDuplicates, type OnProgress } from './duplicates';
 import { inPages, recordPages } from './records';
-import { wordConcern, wordDuplicate, type KIND_NAMES, type Wording } from './wording';
+import { withUnlink, wordConcern, wordDuplicate, type KIND_NAMES, type Wording } from './wording';
 
 export interface Entry extends Wording {
   kind: keyof typeof KIND_NAMES;
@@ -20,6 +21,8 @@ export interface Entry extends Wording {
   entry?: string;
   /** Empty for a report whose record the server lacks. */
   records: ShownRecord[];
+  /** Of a report's record, if it is linked to any. */
+  otherVisits?: ShownRecord[];
 }
 
 export interface ReviewRequest {
@@ -70,19 +73,31 @@ async function* wordedPages(db: Database, request: ReviewRequest): AsyncGenerato
   }
 }
 
+type Show = (rows: PatientRow[]) => Promise<ShownRecord[]>;
+
+/** The mistake may be the link itself, which no value of the record shows. */
+async function withOtherVisits(db: Database, entry: Entry, show: Show): Promise<Entry> {
+  const [record] = entry.records;
+  if (entry.kind !== 'reported' || !record) return entry;
+  const others = (await visitsOfPerson(db, record.localId)).filter(({ localId }) => localId !== record.localId);
+  if (others.length === 0) return entry;
+  return { ...entry, otherVisits: await show(others), commands: withUnlink(entry.commands, record.localId) };
+}
+
 /** All that waits for the office, kind by kind, in pages that are never empty. It changes nothing. */
 export async function* reviewPages(db: Database, request: ReviewRequest): AsyncGenerator<Entry[]> {
   const exported = await visitReader(db, daysIn(request.timeZone));
+  const show: Show = async (rows) => (await exported(rows)).map(shownRecord);
   for await (const page of wordedPages(db, request)) {
     const rows = await visitsAmong(
       db,
       page.flatMap(({ localIds }) => localIds),
     );
-    const shown = new Map((await exported(rows)).map((visit) => [visit.row.localId, shownRecord(visit)]));
+    const shown = new Map((await show(rows)).map((record) => [record.localId, record]));
     const entries = page
       .map((entry) => ({ ...entry, records: entry.localIds.flatMap((localId) => shown.get(localId) ?? []) }))
       // One of a pair may have been erased during the search.
       .filter(({ kind, localIds, records }) => kind === 'reported' || records.length === localIds.length);
-    if (entries.length > 0) yield entries;
+    if (entries.length > 0) yield await Promise.all(entries.map((entry) => withOtherVisits(db, entry, show)));
   }
 }

@@ -14,6 +14,8 @@ export type ReviewFormat = (typeof REVIEW_FORMATS)[number];
 
 type Pages = AsyncIterable<Entry[]>;
 
+const COMMAND_SUFFIXES = ['', '2', '3'];
+
 /** A report can be about any field, so the rest are shown too, under the names that `patients correct` takes. */
 function otherValues({ kind, records: [record] }: Entry): string {
   if (!record) return 'The server lacks this record. Its phone has yet to send it.';
@@ -22,12 +24,23 @@ function otherValues({ kind, records: [record] }: Entry): string {
   return given.map(({ name }) => `${name}=${record[name]}`).join('  ');
 }
 
+/** What the clerk needs beside the values: whom to ask about a pair, and what has become of a reported record. */
+function background({ kind, records, otherVisits }: Entry): string[] {
+  const staff = [...new Set(records.flatMap(({ createdByEmail }) => createdByEmail ?? []))];
+  if (kind === 'duplicate' && staff.length > 0) return [`  Registered by ${printable(staff.join(' and '))}`];
+  return [
+    ...(kind === 'reported' && records[0]?.correctedAt ? ['  The office has already corrected this record.'] : []),
+    ...(otherVisits ? ['  It counts as the same person as:', recordTable(otherVisits)] : []),
+  ];
+}
+
 function asBlock(entry: Entry): string {
   const { kind, summary, records, commands } = entry;
   const lines = [
     `${KIND_NAMES[kind]}: ${printable(summary.replaceAll('\n', ' '))}`,
     records.length > 0 && recordTable(records),
     table([['', otherValues(entry).replaceAll('\n', ' ')]]),
+    ...background(entry),
     table(commands.map((command) => ['', `${command.if}:`, command.run])),
   ];
   return `${lines.filter(Boolean).join('\n')}\n\n`;
@@ -55,13 +68,14 @@ function csvRow(entry: Entry): string[] {
     escapeFormula(summary),
     ...WHO.flatMap(({ of }) => both((at) => records[at] && literalText(of(records[at])))),
     otherValues(entry),
-    ...commands.flatMap((command) => [command.if, command.run]),
+    ...COMMAND_SUFFIXES.flatMap((_, at) => [commands[at]?.if ?? '', commands[at]?.run ?? '']),
   ];
 }
 
 async function* asCsv(pages: Pages): AsyncGenerator<string> {
   const ofRecords = WHO.flatMap(({ column }) => [column, `${column}2`]);
-  const header = ['kind', 'localId', 'localId2', 'summary', ...ofRecords, 'otherValues', 'if', 'run', 'if2', 'run2'];
+  const ofCommands = COMMAND_SUFFIXES.flatMap((suffix) => [`if${suffix}`, `run${suffix}`]);
+  const header = ['kind', 'localId', 'localId2', 'summary', ...ofRecords, 'otherValues', ...ofCommands];
   yield stringify([header], CSV_FOR_SPREADSHEETS);
   for await (const page of pages) yield stringify(page.map(csvRow), { ...CSV_FOR_SPREADSHEETS, bom: false });
 }

@@ -56,6 +56,12 @@ function wordReport(mistake: Mistake, dayOf: DayOf, { correct, dismiss }: Remedi
   };
 }
 
+/** Adds the remedy for a wrong link to a report's commands, before the one that closes it. */
+export function withUnlink(commands: Wording['commands'], localId: string): Wording['commands'] {
+  const unlink = { if: 'It is someone else', run: patientsCommand('unlink', localId) };
+  return [...commands.slice(0, -1), unlink, ...commands.slice(-1)];
+}
+
 function wordDispute(row: PatientRow, field: Correctable, dayOf: DayOf, { correct, dismiss }: Remedies): Wording {
   const sent = correctionOf(row)?.sent ?? {};
   const isDay = field === 'takenAt';

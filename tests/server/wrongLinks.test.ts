@@ -54,6 +54,7 @@ describe.each(ENGINES)('erase --all-visits on %s', (engine) => {
     const { db, kept } = await officeWith(engine, first, returnVisit(first), unlinked);
     const told = await erase(db, [first.localId], ALL_VISITS);
     expect(told).toContain(`NOT erased:\n  ${unlinked.localId}  Similar name`);
+    expect(told).toContain('A phone may still hold an unsent visit');
     expect(told).not.toContain('Mariam');
     expect(await kept()).toEqual([unlinked.localId]);
   });

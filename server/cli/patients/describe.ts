@@ -16,9 +16,8 @@ export function describe(records: FoundRecord[]): string {
   return table(records.map((record) => ['', record.localId, ...about(record)]));
 }
 
-export function otherVisitsNote(visits: FoundRecord[], advice: string): string {
-  const lines = visits.map(({ localId }) => `  ${localId}`);
-  return ['The same person has other visits, which keep their own details:', ...lines, advice].join('\n');
+export function otherVisitsNote(visits: string, advice: string): string {
+  return ['The same person has other visits, which keep their own details:', visits, advice].join('\n');
 }
 
 export async function visitTable(db: Database, visits: PatientRow[]): Promise<string> {

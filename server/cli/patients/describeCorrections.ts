@@ -9,8 +9,9 @@ import { correctionOf, type Correctable } from '../../patients/corrections';
 import { otherVisitsOf } from '../../patients/find';
 import { assignmentOf } from '../../patients/typedCorrection';
 import { countedDay, hasDoubtfulDay } from '../../patients/visitDay';
+import { keyOf, reported } from '../../review/concerns';
 import { printable } from '../../terminal';
-import { commandLine, describe, otherVisitsNote } from './describe';
+import { commandLine, describe, otherVisitsNote, visitTable } from './describe';
 
 function shown(value: unknown): string {
   return value === null ? 'blank' : printable(JSON.stringify(value));
@@ -53,15 +54,19 @@ async function otherVisits(db: Database, records: PatientRow[], named: Set<strin
     for (const visit of await otherVisitsOf(db, record)) visits.set(visit.localId, visit);
   }
   const others = [...visits.values()].filter(({ localId }) => !named.has(localId));
-  return others.length > 0 ? ['', otherVisitsNote(others, 'Correct each that needs it.')] : [];
+  if (others.length === 0) return [];
+  return ['', otherVisitsNote(await visitTable(db, others), 'Correct each that needs it.')];
 }
 
 /** A report may be about another field, so a correction doesn't settle it. */
 async function openReports(db: Database, named: Set<string>): Promise<string[]> {
   const reports = (await openMistakes(db)).filter(({ localId }) => named.has(localId));
   if (reports.length === 0) return [];
-  const lines = reports.map(({ localId, text }) => `  ${localId}  ${shown(text)}`);
-  return ['', 'These reported mistakes are still open:', ...lines, 'Close each with "patients dismiss ID".'];
+  const lines = reports.flatMap((mistake) => [
+    `  ${shown(mistake.text)}`,
+    commandLine('dismiss', mistake.localId, '--entry', keyOf(reported(mistake))),
+  ]);
+  return ['', 'These reported mistakes are still open. Close each that is dealt with:', ...lines];
 }
 
 export async function describeCorrections(db: Database, corrected: Corrected[], timeZone?: string): Promise<string> {

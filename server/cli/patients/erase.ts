@@ -18,6 +18,7 @@ import {
 } from '../../patients/erasurePlan';
 import { findRecord, isStored, visitsAmong, type FoundRecord } from '../../patients/find';
 import { likelyDuplicatesOf, type LikelyDuplicate } from '../../review/duplicates';
+import { table } from '../../terminal';
 import { withProgress } from '../progress';
 import { withDatabase } from '../settings';
 import { commandLine, describe, otherVisitsNote, visitTable } from './describe';
@@ -27,6 +28,10 @@ interface EraseOptions {
   allVisits?: true;
   evenIfAbsent?: true;
 }
+
+/** Nothing is left to recognise a late visit by, so only the clerk can. */
+const UNSENT_VISITS =
+  'A phone may still hold an unsent visit of this person. Search again when "devices list" shows that all have connected.';
 
 async function namedRecord(db: Database, id: string, { evenIfAbsent }: EraseOptions): Promise<FoundRecord> {
   const record = (await findRecord(db, id)) ?? (evenIfAbsent && absentRecord(id));
@@ -103,7 +108,7 @@ export async function erase(db: Database, ids: string[], options: EraseOptions):
   if (!yes) await confirmErasure(db, records, duplicates);
   const notes = [
     ...(!allVisits && otherVisits.length > 0
-      ? [otherVisitsNote(otherVisits, 'To erase them too, add --all-visits.')]
+      ? [otherVisitsNote(table(idsOf(otherVisits).map((id) => ['', id])), 'To erase them too, add --all-visits.')]
       : []),
     ...whatStays(strangers, await unlinkedSharers(db, theirs.filter(isStored)), duplicates),
   ];
@@ -112,7 +117,7 @@ export async function erase(db: Database, ids: string[], options: EraseOptions):
     // A second run would have nothing left to find the duplicates by.
     throw new InputError([error.message, ...notes].join('\n'));
   });
-  return [...records.map(({ localId }) => `Erased ${localId}`), ...notes].join('\n');
+  return [...records.map(({ localId }) => `Erased ${localId}`), ...notes, UNSENT_VISITS].join('\n');
 }
 
 export function addEraseCommand(patients: Command): void {

@@ -1,7 +1,9 @@
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 
+import { describeCorrections } from '@/server/cli/patients/describeCorrections';
 import { correctPatients } from '@/server/patients/correct';
+import { unlinkVisit } from '@/server/patients/linkDecisions';
 import { withdraw } from '@/server/patients/receive';
 import { dismissConcern } from '@/server/review/dismissConcern';
 
@@ -83,6 +85,37 @@ describe.each(ENGINES)('entries about one record on %s', (engine) => {
     expect(assignments).toEqual(['estimatedAgeYears=45', 'dateOfBirth=']);
     await correctPatients(db, [patient.localId], assignments);
     expect(await kinds()).toEqual([]);
+  });
+
+  test('a report about a linked visit shows the link and offers to part it, also once its values are right', async () => {
+    const first = visit(HALIMA);
+    const cousin = visit({ ...HALIMA, givenName: 'Salma', phone: '0755123987' }, { personId: first.localId });
+    const { db, report, review, printed } = await officeWith(engine, first, cousin);
+    await report(cousin, 'Another woman');
+    const run = `npx patient-registry patients unlink ${cousin.localId}`;
+    expect(await review()).toMatchObject([{ otherVisits: [{ localId: first.localId }], commands: [{}, { run }, {}] }]);
+    expect(parse(await printed('csv'), { columns: true, bom: true })).toMatchObject([
+      { run2: run, if3: 'It is dealt with' },
+    ]);
+    expect(await printed('table')).not.toContain('already corrected');
+
+    await correctPatients(db, [cousin.localId], ['phone=']);
+    expect(await printed('table')).toMatch(/Salma.*already corrected.*same person as:.*Halima.*someone else: +npx/s);
+    await unlinkVisit(db, cousin.localId);
+    expect(await printed('table')).not.toMatch(/Halima|unlink/);
+  });
+
+  test("a correction shows the person's other visits, and the command that closes the report", async () => {
+    const first = visit(HALIMA);
+    const second = visit(HALIMA, { personId: first.localId });
+    const { db, report, review } = await officeWith(engine, first, second);
+    await report(second, 'She is Halimah');
+    const told = await describeCorrections(db, await correctPatients(db, [second.localId], ['givenName=Halimah']));
+    expect(told).toContain(`${first.localId.slice(0, 8)}  Halima Testabdi`);
+    const [{ entry }] = await review();
+    expect(told).toContain(
+      `"She is Halimah"\n  npx patient-registry patients dismiss ${second.localId} --entry ${entry}`,
+    );
   });
 
   test('a report whose record has not arrived is listed, and can be dismissed', async () => {

@@ -26,6 +26,17 @@ const HALIMAH = { ...HALIMA, givenName: 'Halimah' };
 const JOSEPH = { givenName: 'Joseph', familyName: 'Testmwangi', sexCode: 'M', phone: '0712345987' };
 
 describe.each(ENGINES)('likely duplicates on %s', (engine) => {
+  test('a pair names the staff to ask, each once', async () => {
+    const { db, printed } = await officeWith(engine);
+    const [one, other] = await db.selectFrom('users').select(['id', 'email']).execute();
+    await store(db, visit(JOSEPH, { createdBy: one.id }), visit(JOSEPH, { createdBy: one.id }));
+    await store(db, visit(HALIMA, { createdBy: one.id }), visit(HALIMAH, { createdBy: other.id }));
+    const lines = [...(await printed('table')).matchAll(/Registered by (.*)/g)];
+    expect(new Set(lines.map(([, staff]) => staff.split(' and ').sort()))).toEqual(
+      new Set([[one.email], [one.email, other.email].sort()]),
+    );
+  });
+
   test('two people with many visits make one entry, with its reasons, and stay unlinked', async () => {
     const [first, second] = [visit(HALIMA), visit({ ...HALIMAH, phone: '0755123987' }, { siteId: 'S2' })];
     const closest = visit({ ...HALIMA, phone: '0755123987' }, { personId: first.localId });
