@@ -59,7 +59,7 @@ export function cautionsOf({ to, madeOn, openDuplicates, countedOnArrival, phone
       ? [`${visits} on the day of arrival at the office, because a phone's clock was wrong.`]
       : []),
     phones.length > 0
-      ? `${devices} unsent records, so visits may be missing.`
+      ? `${devices} unsent records or drafts, so visits may be missing.`
       : 'No phone is known to be silent or to hold unsent records.',
   ];
 }

@@ -124,6 +124,7 @@ describe.each(ENGINES)('the report on %s', (engine) => {
     expect(named(await january(db))).toEqual(['silent', 'waiting', 'drafts']);
     expect(named(await reportOf(db, '2027-02-01', '2027-02-28'))).toEqual(['silent', 'done', 'waiting', 'drafts']);
     expect(asTable(await reportOf(db, '2027-02-03'))).toContain('The period is not over yet');
+    expect(asTable(await january(db))).toContain('unsent records or drafts');
     expect(asTable(await january(db))).toMatch(/3 phones have been silent[^]*silent +2027-01-25 +9 +0 +\? +registrar@/);
   });
 
