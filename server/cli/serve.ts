@@ -55,7 +55,33 @@ function run({ create, prepare, options, announce }: Service): Promise<void> {
   });
 }
 
-function serve(): Promise<void> {
+function previewToServe(): string {
+  // Whoever sets DATA_DIR for practice may have forgotten that DATABASE_URL, the real registry's, outranks it.
+  if (process.env.DATA_DIR && process.env.DATABASE_URL) {
+    throw new InputError(
+      'DATABASE_URL is set, so DATA_DIR would be ignored. Unset the one that is not for practice. ' +
+        'Any "master import" or "user add" that you ran with both set went to DATABASE_URL: check "user list" there.',
+    );
+  }
+  const previewDir = builtPreviewDir();
+  if (previewDir) return previewDir;
+  throw new InputError('The web preview is not built. In a checkout, "npm run prepare" builds it.');
+}
+
+function announcePreview(url: string): string {
+  const { dataDir, databaseUrl } = databaseLocation();
+  return [
+    `The web preview is at ${url}`,
+    'It is for training: it is not encrypted, and not for real patients.',
+    'What trainees register goes into this registry, so it should be a practice one:',
+    `  ${databaseUrl ? 'the PostgreSQL database at DATABASE_URL' : dataDir}`,
+    'They sign in with its accounts, which "user add" makes.',
+    'Other computers and phones can use it only over HTTPS, through a reverse proxy.',
+  ].join('\n');
+}
+
+function serve({ preview }: { preview?: boolean }): Promise<void> {
+  const previewDir = preview ? previewToServe() : undefined;
   return run({
     create: false,
     prepare: async (db) => {
@@ -63,8 +89,8 @@ function serve(): Promise<void> {
       if (!(await isSetUp(db))) throw noRegistryAt(databaseLocation());
       await claimDatabaseFor(db, 'live');
     },
-    options: { log: logLine },
-    announce: (url) => `Listening on ${url}`,
+    options: { previewDir, log: logLine },
+    announce: preview ? announcePreview : (url) => `Listening on ${url}`,
   });
 }
 
@@ -87,6 +113,10 @@ function demo(): Promise<void> {
 }
 
 export function addServerCommands(program: Command): void {
-  program.command('serve').description('serve the API for a real programme').action(serve);
+  program
+    .command('serve')
+    .description('serve the API for a real programme')
+    .option('--preview', 'also serve the web preview, to train staff on a practice registry')
+    .action(serve);
   program.command('demo').description('serve the API and the web preview, with demo accounts and lists').action(demo);
 }

@@ -1,13 +1,14 @@
-import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { databaseOn } from '@/server/database/open';
 import { postgresDialect } from '@/server/database/postgres';
 import { claimDatabaseFor } from '@/server/database/purpose';
 
+import { bundle, startServerProcess } from '../support/processes';
 import { bundledCommand, permissionsOf, refusal } from './command';
 import { aPatient, connect, demoRegistry, emptyLocation, ENGINES, scratchFolder, signedIn } from './harness';
 
@@ -117,6 +118,31 @@ test('the demo prints its address and accounts, and keeps its files to their own
   expect(readdirSync(location.dataDir)).toEqual(['registry.db']);
 });
 
+test("serve has the preview only when asked, and then with a warning and the registry's own accounts", async () => {
+  const installed = scratchFolder();
+  const main = await bundle('server/main.ts', path.join(installed, 'dist/server'));
+  mkdirSync(path.join(installed, 'dist/web'));
+  writeFileSync(path.join(installed, 'dist/web/index.html'), 'The preview');
+  const location = await emptyLocation('SQLite');
+  await commandFor(location).run(['user', 'add', 'trainee@example.org', '--role', 'registrar'], 'for practice');
+  async function serve(...flags: string[]) {
+    const server = await startServerProcess([main, 'serve', ...flags], { DATA_DIR: location.dataDir });
+    onTestFinished(async () => void (await server.stop('SIGKILL')));
+    return server;
+  }
+
+  expect((await fetch((await serve()).url)).status).toBe(404);
+
+  const { url, output, stop } = await serve('--preview');
+  expect(await (await fetch(url)).text()).toBe('The preview');
+  await signedIn(url, 'trainee@example.org', 'for practice');
+  await expect(signedIn(url)).rejects.toThrow('401');
+  await stop();
+  expect(output()).toMatch(/not encrypted[^]*goes into this registry, so it should be a practice one/);
+  expect(output()).toContain(location.dataDir);
+  expect(output()).not.toMatch(/demo/i);
+});
+
 test('under `npm run registry`, a relative path means the folder that it was typed in', async () => {
   const typedIn = path.dirname(csvFile('list,code,label\nsex,F,Female'));
   const { run } = commandFor({ dataDir: 'here' }, { npm_lifecycle_event: 'registry', INIT_CWD: typedIn });
@@ -133,6 +159,12 @@ test('a mistake gets a message and exit code 1, and creates no registry', async 
     [['master', 'import', 'missing.csv'], 'no such file'],
     [['master', 'import', csvFile('list,code,label\nsex,F,Female\nsex,M')], 'Row 3: label is empty'],
     [['serve'], 'PORT must be a number', { PORT: 'eighty' }],
+    [['serve', '--preview'], 'The web preview is not built'],
+    [
+      ['serve', '--preview'],
+      'DATA_DIR would be ignored',
+      { DATABASE_URL: `postgresql:///real?host=${scratchFolder()}` },
+    ],
     [['serve'], 'DATABASE_URL must look like', { DATABASE_URL: 'registry.db' }],
     [['patients', 'export', '--from', '2027-02-30'], 'Give a day like'],
     [['patients', 'export', '--time-zone', 'Kampala'], 'Give a zone by its name'],
