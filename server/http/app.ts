@@ -1,4 +1,3 @@
-import fastifyStatic from '@fastify/static';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 
 import { PASSWORD_COST, type PasswordCost } from '../accounts/secrets';
@@ -12,6 +11,7 @@ import { allowGzip } from './compression';
 import { describeFailure, HttpError, httpErrorFor } from './errors';
 import { addHealthRoute } from './healthRoute';
 import { addMasterRoutes } from './masterRoutes';
+import { addPreviewRoutes } from './previewRoutes';
 import { startPurges } from './purges';
 import { requireToken } from './requireToken';
 import { addUploadRoutes } from './uploadRoutes';
@@ -85,6 +85,6 @@ export function buildApp(db: Database, options: AppOptions = {}): FastifyInstanc
     addUploadRoutes(scope, db, storage, purge);
     addChangeRoutes(scope, db);
   });
-  if (previewDir) app.register(fastifyStatic, { root: previewDir });
+  if (previewDir) addPreviewRoutes(app, previewDir);
   return app;
 }
