@@ -24,6 +24,8 @@ export default defineConfig({
   use: {
     viewport: { width: 360, height: 640 },
     hasTouch: true,
+    // A route can't reach what the preview's service worker answers. A test that starts offline allows it.
+    serviceWorkers: 'block',
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findQuickestChromium() },

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { ROOT, run } from './run.mjs';
+import { addServiceWorker } from './serviceWorker.mjs';
 
 const COMMON_SOURCES = ['package-lock.json', 'scripts/build.mjs', 'constants', 'data', 'lib'];
 // prettier-ignore
@@ -37,10 +38,11 @@ export async function buildIfChanged(name, sources, settings, build) {
 
 /** `env` holds the build's settings, such as a Sentry DSN. */
 function buildPreview(name, env) {
-  return buildIfChanged(name, APP_SOURCES, env, (output) =>
+  return buildIfChanged(name, [...APP_SOURCES, 'scripts/serviceWorker.mjs'], env, async (output) => {
     // To standard error, so that `npm pack` and `npm run -s` print only their own result.
-    run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', output], { env, stdio: ['ignore', 2, 2] }),
-  );
+    run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', output], { env, stdio: ['ignore', 2, 2] });
+    await addServiceWorker(path.join(ROOT, output));
+  });
 }
 
 function buildServer() {

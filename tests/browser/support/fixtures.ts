@@ -1,4 +1,4 @@
-import { test as base, type Page } from '@playwright/test';
+import { test as base, type BrowserContext, type Page } from '@playwright/test';
 
 import { setDate, shiftDate } from '../../support/clock.cjs';
 import { SEED, seededRandom } from '../../support/random';
@@ -20,6 +20,13 @@ interface Fixtures {
   app: App;
 }
 
+/** Gives a context's pages the test's date and seed, and lets `app.settled` watch them. */
+export async function makeRepeatable(context: BrowserContext, clockOffset: number) {
+  await context.addInitScript(shiftDate, clockOffset);
+  await context.addInitScript(`Math.random = (${seededRandom})(${SEED}).next`);
+  await watchActivity(context);
+}
+
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   clockOffset: ({}, provide) => provide(setDate(START)),
@@ -28,9 +35,7 @@ export const test = base.extend<Fixtures>({
     await provide(async (page) => {
       const [context, server] = [page.context(), await startTestServer()];
       servers.push(server);
-      await context.addInitScript(shiftDate, clockOffset);
-      await context.addInitScript(`Math.random = (${seededRandom})(${SEED}).next`);
-      await watchActivity(context);
+      await makeRepeatable(context, clockOffset);
       return { server, app: new App(page, server.url) };
     });
     for (const server of servers) await server.close();

@@ -1,0 +1,3 @@
+// An installed app has all its files.
+
+export function keepForOffline(): void {}
