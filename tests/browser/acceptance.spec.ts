@@ -1,6 +1,9 @@
 import { SUPERVISOR } from '../support/accounts';
 import { API_ROUTES, BATCH_ROUTE, patient } from './support/app';
 import { expect, test } from './support/fixtures';
+import { restartOffline, untilKeptForOffline } from './support/offline';
+
+test.use({ serviceWorkers: 'allow' });
 
 test('1. First sign-in offline', async ({ app }) => {
   await app.open();
@@ -33,7 +36,7 @@ test('4. Out-of-range vital', async ({ app }) => {
   await app.tap('Submit');
   await expect(app.text('Diastolic must be below systolic')).toBeVisible();
   await expect(app.field('Diastolic')).toHaveAttribute('aria-invalid', 'true');
-  await app.page.reload();
+  await restartOffline(app);
   await expect(app.text('No patients registered yet')).toBeVisible();
 });
 
@@ -82,14 +85,13 @@ test('8. Edit lock', async ({ app }) => {
 
 test('9. Edit before upload', async ({ app }) => {
   await app.start();
+  await untilKeptForOffline(app);
   await app.goOffline();
   await app.register(patient('Amina', { Phone: '0700000001' }));
   await app.edit('Amina', { Phone: '0700000002' });
   await app.submit();
   await expect(app.row('Amina')).toContainText('Pending');
-  await app.cutApi();
-  await app.goOnline();
-  await app.page.reload();
+  await restartOffline(app);
   await expect(app.row('Amina')).toContainText('Pending');
   await app.row('Amina').click();
   await expect(app.text('0700000002')).toBeVisible();
@@ -139,6 +141,6 @@ test('12. Interrupted upload', async ({ app }) => {
   await app.context.route(BATCH_ROUTE, () => undefined);
   await app.registerAndSend(patient('Amina'));
   await expect(app.row('Amina')).toContainText('Uploading');
-  await app.closeAndReopen(app.cutApi);
+  await restartOffline(app);
   await expect(app.row('Amina')).toContainText('Pending');
 });
