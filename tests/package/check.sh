@@ -1,5 +1,6 @@
 #!/usr/bin/env bash
-# Installs HEAD into two empty folders, from `npm pack` and from a git URL, and uses the demo in each.
+# Installs HEAD into two empty folders, from `npm pack` and from a git URL, and in each uses the demo and a
+# practice registry.
 # It is not part of `npm test`: it installs and builds everything from nothing, which takes minutes.
 set -euo pipefail
 
@@ -17,7 +18,7 @@ check_install() {
   npm install --no-audit --no-fund "$2"
   # The clone's tools drive the browser; the installed package serves it.
   (cd "$scratch/clone" && npx --no tsx tests/package/useDemo.ts "$scratch/$1")
-  echo "ok: installed from $1, the demo serves the working app"
+  echo "ok: installed from $1, the demo and serve --preview serve the working app, offline too"
 }
 
 cd "$scratch/clone"
