@@ -1,16 +1,22 @@
-import { createSerialQueue } from '@/utils/serialQueue';
+import type { SerialQueue } from '@/utils/serialQueue';
 import { createSignal, type Source } from '@/utils/signal';
+import { createTwoSpeedQueue } from '@/utils/twoSpeedQueue';
 
 import type { Announce, StoreChange } from './change';
 import type { Repository } from './repository';
 
 export type Work<Result> = (repository: Repository) => Promise<Result>;
 
-/** Runs all database work, reads too, one job at a time. A job must not wait on another job. */
-export interface Store {
+export interface Jobs {
   read<Result>(work: Work<Result>): Promise<Result>;
   /** One transaction. Once it commits, `changes` says what it touched. */
   write<Result>(work: Work<Result>): Promise<Result>;
+}
+
+/** Runs all database work, reads too, one job at a time. A job must not wait on another job. */
+export interface Store extends Jobs {
+  /** For long jobs that no user is waiting for. They keep their own order, and let every other job go first. */
+  unhurried: Jobs;
   changes: Source<StoreChange>;
 }
 
@@ -25,26 +31,36 @@ interface Around {
   erase?(): Promise<void>;
 }
 
+/** Asks the database for nothing. */
+const emptyTrip: Work<unknown> = ({ links }) => links.ofDeleted([]);
+
 export function createStore(
   createRepository: (announce: Announce) => Repository,
   around: Around,
   changes = createSignal<StoreChange>(),
 ): Store {
-  const enqueue = createSerialQueue();
   let touched: StoreChange[] = [];
   const repository = createRepository((change) => touched.push(change));
-  return {
-    changes,
-    read: (work) => enqueue(() => around.read(() => work(repository))),
-    write: (work) =>
-      enqueue(async () => {
-        const result = await around.write(() => {
-          touched = [];
-          return work(repository);
-        });
-        if (touched.some(({ topic }) => topic === 'erased')) await around.erase?.().catch(() => undefined);
-        touched.forEach(changes.emit);
-        return result;
-      }),
-  };
+
+  function read<Result>(work: Work<Result>): Promise<Result> {
+    return around.read(() => work(repository));
+  }
+
+  async function write<Result>(work: Work<Result>): Promise<Result> {
+    const result = await around.write(() => {
+      touched = [];
+      return work(repository);
+    });
+    if (touched.some(({ topic }) => topic === 'erased')) await around.erase?.().catch(() => undefined);
+    touched.forEach(changes.emit);
+    return result;
+  }
+
+  const jobsIn = (enqueue: SerialQueue): Jobs => ({
+    read: (work) => enqueue(() => read(work)),
+    write: (work) => enqueue(() => write(work)),
+  });
+  // The pause is not a timer, since Android stops timers while the app is in the background.
+  const { prompt, unhurried } = createTwoSpeedQueue(() => read(emptyTrip));
+  return { changes, ...jobsIn(prompt), unhurried: jobsIn(unhurried) };
 }

@@ -76,7 +76,7 @@ export function createClaims({ store, api, now, newId }: Dependencies, holds: Ho
     countDue: (mode, afterSeq) => countUpTo(Number.MAX_SAFE_INTEGER, mode, afterSeq),
 
     claimNext: (mode, afterSeq) =>
-      store.write(async (repository) => {
+      store.unhurried.write(async (repository) => {
         const waiting = await repository.queue.waiting(await dueQuery(repository, mode, afterSeq));
         const patients = firstBatch(waiting, ({ upload }) => upload.attemptCount);
         if (patients.length === 0) return null;

@@ -64,7 +64,7 @@ async function askAbout(pass: Pass, credentials: Credentials, cursor: string, pr
   if (!reply.ok) await gate.noteFailedReply(credentials, reply);
   const receipt = receiptGiven(options, reply);
   if (!reply.ok || !receipt) return false;
-  return dependencies.store.write(async (repository) => {
+  return dependencies.store.unhurried.write(async (repository) => {
     if (!(await isInTurn(repository, receipt))) return false;
     await applyChanges(repository, dependencies, reply.body.changes, receipt);
     return true;

@@ -11,7 +11,7 @@ export async function knownRegistry({ values }: Repository): Promise<Registry | 
 
 /** What a write may use of what the server offers. Its receipt's number is used up here, whatever becomes of it. */
 export function prepareWrite(store: Store, signal: AbortSignal): Promise<WriteOptions> {
-  return store.write(async (repository) => {
+  return store.unhurried.write(async (repository) => {
     const { values, receipts } = repository;
     const registry = await knownRegistry(repository);
     const deviceId = await values.get('deviceId');

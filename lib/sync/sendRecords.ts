@@ -62,7 +62,7 @@ async function send(pass: Pass, delivery: Delivery, items: Batch['items']): Prom
   }
 
   const verdicts = items.map(({ localId }) => verdictOn(localId, reply));
-  await store.write((repository) => batch.settle(repository, verdicts, receiptGiven(options, reply)));
+  await store.unhurried.write((repository) => batch.settle(repository, verdicts, receiptGiven(options, reply)));
   settledUpTo.set(source, Math.max(...items.map(({ seq }) => seq)));
   if (source === claims) observer.onVerdicts(verdicts);
   return reply.ok ? null : endAfter(pass, credentials, reply);

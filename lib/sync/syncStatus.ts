@@ -145,7 +145,7 @@ export async function readSyncStatus(
   { store, network, now }: Dependencies,
   { gate, holds, uploader, masterSync, clock }: StatusParts,
 ): Promise<SyncStatus> {
-  const stored = await store.read((repository) => readStored(repository, holds, now()));
+  const stored = await store.unhurried.read((repository) => readStored(repository, holds, now()));
   const obstacle = await gate.obstacle('automatic');
   const activity = uploader.activity();
   return {
