@@ -1,5 +1,6 @@
-// For each run of one to three characters, and each block of 64 records, the index keeps one bit a
-// record. A search ANDs a few of those words for each block, and reads only the records left.
+// The search index notes which records hold each gram: a run of one to three characters. Records are grouped in
+// blocks of 64, so one integer says which of a block's records hold a gram, with a bit for each. A search ANDs the
+// integers of a few of its grams, block by block, and reads only the records whose bits are still set.
 import { sql, type SQL } from 'drizzle-orm';
 
 import { spellingsIn } from '@/lib/domain/matching/identity';
