@@ -1,8 +1,8 @@
-import { and, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { LinkRepository, Sighting } from '../repository/links';
 import type { Database } from './connection';
-import { each } from './each';
+import { each, isAmong } from './each';
 import { patients } from './schema/patients';
 
 type Link = [localId: string, personId: string];
@@ -37,12 +37,12 @@ export function sqliteLinks(db: Database): LinkRepository {
       ),
 
     async lastSighting(localIds) {
-      const [row] = await newest(inArray(patients.localId, localIds));
+      const [row] = await newest(isAmong(patients.localId, localIds));
       return row ? { createdAt: row.createdAt, siteId: row.siteId } : null;
     },
 
     async lastSubmitted(localIds) {
-      const [row] = await newest(and(inArray(patients.localId, localIds), ne(patients.status, 'draft')));
+      const [row] = await newest(and(isAmong(patients.localId, localIds), ne(patients.status, 'draft')));
       return row?.localId ?? null;
     },
 

@@ -2,6 +2,7 @@ import { and, count, gte, inArray, lt, ne, type SQL } from 'drizzle-orm';
 
 import type { OverviewRepository, TimeSpan } from '../repository/overview';
 import type { Database } from './connection';
+import { isAmong } from './each';
 import { shownTo } from './ownerFilter';
 import { selectPatients } from './patientRows';
 import { patients, vitalSigns } from './schema/patients';
@@ -22,13 +23,13 @@ export function sqliteOverview(db: Database): OverviewRepository {
       return counts;
     },
 
-    measuredIn: (viewer, span) => selectPatients(db, and(takenIn(span), shownTo(viewer))),
+    measuredIn: (viewer, span) => selectPatients(db, takenIn(span), shownTo(viewer)),
 
     async countSubmittedIn(viewer, span) {
       const submitted = and(takenIn(span), shownTo(viewer), ne(patients.status, 'draft'));
       return (await db.select({ total: count() }).from(patients).where(submitted))[0]?.total ?? 0;
     },
 
-    among: (viewer, localIds) => selectPatients(db, and(inArray(patients.localId, localIds), shownTo(viewer))),
+    among: (viewer, localIds) => selectPatients(db, isAmong(patients.localId, localIds), shownTo(viewer)),
   };
 }

@@ -4,6 +4,7 @@ import { storedOrigins } from '@/lib/domain/people/origins';
 
 import type { Announce } from '../change';
 import type { PatientRepository } from '../repository/patients';
+import { columnList, upsertBy } from './columnList';
 import type { Database } from './connection';
 import { each } from './each';
 import { shownTo } from './ownerFilter';
@@ -14,10 +15,14 @@ import { exactPage, nearRecords } from './search';
 import { changeOwnerInSearchIndex } from './searchIndex';
 import { selectSummaries } from './summaries';
 
+const { seq: _seq, ...savedColumns } = getTableColumns(patients);
+const upsertPatient = upsertBy(patients.localId, columnList(savedColumns));
+const upsertVitals = upsertBy(vitalSigns.patientSeq, columnList(getTableColumns(vitalSigns)));
+
 export function sqlitePatients(db: Database, announce: Announce): PatientRepository {
   return {
     async get(viewer, localId) {
-      const [row] = await selectPatients(db, and(eq(patients.localId, localId), shownTo(viewer)));
+      const [row] = await selectPatients(db, eq(patients.localId, localId), shownTo(viewer));
       if (!row) return null;
       const { seq: _seq, ...patient } = row;
       return patient;
@@ -52,17 +57,9 @@ export function sqlitePatients(db: Database, announce: Announce): PatientReposit
         ...keyColumnsOf({ details, draftText }),
       };
       const old = await keyedRow(db, rest.localId);
-      const saved = await db
-        .insert(patients)
-        .values(row)
-        .onConflictDoUpdate({ target: patients.localId, set: row })
-        .returning({ seq: patients.seq })
-        .get();
-      await db
-        .insert(vitalSigns)
-        .values({ ...vitals, patientSeq: saved.seq })
-        .onConflictDoUpdate({ target: vitalSigns.patientSeq, set: vitals });
-      const keyed = { ...row, seq: saved.seq };
+      const [seq] = await db.get<[number]>(sql`${upsertPatient(row)} RETURNING seq`);
+      await db.run(upsertVitals({ ...vitals, patientSeq: seq }));
+      const keyed = { ...row, seq };
       if (!old || !hasSameKeys(old, keyed)) {
         if (old) await removeKeys(db, old);
         await addKeys(db, [keyed]);

@@ -1,4 +1,4 @@
-import { count, eq, inArray, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { count, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
 
 import { isVitalName } from '@/lib/domain/form/fields';
 import type { AddedField } from '@/lib/domain/wire/addedFields';
@@ -6,6 +6,7 @@ import type { AddedField } from '@/lib/domain/wire/addedFields';
 import type { Announce } from '../change';
 import { NO_COUNTS, type DueQuery, type QueueDelays, type QueueEntry, type QueueRepository } from '../repository/queue';
 import type { Database } from './connection';
+import { each, isAmong } from './each';
 import { selectPatients, uploadColumns } from './patientRows';
 import { patients, vitalSigns } from './schema/patients';
 import { statusCounts } from './schema/queue';
@@ -28,7 +29,7 @@ export function hasValueIn(fields: AddedField[]): SQL {
 }
 
 function dueSeqs({ afterSeq, excluding, backingOff, takesInGrace, dropped, limit }: DueQuery): SQL {
-  const free = sql`seq > ${afterSeq} AND ${notInArray(patients.localId, excluding)} AND NOT ${hasValueIn(dropped)}`;
+  const free = sql`seq > ${afterSeq} AND NOT ${isAmong(patients.localId, excluding)} AND NOT ${hasValueIn(dropped)}`;
   const ready = takesInGrace ? sql`1` : sql`grace_ends_at IS NULL`;
   const due = backingOff ? isDue(patients.retryAt, backingOff) : sql`1`;
   return sql`(
@@ -63,7 +64,7 @@ export function sqliteQueue(db: Database, announce: Announce): QueueRepository {
         .where(REFUSED)
         .groupBy(patients.createdBy),
 
-    entries: (localIds) => entriesWhere(inArray(patients.localId, localIds)),
+    entries: (localIds) => entriesWhere(isAmong(patients.localId, localIds)),
 
     // One statement for the batch: on a phone each one is several calls into native code.
     async update(entries) {
@@ -71,7 +72,7 @@ export function sqliteQueue(db: Database, announce: Announce): QueueRepository {
       await db
         .update(patients)
         .set(Object.fromEntries(changes))
-        .from(sql`json_each(${JSON.stringify(entries)}) AS entry`)
+        .from(sql`${each(entries)} AS entry`)
         .where(eq(patients.localId, sql`entry.value->>'localId'`));
       announce({ topic: 'records', localIds: entries.map(({ localId }) => localId) });
     },

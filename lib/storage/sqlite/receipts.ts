@@ -1,10 +1,11 @@
-import { and, eq, gt, inArray, isNotNull, isNull, lt, max, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lt, max, or, sql, type SQL } from 'drizzle-orm';
 
 import { DUE_AT_ONCE } from '@/lib/domain/queue/mistake';
 
 import type { Announce } from '../change';
 import type { ReceiptCounts, ReceiptRepository } from '../repository/receipts';
 import type { Database } from './connection';
+import { each, isAmong } from './each';
 import { selectPatients } from './patientRows';
 import { hasValueIn, isDue } from './queue';
 import { mistakes } from './schema/mistakes';
@@ -44,7 +45,7 @@ export function sqliteReceipts(db: Database, announce: Announce): ReceiptReposit
       await db.run(sql`
         INSERT OR REPLACE INTO receipts (local_id, patient_seq, author, registry_id, number)
         SELECT id.value, seq, created_by, ${registryId}, ${number}
-        FROM json_each(${JSON.stringify(localIds)}) AS id LEFT JOIN patients ON local_id = id.value`);
+        FROM ${each(localIds)} AS id LEFT JOIN patients ON local_id = id.value`);
       announce({ topic: 'server' });
     },
 
@@ -79,7 +80,7 @@ export function sqliteReceipts(db: Database, announce: Announce): ReceiptReposit
       return rows.map(({ author }) => author);
     },
 
-    place: (authors, registryId) => owe(registryId, and(unplaced, inArray(receipts.author, authors))),
+    place: (authors, registryId) => owe(registryId, and(unplaced, isAmong(receipts.author, authors))),
 
     async oweAll(registryId) {
       await owe(registryId);
@@ -96,7 +97,7 @@ export function sqliteReceipts(db: Database, announce: Announce): ReceiptReposit
         .orderBy(receipts.patientSeq)
         .limit(limit);
       const attempts = new Map(rows.map(({ seq, attemptCount }) => [seq, attemptCount]));
-      const records = await selectPatients(db, inArray(patients.seq, [...attempts.keys()]));
+      const records = await selectPatients(db, isAmong(patients.seq, [...attempts.keys()]));
       return records.map((patient) => ({ patient, attemptCount: attempts.get(patient.seq) ?? 0 }));
     },
 
