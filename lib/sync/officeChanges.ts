@@ -78,14 +78,16 @@ async function applyChanges(
   changes: RecordChange[],
   receipt: ReceiptRequest,
 ): Promise<void> {
-  const { patients, office, receipts } = repository;
+  const { patients, links, office, receipts } = repository;
+  // Once for them all, since they may be the many visits of one person.
+  const joined = await links.around(changes.flatMap(({ localId, erased }) => (erased ? localId : [])));
   const logged: Record<'corrected' | 'erased', string[]> = { corrected: [], erased: [] };
   for (const { localId, person, corrected, erased } of changes) {
     const patient = await patients.get(SEES_ALL, localId);
     if (patient?.upload.status !== 'uploaded') continue;
     await office.link(localId, person);
     if (erased) {
-      await removeErased(repository, localId, erased.seal);
+      await removeErased(repository, localId, erased.seal, joined);
       logged.erased.push(localId);
     } else {
       // A server that is owed the record answers from an older version. It will answer again once it has this one.
