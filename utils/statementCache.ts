@@ -1,4 +1,5 @@
-const STATEMENTS_KEPT = 64;
+/** The search alone has over a hundred shapes, by its words, its user and its chip. */
+const STATEMENTS_KEPT = 256;
 
 export interface StatementCache<Statement> {
   use<Result>(sql: string, run: (statement: Statement) => Promise<Result>): Promise<Result>;

@@ -5,6 +5,11 @@ import type { SearchTerm } from './search';
 /** For each term, the whole word that takes its place, or null where it stays as typed. */
 export type Respelling = (string | null)[];
 
+interface Choice {
+  swap: string | null;
+  cost: number;
+}
+
 /** A word has as many variants as letters, so a longer one is left out. */
 const LONGEST_RESPELT = 30;
 const MOST_RESPELLINGS = 24;
@@ -21,12 +26,30 @@ export function variantsSought(terms: SearchTerm[]): string[] {
   return terms.flatMap(({ word }) => (word === null ? [] : variantsOf(word)));
 }
 
+function lettersOnlyIn({ spelling }: Word, other: Word): number {
+  let count = 0;
+  for (const letter of spelling) if (!other.spelling.includes(letter)) count += 1;
+  return count;
+}
+
 /** Grows with the slips and then, among equals, with the letters that only one of the spellings has. */
 function distance(typed: Word, known: Word): number {
-  const lacking = ({ spelling }: Word, other: Word): number =>
-    Array.from(spelling).filter((letter) => !other.spelling.includes(letter)).length;
   const slips = slipsBetween(typed, known);
-  return slips === Infinity ? slips : 1 + slips + (lacking(typed, known) + lacking(known, typed)) / LONGEST_RESPELT;
+  if (slips === Infinity) return slips;
+  return 1 + slips + (lettersOnlyIn(typed, known) + lettersOnlyIn(known, typed)) / LONGEST_RESPELT;
+}
+
+/** What a term's word may become: itself, at no cost, or a known name that is near it. */
+function choicesFor(typed: string | null, known: Word[]): Choice[] {
+  const choices: Choice[] = [{ swap: null, cost: 0 }];
+  if (typed === null) return choices;
+  const word = wordOf(typed);
+  for (const other of known) {
+    // A name that contains the word is found as typed.
+    const cost = other.spelling.includes(typed) ? Infinity : distance(word, other);
+    if (cost < Infinity) choices.push({ swap: other.spelling, cost });
+  }
+  return choices;
 }
 
 /** The ways to respell a query with `spellings`, nearest first. */
@@ -34,13 +57,8 @@ export function respell(terms: SearchTerm[], spellings: string[]): Respelling[] 
   // Sorted, so that equals come in the same order whichever store they are from.
   const known = [...spellings].sort().map(wordOf);
   let best: { words: Respelling; cost: number }[] = [{ words: [], cost: 0 }];
-  for (const { word: typed } of terms) {
-    const word = typed === null ? null : wordOf(typed);
-    const near = known.flatMap((other) =>
-      // A name that contains the word is found as typed.
-      word && !other.spelling.includes(word.spelling) ? { swap: other.spelling, cost: distance(word, other) } : [],
-    );
-    const choices = [{ swap: null, cost: 0 }, ...near.filter(({ cost }) => cost < Infinity)];
+  for (const { word } of terms) {
+    const choices = choicesFor(word, known);
     best = best
       .flatMap(({ words, cost }) => choices.map((next) => ({ words: [...words, next.swap], cost: cost + next.cost })))
       .sort((a, b) => a.cost - b.cost)
