@@ -79,3 +79,8 @@ test('the joined Arabic shapes and the half-width kana fold as Unicode says they
 test('composed and decomposed text fold alike', () => {
   fc.assert(fc.property(fc.unicodeString(), (text) => fold(text.normalize('NFD')) === fold(text.normalize('NFC'))));
 });
+
+test('a plain word folds as it does the long way round', () => {
+  const leftOut = '\u200B';
+  fc.assert(fc.property(fc.stringMatching(/^[A-Za-z0-9]*$/), (word) => fold(word) === fold(word + leftOut)));
+});

@@ -2,7 +2,8 @@
 import type { PatientDetails } from '../form/fields';
 import type { Birth } from '../people/age';
 import { foldedWords } from '../text/fold';
-import { consonantsOf, wordOf, type Word } from '../text/spelling';
+import { remembered } from '../text/remembered';
+import { consonantsOf, soundOf, type Word } from '../text/spelling';
 
 /** In the form in which it is stored. */
 export interface Identity {
@@ -40,6 +41,11 @@ const MOST_WORDS_READ = 32;
 const wordsOfField = (text: string): string[] =>
   foldedWords(text.slice(0, MOST_CHARACTERS_READ)).slice(0, MOST_WORDS_READ);
 
+const keyOfName = remembered((name) => wordsOfField(name).join(' '));
+const outlineOf = remembered(consonantsOf);
+/** Sorted by letter, so that neither the words' order nor the breaks between them matter. */
+const together = remembered((outlines) => `names:${Array.from(outlines).sort().join('')}`);
+
 /** What gets typed to fill a box: no digits, one digit over and over, or a run along the keys. */
 function isPlaceholder(text: string): boolean {
   return /^\D*(?:(\d)\1*)?\D*$/.test(text) || '01234567890'.includes(text) || '9876543210'.includes(text);
@@ -53,7 +59,7 @@ export function plainIdNumber(idDocNumber: string | null): string {
 }
 
 export function nameKeyOf({ givenName, familyName }: Pick<PatientDetails, 'givenName' | 'familyName'>): string {
-  return [givenName, familyName].map((name) => wordsOfField(name).join(' ')).join('/');
+  return `${keyOfName(givenName)}/${keyOfName(familyName)}`;
 }
 
 export function identityOf({ details, birth }: Identified): Identity {
@@ -79,8 +85,8 @@ export function spellingsIn(nameKey: string): string[] {
 export function wordsIn(nameKey: string): NameWord[] {
   const [given = '', family = ''] = nameKey.split('/');
   return [
-    ...spellingsIn(given).map((spelling) => ({ ...wordOf(spelling), given: true })),
-    ...spellingsIn(family).map((spelling) => ({ ...wordOf(spelling), given: false })),
+    ...spellingsIn(given).map((spelling) => ({ spelling, sound: soundOf(spelling), given: true })),
+    ...spellingsIn(family).map((spelling) => ({ spelling, sound: soundOf(spelling), given: false })),
   ];
 }
 
@@ -99,7 +105,7 @@ export const TRAITS = {
   id: (key: string): string => `id:${key}`,
 };
 
-const present = (keys: (string | null | false)[]): string[] => [...new Set(keys.flatMap((key) => key || []))];
+const present = (keys: (string | null | false)[]): string[] => [...new Set(keys.filter((key): key is string => !!key))];
 
 export function traitsOf({ nameKey, villageCode, phoneKey, idKey }: Identity): string[] {
   return present([
@@ -129,13 +135,11 @@ export const isOneWordKey = (key: string): boolean => /^(name|from):/.test(key);
 export function matchKeysOf(identity: Identity): string[] {
   const { nameKey, birth, villageCode, phoneKey, idKey } = identity;
   const words = wordsIn(nameKey).slice(0, MOST_WORDS_KEYED);
-  const outlines = words.map(({ sound }) => consonantsOf(sound));
-  // Sorted by letter, so that neither the words' order nor the breaks between them matter.
-  const together = (parts: string[]): string => `names:${Array.from(parts.join('')).sort().join('')}`;
+  const outlines = words.map(({ sound }) => outlineOf(sound));
   return present([
     exactKeyOf(identity),
-    words.length > 0 && together(outlines),
-    ...outlines.flatMap((outline, at) => outlines.slice(at + 1).map((later) => together([outline, later]))),
+    words.length > 0 && together(outlines.join('')),
+    ...outlines.flatMap((outline, at) => outlines.slice(at + 1).map((later) => together(outline + later))),
     ...words.map(TRAITS.name),
     ...outlines.map((outline) => villageCode && `from:${villageCode} ${outline}`),
     birth && !birth.estimated && `born:${birth.bornOn}`,

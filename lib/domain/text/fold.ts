@@ -6,6 +6,7 @@ import { tidyLine, withAsciiDigits } from './tidy';
 export const DASHES = `${HYPHENS}\u2012-\u2015\u2212\uFF0D`;
 const LEFT_OUT = new RegExp(`[${OPTIONAL_MARKS}]|[.${APOSTROPHES}${JOINERS}${DASHES}]`, 'gu');
 const WORD_BREAK = new RegExp(`[,./()\u060C\u3001\uFF0C${DASHES}]+`);
+const PLAIN_WORD = /^[A-Za-z0-9]*$/;
 const NOT_ASCII = /[^ -~]/gu;
 
 const letterAfter = (first: string, steps: number): string => String.fromCharCode(first.charCodeAt(0) + steps);
@@ -42,6 +43,7 @@ function halfNa(nasal: string): string {
  * data/letters.ts needs a migration that rebuilds them.
  */
 export function fold(text: string): string {
+  if (PLAIN_WORD.test(text)) return text.toLowerCase();
   const letters = withAsciiDigits(tidyLine(text.replace(/\u1361/g, ' ')))
     .toLowerCase()
     .normalize('NFD')
@@ -56,8 +58,5 @@ export function fold(text: string): string {
 
 /** A hyphen or a dot parts words, as a space does. */
 export function foldedWords(text: string): string[] {
-  return text
-    .split(WORD_BREAK)
-    .flatMap((word) => fold(word).split(' '))
-    .filter(Boolean);
+  return text.split(WORD_BREAK).map(fold).join(' ').split(' ').filter(Boolean);
 }

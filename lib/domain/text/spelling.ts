@@ -1,6 +1,8 @@
 // How alike two folded words are, by sound and by edit distance.
 import damerauLevenshtein from 'damerau-levenshtein';
 
+import { remembered } from './remembered';
+
 /** Each group is one sound, a colon, and the spellings that people who write by ear use for it. */
 const SOUND_GROUPS = [
   'i:ee,ie,e,y u:oo,ou,o,w f:ph,v k:ck,kh,q,c s:sh,z t:th d:dh b:bh,p g:gh j:dj,zh c:ch,tch l:r ks:x',
@@ -30,7 +32,7 @@ function consonantAndVowel(syllable: string): string {
 }
 
 /** The same for spellings that sound alike. It is stored in keys, so a change needs a migration that rebuilds them. */
-export function soundOf(word: string): string {
+export const soundOf = remembered((word) => {
   const sound = word
     .replace(SHORT_FOR_MUHAMMAD, 'muhammad')
     .replace(/c(?=[eiy])/g, 's')
@@ -38,7 +40,7 @@ export function soundOf(word: string): string {
     .replace(ETHIOPIC, consonantAndVowel)
     .replace(/([aiu])h$/, '$1');
   return UNSPACED.test(word) ? word : sound.replace(/(\D)\1+/g, '$1');
-}
+});
 
 export function consonantsOf(sound: string): string {
   return sound.replace(VOWELS, '');
