@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { RepairingPrompt } from '@/components/RepairingPrompt';
+import { LongWorkPrompt, LongWorkScreen, useLongWork } from '@/components/LongWork';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { space } from '@/constants/tokens';
@@ -38,18 +38,19 @@ async function launch(): Promise<Outcome> {
 
 const SLOW_LAUNCH = 3 * SECOND;
 
-/** An upgrade or a repair can take minutes, and starts over if someone takes it for a hang and closes the app. */
 function Opening(): ReactNode {
   const t = useWords();
+  const work = useLongWork();
   const [slow, setSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSlow(true), SLOW_LAUNCH);
     return () => clearTimeout(timer);
   }, []);
+  if (work) return <LongWorkScreen {...work} />;
   return (
     <View style={styles.opening}>
       <ActivityIndicator aria-label={t('common.loading')} size="large" />
-      {slow ? <Txt style={styles.words}>{t('damage.keepOpen')}</Txt> : null}
+      {slow ? <Txt style={styles.words}>{t('longWork.keepOpen')}</Txt> : null}
     </View>
   );
 }
@@ -66,7 +67,7 @@ export function Launch(): ReactNode {
   return (
     <ServicesProvider services={outcome.services}>
       <Navigator />
-      <RepairingPrompt />
+      <LongWorkPrompt />
     </ServicesProvider>
   );
 }

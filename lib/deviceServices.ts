@@ -12,9 +12,11 @@ import { serverAddress } from '@/lib/platform/serverAddress';
 import { launchServices, type Services } from '@/lib/services';
 import { createLanguageChoices } from '@/lib/session/languageChoices';
 import { slowHash } from '@/lib/session/slowHash';
+import { createLongWorkState } from '@/lib/storage/longWork';
 import type { PassResult } from '@/lib/sync/uploader';
 
 export const languageChoices = createLanguageChoices({ preferences: AsyncStorage, report: reportError });
+export const longWork = createLongWorkState();
 
 let launched: Promise<Services> | undefined;
 
@@ -22,7 +24,7 @@ async function launch(): Promise<Services> {
   const api = createHttpApi({ baseURL: serverAddress() });
   return launchServices({
     api,
-    store: await openDeviceStore(),
+    store: await openDeviceStore(longWork.show),
     network,
     leftFront,
     inFront,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
+import { Progress } from '@/components/ui/Progress';
 import { Txt } from '@/components/ui/Txt';
 import { space } from '@/constants/tokens';
 import { useWords } from '@/contexts/LanguageContext';
@@ -15,15 +15,11 @@ export function PullProgress(): ReactNode {
   return (
     <View style={styles.progress}>
       <Txt variant="small">{t('pullProgress.downloading', { percent: Math.floor(progress * 100) })}</Txt>
-      {/* On the web the bar fills its parent's height. */}
-      <View>
-        <ProgressBar aria-label={t('pullProgress.bar')} animatedValue={progress} style={styles.bar} />
-      </View>
+      <Progress label={t('pullProgress.bar')} share={progress} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   progress: { gap: space.xs },
-  bar: { height: space.sm },
 });

@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 
+import type { LongWorkListener } from '@/lib/storage/longWork';
 import { fileName, numberInUse, startAfresh, type DatabaseFolder, type FileId } from '@/lib/storage/sqlite/files';
 import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import type { Store } from '@/lib/storage/store';
@@ -53,7 +54,7 @@ function encryptedFolder(): DatabaseFolder {
 }
 
 /** Opens the encrypted database, or fails with a `StoreError` and leaves the file as it is. */
-export async function openDeviceStore(): Promise<Store> {
+export async function openDeviceStore(show?: LongWorkListener): Promise<Store> {
   const folder = encryptedFolder();
   if (!fileOf(await numberInUse(folder)).exists && !fileOf('copy').exists) {
     // The keystore outlives an iOS reinstall, and the last owner's tokens must not.
@@ -61,7 +62,7 @@ export async function openDeviceStore(): Promise<Store> {
       .clear()
       .catch(() => Promise.reject(new StoreError('key_unavailable')));
   }
-  return openStoreIn(folder);
+  return openStoreIn(folder, show);
 }
 
 /** Leaves a file that won't open where it is, with its key. */

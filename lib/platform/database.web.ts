@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
+import type { LongWorkListener } from '@/lib/storage/longWork';
 import { fileName, numberInUse, startAfresh, type DatabaseFolder } from '@/lib/storage/sqlite/files';
 import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import type { Store } from '@/lib/storage/store';
@@ -62,11 +63,11 @@ async function makeRoom(): Promise<void> {
 }
 
 /** The preview's database, which is not encrypted. */
-export async function openDeviceStore(): Promise<Store> {
+export async function openDeviceStore(show?: LongWorkListener): Promise<Store> {
   if (!window.isSecureContext) throw new StoreError('insecure_page');
   await becomeOnlyTab();
   await makeRoom();
-  return openStoreIn(folder);
+  return openStoreIn(folder, show);
 }
 
 export function setDeviceStoreAside(): Promise<void> {

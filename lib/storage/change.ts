@@ -8,8 +8,6 @@ export type StoreChange =
   | { topic: 'erased' }
   /** The office has erased this record, so open forms must give up what it lent them. */
   | { topic: 'erasedByOffice'; localId: string }
-  /** The file is being repaired, and every job waits. */
-  | { topic: 'repairing'; underWay: boolean }
   /** Damage was repaired, so anything may have changed. */
   | { topic: 'repaired' };
 

@@ -3,16 +3,14 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { DRAFT_STATE } from '@/lib/domain/queue/uploadState';
 import { findDuplicates } from '@/lib/registration/findDuplicates';
-import { databaseOver } from '@/lib/storage/sqlite/connection';
-import { rebuildPatientKeys } from '@/lib/storage/sqlite/patientKeys';
+import { KEY_TABLES, rebuildKeys } from '@/lib/storage/sqlite/rebuildKeys';
+import { unheard } from '@/utils/progress';
 
 import { formText } from '../support/device';
 import { storedPatient, TODAY } from '../support/patients';
 import { inventPatients, STAFF } from '../support/people';
 import { nodeConnection, openSqliteStore } from '../support/sqlite';
 import { A, ids, near, page, saveAll } from './support';
-
-const DERIVED = ['search_grams', 'name_variants', 'match_keys', 'trait_counts'];
 
 let database, store, statements;
 const contents = (tables) =>
@@ -34,24 +32,24 @@ test('saves, edits, deletions and a change of owner leave just what a rebuild ma
   await saveAll(store, [...edited, { ...records[60], personId: records[61].localId }]);
   await removeAll(records.slice(20, 50));
   await store.write(({ patients }) => patients.changeOwner(STAFF[1], STAFF[0]));
-  const kept = contents(['patients', ...DERIVED]);
+  const kept = contents(['patients', ...KEY_TABLES]);
 
   database.exec(`UPDATE patients SET name_key = '', search_text = '', joined_names = '', id_key = NULL, phone_key = NULL;
     DELETE FROM match_keys; UPDATE trait_counts SET people = 9; UPDATE search_grams SET bits = -1`);
-  await rebuildPatientKeys(databaseOver(nodeConnection(database)));
-  expect(contents(['patients', ...DERIVED])).toEqual(kept);
+  await rebuildKeys(nodeConnection(database), unheard);
+  expect(contents(['patients', ...KEY_TABLES])).toEqual(kept);
 });
 
 test('deleted patients leave no key behind', async () => {
   await removeAll(await saveAll(store, inventPatients(40)));
-  expect(contents(DERIVED).flat()).toEqual([]);
+  expect(contents(KEY_TABLES).flat()).toEqual([]);
 });
 
 test("a draft's pasted pages of text make few keys, and it is still found", async () => {
   const pasted = `Nalwoga ${Array.from({ length: 20_000 }, (_, at) => at.toString(36)).join(' ')}`;
   const text = { givenName: pasted, familyName: pasted, idDocNumber: pasted, phone: pasted };
   const drafts = await saveAll(store, [storedPatient(text, { draftText: formText(text), upload: DRAFT_STATE })]);
-  expect(contents(DERIVED).flat().length).toBeLessThan(1000);
+  expect(contents(KEY_TABLES).flat().length).toBeLessThan(1000);
   expect(ids(await page(store, A, { search: 'nalwoga' }))).toEqual(ids(drafts));
 });
 

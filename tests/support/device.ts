@@ -6,6 +6,7 @@ import type { Api } from '@/lib/api/api';
 import type { Connection, Dependencies } from '@/lib/dependencies';
 import { BLANK_FORM, type FormText } from '@/lib/domain/form/formText';
 import { launchServices } from '@/lib/services';
+import { createLongWorkState } from '@/lib/storage/longWork';
 import { openStoreIn } from '@/lib/storage/sqlite/sqliteStore';
 import { createSignal } from '@/utils/signal';
 
@@ -38,6 +39,7 @@ export class Device {
   readonly leftFront = createSignal();
   readonly preferences = new Map<string, string>();
   readonly networkChanged = createSignal();
+  readonly longWork = createLongWorkState();
   readonly reported: unknown[] = [];
   readonly files: DatabaseFiles;
 
@@ -60,7 +62,7 @@ export class Device {
   async launch(api: Api, beforeStatement?: BeforeFileStatement) {
     const dependencies: Dependencies = {
       api,
-      store: await openStoreIn(this.files.folder(beforeStatement)),
+      store: await openStoreIn(this.files.folder(beforeStatement), this.longWork.show),
       network: { current: async () => this.connection, subscribe: this.networkChanged.subscribe },
       leftFront: this.leftFront,
       inFront: () => this.inFront,

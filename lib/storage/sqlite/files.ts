@@ -40,6 +40,10 @@ export async function startAfresh(folder: DatabaseFolder): Promise<void> {
   await folder.setAside(number);
 }
 
+export const USUAL_CACHE = 'PRAGMA cache_size = -8000;';
+/** For work that goes over every record several times: each page that leaves the cache must be decrypted again. */
+export const LARGE_CACHE = 'PRAGMA cache_size = -32000;';
+
 // FULL, because "Saved" must outlive a dead battery. secure_delete, because a deleted patient must be gone.
 export const PRAGMAS = `
   PRAGMA journal_mode = WAL;
@@ -48,7 +52,7 @@ export const PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -8000;`;
+  ${USUAL_CACHE}`;
 
 /** Opens the file for its first statement, and again after each `close`. Every failure is a `StoreError`. */
 export function openedOnDemand(open: () => Promise<DatabaseFile>, setUp = PRAGMAS): DatabaseFile {

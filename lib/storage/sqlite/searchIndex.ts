@@ -6,13 +6,16 @@ import { sql, type SQL } from 'drizzle-orm';
 import { spellingsIn } from '@/lib/domain/matching/identity';
 import { shortId } from '@/lib/domain/people/patient';
 import type { SearchKeys, SearchTerm } from '@/lib/domain/search/search';
+import { unheard } from '@/utils/progress';
 
 import type { Database } from './connection';
 import { each } from './each';
+import { createGrams, type Grams } from './grams';
 
 const LONGEST_GRAM = 3;
 const BLOCK_SIZE = 64;
 const SAMPLED_BLOCKS = 64;
+const BITS_WRITTEN_AT_ONCE = 2 ** 15;
 
 export interface Indexed extends SearchKeys {
   seq: number;
@@ -31,28 +34,59 @@ export const ownerGram = (userId: string): string => `owner:${userId}`;
 /** And so is each whole word of the name, for near spellings. */
 export const wordGram = (word: string): string => `word:${word}`;
 
-function gramsOf({ localId, createdBy, nameKey, searchText, joinedNames }: Indexed): string[] {
-  const ofText = searchText
-    .toLowerCase()
-    .split(/[ -]/)
-    .flatMap((word) => [1, 2, LONGEST_GRAM].flatMap((length) => runsOf(word, length)));
-  const ofLongTerms = [...spellingsIn(joinedNames), shortId(localId)].flatMap((text) => runsOf(text, LONGEST_GRAM));
-  return [...new Set([...ofText, ...ofLongTerms, ownerGram(createdBy), ...spellingsIn(nameKey).map(wordGram)])];
+export function gatherGrams(grams: Grams, record: Indexed): Grams {
+  const { seq, localId, createdBy, nameKey, searchText, joinedNames } = record;
+  grams.startRecord(seq);
+  for (const word of searchText.toLowerCase().split(/[ -]/)) grams.addRuns(word, 1, LONGEST_GRAM);
+  for (const text of [...spellingsIn(joinedNames), shortId(localId)]) grams.addRuns(text, LONGEST_GRAM, LONGEST_GRAM);
+  for (const word of spellingsIn(nameKey)) grams.add(wordGram(word));
+  grams.add(ownerGram(createdBy));
+  return grams;
 }
 
 /** In SQL, because JavaScript's bit operators stop at 32. */
 const bitOf = (seq: string): string => `(1 << (${seq} % ${BLOCK_SIZE}))`;
 
-export async function addToSearchIndex(db: Database, records: Indexed[]): Promise<void> {
-  const gramsBySeq = JSON.stringify(Object.fromEntries(records.map((record) => [record.seq, gramsOf(record)])));
-  await db.run(sql`
-    INSERT INTO search_grams SELECT gram.value, record.key / ${sql.raw(`${BLOCK_SIZE}, sum(${bitOf('record.key')})`)}
-    FROM json_each(${gramsBySeq}) record, json_each(record.value) gram WHERE true GROUP BY 1, 2
-    ON CONFLICT (gram, block) DO UPDATE SET bits = bits | excluded.bits`);
+/** Signed, as SQLite's integers are. */
+const BITS = Array.from({ length: BLOCK_SIZE }, (_, at) => BigInt.asIntN(BLOCK_SIZE, 1n << BigInt(at)));
+
+/** The records' bits, as JSON by block. */
+function bitsByBlock(seqs: Int32Array): string {
+  const blocks: string[] = [];
+  for (let at = 0, bits = 0n; at < seqs.length; at += 1) {
+    const seq = seqs[at] ?? 0;
+    const block = Math.floor(seq / BLOCK_SIZE);
+    bits |= BITS[seq % BLOCK_SIZE] ?? 0n;
+    if (at + 1 < seqs.length && block === Math.floor((seqs[at + 1] ?? 0) / BLOCK_SIZE)) continue;
+    blocks.push(`"${block}":${bits}`);
+    bits = 0n;
+  }
+  return `{${blocks.join()}}`;
+}
+
+/** In the index's own order, in which SQLite takes rows several times as fast. */
+export async function addToSearchIndex(db: Database, grams: Grams, progress = unheard): Promise<void> {
+  const inOrder = grams.sorted();
+  const total = inOrder.reduce((sum, { seqs }) => sum + seqs.length, 0);
+  let [pairs, gathered, written] = [[] as string[], 0, 0];
+  for (const { text, seqs } of inOrder) {
+    pairs.push(`${JSON.stringify(text)}:${bitsByBlock(seqs)}`);
+    gathered += seqs.length;
+    if (gathered < Math.min(total, written + BITS_WRITTEN_AT_ONCE)) continue;
+    await db.run(sql`
+      INSERT INTO search_grams SELECT gram.key, word.key, word.value
+      FROM json_each(${`{${pairs.join()}}`}) gram, json_each(gram.value) word WHERE true
+      ON CONFLICT (gram, block) DO UPDATE SET bits = bits | excluded.bits`);
+    [pairs, written] = [[], gathered];
+    progress(written / total);
+  }
 }
 
 export async function removeFromSearchIndex(db: Database, record: Indexed): Promise<void> {
-  const its = sql`block = ${Math.floor(record.seq / BLOCK_SIZE)} AND gram IN (SELECT value FROM ${each(gramsOf(record))})`;
+  const grams = gatherGrams(createGrams(), record)
+    .sorted()
+    .map(({ text }) => text);
+  const its = sql`block = ${Math.floor(record.seq / BLOCK_SIZE)} AND gram IN (SELECT value FROM ${each(grams)})`;
   await db.run(sql`UPDATE search_grams SET bits = bits & ~${sql.raw(bitOf(String(record.seq)))} WHERE ${its}`);
   await db.run(sql`DELETE FROM search_grams WHERE bits = 0 AND ${its}`);
 }

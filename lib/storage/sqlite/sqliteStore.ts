@@ -1,17 +1,22 @@
+import { partOf, type Progress } from '@/utils/progress';
 import { createSignal } from '@/utils/signal';
 
 import type { StoreChange } from '../change';
+import type { LongWork, LongWorkListener } from '../longWork';
 import { createStore, type Runner, type Store } from '../store';
 import { isUnreadable, rethrowAsStoreError } from '../storeError';
 import { databaseOver, emptyWal } from './connection';
 import { numberInUse, openedOnDemand, type DatabaseFile, type DatabaseFolder } from './files';
-import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 import { repair } from './repair/repair';
 import { tryRead } from './repair/tryRead';
 import { sqliteRepository } from './repository';
 import { COPY_SET_UP, soundStamp } from './secondCopy/file';
 import { mirror } from './secondCopy/mirror';
+import { upgrade } from './upgrade';
+
+/** The rest of an upgrade or a repair goes on writing the second copy again. */
+const BEFORE_THE_COPY = 0.95;
 
 /** 0 for a file that is empty, unreadable, or from before the second copy. */
 async function writesIn(main: DatabaseFile): Promise<number> {
@@ -20,12 +25,14 @@ async function writesIn(main: DatabaseFile): Promise<number> {
 }
 
 /** A launch only compares the two files. A job that meets damage has it repaired, and runs once more. */
-export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
+export async function openStoreIn(folder: DatabaseFolder, show: LongWorkListener = () => undefined): Promise<Store> {
   const changes = createSignal<StoreChange>();
   const main = openedOnDemand(async () => folder.open(await numberInUse(folder)));
   const copy = openedOnDemand(() => folder.open('copy'), COPY_SET_UP);
   let inUse = main;
   let mirrored: Runner | null = null;
+
+  const progressOf = (kind: LongWork['kind']): Progress => partOf((share) => show({ kind, share }), 0, BEFORE_THE_COPY);
 
   async function open(damaged: boolean): Promise<Runner> {
     const writes = await writesIn(main);
@@ -35,10 +42,8 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
     const dropCopy = (): Promise<void> => copy.close().then(() => folder.remove('copy'));
     if (found && !stamp) await dropCopy();
     const repairing = damaged || (stamp !== null && (stamp.writes > writes || writes === 0));
-    const showRepair = (underWay: boolean): void => changes.emit({ topic: 'repairing', underWay });
-    if (repairing) showRepair(true);
-    inUse = repairing ? await repair(folder, main, copy, stamp).finally(() => showRepair(false)) : main;
-    await migrate(inUse, MIGRATIONS);
+    inUse = repairing ? await repair(folder, main, copy, stamp, progressOf('repairing')) : main;
+    await upgrade(inUse, progressOf('updating'));
     await emptyWals();
     if (!found) await dropCopy();
     return mirror(inUse, copy, !repairing && stamp?.version === MIGRATIONS.length, inUse === main);
@@ -50,7 +55,8 @@ export async function openStoreIn(folder: DatabaseFolder): Promise<Store> {
   }
 
   async function despiteDamage<Result>(job: (write: Runner) => Promise<Result>): Promise<Result> {
-    const attempt = async (damaged: boolean): Promise<Result> => job((mirrored ??= await open(damaged)));
+    const attempt = async (damaged: boolean): Promise<Result> =>
+      job((mirrored ??= await open(damaged).finally(() => show(null))));
     try {
       return await attempt(false).catch(rethrowAsStoreError);
     } catch (error) {

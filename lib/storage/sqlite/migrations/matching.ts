@@ -1,8 +1,6 @@
-import { databaseOver } from '../connection';
-import type { Migration } from '../migrate';
-import { rebuildPatientKeys } from '../patientKeys';
+import { FORGET_KEYS } from '../rebuildKeys';
 
-const TABLES = `
+export const matching = `
   DROP INDEX patients_listed;
   DROP INDEX patients_listed_by_status;
   DROP INDEX patients_by_birth;
@@ -26,18 +24,12 @@ const TABLES = `
   CREATE TABLE trait_counts (trait TEXT PRIMARY KEY, people INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TRIGGER forget_trait AFTER UPDATE ON trait_counts WHEN new.people = 0 BEGIN
     DELETE FROM trait_counts WHERE trait = new.trait;
-  END;`;
+  END;
 
-const INDEXES = `
   -- The list and its search. These two hold what a filter reads, so that it needn't load the record.
   CREATE INDEX patients_listed ON patients (seq, created_by, status, search_text, joined_names);
   -- The list under a status chip, and the queue's Pending and Uploading records.
   CREATE INDEX patients_listed_by_status ON patients (status, seq, created_by, search_text, joined_names);
   -- A person's return visits.
-  CREATE INDEX patients_by_person ON patients (person_id) WHERE person_id IS NOT NULL;`;
-
-export const matching: Migration = async (connection) => {
-  await connection.exec(TABLES);
-  await rebuildPatientKeys(databaseOver(connection));
-  await connection.exec(INDEXES);
-};
+  CREATE INDEX patients_by_person ON patients (person_id) WHERE person_id IS NOT NULL;
+  ${FORGET_KEYS}`;

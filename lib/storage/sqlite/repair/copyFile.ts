@@ -1,7 +1,10 @@
+import type { Progress } from '@/utils/progress';
+
 import { firstColumn, type SqlConnection } from '../connection';
 import type { DatabaseFile } from '../files';
-import { migrate } from '../migrate';
+import { migrate, versionOf } from '../migrate';
 import { MIGRATIONS } from '../migrations';
+import { KEY_TABLES } from '../rebuildKeys';
 import { tryRead } from './tryRead';
 
 const ROWS_AT_ONCE = 128;
@@ -9,10 +12,10 @@ const ROWS_AT_ONCE = 128;
 const ROWS_TRIED_SINGLY = 64;
 const MOST_ROWS = 2 ** 24;
 
-// `rebuildPatientKeys` fills those that are named, and triggers count the rows again as they arrive.
+// The keys are rebuilt, and triggers count the rows again as they arrive.
 const COPIED_TABLES = `
   SELECT name, sql LIKE '%WITHOUT ROWID' FROM sqlite_master AS own WHERE type = 'table' AND name NOT LIKE 'sqlite%'
-  AND name NOT IN ('search_grams', 'name_variants', 'match_keys', 'trait_counts')
+  AND name NOT IN (${KEY_TABLES.map((table) => `'${table}'`)})
   AND NOT EXISTS (SELECT 1 FROM sqlite_master WHERE type = 'trigger' AND instr(sql, 'INTO ' || own.name || ' '))`;
 
 /** SQL that spells out the columns' values as SQL. Drivers round large integers, and cut text at a zero byte. */
@@ -60,12 +63,14 @@ async function copyTable(from: DatabaseFile, to: SqlConnection, table: string, w
 }
 
 /** Fills an empty file with each row that can be read of a damaged one, of any version. */
-export async function copyFile(old: DatabaseFile, next: SqlConnection): Promise<void> {
-  const [version] = await firstColumn<number>(old, 'PRAGMA user_version');
+export async function copyFile(old: DatabaseFile, next: SqlConnection, progress: Progress): Promise<void> {
+  const version = await versionOf(old);
   await migrate(next, MIGRATIONS.slice(0, version));
   await next.exec(`PRAGMA user_version = ${version}; PRAGMA foreign_keys = OFF`);
-  for (const [table, withoutRowid] of await next.query(COPIED_TABLES, [])) {
+  const tables = await next.query(COPIED_TABLES, []);
+  for (const [at, [table, withoutRowid]] of tables.entries()) {
     await copyTable(old, next, String(table), Boolean(withoutRowid));
+    progress((at + 1) / tables.length);
   }
   // What hung on a lost row goes with it.
   for (const table of await firstColumn(next, 'SELECT DISTINCT "table" FROM pragma_foreign_key_check')) {

@@ -1,10 +1,13 @@
+import type { Progress } from '@/utils/progress';
+
 import { databaseOver, firstColumn, inTransaction, type SqlConnection } from '../connection';
 import type { DatabaseFile } from '../files';
 import { migrate } from '../migrate';
 import { MIGRATIONS } from '../migrations';
 import { ADD_MISSING_RECEIPTS } from '../migrations/receipts';
-import { addKeys, keyedRow, rebuildPatientKeys, removeKeys } from '../patientKeys';
+import { addKeys, keyedRow, removeKeys } from '../patientKeys';
 import { IS_BROKEN } from '../patientRows';
+import { keysAreForgotten, rebuildKeys } from '../rebuildKeys';
 import { entriesIn, inChunks, NEEDED_IDS } from '../secondCopy/entries';
 import type { Stamp } from '../secondCopy/file';
 import { sqliteValues } from '../values';
@@ -82,16 +85,22 @@ async function countLosses(database: SqlConnection, expected: Totals | null, awa
 }
 
 /** Makes whole a database whose pages are sound: the `old` one itself, or the one that takes its place. */
-export async function repairRows(database: SqlConnection, old: DatabaseFile, copy: Unpacked | null): Promise<void> {
+export async function repairRows(
+  database: SqlConnection,
+  old: DatabaseFile,
+  copy: Unpacked | null,
+  progress: Progress,
+): Promise<void> {
   const expected: Totals | undefined = copy
     ? [copy.stamp.uploaded, 0]
     : (await tryRead<Totals>(old, SELECT_TOTALS))?.[0];
   await migrateDespiteCutJson(database);
   await inTransaction(database, async () => {
     const dropped = await firstColumn(database, DROP_BROKEN);
-    if (dropped.length > 0 || database !== old) await rebuildPatientKeys(databaseOver(database));
+    if (dropped.length > 0 || (await keysAreForgotten(database))) await rebuildKeys(database, progress);
     if (copy) await restoreEntries(copy, database);
     await database.exec(ADD_MISSING_RECEIPTS + PULL_EVERYTHING + LEARN_EVERYTHING);
     await countLosses(database, expected ?? null, database === copy?.database);
   });
+  progress(1);
 }
