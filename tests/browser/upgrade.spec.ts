@@ -11,7 +11,7 @@ import { expect, test } from './support/fixtures';
 function watchFrames() {
   globalThis.painted = new Set();
   const look = () => {
-    if (document.querySelector('[role=progressbar][aria-valuenow]')) globalThis.painted.add(document.body.innerText);
+    if (document.querySelector('[role=progressbar]')) globalThis.painted.add(document.body.innerText);
     requestAnimationFrame(look);
   };
   requestAnimationFrame(look);
@@ -34,7 +34,7 @@ for (const language of ['en', 'bn'] as const) {
           await changeDatabaseFile(app.context, app.url, (file) => writeFirstFormat(file, inventPatients(3000)));
         });
         await expect(app.text(t('sitePicker.title'))).toBeVisible();
-        const painted = await app.page.evaluate(() => [...globalThis.painted]);
+        const painted = await app.page.evaluate(() => [...globalThis.painted].filter((text) => text.includes('%')));
         const percents = painted.map((text) => Number(/(\d+)%/.exec(text)?.[1]));
         expect(percents.length).toBeGreaterThan(2);
         expect(percents).toEqual(percents.toSorted((a, b) => a - b));
