@@ -37,6 +37,14 @@ export interface PatientList {
 
 type ExactRows = Omit<ListState, 'near' | 'hasMore'>;
 
+function needsNear({ filter, next }: ExactRows): boolean {
+  return next === null && isSearching(filter);
+}
+
+function notAmong(rows: ListRow[], near: ListRow[]): ListRow[] {
+  return near.filter(({ localId }) => !rows.some((row) => row.localId === localId));
+}
+
 export function createPatientList(records: Records, viewer: Viewer): PatientList {
   const enqueue = createSerialQueue();
   const changed = createSignal();
@@ -51,15 +59,27 @@ export function createPatientList(records: Records, viewer: Viewer): PatientList
 
   async function withNear(exact: ExactRows): Promise<ListState> {
     const { filter, rows, next, nearLimit } = exact;
-    if (next !== null || !isSearching(filter)) return { ...exact, near: [], hasMore: next !== null };
+    if (!needsNear(exact)) return { ...exact, near: [], hasMore: next !== null };
     const found = await records.near(viewer, filter, nearLimit);
-    const near = found.filter(({ localId }) => !rows.some((row) => row.localId === localId));
-    return { ...exact, near, hasMore: found.length === nearLimit };
+    return { ...exact, near: notAmong(rows, found), hasMore: found.length === nearLimit };
   }
 
-  async function withNextPage(before: ExactRows): Promise<ListState> {
+  async function readNextPage(before: ExactRows): Promise<ExactRows> {
     const page = await records.page(viewer, before.filter, before.next);
-    return withNear({ ...before, rows: [...before.rows, ...page], next: page[PAGE_SIZE - 1]?.seq ?? null });
+    return { ...before, rows: [...before.rows, ...page], next: page[PAGE_SIZE - 1]?.seq ?? null };
+  }
+
+  function withNextPage(before: ExactRows): Promise<ListState> {
+    return readNextPage(before).then(withNear);
+  }
+
+  async function showFirstPage(filter: ListFilter): Promise<void> {
+    const exact = await readNextPage({ filter, rows: [], next: null, nearLimit: FIRST_NEAR });
+    // Exact matches don't wait for near spellings. The last search's stay meanwhile, or they would blink at each key.
+    if (exact.rows.length > 0 && needsNear(exact)) {
+      publish({ ...exact, near: notAmong(exact.rows, state?.near ?? []), hasMore: false });
+    }
+    publish(await withNear(exact));
   }
 
   /** Near spellings come by likeness, which gives no place to go on from, so more means reading a longer list. */
@@ -101,7 +121,7 @@ export function createPatientList(records: Records, viewer: Viewer): PatientList
       wanted = filter;
       return enqueue(async () => {
         // Keystrokes that came faster than their searches need only the last.
-        if (wanted === filter) publish(await withNextPage({ filter, rows: [], next: null, nearLimit: FIRST_NEAR }));
+        if (wanted === filter) await showFirstPage(filter);
       });
     },
 

@@ -69,3 +69,29 @@ test('a match whose name is respelt moves down to the near spellings', async () 
   await list.refresh(ids);
   expect(list.state()).toMatchObject({ rows: [], near: [{ givenName: 'Amena' }] });
 });
+
+test('exact matches are shown before the near spellings are read, and a search with none waits for those', async () => {
+  const { clinic, list } = await listOf(0);
+  for (const givenName of ['Mohamed', 'Mohammed']) await clinic.register({ givenName });
+  const namesOf = (rows) => rows.map(({ givenName }) => givenName).join();
+  const published = [];
+  list.changed.subscribe(() => published.push([list.state().rows, list.state().near].map(namesOf)));
+  for (const search of ['Mohammed', 'Mohamed', 'Muhamed']) await list.show({ search, status: null });
+  expect(published).toEqual([
+    ['Mohammed', ''],
+    ['Mohammed', 'Mohamed'],
+    ['Mohamed', ''],
+    ['Mohamed', 'Mohammed'],
+    ['', 'Mohamed,Mohammed'],
+  ]);
+});
+
+test('near spellings do not blink while a search grows', async () => {
+  const { clinic, list } = await listOf(0);
+  for (const givenName of ['Mohamed', 'Mohammed']) await clinic.register({ givenName });
+  await list.show({ search: 'Mohammed', status: null });
+  const counts = [];
+  list.changed.subscribe(() => counts.push(list.state().near.length));
+  await list.show({ search: 'Mohammed Test', status: null });
+  expect(counts).toEqual([1, 1]);
+});
