@@ -103,7 +103,10 @@ export function PatientRows({ filter, saved, header, onOpen, onRegister }: Patie
 
   const showSaved = useEffectEvent(showSavedRow);
   const fillView = useEffectEvent(() => loadMoreWithin(0));
-  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [state?.filter]);
+  useEffect(() => {
+    // Even a scroll that moves nothing has the rows laid out on the spot.
+    if (scroll.current.offset !== 0) scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [state?.filter]);
   useEffect(() => showSaved(), [saved, savedAt]);
   // Rows that end in view leave nothing to scroll.
   useEffect(() => fillView(), [state]);
