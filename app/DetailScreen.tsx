@@ -53,7 +53,6 @@ function RecordBody({
   const linkedTo = useLinkedPerson(patient.localId, linkedId);
   return (
     <>
-      <UnfinishedReports localId={patient.localId} />
       <WaitingReports localId={patient.localId} />
       <PersonLine patient={summaryOf(patient)} instead="" style={styles.person} />
       {linkedTo ? <LinkedTo person={linkedTo} /> : null}
@@ -89,6 +88,7 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
   const record = useRecord(localId);
   const { open, offers } = useFormOpener((request) => navigation.navigate('Form', { request }), localId);
   const [deleting, setDeleting] = useState<'asking' | 'agreed' | 'refused' | null>(null);
+  const [reporting, setReporting] = useState(false);
   // Each closing of the box starts the body from its top, where it says what became of the words.
   const [closings, setClosings] = useState(0);
   const { run, error } = useAction();
@@ -106,6 +106,11 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
     else setDeleting('refused');
   }
 
+  function endReporting(): void {
+    setReporting(false);
+    setClosings(closings + 1);
+  }
+
   return (
     <Screen
       title={
@@ -119,6 +124,8 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
       <ScrollArea key={`${localId} ${closings}`} style={styles.body}>
         <View style={styles.fullWidth}>{offers}</View>
         <Notice tone="info" message={record === null ? t('detail.gone') : null} />
+        {/* Words that are being typed are not left unfinished, and would push the wrong value out of sight. */}
+        {record && !reporting ? <UnfinishedReports localId={localId} /> : null}
         {record ? <RecordBody {...record} onOpen={(other) => navigation.push('Detail', { localId: other })} /> : null}
       </ScrollArea>
       <ScreenFooter>
@@ -128,7 +135,7 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
             <Button variant="danger" label={t('detail.delete')} onPress={() => setDeleting('asking')} />
           ) : null}
           {patient?.upload.status === 'uploaded' ? (
-            <ReportMistake localId={localId} onClosed={() => setClosings(closings + 1)} />
+            <ReportMistake localId={localId} onOpened={() => setReporting(true)} onClosed={endReporting} />
           ) : null}
           {patient && !patient.draftText && site?.active ? (
             <Button

@@ -12,15 +12,26 @@ import type { NamedMistake } from '@/lib/registration/mistakes';
 
 import { MistakeSheet } from './MistakeSheet';
 
+interface ReportMistakeProps {
+  localId: string;
+  onOpened(): void;
+  onClosed(): void;
+}
+
 /** An uploaded record's button, if the server takes reports. */
-export function ReportMistake({ localId, onClosed }: { localId: string; onClosed(): void }): ReactNode {
+export function ReportMistake({ localId, onOpened, onClosed }: ReportMistakeProps): ReactNode {
   const t = useWords();
   const { mistakes } = useServices();
   const viewer = useSession();
   const offered = useMistakesOffered();
   const [opened, setOpened] = useState<NamedMistake | null>(null);
   const { run, error } = useAction();
-  const open = (): void => run(() => mistakes.begin(viewer, localId).then(setOpened));
+
+  async function open(): Promise<void> {
+    const begun = await mistakes.begin(viewer, localId);
+    setOpened(begun);
+    if (begun) onOpened();
+  }
 
   function close(): void {
     setOpened(null);
@@ -31,7 +42,7 @@ export function ReportMistake({ localId, onClosed }: { localId: string; onClosed
     <>
       <Notice tone="error" message={error} />
       {offered ? (
-        <Button variant="outline" label={t('mistakes.report')} onPress={open} style={screenStyles.grow} />
+        <Button variant="outline" label={t('mistakes.report')} onPress={() => run(open)} style={screenStyles.grow} />
       ) : null}
       {opened ? <MistakeSheet {...opened} onClose={close} /> : null}
     </>

@@ -19,6 +19,9 @@ async function openBox(app) {
 test('85 kg for 58: the uploaded record stays read-only, and the office hears', async ({ app, server }) => {
   await openBox(app);
   await app.field('What is wrong').fill(WORDS);
+  await app.typingStored();
+  // The record stays in sight behind the box.
+  await expect(app.text('This report of a mistake is not sent')).toHaveCount(0);
   await app.tap('Send');
   await expect(app.text('Report of a mistake – not sent yet')).toBeVisible();
   await expect(app.page.getByRole('button', { name: /Edit|Delete/ })).toHaveCount(0);
@@ -77,7 +80,9 @@ test(
 test('an erasure closes an open box, and takes its words', { tag: '@slow' }, async ({ app, server }) => {
   await openBox(app);
   await app.field('What is wrong').fill(WORDS);
-  for (const name of ['Close', 'Back', 'Resume']) await app.tap(name);
+  await app.tap('Close');
+  await expect(app.text('This report of a mistake is not sent')).toBeVisible();
+  for (const name of ['Back', 'Resume']) await app.tap(name);
   await expect(app.field('What is wrong')).toHaveValue(WORDS);
   const [{ localId }] = await server.exportPatients();
   await erasePatients(server.db, [absentRecord(localId)]);
