@@ -3,7 +3,7 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { useIsCovered } from '@/components/ui/overlays';
 import { STEPS, type Step } from '@/data/fields';
-import { FIELDS_OF_STEP, hasTypedVital } from '@/lib/domain/form/formText';
+import { FIELDS_OF_STEP, hasTypedVital, type FormText } from '@/lib/domain/form/formText';
 import { placesOfStep, placesWith, stepsWith, type FormProblems, type ProblemPlace } from '@/lib/domain/form/readForm';
 import type { Editor } from '@/lib/registration/editor';
 
@@ -23,13 +23,17 @@ interface FormSteps extends Pick<FormWiring, 'attach' | 'focusAfter'> {
   goToProblem(problems: FormProblems): void;
 }
 
+function readyForTyping(step: Step, text: FormText): ProblemPlace | undefined {
+  return step === 'vitals' && !hasTypedVital(text) ? FIELDS_OF_STEP.vitals[0] : undefined;
+}
+
 /** A draft opens on the step that it lacks, and a refused record on what the office refused. */
 function openingPosition({ subject, view }: Editor): Position {
   const { text, problems, shown } = view();
   if (subject === 'new')
     return { step: 'identity', place: (['givenName', 'familyName'] as const).find((name) => !text[name]) };
   const [step = 'identity'] = stepsWith(subject === 'draft' ? problems : shown);
-  return { step, place: placesWith(shown)[0] };
+  return { step, place: placesWith(shown)[0] ?? readyForTyping(step, text) };
 }
 
 /** Moves between the form's steps and fields, and tells of each move to another step than Identity. */
@@ -59,9 +63,7 @@ export function useFormSteps(editor: Editor, onBeyondIdentity: () => void): Form
 
   function goOn(): void {
     const next = STEPS[STEPS.indexOf(step) + 1];
-    if (!next) return;
-    const fields = FIELDS_OF_STEP[next];
-    goTo(next, next === 'vitals' && !hasTypedVital(editor.view().text) ? fields[0] : undefined);
+    if (next) goTo(next, readyForTyping(next, editor.view().text));
   }
 
   return {

@@ -143,6 +143,7 @@ test('a draft says what it lacks and opens there, and Back says that only the ch
   await app.row('Amina').click();
   await expect(app.text('Needs: Vitals')).toBeVisible();
   await app.tap('Edit');
+  await expect(app.field('Weight')).toBeFocused();
   await app.field('Pulse').fill('70');
   await app.tap('Back');
   await app.tap('Back');
