@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findQuickestChromium } from './scripts/chromium.mjs';
 
-const LONG = /(doubleTap|randomMoves|crashReports)\.spec/;
+const LONG = /(camp|doubleTap|randomMoves|crashReports)\.spec/;
 
 // For the servers and the browsers alike.
 process.env.TZ = 'UTC';

@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { parse } from 'csv-parse/sync';
 
+import { ERASED } from './totals';
+
 type Row = Record<string, string>;
 
 export const LISTS_FILE = path.join(__dirname, 'lists.csv');
@@ -24,11 +26,12 @@ const LISTS: Row[] = parse(readFileSync(LISTS_FILE), { columns: true });
 const PEOPLE = readTable('people.txt');
 
 /** In order of arrival at each table. The first word of a visit's name is its person. */
-export const VISITS: Row[] = readTable('visits.txt').map((visit) => ({
+const VISITS: Row[] = readTable('visits.txt').map((visit) => ({
   ...PEOPLE.find(({ person }) => person === visit.visit.split(' ')[0]),
   ...visit,
 }));
 export type Visit = Row;
+export const KEPT_VISITS = VISITS.filter(({ person }) => person !== ERASED);
 
 export function visitNamed(name: string) {
   const found = VISITS.find(({ visit }) => visit === name);
