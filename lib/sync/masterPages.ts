@@ -1,7 +1,10 @@
+import type { Dependencies } from '@/lib/dependencies';
 import { timestamp, type Timestamp } from '@/lib/domain/time/moments';
 import type { MasterReply } from '@/lib/domain/wire/master';
 import type { Repository } from '@/lib/storage/repository';
+import { ENTRIES_AT_ONCE } from '@/lib/storage/repository/master';
 import type { StoredValues } from '@/lib/storage/repository/values';
+import type { Store } from '@/lib/storage/store';
 
 import { retryRefused } from './retryRefused';
 
@@ -32,14 +35,43 @@ export async function forgetPosition(repository: Repository): Promise<void> {
   if (!(await values.get('masterDownload'))?.whole) await values.set('masterDownload', null);
 }
 
-async function apply(repository: Repository, download: Download, version: number, now: number): Promise<void> {
-  const { master, values } = repository;
-  if (download.whole) await master.deactivateAll();
-  if (download.received > 0) {
-    await master.applyStaged();
-    await retryRefused(repository, now);
+async function tidy({ unhurried }: Store): Promise<void> {
+  for (let from: number | null = 0; from !== null;) {
+    const start: number = from;
+    from = await unhurried.write(({ master }) => master.tidy(start));
   }
-  await master.dropStaged();
+}
+
+/** Makes way for the page's download, unless that is under way. Resolves to false if the page is of no use. */
+async function prepare(store: Store, asked: Position, { version, page }: MasterReply): Promise<boolean> {
+  const fromStart = page?.fromStart ?? asked.since === null;
+  const { state, download } = await store.read(async (repository) => ({
+    state: await storedMasterState(repository),
+    download: await repository.values.get('masterDownload'),
+  }));
+  // A server without pages can't say that it was restored or replaced. A lower version shows it, as does our cursor.
+  if (!page && !fromStart && (asked.cursor || version < state.version)) {
+    await store.write(forgetPosition);
+    return false;
+  }
+  if (download?.cursor !== undefined && !fromStart) return true;
+
+  if (download) await store.write(({ values }) => values.set('masterDownload', null));
+  await tidy(store);
+  return store.write(async (repository) => {
+    // A repair has meanwhile asked for everything.
+    const { since, cursor } = await nextPosition(repository);
+    if (!fromStart && (since !== asked.since || cursor !== asked.cursor)) return false;
+    const newest = fromStart ? null : asked.since;
+    await repository.values.set('masterDownload', { whole: fromStart, newest, received: 0, remaining: 0 });
+    return true;
+  });
+}
+
+async function finish(repository: Repository, download: Download, version: number, now: number): Promise<void> {
+  const { master, values } = repository;
+  if (download.whole || download.received > 0) await master.showStaged(download.whole);
+  if (download.received > 0) await retryRefused(repository, now);
   await values.set('masterDownload', null);
   await values.set('masterState', {
     version,
@@ -50,37 +82,40 @@ async function apply(repository: Repository, download: Download, version: number
   });
 }
 
-/** Stages a page, and with the last one changes the lists. Resolves to how many entries have yet to come. */
+/**
+ * Stages a page, and with the last one changes the lists. Resolves to how many entries have yet to come, or to
+ * Infinity if the pull must start over.
+ */
 export async function keepPage(
-  repository: Repository,
+  { store, now, report }: Pick<Dependencies, 'store' | 'now' | 'report'>,
   asked: Position,
   reply: MasterReply,
-  now: number,
 ): Promise<number> {
-  const { master, values } = repository;
   const { version, sites, items, page } = reply;
-  // A server without pages can't say that it was restored or replaced. A lower version shows it, as does our cursor.
-  if (!page && asked.since !== null && (asked.cursor || version < (await storedMasterState(repository)).version)) {
-    await forgetPosition(repository);
-    return Infinity;
-  }
-
-  const fromStart = page?.fromStart ?? asked.since === null;
-  const earlier = fromStart ? null : await values.get('masterDownload');
-  if (!earlier) await master.dropStaged();
-  await master.stage(sites, items);
+  if (!(await prepare(store, asked, reply))) return Infinity;
   const entries = [...sites, ...items];
-  const download: Download = {
-    cursor: page?.cursor,
-    whole: earlier?.whole ?? fromStart,
-    newest: entries.reduce(
-      (newest, { updatedAt }) => (updatedAt > (newest ?? '') ? updatedAt : newest),
-      earlier?.newest ?? (fromStart ? null : asked.since),
-    ),
-    received: (earlier?.received ?? 0) + entries.length,
-    remaining: page?.remaining ?? 0,
-  };
-  if (download.remaining > 0) await values.set('masterDownload', download);
-  else await apply(repository, download, version, now);
-  return download.remaining;
+  for (let at = 0; at < entries.length; at += ENTRIES_AT_ONCE) {
+    await store.unhurried.write(({ master }) => master.stage(entries.slice(at, at + ENTRIES_AT_ONCE)));
+  }
+  const remaining = await store.write(async (repository) => {
+    const earlier = await repository.values.get('masterDownload');
+    // A repair ends a download, since what was staged may be gone.
+    if (!earlier) return Infinity;
+    const download: Download = {
+      cursor: page?.cursor,
+      whole: earlier.whole,
+      newest: entries.reduce(
+        (newest, { updatedAt }) => (updatedAt > (newest ?? '') ? updatedAt : newest),
+        earlier.newest,
+      ),
+      received: earlier.received + entries.length,
+      remaining: page?.remaining ?? 0,
+    };
+    if (download.remaining > 0) await repository.values.set('masterDownload', download);
+    else await finish(repository, download, version, now());
+    return download.remaining;
+  });
+  // The lists are current even if this fails, and the next pull tidies first.
+  if (remaining === 0) await tidy(store).catch(report);
+  return remaining;
 }

@@ -38,7 +38,7 @@ const MOST_SETBACKS = 5;
 
 async function shareReceived(repository: Repository, { lastPulledAt }: StoredState): Promise<number | null> {
   const download = await repository.values.get('masterDownload');
-  if (download) return download.received / (download.received + download.remaining);
+  if (download?.cursor) return download.received / (download.received + download.remaining);
   return lastPulledAt === null ? 0 : null;
 }
 
@@ -61,10 +61,8 @@ export function createMasterSync({ store, api, network, now, report }: Dependenc
       await sessions.noteFailure(credentials, reply.failure);
       return reply.failure;
     }
-    return store.write(async (repository) => {
-      await noteServerTime(repository, reply, now());
-      return keepPage(repository, position, reply.body, now());
-    });
+    await store.write((repository) => noteServerTime(repository, reply, now()));
+    return keepPage({ store, now, report }, position, reply.body);
   }
 
   async function worthRetrying({ code }: Failure): Promise<boolean> {

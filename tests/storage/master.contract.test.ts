@@ -16,6 +16,10 @@ const item = (code, label, sortOrder, active = true) => ({
 });
 const site = (id, name, active = true) => ({ id, code: id, name, labels: null, region: '', active, updatedAt: AT });
 
+async function tidy(master) {
+  for (let from = 0; from !== null;) from = await master.tidy(from);
+}
+
 describe.each(STORES)('the %s store', (_, open) => {
   let store;
   const codes = async (match, limit = 9) =>
@@ -25,13 +29,15 @@ describe.each(STORES)('the %s store', (_, open) => {
   beforeEach(async () => {
     store = await open();
     await store.write(async ({ master }) => {
-      await master.stage([site('a', 'Zed')], [item('01', 'Zèbre', 1), item('02', 'Birch', 2), item('04', 'Elm', 0)]);
-      await master.stage(
-        [site('b', 'élan'), site('c', 'Shut', false)],
-        [item('03', 'Ash', 2), item('04', 'Elm', 0, false)],
-      );
-      await master.applyStaged();
-      await master.dropStaged();
+      await master.stage([site('a', 'Zed'), item('01', 'Zèbre', 1), item('02', 'Birch', 2), item('04', 'Elm', 0)]);
+      await master.stage([
+        site('b', 'élan'),
+        site('c', 'Shut', false),
+        item('03', 'Ash', 2),
+        item('04', 'Elm', 0, false),
+      ]);
+      await master.showStaged(false);
+      await tidy(master);
     });
   });
 
@@ -55,15 +61,13 @@ describe.each(STORES)('the %s store', (_, open) => {
   test('keeps the labels of an entry’s latest version, and matches by those of one language', async () => {
     const later = { updatedAt: '2030-01-01T00:00:00.000Z' };
     await store.write(async ({ master }) => {
-      await master.stage(
-        [{ ...site('d', 'Lake'), code: 'other', labels: { fr: 'Étang' } }],
-        [
-          { ...item('05', 'Oak', 5), labels: { fr: 'Chêne', es: 'Roble' } },
-          { ...item('06', 'Chestnut', 6, false), labels: { fr: 'Châtaignier' } },
-        ],
-      );
-      await master.stage([], [{ ...item('05', 'Oak', 5), ...later, labels: { fr: 'Chêne vert' } }]);
-      await master.applyStaged();
+      await master.stage([
+        { ...site('d', 'Lake'), code: 'other', labels: { fr: 'Étang' } },
+        { ...item('05', 'Oak', 5), labels: { fr: 'Chêne', es: 'Roble' } },
+        { ...item('06', 'Chestnut', 6, false), labels: { fr: 'Châtaignier' } },
+      ]);
+      await master.stage([{ ...item('05', 'Oak', 5), ...later, labels: { fr: 'Chêne vert' } }]);
+      await master.showStaged(false);
     });
     await store.read(async ({ master }) => {
       const oak = { ...item('05', 'Oak', 5), ...later, labels: { fr: 'Chêne vert' } };
@@ -76,16 +80,46 @@ describe.each(STORES)('the %s store', (_, open) => {
     });
   });
 
-  test('shows no page that is staged or dropped', async () => {
-    await store.write(({ master }) => master.stage([], [item('05', 'Oak', 5)]));
-    expect(await codes({ start: 'oak' })).toEqual([]);
-    await store.write(({ master }) => master.dropStaged().then(master.applyStaged));
-    expect(await codes({ start: 'oak' })).toEqual([]);
+  test('shows nothing that is staged, nor later what tidying has dropped', async () => {
+    const oak = { ...item('05', 'Oak', 5), labels: { fr: 'Chêne' } };
+    await store.write(({ master }) => master.stage([oak, item('01', 'Oakham', 1), site('a', 'Renamed', false)]));
+    const seen = async () => [
+      await codes({ start: 'oak' }),
+      await siteIds({ start: 'zed' }),
+      await store.read(({ master }) => master.hasLabels('village', 'fr')),
+    ];
+    expect(await seen()).toEqual([[], ['a'], false]);
+    await store.write(({ master }) => tidy(master).then(() => master.showStaged(false)));
+    expect(await seen()).toEqual([[], ['a'], false]);
   });
 
-  test('deactivates everything, and deletes nothing', async () => {
-    await store.write(({ master }) => master.deactivateAll());
-    expect([await codes({ words: [] }), await siteIds({ words: [] })]).toEqual([[], []]);
+  test.each([false, true])('a whole pull retires what it lacks, and deletes nothing (tidied: %s)', async (tidied) => {
+    await store.write(async ({ master }) => {
+      await master.stage([item('02', 'Beech', 2)]);
+      await master.showStaged(true);
+      if (tidied) await tidy(master);
+    });
+    expect([await codes({ words: [] }), await codes({ start: 'birch' }), await siteIds({ words: [] })]).toEqual([
+      ['02'],
+      [],
+      [],
+    ]);
     expect(await store.read(({ master }) => master.item('village', '01'))).toEqual(item('01', 'Zèbre', 1, false));
+  });
+
+  test('a label goes with the version that had it', async () => {
+    for (const labels of [{ fr: 'Chêne' }, null]) {
+      await store.write(async ({ master }) => {
+        await tidy(master);
+        await master.stage([
+          { ...item('05', 'Oak', 5), labels: { es: 'Roble' } },
+          { ...item('05', 'Oak', 5), labels },
+        ]);
+        await master.showStaged(false);
+        expect(await master.item('village', '05')).toMatchObject({ labels });
+        expect(await master.hasLabels('village', 'fr')).toBe(labels !== null);
+        expect(await master.options('village', { start: 'ch' }, 9, 'fr')).toHaveLength(labels ? 1 : 0);
+      });
+    }
   });
 });

@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
 
+import { IS_SHOWN } from '@/lib/storage/sqlite/masterVersions';
+
 import { openClinic } from '../support/clinic';
 import { inventPlaces, placesCsv } from '../support/places';
 import { overSlowLink } from '../support/slowLink';
@@ -8,7 +10,10 @@ export async function waitingVillages(count: number) {
   const clinic = await openClinic();
   await clinic.server.importMaster(placesCsv('village', inventPlaces(count)));
   const villagesHeld = () =>
-    clinic.device.database.prepare(`SELECT count(*) FROM master_items WHERE code GLOB 'P[0-9]*'`).pluck().get();
+    clinic.device.database
+      .prepare(`SELECT count(*) FROM master_items WHERE code GLOB 'P[0-9]*' AND ${IS_SHOWN}`)
+      .pluck()
+      .get();
   return { clinic, villagesHeld };
 }
 

@@ -5,13 +5,22 @@ import type { KeyMatch } from '@/lib/domain/search/listSearch';
 import type { Timestamp } from '@/lib/domain/time/moments';
 import type { MasterItem, Site } from '@/lib/domain/wire/master';
 
-export interface MasterRepository {
-  /** Keeps a page of a pull aside, where no list shows it. */
-  stage(sites: Site[], items: MasterItem[]): Promise<void>;
-  /** Adds and updates from the staged pages, in their order. It deletes no entry. */
-  applyStaged(): Promise<void>;
-  dropStaged(): Promise<void>;
-  deactivateAll(): Promise<void>;
+/** The most entries that one job should stage or tidy, so that it keeps no other job waiting for long. */
+export const ENTRIES_AT_ONCE = 125;
+
+export interface MasterChanges {
+  /** Keeps entries of a pull where no list shows them. A later one takes an earlier one's place. Tidy before the first. */
+  stage(entries: (Site | MasterItem)[]): Promise<void>;
+  /** Shows all that is staged, in the same short time however much that is. If `whole`, other entries become inactive. */
+  showStaged(whole: boolean): Promise<void>;
+  /**
+   * Takes one step in clearing away what has been replaced, and what is still staged. It changes nothing that shows.
+   * Start from 0, and go on from the number that it resolves to until that is null.
+   */
+  tidy(from: number): Promise<number | null>;
+}
+
+export interface MasterRepository extends MasterChanges {
   site(id: string): Promise<Site | null>;
   item(listType: ListType, code: string): Promise<MasterItem | null>;
   hasLabels(list: ListType | 'site', language: Language): Promise<boolean>;
@@ -22,6 +31,8 @@ export interface MasterRepository {
 }
 
 export interface MasterValues {
+  /** The repository's own: the number of the last pull that shows, and what `tidy` has yet to do. */
+  lists: { shown: number; untidy?: boolean; retiring?: boolean };
   masterState: {
     version: number;
     /** The greatest `updatedAt` received, by the server's clock. */
@@ -32,8 +43,9 @@ export interface MasterValues {
     lastSyncedAt: Timestamp | null;
     lastError: Failure | null;
   };
-  /** A pull whose pages are staged, and whose last page has yet to come. */
+  /** A pull whose pages are staged, and whose last page has yet to be. */
   masterDownload: {
+    /** Absent until the first page is wholly staged. */
     cursor?: string;
     /** Whether it began from nothing, so that an entry which it lacks is gone from the server. */
     whole: boolean;

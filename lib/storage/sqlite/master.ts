@@ -1,20 +1,51 @@
-import { and, asc, between, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 
-import { listKey, type KeyMatch } from '@/lib/domain/search/listSearch';
+import type { ListType } from '@/data/fields';
+import type { Language } from '@/data/languages';
+import type { KeyMatch } from '@/lib/domain/search/listSearch';
+import type { Labels, MasterItem, Site } from '@/lib/domain/wire/master';
 
 import type { Announce } from '../change';
 import type { MasterRepository } from '../repository/master';
 import type { Database } from './connection';
-import { applyStagedLabels, labelIn, labelRows, labelsOf } from './masterLabels';
-import { masterItems, masterLabels, masterPages, sites } from './schema/master';
+import { IS_LACKED, IS_SHOWN, SHOWN_PULL, sqliteMasterChanges } from './masterVersions';
+import { masterItems, masterLabels } from './schema/master';
 
-const { searchText: siteKey, ...siteRow } = getTableColumns(sites);
-const { searchText: itemKey, ...itemRow } = getTableColumns(masterItems);
-const siteColumns = { ...siteRow, labels: labelsOf(sql`'site'`, sql`sites.id`) };
-const itemColumns = { ...itemRow, labels: labelsOf(sql`list_type`, sql`master_items.code`) };
-const labelKey = masterLabels.searchText;
+type List = ListType | 'site';
+type Row = Omit<MasterItem, 'listType'> & { siteCode: string | null };
 
 const LAST_CHARACTER = '\u{10FFFF}';
+const LABEL_OF_ITEM = sql.raw(`master_labels.list_type = master_items.list_type
+  AND master_labels.code = master_items.code AND master_labels.pull = master_items.pull`);
+
+const { id, code, siteCode, label, region, sortOrder, updatedAt } = getTableColumns(masterItems);
+const columns = {
+  ...{ id, code, siteCode, label, region, sortOrder, updatedAt },
+  active: sql.raw(`master_items.active AND NOT ${IS_LACKED}`).mapWith(Boolean),
+  labels:
+    sql`(SELECT nullif(json_group_object(language, label), '{}') FROM master_labels WHERE ${LABEL_OF_ITEM})`.mapWith(
+      (json): Labels | null => JSON.parse(json),
+    ),
+};
+
+function toSite({ siteCode, label, sortOrder: _sortOrder, ...rest }: Row): Site {
+  return { ...rest, code: siteCode ?? rest.code, name: label };
+}
+
+function toItem(listType: ListType, { siteCode: _siteCode, ...rest }: Row): MasterItem {
+  return { ...rest, listType };
+}
+
+const shownIn = (list: List): SQL | undefined => and(eq(masterItems.listType, list), sql.raw(IS_SHOWN));
+
+/** The third condition spares a look at the entry of each staged label. */
+const labelIn = (list: List, language: Language): SQL | undefined =>
+  and(
+    eq(masterLabels.listType, list),
+    eq(masterLabels.language, language),
+    sql.raw(`master_labels.pull <= ${SHOWN_PULL}`),
+    LABEL_OF_ITEM,
+  );
 
 function matching(key: Column, match: KeyMatch): SQL | undefined {
   return 'start' in match
@@ -23,76 +54,36 @@ function matching(key: Column, match: KeyMatch): SQL | undefined {
 }
 
 export function sqliteMaster(db: Database, announce: Announce): MasterRepository {
-  return {
-    // The keys are made here, a page at a time, so that applying the pages keeps the form waiting only for SQLite.
-    async stage(newSites, items) {
-      await db.insert(masterPages).values({
-        sites: newSites.map((site) => ({ ...site, key: listKey(site.name, site.region, site.code) })),
-        items: items.map((item) => ({ ...item, key: listKey(item.label, item.region, item.code) })),
-        labels: labelRows([...newSites, ...items]),
-      });
-    },
-
-    async applyStaged() {
-      await db.run(sql`
-        INSERT OR REPLACE INTO sites (id, code, name, region, active, updated_at, search_text)
-        SELECT value->>'id', value->>'code', value->>'name', value->>'region', value->>'active', value->>'updatedAt',
-          value->>'key'
-        FROM master_pages, json_each(master_pages.sites) ORDER BY seq`);
-      await db.run(sql`
-        INSERT OR REPLACE INTO master_items (id, list_type, code, label, region, sort_order, active, updated_at, search_text)
-        SELECT value->>'id', value->>'listType', value->>'code', value->>'label', value->>'region', value->>'sortOrder',
-          value->>'active', value->>'updatedAt', value->>'key'
-        FROM master_pages, json_each(master_pages.items) ORDER BY seq`);
-      await applyStagedLabels(db);
-      announce({ topic: 'master' });
-    },
-
-    async dropStaged() {
-      await db.delete(masterPages);
-    },
-
-    async deactivateAll() {
-      await db.update(sites).set({ active: false });
-      await db.update(masterItems).set({ active: false });
-      announce({ topic: 'master' });
-    },
-
-    async site(id) {
-      const [site] = await db.select(siteColumns).from(sites).where(eq(sites.id, id));
-      return site ?? null;
-    },
-
-    async item(listType, code) {
-      const [item] = await db
-        .select(itemColumns)
+  async function entry(list: List, wanted: string): Promise<Row | undefined> {
+    return (
+      await db
+        .select(columns)
         .from(masterItems)
-        .where(and(eq(masterItems.listType, listType), eq(masterItems.code, code)));
-      return item ?? null;
-    },
+        .where(and(shownIn(list), eq(code, wanted)))
+    )[0];
+  }
+
+  // A cross join makes SQLite start from the labels' index.
+  function offered(list: List, match: KeyMatch, limit: number, language?: Language): Promise<Row[]> {
+    const key = (language ? masterLabels : masterItems).searchText;
+    const select = db.select(columns);
+    const isOffered = and(eq(masterItems.active, true), sql.raw(`NOT ${IS_LACKED}`), shownIn(list));
+    return (language ? select.from(masterLabels).crossJoin(masterItems) : select.from(masterItems))
+      .where(and(matching(key, match), language && labelIn(list, language), isOffered))
+      .orderBy(...('start' in match ? [key] : [sortOrder, key]))
+      .limit(limit);
+  }
+
+  return {
+    ...sqliteMasterChanges(db, announce),
+    site: (id) => entry('site', id).then((row) => (row ? toSite(row) : null)),
+    item: (list, code) => entry(list, code).then((row) => (row ? toItem(list, row) : null)),
+    siteOptions: async (...query) => (await offered('site', ...query)).map(toSite),
+    options: async (list, ...query) => (await offered(list, ...query)).map((row) => toItem(list, row)),
 
     async hasLabels(list, language) {
-      return (await db.select({ labelKey }).from(masterLabels).where(labelIn(language, list)).limit(1)).length > 0;
-    },
-
-    // A cross join makes SQLite start from the labels' index.
-    siteOptions(match, limit, language) {
-      const key = language ? labelKey : siteKey;
-      const select = db.select(siteColumns);
-      return (language ? select.from(masterLabels).crossJoin(sites) : select.from(sites))
-        .where(and(eq(sites.active, true), language && labelIn(language, 'site', sites.id), matching(key, match)))
-        .orderBy(asc(key))
-        .limit(limit);
-    },
-
-    options(listType, match, limit, language) {
-      const key = language ? labelKey : itemKey;
-      const select = db.select(itemColumns);
-      const offered = and(eq(masterItems.listType, listType), eq(masterItems.active, true));
-      return (language ? select.from(masterLabels).crossJoin(masterItems) : select.from(masterItems))
-        .where(and(offered, language && labelIn(language, listType, masterItems.code), matching(key, match)))
-        .orderBy(...('start' in match ? [key] : [masterItems.sortOrder, key]))
-        .limit(limit);
+      const labelled = db.select({ id }).from(masterLabels).crossJoin(masterItems);
+      return (await labelled.where(and(labelIn(list, language), shownIn(list))).limit(1)).length > 0;
     },
   };
 }

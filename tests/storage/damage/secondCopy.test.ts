@@ -23,7 +23,9 @@ test('every table is either in the copy or known not to need it', async () => {
   const watched = device.database.prepare(`SELECT tbl_name FROM sqlite_temp_master`).pluck().all();
   expect(tables.filter((table) => !watched.includes(table)).sort()).toEqual([
     'copy_stamp',
-    'master_pages',
+    // These two reach the copy with the stored value that shows them.
+    'master_items',
+    'master_labels',
     'match_keys',
     'name_variants',
     'search_grams',

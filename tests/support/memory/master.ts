@@ -16,27 +16,23 @@ function offered<Entry extends Site | MasterItem>(entries: Entry[], match: KeyMa
 }
 
 export function memoryMaster(shared: MemoryState): MasterRepository {
-  const state = Object.assign(shared, { pages: [] as { sites: Site[]; items: MasterItem[] }[] });
+  const state = Object.assign(shared, { staged: [] as (Site | MasterItem)[] });
   return {
-    stage: async (sites, items) => void (state.pages = [...state.pages, { sites, items }]),
-    async applyStaged() {
-      for (const { sites, items } of state.pages) {
-        for (const site of sites)
-          state.sites = upserted(state.sites, { labels: null, ...site }, ({ id }) => id === site.id);
-        for (const item of items) {
-          state.items = upserted(
-            state.items,
-            { labels: null, ...item },
-            (old) => old.listType === item.listType && old.code === item.code,
-          );
+    stage: async (entries) => void (state.staged = [...state.staged, ...entries]),
+    async showStaged(whole) {
+      state.sites = state.sites.map((site) => ({ ...site, active: site.active && !whole }));
+      state.items = state.items.map((item) => ({ ...item, active: item.active && !whole }));
+      for (const entry of state.staged.map((staged) => ({ labels: null, ...staged }))) {
+        if ('listType' in entry) {
+          const isSame = (old: MasterItem) => old.listType === entry.listType && old.code === entry.code;
+          state.items = upserted(state.items, entry, isSame);
+        } else {
+          state.sites = upserted(state.sites, entry, ({ id }) => id === entry.id);
         }
       }
+      state.staged = [];
     },
-    dropStaged: async () => void (state.pages = []),
-    async deactivateAll() {
-      state.sites = state.sites.map((site) => ({ ...site, active: false }));
-      state.items = state.items.map((item) => ({ ...item, active: false }));
-    },
+    tidy: async () => ((state.staged = []), null),
     site: async (id) => state.sites.find((site) => site.id === id) ?? null,
     item: async (listType, code) =>
       state.items.find((item) => item.listType === listType && item.code === code) ?? null,

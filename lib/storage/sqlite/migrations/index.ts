@@ -4,7 +4,7 @@ import { damage } from './damage';
 import { firstTables } from './firstTables';
 import { gracePeriod } from './gracePeriod';
 import { links } from './links';
-import { listLabels } from './listLabels';
+import { listVersions } from './listVersions';
 import { masterLists } from './masterLists';
 import { matching } from './matching';
 import { mistakes } from './mistakes';
@@ -30,6 +30,6 @@ export const MIGRATIONS: Migration[] = [
   visitDays,
   secondCopy,
   mistakes,
-  listLabels,
+  listVersions,
   officeChanges,
 ];

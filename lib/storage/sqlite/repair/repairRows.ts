@@ -2,6 +2,7 @@ import type { Progress } from '@/utils/progress';
 
 import { databaseOver, firstColumn, inTransaction, type SqlConnection } from '../connection';
 import type { DatabaseFile } from '../files';
+import { SHOW_NEWEST_IF_UNKNOWN } from '../masterVersions';
 import { migrate } from '../migrate';
 import { MIGRATIONS } from '../migrations';
 import { ADD_MISSING_RECEIPTS } from '../migrations/receipts';
@@ -22,14 +23,7 @@ const SELECT_TOTALS = `
   SELECT total(total * (status = 'uploaded')), total(total * (status != 'uploaded')) FROM status_counts`;
 
 /** The columns that Drizzle parses. */
-export const JSON_COLUMNS = [
-  'patients.last_error',
-  'upload_log.short_ids',
-  'stored_values.value',
-  'master_pages.sites',
-  'master_pages.items',
-  'master_pages.labels',
-];
+export const JSON_COLUMNS = ['patients.last_error', 'upload_log.short_ids', 'stored_values.value'];
 
 // Entries of the lists may be gone, and a pull brings only what has changed, unless it is told to start over.
 const PULL_EVERYTHING = `
@@ -99,7 +93,7 @@ export async function repairRows(
     const dropped = await firstColumn(database, DROP_BROKEN);
     if (dropped.length > 0 || (await keysAreForgotten(database))) await rebuildKeys(database, progress);
     if (copy) await restoreEntries(copy, database);
-    await database.exec(ADD_MISSING_RECEIPTS + PULL_EVERYTHING + LEARN_EVERYTHING);
+    await database.exec(ADD_MISSING_RECEIPTS + SHOW_NEWEST_IF_UNKNOWN + PULL_EVERYTHING + LEARN_EVERYTHING);
     await countLosses(database, expected ?? null, database === copy?.database);
   });
   progress(1);

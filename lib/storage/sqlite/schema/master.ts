@@ -2,20 +2,13 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ListType } from '@/data/fields';
 
-export const sites = sqliteTable('sites', {
-  id: text().primaryKey(),
-  code: text().notNull(),
-  name: text().notNull(),
-  region: text().notNull(),
-  active: integer({ mode: 'boolean' }).notNull(),
-  updatedAt: text().notNull(),
-  searchText: text().notNull(),
-});
-
+/** An entry as one pull brought it: see masterVersions.ts. A site's `code` is its id, which records refer to. */
 export const masterItems = sqliteTable('master_items', {
-  id: text().notNull(),
-  listType: text().$type<ListType>().notNull(),
+  listType: text().$type<ListType | 'site'>().notNull(),
   code: text().notNull(),
+  pull: integer().notNull(),
+  id: text().notNull(),
+  siteCode: text(),
   label: text().notNull(),
   region: text().notNull(),
   sortOrder: integer().notNull(),
@@ -24,20 +17,12 @@ export const masterItems = sqliteTable('master_items', {
   searchText: text().notNull(),
 });
 
-/** An entry's label in one language. A site's `list` is "site", and its `code` is the site's id. */
+/** Such an entry's label in one language. */
 export const masterLabels = sqliteTable('master_labels', {
-  list: text().notNull(),
+  listType: text().$type<ListType | 'site'>().notNull(),
   code: text().notNull(),
+  pull: integer().notNull(),
   language: text().notNull(),
   label: text().notNull(),
-  /** The entry's, when this label came with it. */
-  updatedAt: text().notNull(),
   searchText: text().notNull(),
-});
-
-/** The staged pages of a pull. */
-export const masterPages = sqliteTable('master_pages', {
-  sites: text({ mode: 'json' }).notNull(),
-  items: text({ mode: 'json' }).notNull(),
-  labels: text({ mode: 'json' }).notNull(),
 });

@@ -1,6 +1,9 @@
 // The second copy holds entries. An entry is all the rows, whole, that belong to one record or one stored value.
+import { LIST_TYPES } from '@/data/fields';
+
 import { StoreError } from '../../storeError';
 import { firstColumn, type SqlConnection } from '../connection';
+import { IS_SHOWN, SHOWN_PULL } from '../masterVersions';
 import { IS_UNSENT_MISTAKE } from '../mistakes';
 import { IS_BROKEN } from '../patientRows';
 
@@ -24,16 +27,25 @@ const OWN_ROWS: Record<string, [column: string, needed: string]> = {
   stored_values: ['key', 'true'],
 };
 
-/** The entry that a change to `new` touches, and an entry's rows. A form needs the lists, but not every village. */
-const JOINED_ROWS: Record<string, [touches: string, rows: string]> = {
+const shownIn = (list: string): string =>
+  `SELECT rowid FROM master_items WHERE entry.value = 'lists' AND list_type = '${list}' AND ${IS_SHOWN}`;
+const VILLAGES_LAST = [...LIST_TYPES.filter((list) => list !== 'village'), 'village'];
+
+/**
+ * The entry that a change to `new` touches, and an entry's rows. A form needs the lists, but not every village. They
+ * join the stored value `lists`, which changes whenever they do.
+ */
+const JOINED_ROWS: Record<string, [touches: string | null, rows: string]> = {
   vital_signs: ['(SELECT local_id FROM patients WHERE seq = new.patient_seq)', 'patient_seq = record.seq'],
-  sites: [`'lists'`, `entry.value = 'lists'`],
   master_items: [
-    `'lists'`,
-    `rowid IN (SELECT rowid FROM master_items WHERE list_type = 'village' AND code = record.village_code UNION ALL
-      SELECT * FROM (SELECT rowid FROM master_items WHERE entry.value = 'lists' ORDER BY list_type = 'village' LIMIT 1000))`,
+    null,
+    `rowid IN (SELECT rowid FROM master_items WHERE list_type = 'village' AND code = record.village_code AND ${IS_SHOWN}
+      UNION ALL ${shownIn('site')} UNION ALL SELECT * FROM (${VILLAGES_LAST.map(shownIn).join(' UNION ALL ')} LIMIT 1000))`,
   ],
-  master_labels: [`'lists'`, `entry.value = 'lists' AND (list < 'village' OR list > 'village')`],
+  master_labels: [
+    null,
+    `entry.value = 'lists' AND (list_type < 'village' OR list_type > 'village') AND pull <= ${SHOWN_PULL}`,
+  ],
 };
 
 const own = Object.entries(OWN_ROWS);
@@ -49,7 +61,7 @@ export const WATCH_ENTRIES = [
   ...own.map(([table, [column]]) => noting(table, 'DELETE', `old.${column}`)),
   ...['INSERT', 'UPDATE'].flatMap((event) => [
     ...own.map(([table, [column]]) => noting(table, event, `new.${column}`)),
-    ...joined.map(([table, [touches]]) => noting(table, event, touches)),
+    ...joined.map(([table, [touches]]) => (touches ? noting(table, event, touches) : '')),
   ]),
 ].join('');
 
