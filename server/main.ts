@@ -1,3 +1,6 @@
+// First, since it speeds up only the schemas that are made after it.
+import 'zod/compile';
+
 import { Command } from 'commander';
 
 import { addBackupCommand } from './cli/backup';

@@ -1,6 +1,7 @@
 import { timestamp, type Timestamp } from '@/lib/domain/time/moments';
 import type { Account, LoginReply } from '@/lib/domain/wire/accounts';
 
+import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/tables';
 import type { UserRow } from '../database/tables/accounts';
 import { inWriteTurn } from '../database/transactions';
@@ -32,15 +33,14 @@ export async function issueToken(trx: Database, user: UserRow): Promise<LoginRep
   return { userId, email, role, token, tokenExpiresAt: expiresAt };
 }
 
-function storedToken(db: Database, token: string): Promise<FoundToken | undefined> {
-  return db
+const storedTokens = compiledOnce((db, tokenHash: string) =>
+  db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .selectAll('users')
     .select('expiresAt')
-    .where('tokenHash', '=', fingerprint(token))
-    .executeTakeFirst();
-}
+    .where('tokenHash', '=', tokenHash),
+);
 
 function followsLastEnding({ lastEnding, issuedAt }: TokenClaims, { tokensEndedAt }: UserRow): boolean {
   const known = Date.parse(tokensEndedAt);
@@ -61,7 +61,8 @@ async function tokenLostInRestore(db: Database, token: string): Promise<FoundTok
 
 /** Read on every request and never cached, so that disabling an account takes effect at once. */
 export async function holderOfToken(db: Database, token: string): Promise<TokenHolder | null> {
-  const found = (await storedToken(db, token)) ?? (await tokenLostInRestore(db, token));
+  const [stored] = await storedTokens(db, fingerprint(token));
+  const found = stored ?? (await tokenLostInRestore(db, token));
   if (!found) return null;
   const { id: userId, email, role, enabled, expiresAt } = found;
   // One with more time left than any token gets was issued while the clock ran ahead.

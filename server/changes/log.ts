@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { hintOf, NO_CHANGES, type HintsReply } from '@/lib/domain/wire/changes';
 
+import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/tables';
 import type { ChangeTables } from '../database/tables/changes';
 
@@ -31,11 +32,14 @@ export async function noteChanged(trx: Database, localIds: string[]): Promise<vo
   }
 }
 
+const changedRecords = compiledOnce((db, localIds: string[]) =>
+  db.selectFrom('recordChanges').select('localId').distinct().where('localId', 'in', localIds),
+);
+
 /** Those of these records that the office has ever changed. */
 export async function changedAmong(db: Database, localIds: string[]): Promise<string[]> {
   if (localIds.length === 0) return [];
-  const changed = db.selectFrom('recordChanges').select('localId').distinct().where('localId', 'in', localIds);
-  return (await changed.execute()).map(({ localId }) => localId);
+  return (await changedRecords(db, localIds)).map(({ localId }) => localId);
 }
 
 /** A device passes over changes to a record that it has yet to send. So what it sends makes it ask once more. */

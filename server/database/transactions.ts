@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { timestamp, type Timestamp } from '@/lib/domain/time/moments';
 
 import { undoClockJump } from './clockReturns';
+import { compiledOnce } from './compiledOnce';
 import type { Database } from './tables';
 import type { Area } from './tables/master';
 
@@ -14,6 +15,14 @@ export async function lastStampMs(db: Database, area: Area): Promise<number> {
     .executeTakeFirstOrThrow();
   return Number(lock.lastStampMs);
 }
+
+const takeStamp = compiledOnce((db, area: Area, now: number) =>
+  db
+    .updateTable('writeLocks')
+    .set({ lastStampMs: sql`case when last_stamp_ms < ${now} then ${now} else last_stamp_ms + 1 end` })
+    .where('area', '=', area)
+    .returning('lastStampMs'),
+);
 
 /**
  * Writers to an area take turns, across processes, by first updating its one row. So they can't deadlock, what they
@@ -29,15 +38,11 @@ export function inWriteTurn<Result>(
   write: (trx: Database, stamp: Timestamp) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
-    const now = Date.now();
-    const lock = trx.updateTable('writeLocks').where('area', '=', area);
-    const { lastStampMs: next } = await lock
-      .set({ lastStampMs: sql`case when last_stamp_ms < ${now} then ${now} else last_stamp_ms + 1 end` })
-      .returning('lastStampMs')
-      .executeTakeFirstOrThrow();
-    const returned = area === 'patients' ? await undoClockJump(trx, Number(next)) : null;
-    if (returned) await lock.set({ lastStampMs: returned }).execute();
-    return write(trx, timestamp(returned ?? Number(next)));
+    const [lock] = await takeStamp(trx, area, Date.now());
+    const next = Number(lock?.lastStampMs);
+    const returned = area === 'patients' ? await undoClockJump(trx, next) : null;
+    if (returned) await trx.updateTable('writeLocks').set({ lastStampMs: returned }).where('area', '=', area).execute();
+    return write(trx, timestamp(returned ?? next));
   });
 }
 

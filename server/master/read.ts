@@ -4,6 +4,7 @@ import { LANGUAGES } from '@/data/languages';
 import type { Timestamp } from '@/lib/domain/time/moments';
 import type { WireMasterReply } from '@/lib/domain/wire/master';
 
+import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/tables';
 import type { MasterRow } from '../database/tables/master';
 import { inSnapshot, lastStampMs } from '../database/transactions';
@@ -71,9 +72,12 @@ export async function masterCsv(db: Database): Promise<string> {
   return stringify(rows, { ...CSV_FOR_SPREADSHEETS, header: true, columns, cast: { string: listText } });
 }
 
+const entriesAmong = compiledOnce((db, ids: string[]) =>
+  db.selectFrom('masterEntries').select('id').where('id', 'in', ids),
+);
+
 /** Those of `ids` that name an entry, active or not. */
 export async function existingEntryIds(db: Database, ids: string[]): Promise<Set<string>> {
   if (ids.length === 0) return new Set();
-  const rows = await db.selectFrom('masterEntries').select('id').where('id', 'in', ids).execute();
-  return new Set(rows.map(({ id }) => id));
+  return new Set((await entriesAmong(db, ids)).map(({ id }) => id));
 }

@@ -1,6 +1,6 @@
-import { CODED_FIELDS } from '@/lib/domain/form/fields';
+import { CODED_FIELDS, type CodedField } from '@/lib/domain/form/fields';
 import { LIMITS } from '@/lib/domain/limits';
-import { checkWirePatient, type WirePatient } from '@/lib/domain/wire/patient';
+import { checkWirePatient, type SealedPatient, type WirePatient } from '@/lib/domain/wire/patient';
 import type { BatchReply, ReceiptRequest } from '@/lib/domain/wire/uploads';
 
 import { storeSealedErasures, storeSealedPatients } from '../changes/givenBack';
@@ -14,25 +14,37 @@ import { storedId } from './rows';
 import { storeWithdrawals } from './store';
 
 type Checked = ReturnType<typeof checkWirePatient>;
+type ListedField = CodedField | 'siteId';
 
-function masterReferences(patient: WirePatient): { field: string; id: string }[] {
-  const references = [{ field: 'siteId', id: entryId('site', patient.siteId) }];
-  for (const { name: field, list } of CODED_FIELDS) {
-    const code = patient[field];
-    if (code !== null) references.push({ field, id: entryId(list, code) });
+const LISTED_FIELDS = [{ name: 'siteId', list: 'site' } as const, ...CODED_FIELDS];
+
+/** For each field, the codes that these records cite and that never existed. Retired ones pass. */
+async function unknownCodes(db: Database, patients: WirePatient[]): Promise<{ field: ListedField; code: string }[]> {
+  const cited: { field: ListedField; code: string; id: string }[] = [];
+  for (const { name: field, list } of LISTED_FIELDS) {
+    for (const code of new Set(patients.map((patient) => patient[field]))) {
+      if (code !== null) cited.push({ field, code, id: entryId(list, code) });
+    }
   }
-  return references;
+  const existing = await existingEntryIds(
+    db,
+    cited.map(({ id }) => id),
+  );
+  return cited.filter(({ id }) => !existing.has(id));
 }
 
-/** Applies the fixed rules to each item alone, then refuses codes that never existed. Retired ones pass. */
+function patientsIn(checked: Checked[]): SealedPatient[] {
+  return checked.filter((item) => item.ok).map(({ patient }) => patient);
+}
+
+/** Applies the fixed rules to each item alone, then refuses unknown codes. */
 async function checkItems(db: Database, items: unknown[]): Promise<Checked[]> {
   const checked = items.map(checkWirePatient);
-  const references = checked.map((item) => (item.ok ? masterReferences(item.patient) : []));
-  const existing = await existingEntryIds(db, [...new Set(references.flat().map(({ id }) => id))]);
-  return checked.map((item, index) => {
-    const unknown = references[index]?.filter(({ id }) => !existing.has(id)) ?? [];
-    if (unknown.length === 0) return item;
-    return { ok: false, error: unknown.map(({ field }) => `${field}: unknown_code`).join('; ') };
+  const unknown = await unknownCodes(db, patientsIn(checked));
+  return checked.map((item) => {
+    const faults = unknown.filter(({ field, code }) => item.ok && item.patient[field] === code);
+    if (faults.length === 0) return item;
+    return { ok: false, error: faults.map(({ field }) => `${field}: unknown_code`).join('; ') };
   });
 }
 
@@ -50,7 +62,7 @@ export async function receiveBatch(
   receipt?: ReceiptRequest,
 ): Promise<BatchReply['results'] | null> {
   const checked = await checkItems(db, items);
-  const accepted = checked.flatMap((item) => (item.ok ? [item.patient] : []));
+  const accepted = patientsIn(checked);
   const current = await inWriteTurn(db, 'patients', async (trx, storedAt) => {
     if (receipt && !(await giveReceipt(trx, receipt))) return null;
     return accepted.length > 0 ? storeSealedPatients(trx, accepted, { storedAt, uploadedBy }) : undefined;

@@ -4,12 +4,21 @@ import type { Timestamp } from '@/lib/domain/time/moments';
 import type { WirePatient } from '@/lib/domain/wire/patient';
 
 import { noteAgain } from '../changes/log';
+import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/tables';
 import type { PatientRow } from '../database/tables/patients';
 import { correctionOf, keepingCorrection } from './corrections';
 import type { RecordIds } from './find';
 import { restampVisitsAfter } from './links';
 import { firstVitalsIdOf, storedId, toRow, type Arrival } from './rows';
+
+const storedAmong = compiledOnce((db, localIds: string[]) =>
+  db.selectFrom('patients').selectAll().where('localId', 'in', localIds),
+);
+const erasedAmong = compiledOnce((db, localIds: string[]) =>
+  db.selectFrom('erasures').selectAll().where('localId', 'in', localIds),
+);
+const insertPatients = compiledOnce((db, rows: PatientRow[]) => db.insertInto('patients').values(rows));
 
 /** Writes `current`, in place of those `superseded` versions that are stored. */
 export async function writeVersions(trx: Database, current: PatientRow[], superseded: PatientRow[]): Promise<void> {
@@ -18,7 +27,7 @@ export async function writeVersions(trx: Database, current: PatientRow[], supers
     await trx.insertInto('supersededPatients').values(superseded).execute();
     await trx.deleteFrom('patients').where('localId', 'in', replacedIds).execute();
   }
-  if (current.length > 0) await trx.insertInto('patients').values(current).execute();
+  if (current.length > 0) await insertPatients(trx, current);
 }
 
 /** A record may be erased before it arrives, as after a restore. Resolves to those that have gained their link. */
@@ -47,8 +56,8 @@ export async function storePatients(
   { storedAt, uploadedBy }: Omit<Arrival, 'serverId'>,
 ): Promise<Map<string, Pick<PatientRow, 'serverId'>>> {
   const localIds = patients.map(({ localId }) => storedId(localId));
-  const stored = await trx.selectFrom('patients').selectAll().where('localId', 'in', localIds).execute();
-  const erasures = await trx.selectFrom('erasures').selectAll().where('localId', 'in', localIds).execute();
+  const stored = await storedAmong(trx, localIds);
+  const erasures = await erasedAmong(trx, localIds);
   const current = new Map(stored.map((row) => [row.localId, row]));
   const erased = new Map(erasures.map((erasure) => [erasure.localId, erasure]));
   const superseded: PatientRow[] = [];

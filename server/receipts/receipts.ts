@@ -1,5 +1,6 @@
 import type { ReceiptRequest } from '@/lib/domain/wire/uploads';
 
+import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/tables';
 
 /** The same after a restore, and different in any other registry. */
@@ -7,23 +8,32 @@ export async function registryId(db: Database): Promise<string> {
   return (await db.selectFrom('registryIdentity').select('id').executeTakeFirstOrThrow()).id;
 }
 
+const standingOf = compiledOnce((db, deviceId: string) =>
+  db
+    .selectFrom('registryIdentity')
+    .leftJoin('receipts', (join) => join.on('deviceId', '=', deviceId))
+    .select(['id', 'number']),
+);
+
+const storeReceipt = compiledOnce((db, deviceId: string, number: number) =>
+  db
+    .insertInto('receipts')
+    .values({ deviceId, number })
+    .onConflict((conflict) => conflict.column('deviceId').doUpdateSet({ number })),
+);
+
 export async function lastReceipt(db: Database, deviceId: string): Promise<number> {
-  const row = await db.selectFrom('receipts').select('number').where('deviceId', '=', deviceId).executeTakeFirst();
-  return row?.number ?? 0;
+  const [standing] = await standingOf(db, deviceId);
+  return standing?.number ?? 0;
 }
 
 /** Call in the write turn that stores what the receipt is for. False if this isn't the registry as the phone knows it. */
 export async function giveReceipt(trx: Database, request: ReceiptRequest): Promise<boolean> {
   const { deviceId, after, number } = request;
-  const last = await lastReceipt(trx, deviceId);
-  if (last < after || request.registryId !== (await registryId(trx))) return false;
-  if (number > last) {
-    await trx
-      .insertInto('receipts')
-      .values({ deviceId, number })
-      .onConflict((conflict) => conflict.column('deviceId').doUpdateSet({ number }))
-      .execute();
-  }
+  const [standing] = await standingOf(trx, deviceId);
+  const last = standing?.number ?? 0;
+  if (last < after || request.registryId !== standing?.id) return false;
+  if (number > last) await storeReceipt(trx, deviceId, number);
   return true;
 }
 
