@@ -21,9 +21,14 @@ const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
-export async function sealsFor<Kind extends keyof Contents>(db: Database, kind: Kind): Promise<Seals<Contents[Kind]>> {
+/** The same in every backup, and different for each purpose. */
+export async function derivedKey(db: Database, purpose: string): Promise<Buffer> {
   const { secret } = await db.selectFrom('sealKey').select('secret').executeTakeFirstOrThrow();
-  const key = Buffer.from(hkdfSync('sha256', secret, '', kind, KEY_BYTES));
+  return Buffer.from(hkdfSync('sha256', secret, '', purpose, KEY_BYTES));
+}
+
+export async function sealsFor<Kind extends keyof Contents>(db: Database, kind: Kind): Promise<Seals<Contents[Kind]>> {
+  const key = await derivedKey(db, kind);
   return {
     make(content) {
       const nonce = randomBytes(NONCE_BYTES);

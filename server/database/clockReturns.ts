@@ -18,7 +18,7 @@ async function clockIsBehind(trx: Database, now: number): Promise<boolean> {
   return nearerTheStamp.length > latest.length / 2;
 }
 
-/** These are all the columns that hold a stamp of the patients' area. */
+/** Besides the keys' marks, these are all the columns that hold a stamp of the patients' area. */
 async function stampsAfter(trx: Database, moment: Timestamp): Promise<Timestamp[]> {
   const rows = await trx
     .selectFrom('patients')
@@ -49,6 +49,8 @@ export async function undoClockJump(trx: Database, nextStampMs: number): Promise
   for (const table of ['patients', 'supersededPatients'] as const) {
     await trx.updateTable(table).set({ arrivedAt: returnedAt }).where('arrivedAt', '>', returnedAt).execute();
   }
+  // Later records would lie before the marks, and an estimated birth has moved with its arrival.
+  await trx.deleteFrom('keyMarks').execute();
   await trx
     .insertInto('clockReturns')
     .values({ returnedAt, firstStamp: ahead[0] ?? lastStamp, lastStamp })

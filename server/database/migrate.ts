@@ -17,6 +17,7 @@ import * as arrivals from './migrations/0013_arrivals';
 import * as listLabels from './migrations/0014_list_labels';
 import * as dismissals from './migrations/0015_dismissals';
 import * as unlikeVisits from './migrations/0016_unlike_visits';
+import * as storedKeys from './migrations/0017_stored_keys';
 import type { Database } from './tables';
 
 /** Add to the end. A migration that has been released is never edited. */
@@ -37,6 +38,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0014_list_labels': listLabels,
   '0015_dismissals': dismissals,
   '0016_unlike_visits': unlikeVisits,
+  '0017_stored_keys': storedKeys,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -31,6 +31,8 @@ async function tryCheckpoint(session: Database): Promise<boolean> {
 
 /** `secure_delete` would not do: earlier releases left old copies of rows in free pages. */
 async function purgeSqlite(db: Database): Promise<void> {
+  // If someone has run ANALYZE, this holds samples of the indexes, names among them.
+  await sql`drop table if exists sqlite_stat4`.execute(db);
   await sql`vacuum`.execute(db);
   await until(() => db.connection().execute(tryCheckpoint));
 }

@@ -46,6 +46,22 @@ export function inWriteTurn<Result>(
   });
 }
 
+/** Keeps the area's writers out as a turn does, but takes no stamp. */
+export function betweenWriteTurns<Result>(
+  db: Database,
+  area: Area,
+  work: (trx: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    await trx
+      .updateTable('writeLocks')
+      .set({ lastStampMs: sql`last_stamp_ms` })
+      .where('area', '=', area)
+      .execute();
+    return work(trx);
+  });
+}
+
 /** Every query of `read` sees the same moment. SQLite needs no isolation level for that, and ignores it. */
 export function inSnapshot<Result>(db: Database, read: (trx: Database) => Promise<Result>): Promise<Result> {
   return db.transaction().setIsolationLevel('repeatable read').execute(read);

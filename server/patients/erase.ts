@@ -8,12 +8,13 @@ import { purgeDeletedRows } from '../database/purge';
 import type { Database } from '../database/tables';
 import { inWriteTurn } from '../database/transactions';
 import { InputError } from '../inputError';
+import { eraseKeys, KEY_TABLES } from '../keys/erase';
 import type { RecordIds } from './find';
 import { firstVitalsIdOf, storedId } from './rows';
 import { storeWithdrawals } from './store';
 
 /** Every table that holds more of a patient than IDs. */
-export const ERASED_TABLES = ['patients', 'superseded_patients', 'mistakes'];
+export const ERASED_TABLES = ['patients', 'superseded_patients', 'mistakes', ...KEY_TABLES];
 
 /** Stands for a record that a phone has yet to send, or to send again after a restore. */
 export function absentRecord(typed: string): RecordIds {
@@ -41,6 +42,7 @@ export async function storeErasures(trx: Database, records: RecordIds[], withdra
   await trx.deleteFrom('patients').where('localId', 'in', localIds).execute();
   await trx.deleteFrom('supersededPatients').where('localId', 'in', localIds).execute();
   await trx.deleteFrom('mistakes').where('localId', 'in', localIds).execute();
+  await eraseKeys(trx, localIds);
   await noteChanged(trx, localIds);
 }
 

@@ -165,14 +165,14 @@ export function undoUnlink(db: Database, localId: string): Promise<void> {
   });
 }
 
-/** Each visit that the office has unlinked, with each record of the person whom it left. */
-export async function partedPairs(db: Database): Promise<[string, string][]> {
-  const rows = await db
+/** Each visit that the office has unlinked, with each record of the person whom it left, or each in `among`. */
+export async function partedPairs(db: Database, among?: string[]): Promise<[string, string][]> {
+  const parted = db
     .selectFrom('linkDecisions')
     .innerJoin('officeLinks', 'officeLinks.decision', 'linkDecisions.decision')
     .select(['linkDecisions.localId', 'officeLinks.localId as leftId'])
     .where('otherId', 'is', null)
-    .whereRef('officeLinks.localId', '<>', 'linkDecisions.localId')
-    .execute();
+    .whereRef('officeLinks.localId', '<>', 'linkDecisions.localId');
+  const rows = await (among ? parted.where('officeLinks.localId', 'in', among) : parted).execute();
   return rows.map(({ localId, leftId }) => [localId, leftId]);
 }

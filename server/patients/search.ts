@@ -1,13 +1,13 @@
-// The device's search rules, over one reading of the registry. An index would slow every upload for a rare command.
-import { nameKeyOf, spellingsIn } from '@/lib/domain/matching/identity';
-import { respell, variantsOf, variantsSought } from '@/lib/domain/search/nearSearch';
-import { matchesTerm, parseSearch, searchKeysOf, type SearchTerm } from '@/lib/domain/search/search';
-import type { Timestamp } from '@/lib/domain/time/moments';
+// The device's search rules, over the records that the stored keys pick out.
+import { spellingsIn } from '@/lib/domain/matching/identity';
+import { respell, variantsSought } from '@/lib/domain/search/nearSearch';
+import { matchesTerm, parseSearch, type SearchTerm } from '@/lib/domain/search/search';
 
 import type { Database } from '../database/tables';
+import type { SearchKeyRow } from '../database/tables/keys';
 import { InputError } from '../inputError';
-import { recordPages } from '../review/records';
-import { countPatients } from './export/pages';
+import type { OnProgress } from '../keys/renew';
+import { recordsToSearch, renewSearchKeys, wordsWithVariants } from '../keys/searchKeys';
 
 /** The `localId`s that a search finds. */
 export interface Found {
@@ -19,28 +19,24 @@ export interface Found {
 
 interface Candidate {
   localId: string;
-  takenAt: Timestamp;
   /** For each term, whether the record matches it as typed. */
   asTyped: boolean[];
-  /** The words of its name that may be near a term. */
+  /** The words of its name that are near a term. */
   nearWords: string[];
 }
 
-const COLUMNS = ['givenName', 'familyName', 'phone', 'idDocNumber', 'takenAt'] as const;
+const inOrder = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
-/** Names recur, so each is looked at once. */
-function nearnessTest(terms: SearchTerm[]): (word: string) => boolean {
-  const sought = new Set(variantsSought(terms));
-  const known = new Map<string, boolean>();
-  return (word) => {
-    const isNear = known.get(word) ?? variantsOf(word).some((variant) => sought.has(variant));
-    known.set(word, isNear);
-    return isNear;
-  };
+function latestFirst(a: SearchKeyRow, b: SearchKeyRow): number {
+  return inOrder(b.takenAt, a.takenAt) || inOrder(a.localId, b.localId);
+}
+
+async function wordsNear(db: Database, terms: SearchTerm[]): Promise<string[]> {
+  const words = await wordsWithVariants(db, variantsSought(terms));
+  return words.filter((word) => respell(terms, [word]).length > 0);
 }
 
 function ranked(terms: SearchTerm[], candidates: Candidate[]): Found {
-  candidates.sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt));
   const exact = candidates.filter(({ asTyped }) => !asTyped.includes(false));
   const others = candidates.filter(({ asTyped }) => asTyped.includes(false));
   const near = respell(terms, [...new Set(others.flatMap(({ nearWords }) => nearWords))]).flatMap((words) =>
@@ -51,28 +47,16 @@ function ranked(terms: SearchTerm[], candidates: Candidate[]): Found {
   return { exact: exact.map(({ localId }) => localId), near: [...new Set(near.map(({ localId }) => localId))] };
 }
 
-export async function searchPatients(
-  db: Database,
-  text: string,
-  onProgress?: (read: number, total: number) => void,
-): Promise<Found> {
+export async function searchPatients(db: Database, text: string, onProgress?: OnProgress): Promise<Found> {
   const terms = parseSearch(text);
   if (terms.length === 0) throw new InputError("Give part of a name, a phone, an ID number or a record's ID.");
-  const isNear = nearnessTest(terms);
-  const total = onProgress ? await countPatients(db, {}) : 0;
-  const candidates: Candidate[] = [];
-  let read = 0;
-  for await (const page of recordPages(db, COLUMNS)) {
-    for (const details of page) {
-      const { localId, takenAt } = details;
-      const nameKey = nameKeyOf(details);
-      const keys = searchKeysOf(nameKey, { details, draftText: null });
-      const asTyped = terms.map((term) => matchesTerm(localId, keys, term));
-      const nearWords = spellingsIn(nameKey).filter(isNear);
-      if (nearWords.length > 0 || !asTyped.includes(false)) candidates.push({ localId, takenAt, asTyped, nearWords });
-    }
-    read += page.length;
-    onProgress?.(read, total);
-  }
+  await renewSearchKeys(db, onProgress);
+  const near = new Set(await wordsNear(db, terms));
+  const records = await recordsToSearch(db, terms, [...near]);
+  const candidates = records.sort(latestFirst).map((record) => ({
+    localId: record.localId,
+    asTyped: terms.map((term) => matchesTerm(record.localId, record, term)),
+    nearWords: spellingsIn(record.nameKey).filter((word) => near.has(word)),
+  }));
   return ranked(terms, candidates);
 }

@@ -17,7 +17,7 @@ export function secretPatient(fields = {}) {
 }
 
 /** On PostgreSQL, the files of the database's own folder. Its write-ahead log is not among them. */
-export async function secretsInFiles({ db, location }) {
+export async function secretsInFiles({ db, location }, secrets = SECRETS) {
   let files: Buffer[];
   if (location.databaseUrl) {
     await sql`checkpoint`.execute(db);
@@ -28,5 +28,5 @@ export async function secretsInFiles({ db, location }) {
   } else {
     files = readdirSync(location.dataDir).map((name) => readFileSync(path.join(location.dataDir, name)));
   }
-  return SECRETS.filter((secret) => files.some((bytes) => bytes.includes(secret)));
+  return secrets.filter((secret) => files.some((bytes) => bytes.includes(secret)));
 }

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 
 import type { AccountTables } from './accounts';
 import type { ChangeTables } from './changes';
+import type { KeyTables } from './keys';
 import type { MasterTables } from './master';
 import type { MistakeTables } from './mistakes';
 import type { PatientTables } from './patients';
@@ -10,6 +11,7 @@ import type { ReviewTables } from './review';
 
 export type Tables = AccountTables &
   ChangeTables &
+  KeyTables &
   MasterTables &
   MistakeTables &
   PatientTables &

@@ -22,6 +22,9 @@ export interface PatientRow extends Omit<WirePatient, 'vitals'>, Measurements {
   correction: string | null;
 }
 
+/** A record's place in the order of storing. */
+export type StoredPlace = Pick<PatientRow, 'storedAt' | 'placeInBatch' | 'localId'>;
+
 export interface PatientTables {
   patients: PatientRow;
   supersededPatients: PatientRow;

@@ -1,10 +1,10 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 import type { Timestamp } from '@/lib/domain/time/moments';
 
 import type { Database, Tables } from '../../database/tables';
 import type { MasterRow } from '../../database/tables/master';
-import type { PatientRow } from '../../database/tables/patients';
+import type { PatientRow, StoredPlace } from '../../database/tables/patients';
 import { InputError } from '../../inputError';
 import { entryId } from '../../master/lists';
 import { quoted } from '../../terminal';
@@ -18,16 +18,19 @@ export interface Selection {
 
 const PAGE_ROWS = 100;
 
+/** Before every record. */
+export const FIRST_PLACE: StoredPlace = { storedAt: '', placeInBatch: -1, localId: '' };
+
 export async function* pages<Row>(pageAfter: (last: Row | undefined) => Promise<Row[]>): AsyncGenerator<Row[]> {
   for (let page = await pageAfter(undefined); page.length > 0; page = await pageAfter(page.at(-1))) yield page;
 }
 
+export function isNotWithdrawn(table: 'patients' | 'searchKeys' | 'matchKeys'): RawBuilder<boolean> {
+  return sql`not exists (select 1 from withdrawals where withdrawals.local_id = ${sql.ref(`${table}.localId`)})`;
+}
+
 export function selected(db: Database, { site }: Selection): SelectQueryBuilder<Tables, 'patients', object> {
-  const notWithdrawn = db
-    .selectFrom('patients')
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('withdrawals').select('localId').whereRef('withdrawals.localId', '=', 'patients.localId'))),
-    );
+  const notWithdrawn = db.selectFrom('patients').where(isNotWithdrawn('patients'));
   return site === undefined ? notWithdrawn : notWithdrawn.where('siteId', '=', site);
 }
 
@@ -49,21 +52,29 @@ export async function countPatients(db: Database, selection: Selection): Promise
   return Number(count);
 }
 
+/** In the order in which they were stored. */
+export function storedAfter(
+  db: Database,
+  { storedAt, placeInBatch, localId }: StoredPlace,
+  selection: Selection = {},
+): SelectQueryBuilder<Tables, 'patients', object> {
+  return selected(db, selection)
+    .where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('storedAt', 'placeInBatch', 'localId'), '>', tuple(storedAt, placeInBatch, localId)),
+    )
+    .orderBy('storedAt')
+    .orderBy('placeInBatch')
+    .orderBy('localId');
+}
+
 export function patientPages(db: Database, selection: Selection): AsyncGenerator<PatientRow[]> {
-  const start = { storedAt: selection.since ?? '', placeInBatch: -1, localId: '' };
-  return pages<PatientRow>((last) => {
-    const { storedAt, placeInBatch, localId } = last ?? start;
-    return selected(db, selection)
+  const start = { ...FIRST_PLACE, storedAt: selection.since ?? '' };
+  return pages<PatientRow>((last) =>
+    storedAfter(db, last ?? start, selection)
       .selectAll()
-      .where(({ eb, refTuple, tuple }) =>
-        eb(refTuple('storedAt', 'placeInBatch', 'localId'), '>', tuple(storedAt, placeInBatch, localId)),
-      )
-      .orderBy('storedAt')
-      .orderBy('placeInBatch')
-      .orderBy('localId')
       .limit(PAGE_ROWS)
-      .execute();
-  });
+      .execute(),
+  );
 }
 
 /** The site of a record that was erased, or never arrived, is unknown, so every site hears of it. */

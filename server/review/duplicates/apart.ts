@@ -3,7 +3,7 @@ import { personOf } from '@/lib/domain/people/links';
 
 import type { Database } from '../../database/tables';
 import { partedPairs } from '../../patients/linkDecisions';
-import { linksFrom } from '../../patients/links';
+import { linksFrom, personWith } from '../../patients/links';
 import { inPages } from '../records';
 
 /** The same in either order. */
@@ -11,10 +11,14 @@ export function pairKey(person: string, other: string): string {
   return [person, other].sort().join(' ');
 }
 
-/** The `pairKey` of each two people whom the office has dismissed or unlinked. */
-export async function peopleKeptApart(db: Database): Promise<Set<string>> {
-  const dismissed = await db.selectFrom('dismissals').selectAll().where('kind', '=', 'duplicate').execute();
-  const pairs = [...(await partedPairs(db)), ...dismissed.map(({ localId, about }) => [localId, about] as const)];
+/** The `pairKey` of each two people whom the office has dismissed or unlinked. `among` is all the records to look at. */
+export async function peopleKeptApart(db: Database, among?: string[]): Promise<Set<string>> {
+  const dismissals = db.selectFrom('dismissals').selectAll().where('kind', '=', 'duplicate');
+  const dismissed = await (among ? dismissals.where('localId', 'in', among) : dismissals).execute();
+  const pairs = [
+    ...(await partedPairs(db, among)),
+    ...dismissed.map(({ localId, about }) => [localId, about] as const),
+  ];
   const apart = new Set<string>();
   for (const page of inPages(pairs)) {
     const links = await linksFrom(db, page.flat());
@@ -25,6 +29,6 @@ export async function peopleKeptApart(db: Database): Promise<Set<string>> {
 
 /** Whether the office has said that these records' people are two. */
 export async function areKeptApart(db: Database, localId: string, otherId: string): Promise<boolean> {
-  const links = await linksFrom(db, [localId, otherId]);
-  return (await peopleKeptApart(db)).has(pairKey(personOf(localId, links), personOf(otherId, links)));
+  const [one, other] = [await personWith(db, localId), await personWith(db, otherId)];
+  return (await peopleKeptApart(db, [...one.localIds, ...other.localIds])).has(pairKey(one.id, other.id));
 }

@@ -6,22 +6,23 @@ import { matchOf, pairOf } from '@/lib/domain/matching/duplicates';
 import type { Census, Evidence } from '@/lib/domain/matching/evidence';
 
 import type { Database } from '../../database/tables';
+import { inSnapshot } from '../../database/transactions';
+import { digestFor, renewMatchKeys, type Visit } from '../../keys/matchKeys';
+import type { OnProgress } from '../../keys/renew';
 import { countPatients } from '../../patients/export/pages';
+import { allLinks } from '../../patients/links';
 import { inPages } from '../records';
 import { pairKey, peopleKeptApart } from './apart';
-import { censusOf, fillIndex, neighbourhoods } from './matchIndex';
+import { censusOf } from './census';
+import { fillIndex, neighbourhoods, visitsAt } from './matchIndex';
 import { bestPairsIn, type BestPairs, type LikelyDuplicate } from './pairs';
 import { namingFullFolder, openScratch, type Scratch } from './scratch';
-import { visitPages, type Visit } from './visits';
 
+export type { OnProgress } from '../../keys/renew';
 export type { LikelyDuplicate } from './pairs';
 
-export type OnProgress = (done: number, total: number) => void;
-
-/** About this much of the time goes on reading the records, and the rest on comparing them. */
-const READING_SHARE = 0.3;
-/** The event loop must turn now and then, or Ctrl+C would go unheard. */
-const VISITS_PER_TURN = 1000;
+/** Where each step begins and ends, as rough shares of the time. */
+const STEPS = { renewing: [0, 0.25], reading: [0.25, 0.4], comparing: [0.4, 1] } as const;
 
 /** Ages are taken at the later visit, as its device would have, so the passing of time changes no pair. */
 function matchAtLaterVisit(earlier: Visit, later: Visit, census: Census): Evidence | null {
@@ -34,29 +35,39 @@ function matchAtLaterVisit(earlier: Visit, later: Visit, census: Census): Eviden
 
 async function compareNeighbours(
   index: Scratch,
-  apart: Set<string>,
+  db: Database,
+  census: Census,
   best: BestPairs,
   onShare: (share: number) => void,
 ): Promise<void> {
-  const census = censusOf(index);
-  for (const { visit, neighbours, read, total } of neighbourhoods(index)) {
-    for (const other of neighbours) {
-      if (other.person === visit.person || !(other.wanted || visit.wanted)) continue;
-      const [earlier, later] = other.day <= visit.day ? [other, visit] : [visit, other];
-      const match = matchAtLaterVisit(earlier, later, census);
-      if (!match) continue;
-      const people = pairKey(visit.person, other.person);
-      const found: LikelyDuplicate = { localIds: [earlier.localId, later.localId], reasons: match.reasons };
-      if (!apart.has(people)) best.add(people, match.weight, found);
+  const apart = await peopleKeptApart(db);
+  for (const page of inPages(neighbourhoods(index))) {
+    const visits = await visitsAt(
+      index,
+      db,
+      page.flatMap(({ seq, neighbours }) => [seq, ...neighbours]),
+    );
+    for (const { seq, neighbours, share } of page) {
+      const visit = visits.get(seq);
+      for (const other of neighbours.map((neighbour) => visits.get(neighbour))) {
+        if (!visit || !other || other.person === visit.person) continue;
+        const [earlier, later] = other.day <= visit.day ? [other, visit] : [visit, other];
+        const match = matchAtLaterVisit(earlier, later, census);
+        if (!match) continue;
+        const people = pairKey(visit.person, other.person);
+        const found: LikelyDuplicate = { localIds: [earlier.localId, later.localId], reasons: match.reasons };
+        if (!apart.has(people)) best.add(people, match.weight, found);
+      }
+      onShare(share);
     }
-    onShare(read / total);
-    if (read % VISITS_PER_TURN === 0) await setImmediate();
+    // Or Ctrl+C would go unheard.
+    await setImmediate();
   }
 }
 
 /**
  * The pairs of people who may be one, and whom the office has not decided on: strongest first, in pages. With `among`,
- * only those in which one of these records matches. It opens no transaction.
+ * only those in which one of these records matches. It holds no transaction for long.
  */
 export async function* openDuplicates(
   db: Database,
@@ -65,21 +76,26 @@ export async function* openDuplicates(
 ): AsyncGenerator<LikelyDuplicate[]> {
   if (among?.size === 0) return;
   const total = onProgress ? await countPatients(db, {}) : 0;
-  const show = (share: number): void => onProgress?.(Math.round(share * total), total);
+  const show = (step: keyof typeof STEPS, share: number): void => {
+    const [start, end] = STEPS[step];
+    onProgress?.(Math.round((start + (end - start) * Math.min(1, share)) * total), total);
+  };
+  const digest = await digestFor(db);
+  await renewMatchKeys(db, digest, onProgress && ((done, due) => show('renewing', done / due)));
+  const links = await inSnapshot(db, allLinks);
   // The pairs have a database of their own, since one that is being read can't be written.
   const [index, found] = [openScratch(), openScratch()];
   try {
-    await fillIndex(index, visitPages(db, among), (read) => show(READING_SHARE * Math.min(1, read / total)));
+    const counts = await fillIndex(index, db, { links, among }, (read) => show('reading', read / total));
     const best = bestPairsIn(found);
-    await compareNeighbours(index, await peopleKeptApart(db), best, (share) =>
-      show(1 - (1 - READING_SHARE) * (1 - share)),
-    );
+    const census = await censusOf(index, db, counts, digest);
+    await compareNeighbours(index, db, census, best, (share) => show('comparing', share));
     yield* inPages(best.strongestFirst());
   } catch (error) {
     throw namingFullFolder(error);
   } finally {
-    index.db.close();
-    found.db.close();
+    index.close();
+    found.close();
   }
 }
 

@@ -14,7 +14,7 @@ export interface BestPairs {
   strongestFirst(): Generator<LikelyDuplicate>;
 }
 
-export function bestPairsIn({ db }: Scratch): BestPairs {
+export function bestPairsIn(db: Scratch): BestPairs {
   db.exec('create table pairs (people text primary key, weight real, pair text)');
   // Between equals the IDs decide, so that the order of finding doesn't.
   const keep = db.prepare(`

@@ -1,0 +1,36 @@
+import type { SearchKeys } from '@/lib/domain/search/search';
+
+import type { PatientRow, StoredPlace } from './patients';
+
+export type KeyKind = 'search' | 'match';
+
+export interface SearchKeyRow extends SearchKeys, Pick<PatientRow, 'localId' | 'takenAt'> {
+  nameKey: string;
+}
+
+/** The keys and the traits are digests, with spaces between. */
+export interface MatchKeyRow {
+  localId: string;
+  decisiveKeys: string;
+  oneWordKeys: string;
+  otherKeys: string;
+  traits: string;
+  /** The same for visits that the matcher reads alike. */
+  likeness: string;
+  /** Blank if unknown. */
+  bornOn: string;
+  /** A `PackedVisit` as JSON. */
+  visit: string;
+}
+
+/** All derived from `patients`. With no mark, the next command that needs a kind makes it anew. */
+export interface KeyTables {
+  /** The last record whose keys of that kind have been made. */
+  keyMarks: StoredPlace & { kind: KeyKind };
+  /** A record gets a new `number` whenever its keys are made. */
+  searchKeys: SearchKeyRow & { number: number };
+  /** Those of a number that has been given up stay until the next erasure. */
+  nameWords: { word: string; number: number };
+  wordVariants: { word: string; variant: string };
+  matchKeys: MatchKeyRow;
+}
