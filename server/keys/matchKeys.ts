@@ -110,9 +110,15 @@ function keysOf(row: Source, digest: Digest): MatchKeyRow {
   };
 }
 
-async function store(trx: Database, rows: MatchKeyRow[]): Promise<void> {
-  const localIds = rows.map(({ localId }) => localId);
+export async function removeMatchKeys(trx: Database, localIds: string[]): Promise<void> {
   await trx.deleteFrom('matchKeys').where('localId', 'in', localIds).execute();
+}
+
+async function store(trx: Database, rows: MatchKeyRow[]): Promise<void> {
+  await removeMatchKeys(
+    trx,
+    rows.map(({ localId }) => localId),
+  );
   await trx.insertInto('matchKeys').values(rows).execute();
 }
 

@@ -28,8 +28,28 @@ async function addVariants(trx: Database, words: string[]): Promise<void> {
   for (const page of inPages(rows)) await trx.insertInto('wordVariants').values(page).execute();
 }
 
+/** Also the variants of each word that nobody else has. */
+export async function removeSearchKeys(trx: Database, localIds: string[]): Promise<void> {
+  const removal = trx.deleteFrom('searchKeys').where('localId', 'in', localIds).returning(['number', 'nameKey']);
+  for (const { number, nameKey } of await removal.execute()) {
+    for (const word of spellingsIn(nameKey)) {
+      await trx.deleteFrom('nameWords').where('word', '=', word).where('number', '=', number).execute();
+      const holder = await trx
+        .selectFrom('nameWords')
+        .select('number')
+        .where('word', '=', word)
+        .limit(1)
+        .executeTakeFirst();
+      if (!holder) await trx.deleteFrom('wordVariants').where('word', '=', word).execute();
+    }
+  }
+}
+
 async function store(trx: Database, keys: SearchKeyRow[]): Promise<void> {
-  // Read before the deletion, or a new record could inherit the words of an old number.
+  await removeSearchKeys(
+    trx,
+    keys.map(({ localId }) => localId),
+  );
   const last = await trx
     .selectFrom('searchKeys')
     .select('number')
@@ -37,8 +57,6 @@ async function store(trx: Database, keys: SearchKeyRow[]): Promise<void> {
     .limit(1)
     .executeTakeFirst();
   const rows = keys.map((row, at) => ({ ...row, number: (last?.number ?? 0) + 1 + at }));
-  const localIds = rows.map(({ localId }) => localId);
-  await trx.deleteFrom('searchKeys').where('localId', 'in', localIds).execute();
   await trx.insertInto('searchKeys').values(rows).execute();
   const holdings = rows.flatMap(({ number, nameKey }) =>
     [...new Set(spellingsIn(nameKey))].map((word) => ({ word, number })),

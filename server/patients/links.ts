@@ -46,7 +46,7 @@ function linkIn(table: string, choice = sql``): RawBuilder<string | null> {
 
 /**
  * Every link in force on the way from these records to their first visits, through deleted and erased records too.
- * For more than a few thousand records, use `allLinks`.
+ * For more than a few thousand records, ask in pages or use `allLinks`.
  */
 export async function linksFrom(db: Database, localIds: string[]): Promise<Links> {
   if (localIds.length === 0) return new Map();

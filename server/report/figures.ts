@@ -1,12 +1,14 @@
 import { ageBandName } from '@/constants/words/ages';
 import { english } from '@/constants/words/english';
 import { TALLY_AGE_BANDS } from '@/data/ageBands';
+import type { Links } from '@/lib/domain/people/links';
 import { tallyOf, type Count, type Line } from '@/lib/domain/people/tally';
 import type { DayOf } from '@/lib/domain/people/visitDay';
 
 import type { Database } from '../database/tables';
 import type { MasterList } from '../database/tables/master';
-import { allLinks } from '../patients/links';
+import { linksFrom } from '../patients/links';
+import { inPages } from '../review/records';
 import type { ReportedVisit } from './visits';
 
 export type LabelledLine = Line & { label: string };
@@ -58,9 +60,17 @@ function ageLines(lines: Line[]): LabelledLine[] {
   return withTheRest(bands, lines);
 }
 
+async function linksOf(trx: Database, visits: ReportedVisit[]): Promise<Links> {
+  const links = new Map<string, string>();
+  for (const page of inPages(visits.map(({ localId }) => localId))) {
+    for (const [localId, personId] of await linksFrom(trx, page)) links.set(localId, personId);
+  }
+  return links;
+}
+
 /** Call it in the snapshot that `visits` were read in. */
 export async function figuresOf(trx: Database, visits: ReportedVisit[], dayOf: DayOf): Promise<Figures> {
-  const links = await allLinks(trx);
+  const links = await linksOf(trx, visits);
   const tally = tallyOf(visits, links, dayOf);
   const flaggedVisits = visits.filter((visit) => visit.flagged);
   const flagged = tallyOf(flaggedVisits, links, dayOf);

@@ -23,13 +23,12 @@ export interface MatchKeyRow {
   visit: string;
 }
 
-/** All derived from `patients`. With no mark, the next command that needs a kind makes it anew. */
+/** All derived from `patients`. When the rules for a key change, a migration empties these tables. */
 export interface KeyTables {
   /** The last record whose keys of that kind have been made. */
   keyMarks: StoredPlace & { kind: KeyKind };
-  /** A record gets a new `number` whenever its keys are made. */
+  /** `number` stands for the record in `nameWords`, in a tenth of the room of its ID. */
   searchKeys: SearchKeyRow & { number: number };
-  /** Those of a number that has been given up stay until the next erasure. */
   nameWords: { word: string; number: number };
   wordVariants: { word: string; variant: string };
   matchKeys: MatchKeyRow;
