@@ -9,14 +9,25 @@ class Slot {
   constructor(readonly read: Read) {}
 }
 
+interface Template<Row> {
+  query: CompiledQuery<Row>;
+  /** One for each of its parameters. */
+  reads: Read[];
+}
+
 /** The same lists and objects, with a slot in place of each value. */
 function slotsFor(value: unknown, read: Read): unknown {
   if (typeof value !== 'object' || value === null) return new Slot(read);
-  const slots = Object.entries(value).map(([key, inner]) => {
-    const readInner: Read = (args) => (read(args) as Record<string, unknown>)[key];
-    return [key, slotsFor(inner, readInner)] as const;
-  });
-  return Array.isArray(value) ? slots.map(([, slot]) => slot) : Object.fromEntries(slots);
+  if (Array.isArray(value)) return value.map((item, at) => slotsFor(item, (args) => (read(args) as unknown[])[at]));
+  const readOf =
+    (key: string): Read =>
+    (args) =>
+      (read(args) as Record<string, unknown>)[key];
+  return Object.fromEntries(Object.entries(value).map(([key, inner]) => [key, slotsFor(inner, readOf(key))]));
+}
+
+function templateOf<Row>(query: CompiledQuery<Row>): Template<Row> {
+  return { query, reads: query.parameters.map((value) => (value instanceof Slot ? value.read : () => value)) };
 }
 
 /**
@@ -27,13 +38,13 @@ function slotsFor(value: unknown, read: Read): unknown {
 export function compiledOnce<Args extends unknown[], Row>(
   build: (db: Database, ...args: Args) => Compilable<Row>,
 ): (db: Database, ...args: Args) => Promise<Row[]> {
-  const queries = new Map<string, CompiledQuery<Row>>();
+  const templates = new Map<string, Template<Row>>();
   return async (db, ...args) => {
     const lengths = args.map((arg) => (Array.isArray(arg) ? arg.length : ''));
     const shape = [db.getExecutor().adapter.constructor.name, ...lengths].join();
-    const query = queries.get(shape) ?? build(db, ...(slotsFor(args, (all) => all) as Args)).compile();
-    queries.set(shape, query);
-    const parameters = query.parameters.map((value) => (value instanceof Slot ? value.read(args) : value));
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const template = templates.get(shape) ?? templateOf(build(db, ...(slotsFor(args, (all) => all) as Args)).compile());
+    templates.set(shape, template);
+    const parameters = template.reads.map((read) => read(args));
+    return (await db.executeQuery<Row>({ ...template.query, parameters })).rows;
   };
 }
