@@ -20,8 +20,6 @@ export interface Grams {
   sorted(): { text: string; seqs: Int32Array }[];
 }
 
-const widthOf = (codePoint: number): number => (codePoint > 0xffff ? 2 : 1);
-
 export function createGrams(): Grams {
   const byText = new Map<string, Gram>();
   /** Each record's `seq`, negated, and then the IDs of its grams. */
@@ -51,12 +49,14 @@ export function createGrams(): Grams {
     add: (text) => note(gramOf(text)),
 
     addRuns(text, shortest, longest) {
-      for (let start = 0; start < text.length; start += widthOf(text.codePointAt(start) ?? 0)) {
-        for (let at = start, length = 1, run = empty; at < text.length && length <= longest; length += 1) {
-          const codePoint = text.codePointAt(at) ?? 0;
-          run = lengthened(run, codePoint);
+      /** The runs that end at the last character, by their length. */
+      const runs = [empty];
+      for (const character of text) {
+        const codePoint = character.codePointAt(0) ?? 0;
+        for (let length = Math.min(runs.length, longest); length > 0; length -= 1) {
+          const run = lengthened(runs[length - 1] ?? empty, codePoint);
+          runs[length] = run;
           if (length >= shortest) note(run);
-          at += widthOf(codePoint);
         }
       }
     },
