@@ -1,6 +1,3 @@
-// First, since it speeds up only the schemas that are made after it.
-import 'zod/compile';
-
 import { Command } from 'commander';
 
 import { addBackupCommand } from './cli/backup';

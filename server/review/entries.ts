@@ -84,7 +84,7 @@ async function withOtherVisits(db: Database, entry: Entry, show: Show): Promise<
   return { ...entry, otherVisits: await show(others), commands: withUnlink(entry.commands, record.localId) };
 }
 
-/** All that waits for the office, kind by kind, in pages that are never empty. It changes nothing. */
+/** All that waits for the office, kind by kind, in pages that are never empty. It changes no record. */
 export async function* reviewPages(db: Database, request: ReviewRequest): AsyncGenerator<Entry[]> {
   const exported = await visitReader(db, daysIn(request.timeZone));
   const show: Show = async (rows) => (await exported(rows)).map(shownRecord);
