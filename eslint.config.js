@@ -20,7 +20,7 @@ const LAYERS = [
 ];
 const APP = LAYERS.flat();
 const APP_FILES = APP.map((path) => (path.endsWith('.ts') ? path : `${path}/**`));
-const SHARED_WITH_SERVER = ['constants', 'lib/domain', 'data'];
+const SHARED_WITH_SERVER = ['constants', 'utils', 'lib/domain', 'data'];
 
 const zones = [
   ...LAYERS.slice(1).map((layer, above) => ({ target: layer, from: LAYERS.slice(0, above + 1).flat() })),

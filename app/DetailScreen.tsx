@@ -20,6 +20,7 @@ import { Screen, ScreenFooter, screenStyles } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { Txt } from '@/components/ui/Txt';
 import { fontSize, space } from '@/constants/tokens';
+import { shownName } from '@/constants/words/names';
 import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
@@ -28,7 +29,6 @@ import { useRecord } from '@/hooks/recordQueries';
 import { useAction } from '@/hooks/useAction';
 import { useLinkedPerson } from '@/hooks/useLinkedPerson';
 import { DETAIL_FIELDS } from '@/lib/domain/form/fields';
-import { fullName } from '@/lib/domain/form/names';
 import { summaryOf } from '@/lib/domain/people/patient';
 import { textOf } from '@/lib/domain/people/returnVisit';
 import { isEditable } from '@/lib/domain/queue/uploadState';
@@ -93,7 +93,7 @@ export function DetailScreen({ route, navigation }: StackProps<'Detail'>): React
   const [closings, setClosings] = useState(0);
   const { run, error } = useAction();
   const patient = record?.patient;
-  const name = patient && (fullName(patient.details) || t('common.noName'));
+  const name = patient && shownName(t, patient.details);
   const editable = patient !== undefined && isEditable(patient.upload.status);
   const deciding = deleting === 'asking' || deleting === 'agreed';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DiscardPrompt, UnsavedNotice, UnsavedPrompt } from '@/components/patients/UnsavedForms';
+import { DiscardFormPrompt, UnsavedNotice, UnsavedPrompt } from '@/components/patients/UnsavedForms';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
@@ -74,7 +74,7 @@ export function useFormOpener(show: (request: FormRequest) => void, localId?: st
         />
       ))}
       {discarding ? (
-        <DiscardPrompt
+        <DiscardFormPrompt
           unsaved={discarding.unsaved}
           onKeep={() => setDiscarding(null)}
           onDiscard={() => discard(discarding)}

@@ -7,11 +7,11 @@ import { pathToFileURL } from 'node:url';
 import { ROOT, run } from './run.mjs';
 import { addServiceWorker } from './serviceWorker.mjs';
 
-const COMMON_SOURCES = ['package-lock.json', 'scripts/build.mjs', 'constants', 'data', 'lib'];
+const COMMON_SOURCES = ['package-lock.json', 'scripts/build.mjs', 'constants', 'data', 'lib', 'utils'];
 // prettier-ignore
 export const APP_SOURCES = [
   ...COMMON_SOURCES, 'index.ts', 'app.json', 'app.config.js', 'babel.config.js', 'metro.config.js',
-  'app', 'assets', 'components', 'contexts', 'hooks', 'utils',
+  'app', 'assets', 'components', 'contexts', 'hooks',
 ];
 
 function filesUnder(source) {

@@ -13,7 +13,7 @@ export function quoted(text: string): string {
 }
 
 /** One word of a command that can be pasted into bash. What a terminal can't show is given as bytes. */
-export function shellWord(text: string): string {
+function shellWord(text: string): string {
   if (/^[\w=:.+-]+$/.test(text)) return text;
   const asBytes = (character: string): string => Buffer.from(character).toString('hex').replace(/../g, '\\x$&');
   return `'${text.replaceAll("'", "'\\''").replace(UNSAFE, (character) => `'$'${asBytes(character)}''`)}'`;

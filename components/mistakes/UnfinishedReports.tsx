@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DiscardPrompt } from '@/components/DiscardPrompt';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Prompt } from '@/components/ui/Prompt';
 import { Row } from '@/components/ui/Row';
 import { screenStyles } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
@@ -55,14 +55,10 @@ export function UnfinishedReports({ localId }: { localId?: string }): ReactNode 
       ))}
       {resumed ? <MistakeSheet {...resumed} onClose={() => setResumed(null)} /> : null}
       {discarding ? (
-        <Prompt
+        <DiscardPrompt
           title={t('mistakes.discardTitle')}
-          body={t('discarding.body')}
-          onDismiss={() => setDiscarding(null)}
-          actions={[
-            { label: t('discarding.keep'), onPress: () => setDiscarding(null), variant: 'primary' },
-            { label: t('recovery.discard'), onPress: () => discard(discarding), variant: 'danger' },
-          ]}
+          onKeep={() => setDiscarding(null)}
+          onDiscard={() => discard(discarding)}
         />
       ) : null}
     </View>

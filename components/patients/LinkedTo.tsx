@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Announced } from '@/components/ui/Announced';
 import { Txt } from '@/components/ui/Txt';
 import { formatMoment } from '@/constants/words/dates';
+import { shownName } from '@/constants/words/names';
 import type { Words } from '@/constants/words/translator';
 import { useWords } from '@/contexts/LanguageContext';
 import { useSite } from '@/hooks/listQueries';
 import { useToday } from '@/hooks/useToday';
-import { fullName } from '@/lib/domain/form/names';
 import type { LinkedPerson } from '@/lib/registration/people';
 import type { Sighting } from '@/lib/storage/repository/links';
 
@@ -20,7 +20,7 @@ export function SeenLine({ seen: { createdAt, siteId } }: { seen: Sighting }): R
 }
 
 function describeLink(t: Words, { visit, seen }: LinkedPerson): string {
-  if (visit) return t('returnVisit.linkedTo', { name: fullName(visit.details) || t('common.noName') });
+  if (visit) return t('returnVisit.linkedTo', { name: shownName(t, visit.details) });
   return seen ? t('returnVisit.linkedToColleagues') : t('returnVisit.linkedToDeleted');
 }
 

@@ -7,6 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import { colors, fontSize, SMALL_LINE, space } from '@/constants/tokens';
 import { formatMomentBriefly } from '@/constants/words/dates';
 import { dotted } from '@/constants/words/lines';
+import { shownName } from '@/constants/words/names';
 import { whatIsLacking } from '@/constants/words/problems';
 import { useWords } from '@/contexts/LanguageContext';
 import { useSession } from '@/contexts/SessionContext';
@@ -14,7 +15,6 @@ import { useSite } from '@/hooks/listQueries';
 import { useStaffName } from '@/hooks/useStaffName';
 import { useToday } from '@/hooks/useToday';
 import { ownerShownTo } from '@/lib/domain/accounts/session';
-import { fullName } from '@/lib/domain/form/names';
 import { readForm } from '@/lib/domain/form/readForm';
 import { flaggedReadingsOf, summaryOf, type Patient, type PatientSummary } from '@/lib/domain/people/patient';
 import type { Timestamp } from '@/lib/domain/time/moments';
@@ -58,7 +58,7 @@ function RowText({ patient, at, pill }: { patient: PatientSummary; at: Timestamp
   const today = useToday();
   const seesEveryone = useSeesEveryone();
   const { status, draftText } = patient;
-  const name = fullName(patient) || t('common.noName');
+  const name = shownName(t, patient);
   const lacking = draftText && (whatIsLacking(t, readForm(draftText, today).problems, 2) ?? t('list.readyToSubmit'));
   return (
     <>

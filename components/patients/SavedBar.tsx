@@ -8,11 +8,11 @@ import { Row } from '@/components/ui/Row';
 import { ScrollWithArrow } from '@/components/ui/ScrollWithArrow';
 import { Txt } from '@/components/ui/Txt';
 import { colors, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { shownName } from '@/constants/words/names';
 import { spokenReading } from '@/constants/words/vitals';
 import { useWords } from '@/contexts/LanguageContext';
 import { useRecord } from '@/hooks/recordQueries';
 import { useUploadOutlook } from '@/hooks/useUploadOutlook';
-import { fullName } from '@/lib/domain/form/names';
 import { flaggedReadingsOf, type Patient } from '@/lib/domain/people/patient';
 import { householdOf } from '@/lib/domain/people/returnVisit';
 import { isEditable } from '@/lib/domain/queue/uploadState';
@@ -43,7 +43,7 @@ function SavedRecord({
   const { upload } = patient;
   const outlook = useUploadOutlook(upload);
   const kind = upload.status === 'draft' ? 'draft' : subject === 'submitted' ? 'edited' : 'new';
-  const message = t(`saved.headlines.${kind}`, { name: fullName(patient.details) || t('common.noName') });
+  const message = t(`saved.headlines.${kind}`, { name: shownName(t, patient.details) });
   const readings = flaggedReadingsOf(patient);
   const spoken = [message, ...readings.map((reading) => spokenReading(t, reading))];
   return (

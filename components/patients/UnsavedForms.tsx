@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DiscardPrompt } from '@/components/DiscardPrompt';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Prompt } from '@/components/ui/Prompt';
@@ -8,10 +9,10 @@ import { Row } from '@/components/ui/Row';
 import { screenStyles } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
 import { formatMoment } from '@/constants/words/dates';
+import { shownName } from '@/constants/words/names';
 import { useWords } from '@/contexts/LanguageContext';
 import { useToday } from '@/hooks/useToday';
 import { ALL_FIELDS } from '@/lib/domain/form/fields';
-import { fullName } from '@/lib/domain/form/names';
 import type { UnsavedForm } from '@/lib/registration/forms';
 
 import { RecordValues } from './RecordValues';
@@ -33,7 +34,7 @@ function NameAndTime({ unsaved }: { unsaved: UnsavedForm }): ReactNode {
   const t = useWords();
   return (
     <View>
-      {unsaved.state === 'unreadable' ? null : <Txt variant="name">{fullName(unsaved.text) || t('common.noName')}</Txt>}
+      {unsaved.state === 'unreadable' ? null : <Txt variant="name">{shownName(t, unsaved.text)}</Txt>}
       <Txt variant="small">{formatMoment(t, unsaved.typedAt, useToday())}</Txt>
     </View>
   );
@@ -65,24 +66,15 @@ export function UnsavedPrompt({
   );
 }
 
-export function DiscardPrompt({
+export function DiscardFormPrompt({
   unsaved,
-  onDiscard,
-  onKeep,
+  ...answers
 }: Omit<UnsavedProps, 'onResume'> & { onKeep(): void }): ReactNode {
   const t = useWords();
   return (
-    <Prompt
-      title={t('discarding.title')}
-      body={t('discarding.body')}
-      onDismiss={onKeep}
-      actions={[
-        { label: t('discarding.keep'), onPress: onKeep, variant: 'primary' },
-        { label: t('recovery.discard'), onPress: onDiscard, variant: 'danger' },
-      ]}
-    >
+    <DiscardPrompt title={t('discarding.title')} {...answers}>
       <NameAndTime unsaved={unsaved} />
-    </Prompt>
+    </DiscardPrompt>
   );
 }
 

@@ -12,8 +12,8 @@ import { colors, radius, space } from '@/constants/tokens';
 import { formatDate } from '@/constants/words/dates';
 import { dotted } from '@/constants/words/lines';
 import { describeMatch } from '@/constants/words/matching';
+import { shownName } from '@/constants/words/names';
 import { useWords } from '@/contexts/LanguageContext';
-import { fullName } from '@/lib/domain/form/names';
 import { summaryOf, type Patient } from '@/lib/domain/people/patient';
 import type { ShownMatch } from '@/lib/registration/shownMatches';
 
@@ -25,7 +25,7 @@ function OwnRecord({ patient }: { patient: Patient }): ReactNode {
     <>
       <Row>
         <Txt variant="name" style={styles.name}>
-          {fullName(patient.details) || t('common.noName')}
+          {shownName(t, patient.details)}
         </Txt>
         <Badge status={patient.upload.status} />
       </Row>

@@ -8,12 +8,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { colors, radius, space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { firstFew } from '@/constants/words/lines';
+import { shownName } from '@/constants/words/names';
 import { useWords } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useHandedOverDrafts, useOwnDrafts } from '@/hooks/accountQueries';
 import { useAction } from '@/hooks/useAction';
-import { fullName } from '@/lib/domain/form/names';
 import type { PatientSummary } from '@/lib/domain/people/patient';
 
 const NAMES_SHOWN = 5;
@@ -26,7 +26,7 @@ interface DraftsLeftProps {
 
 function DraftNames({ heading, drafts }: { heading: string; drafts: PatientSummary[] }): ReactNode {
   const t = useWords();
-  const names = drafts.map((draft) => fullName(draft) || t('common.noName'));
+  const names = drafts.map((draft) => shownName(t, draft));
   return (
     <View>
       <Txt variant="strong">{heading}</Txt>

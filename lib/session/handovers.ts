@@ -1,5 +1,5 @@
 import type { Dependencies } from '@/lib/dependencies';
-import type { Handover, Viewer } from '@/lib/domain/accounts/session';
+import { SEES_ALL, type Handover, type Viewer } from '@/lib/domain/accounts/session';
 import type { Patient, PatientSummary, StatusEvent } from '@/lib/domain/people/patient';
 import { timestamp } from '@/lib/domain/time/moments';
 import type { Repository } from '@/lib/storage/repository';
@@ -15,8 +15,6 @@ export interface Handovers {
 
 type Stamps = Pick<Dependencies, 'now' | 'newId'>;
 
-const EVERYONE: Viewer = { userId: '', role: 'supervisor' };
-
 async function draftsShownTo({ patients, overview }: Repository, viewer: Viewer): Promise<PatientSummary[]> {
   const { draft: limit } = await overview.counts(viewer);
   return limit === 0 ? [] : patients.page(viewer, { terms: [], status: 'draft', before: null, limit });
@@ -28,7 +26,7 @@ function draftsOf(repository: Repository, userId: string): Promise<PatientSummar
 
 /** Oldest first. A handover lapses when its draft is submitted or deleted. */
 async function standingHandovers(repository: Repository): Promise<Handover[]> {
-  const draftIds = new Set((await draftsShownTo(repository, EVERYONE)).map(({ localId }) => localId));
+  const draftIds = new Set((await draftsShownTo(repository, SEES_ALL)).map(({ localId }) => localId));
   return ((await repository.values.get('handovers')) ?? []).filter(({ localId }) => draftIds.has(localId));
 }
 
@@ -46,12 +44,12 @@ async function moveTyping({ unsaved }: Repository, draft: Patient, to: string): 
 /** Leaves `updatedAt` alone: the patient's values don't change, and recovered typing goes by it. */
 async function moveDraft(repository: Repository, { now, newId }: Stamps, localId: string, to: string): Promise<void> {
   const { patients } = repository;
-  const draft = await patients.get(EVERYONE, localId);
+  const draft = await patients.get(SEES_ALL, localId);
   if (!draft || draft.createdBy === to) return;
   const event = { patientLocalId: localId, toStatus: 'draft' } as const;
   const events: StatusEvent[] = [];
   // The first release's events name no user, and `createdBy` is about to change.
-  if (!(await patients.history(EVERYONE, localId)).some(({ fromStatus, userId }) => !fromStatus && userId)) {
+  if (!(await patients.history(SEES_ALL, localId)).some(({ fromStatus, userId }) => !fromStatus && userId)) {
     const { createdAt: at, createdBy: userId } = draft;
     events.push({ ...event, id: newId(), fromStatus: null, at, userId, message: null });
   }
@@ -104,7 +102,7 @@ export function createHandovers(dependencies: Dependencies): Handovers {
         const hers = ((await repository.values.get('handovers')) ?? []).filter(({ from }) => from === userId);
         const localIds = new Set(hers.map(({ localId }) => localId));
         if (localIds.size === 0) return [];
-        return (await draftsShownTo(repository, EVERYONE)).filter(({ localId }) => localIds.has(localId));
+        return (await draftsShownTo(repository, SEES_ALL)).filter(({ localId }) => localIds.has(localId));
       }),
     takeBackDrafts: (userId) =>
       store.write((repository) => undoHandovers(repository, dependencies, ({ from }) => from === userId)),

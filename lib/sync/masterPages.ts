@@ -5,6 +5,7 @@ import type { Repository } from '@/lib/storage/repository';
 import { ENTRIES_AT_ONCE } from '@/lib/storage/repository/master';
 import type { StoredValues } from '@/lib/storage/repository/values';
 import type { Store } from '@/lib/storage/store';
+import { inChunks } from '@/utils/inChunks';
 
 import { retryRefused } from './retryRefused';
 
@@ -94,8 +95,8 @@ export async function keepPage(
   const { version, sites, items, page } = reply;
   if (!(await prepare(store, asked, reply))) return Infinity;
   const entries = [...sites, ...items];
-  for (let at = 0; at < entries.length; at += ENTRIES_AT_ONCE) {
-    await store.unhurried.write(({ master }) => master.stage(entries.slice(at, at + ENTRIES_AT_ONCE)));
+  for (const chunk of inChunks(entries, ENTRIES_AT_ONCE)) {
+    await store.unhurried.write(({ master }) => master.stage(chunk));
   }
   const remaining = await store.write(async (repository) => {
     const earlier = await repository.values.get('masterDownload');

@@ -8,6 +8,7 @@ import { NO_CHANGES, type Proof, type RecordChange } from '@/lib/domain/wire/cha
 import type { ReceiptRequest } from '@/lib/domain/wire/uploads';
 import type { Credentials } from '@/lib/session/sessions';
 import type { Repository } from '@/lib/storage/repository';
+import { inChunks } from '@/utils/inChunks';
 
 import { removeErased } from './erasedRecord';
 import { logRecords } from './log';
@@ -45,8 +46,8 @@ async function learnPage(pass: Pass, credentials: Credentials): Promise<boolean>
   const { hints, cursor, more, fromStart } = reply.body;
   if (fromStart) await store.write(({ office }) => office.forgetLinks());
   const proofs = await store.read(({ office }) => office.hinted(hints));
-  for (let start = 0; start < proofs.length; start += LIMITS.batchSize) {
-    if (!(await askAbout(pass, credentials, cursor, proofs.slice(start, start + LIMITS.batchSize)))) return false;
+  for (const batch of inChunks(proofs, LIMITS.batchSize)) {
+    if (!(await askAbout(pass, credentials, cursor, batch))) return false;
   }
   return store.write(async (repository) => {
     // A repair has set it back meanwhile.

@@ -1,6 +1,7 @@
 import type { FailedReply } from '@/lib/api/reply';
 import type { Dependencies } from '@/lib/dependencies';
 import { LIMITS } from '@/lib/domain/limits';
+import { inChunks } from '@/utils/inChunks';
 
 import { logRecords, logTrouble } from './log';
 import { keepReceipts, prepareWrite, receiptGiven } from './receipts';
@@ -16,8 +17,7 @@ export async function sendWithdrawals(
   signal: AbortSignal,
 ): Promise<FailedReply | 'declined' | null> {
   const queued = await store.read(({ withdrawals }) => withdrawals.all());
-  for (let start = 0; start < queued.length; start += LIMITS.batchSize) {
-    const sent = queued.slice(start, start + LIMITS.batchSize);
+  for (const sent of inChunks(queued, LIMITS.batchSize)) {
     const options = await prepareWrite(store, signal);
     const links = await store.read((repository) => repository.links.ofDeleted(sent));
     // A withdrawal with a seal gives back an erasure that a restore has undone.

@@ -19,7 +19,7 @@ function deriveKey(password: string, salt: string, cost: PasswordCost): Promise<
   });
 }
 
-export function randomSecret(): string {
+function randomSecret(): string {
   return randomBytes(KEY_BYTES).toString('base64url');
 }
 

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { hintOf, NO_CHANGES, type HintsReply } from '@/lib/domain/wire/changes';
+import { inChunks } from '@/utils/inChunks';
 
 import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/tables';
@@ -24,11 +25,8 @@ export async function noteChanged(trx: Database, localIds: string[]): Promise<vo
   const first = ((await lastEntry(trx))?.number ?? 0) + 1;
   const mark = randomBytes(MARK_BYTES).toString('base64url');
   const rows = [...new Set(localIds)].map((localId, place) => ({ number: first + place, mark, localId }));
-  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-    await trx
-      .insertInto('recordChanges')
-      .values(rows.slice(start, start + ROWS_AT_ONCE))
-      .execute();
+  for (const chunk of inChunks(rows, ROWS_AT_ONCE)) {
+    await trx.insertInto('recordChanges').values(chunk).execute();
   }
 }
 

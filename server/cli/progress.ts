@@ -1,6 +1,6 @@
 import { SECOND } from '@/lib/domain/time/moments';
 
-type OnProgress = (done: number, total: number) => void;
+import type { OnProgress } from '../onProgress';
 
 const REDRAW_MS = SECOND / 4;
 const CLEAR_LINE = '\r\u001B[K';

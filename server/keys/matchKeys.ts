@@ -18,10 +18,11 @@ import { derivedKey } from '../changes/seals';
 import type { Database } from '../database/tables';
 import type { MatchKeyRow } from '../database/tables/keys';
 import type { PatientRow } from '../database/tables/patients';
+import type { OnProgress } from '../onProgress';
 import { isNotWithdrawn, pages } from '../patients/export/pages';
 import { countedDay } from '../patients/visitDay';
 import { inPages } from '../review/records';
-import { renewKeys, type OnProgress } from './renew';
+import { renewKeys } from './renew';
 
 export interface Visit {
   localId: string;

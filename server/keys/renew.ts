@@ -5,9 +5,8 @@ import type { Database } from '../database/tables';
 import type { KeyKind } from '../database/tables/keys';
 import type { PatientRow, StoredPlace } from '../database/tables/patients';
 import { betweenWriteTurns } from '../database/transactions';
+import type { OnProgress } from '../onProgress';
 import { countPatients, FIRST_PLACE, storedAfter } from '../patients/export/pages';
-
-export type OnProgress = (done: number, total: number) => void;
 
 export interface KeyMaker<Column extends keyof PatientRow, Keys> {
   kind: KeyKind;

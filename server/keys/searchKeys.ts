@@ -8,9 +8,10 @@ import { searchKeysOf, type SearchTerm } from '@/lib/domain/search/search';
 import type { Database } from '../database/tables';
 import type { SearchKeyRow } from '../database/tables/keys';
 import type { PatientRow } from '../database/tables/patients';
+import type { OnProgress } from '../onProgress';
 import { isNotWithdrawn } from '../patients/export/pages';
 import { inPages } from '../review/records';
-import { renewKeys, type OnProgress } from './renew';
+import { renewKeys } from './renew';
 
 const COLUMNS = ['givenName', 'familyName', 'phone', 'idDocNumber', 'takenAt'] as const;
 

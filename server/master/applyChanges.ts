@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Timestamp } from '@/lib/domain/time/moments';
+import { inChunks } from '@/utils/inChunks';
 
 import type { Database } from '../database/tables';
 import type { MasterList, MasterRow } from '../database/tables/master';
@@ -74,10 +75,10 @@ function differencesFrom(stored: Map<string, MasterRow>, changes: MasterChange[]
 }
 
 async function upsert(trx: Database, rows: MasterRow[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+  for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
     await trx
       .insertInto('masterEntries')
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
+      .values(chunk)
       .onConflict((conflict) =>
         conflict
           .column('id')

@@ -6,8 +6,8 @@ import { matchesTerm, parseSearch, type SearchTerm } from '@/lib/domain/search/s
 import type { Database } from '../database/tables';
 import type { SearchKeyRow } from '../database/tables/keys';
 import { InputError } from '../inputError';
-import type { OnProgress } from '../keys/renew';
 import { recordsToSearch, renewSearchKeys, wordsWithVariants } from '../keys/searchKeys';
+import type { OnProgress } from '../onProgress';
 
 /** The `localId`s that a search finds. */
 export interface Found {

@@ -6,6 +6,7 @@ import type { Database } from '../database/tables';
 import { inSnapshot } from '../database/transactions';
 import { daysSilent, listDevices } from '../devices/contacts';
 import { daysIn, machineZoneName } from '../moment';
+import type { OnProgress } from '../onProgress';
 import { siteWithCode } from '../patients/export/pages';
 import { checkPeriod, type Period } from '../patients/period';
 import { countOpenDuplicates } from '../review/duplicates';
@@ -13,7 +14,7 @@ import { figuresOf, type Figures } from './figures';
 import { visitsIn, type Coverage } from './visits';
 
 export interface ReportRequest extends Coverage {
-  onProgress?: (done: number, total: number) => void;
+  onProgress?: OnProgress;
 }
 
 /** A device that may hold visits of the period. */

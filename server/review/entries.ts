@@ -4,13 +4,14 @@ import type { Database } from '../database/tables';
 import type { PatientRow } from '../database/tables/patients';
 import { openMistakes } from '../mistakes/open';
 import { daysIn } from '../moment';
+import type { OnProgress } from '../onProgress';
 import { correctionOf } from '../patients/corrections';
 import { visitReader } from '../patients/export/records';
 import { visitsAmong, visitsOfPerson } from '../patients/find';
 import { shownRecord, type ShownRecord } from '../patients/shown';
 import { hasDoubtfulDay } from '../patients/visitDay';
 import { disputes, doubtfulDay, keyOf, reported, type Concern } from './concerns';
-import { openDuplicates, type OnProgress } from './duplicates';
+import { openDuplicates } from './duplicates';
 import { inPages, recordPages } from './records';
 import { withUnlink, wordConcern, wordDuplicate, type KIND_NAMES, type Wording } from './wording';
 

@@ -1,8 +1,10 @@
+import { inChunks } from '@/utils/inChunks';
+
 import type { Database } from '../database/tables';
 import type { PatientRow } from '../database/tables/patients';
 import { pages, selected } from '../patients/export/pages';
 
-export const PAGE_ROWS = 250;
+const PAGE_ROWS = 250;
 
 /**
  * Every record that isn't withdrawn. They come by `localId`, which never changes, so each comes once without a
@@ -23,12 +25,6 @@ export function recordPages<Column extends keyof PatientRow>(
   );
 }
 
-export function* inPages<Item>(items: Iterable<Item>): Generator<Item[]> {
-  let page: Item[] = [];
-  for (const item of items) {
-    if (page.push(item) < PAGE_ROWS) continue;
-    yield page;
-    page = [];
-  }
-  if (page.length > 0) yield page;
+export function inPages<Item>(items: Iterable<Item>): Generator<Item[]> {
+  return inChunks(items, PAGE_ROWS);
 }

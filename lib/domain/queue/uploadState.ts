@@ -37,7 +37,7 @@ export interface UploadState {
   uploadedAt: Timestamp | null;
 }
 
-export const MAX_AUTOMATIC_ATTEMPTS = 10;
+const MAX_AUTOMATIC_ATTEMPTS = 10;
 export const LONGEST_BACKOFF = 60 * MINUTE;
 const FIRST_BACKOFFS = [1 * MINUTE, 5 * MINUTE, 15 * MINUTE];
 

@@ -5,6 +5,7 @@ import { reliableSince } from '../../database/clockReturns';
 import type { Database } from '../../database/tables';
 import { inSnapshot } from '../../database/transactions';
 import { daysIn } from '../../moment';
+import type { OnProgress } from '../../onProgress';
 import { checkPeriod, isInPeriod, type Period } from '../period';
 import { exportColumns } from './columns';
 import { countPatients, patientPages, siteWithCode, withdrawnPages, type Selection } from './pages';
@@ -15,7 +16,7 @@ export const EXPORT_FORMATS = ['csv', 'json', 'xlsx'] as const;
 
 export interface ExportRequest extends Selection, Period {
   format: (typeof EXPORT_FORMATS)[number];
-  onProgress?: (read: number, total: number) => void;
+  onProgress?: OnProgress;
 }
 
 async function* pagesOf(trx: Database, request: ExportRequest): AsyncGenerator<ExportRecord[]> {

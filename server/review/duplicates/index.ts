@@ -8,7 +8,7 @@ import type { Census, Evidence } from '@/lib/domain/matching/evidence';
 import type { Database } from '../../database/tables';
 import { inSnapshot } from '../../database/transactions';
 import { digestFor, renewMatchKeys, type Visit } from '../../keys/matchKeys';
-import type { OnProgress } from '../../keys/renew';
+import type { OnProgress } from '../../onProgress';
 import { countPatients } from '../../patients/export/pages';
 import { allLinks } from '../../patients/links';
 import { inPages } from '../records';
@@ -18,7 +18,6 @@ import { fillIndex, neighbourhoods, visitsAt } from './matchIndex';
 import { bestPairsIn, type BestPairs, type LikelyDuplicate } from './pairs';
 import { namingFullFolder, openScratch, type Scratch } from './scratch';
 
-export type { OnProgress } from '../../keys/renew';
 export type { LikelyDuplicate } from './pairs';
 
 /** Where each step begins and ends, as rough shares of the time. */

@@ -9,7 +9,7 @@ import { ADD_MISSING_RECEIPTS } from '../migrations/receipts';
 import { addKeys, keyedRow, removeKeys } from '../patientKeys';
 import { IS_BROKEN } from '../patientRows';
 import { keysAreForgotten, rebuildKeys } from '../rebuildKeys';
-import { entriesIn, inChunks, NEEDED_IDS } from '../secondCopy/entries';
+import { entriesIn, distinctInChunks, NEEDED_IDS } from '../secondCopy/entries';
 import type { Stamp } from '../secondCopy/file';
 import { sqliteValues } from '../values';
 import { tryRead } from './tryRead';
@@ -55,7 +55,7 @@ async function restoreEntries({ database: unpacked, stamp }: Unpacked, database:
   const [from, to, db] = [await entriesIn(unpacked), await entriesIn(database), databaseOver(database)];
   const copied = await firstColumn<string>(unpacked, `SELECT local_id FROM patients UNION ${NEEDED_IDS}`);
   const unsent = `${NEEDED_IDS} EXCEPT SELECT local_id FROM patients WHERE status = 'uploaded'`;
-  for (const chunk of inChunks([...copied, ...(await firstColumn<string>(database, unsent))])) {
+  for (const chunk of distinctInChunks([...copied, ...(await firstColumn<string>(database, unsent))])) {
     const present = await to.read(chunk);
     const differing = (await from.read(chunk)).filter(([, rows], at) => rows !== present[at]?.[1]);
     for (const [id] of differing) await keyedRow(db, id).then((row) => row && removeKeys(db, row));

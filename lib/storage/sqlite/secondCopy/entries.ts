@@ -1,5 +1,6 @@
 // The second copy holds entries. An entry is all the rows, whole, that belong to one record or one stored value.
 import { LIST_TYPES } from '@/data/fields';
+import { inChunks } from '@/utils/inChunks';
 
 import { StoreError } from '../../storeError';
 import { firstColumn, type SqlConnection } from '../connection';
@@ -74,9 +75,8 @@ const IS_LEAVING = `record.status IS 'uploaded' AND NOT EXISTS (
   ${neededIn('receipts')} AND local_id = entry.value UNION ALL ${neededIn('unsaved_forms')} AND local_id = entry.value
   UNION ALL ${neededIn('mistakes')} AND patient_local_id = entry.value)`;
 
-export function* inChunks(ids: string[]): Generator<string[]> {
-  const distinct = [...new Set(ids)];
-  for (let at = 0; at < distinct.length; at += ENTRIES_AT_ONCE) yield distinct.slice(at, at + ENTRIES_AT_ONCE);
+export function distinctInChunks(ids: string[]): Generator<string[]> {
+  return inChunks(new Set(ids), ENTRIES_AT_ONCE);
 }
 
 export interface Entries {

@@ -4,7 +4,7 @@ import { PRAGMAS, type DatabaseFile } from '../files';
 import { migrate } from '../migrate';
 import { MIGRATIONS } from '../migrations';
 import { tryRead } from '../repair/tryRead';
-import { EACH, entriesIn, inChunks, type Entry } from './entries';
+import { EACH, entriesIn, distinctInChunks, type Entry } from './entries';
 
 /** The main file's state at the copy's last write. */
 export type Stamp = Record<'version' | 'writes' | 'lastSeq' | 'uploaded', number>;
@@ -41,7 +41,7 @@ export async function soundStamp(copy: DatabaseFile): Promise<Stamp | null> {
 export async function unpack(copy: SqlConnection, { version }: Stamp, database: SqlConnection): Promise<void> {
   await migrate(database, MIGRATIONS.slice(0, version));
   const entries = await entriesIn(database);
-  for (const ids of inChunks(await firstColumn<string>(copy, COPIED_IDS))) {
+  for (const ids of distinctInChunks(await firstColumn<string>(copy, COPIED_IDS))) {
     const chunk = await copy.query(`SELECT * FROM entries WHERE id IN ${EACH} ORDER BY rowid`, [JSON.stringify(ids)]);
     await inTransaction(database, () => entries.write(chunk as Entry[]));
   }

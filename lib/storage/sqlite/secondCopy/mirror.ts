@@ -1,7 +1,7 @@
 import type { Runner } from '../../store';
 import { isDiskFull } from '../../storeError';
 import { emptyWal, firstColumn, inTransaction, type SqlConnection } from '../connection';
-import { entriesIn, inChunks, NEEDED_IDS, WATCH_ENTRIES } from './entries';
+import { entriesIn, distinctInChunks, NEEDED_IDS, WATCH_ENTRIES } from './entries';
 import { COPIED_IDS, putEntries } from './file';
 
 const SELECT_STAMP = `SELECT json_object(
@@ -30,7 +30,7 @@ export async function mirror(
 
   const updateCopy = (): Promise<void> =>
     inTransaction(copy, async () => {
-      for (const ids of inChunks(owed)) {
+      for (const ids of distinctInChunks(owed)) {
         const changed = await entries.read(ids);
         anyLeaving ||= changed.some(([, , leaving]) => leaving);
         await putEntries(copy, changed);
