@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { appendFileSync, cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -29,11 +29,11 @@ describe.runIf(TEST_GRADLE)('the generated Android project, in Gradle', () => {
     const lines = Object.entries(settings).map(([name, value]) => `${name}=${value}\n`);
     writeFileSync(inHome('gradle.properties'), lines.join(''));
     const options = ['--offline', '--quiet', '--configure-on-demand', '--gradle-user-home', home];
-    const { status, stdout, stderr } = spawnSync(TEST_GRADLE, [...options, ...args], {
-      cwd: inAndroid('.'),
-      encoding: 'utf8',
-    });
-    return { status, stdout: stdout.trim(), stderr };
+    return new Promise((resolve) =>
+      execFile(TEST_GRADLE, [...options, ...args], { cwd: inAndroid('.') }, (error, stdout, stderr) =>
+        resolve({ status: error ? error.code : 0, stdout: stdout.trim(), stderr }),
+      ),
+    );
   }
 
   const goodKey = () => ({
@@ -66,35 +66,36 @@ describe.runIf(TEST_GRADLE)('the generated Android project, in Gradle', () => {
     cpSync(inAndroid('app/debug.keystore'), inHome('debug.keystore'));
   });
 
-  afterAll(() => {
-    gradle(['--stop']);
+  afterAll(async () => {
+    await gradle(['--stop']);
     for (const folder of [project, home]) rmSync(folder, { recursive: true, maxRetries: 5 });
   });
 
-  test.each(['app:assembleRelease', 'bundleRelease'])('%s signs with the programme’s key', (task) => {
+  test.each(['app:assembleRelease', 'bundleRelease'])('%s signs with the programme’s key', async (task) => {
     const stdout = `Signed with ${inHome('key.p12')} ${PASSWORD} registry ${PASSWORD}`;
-    expect(gradle([task], goodKey())).toMatchObject({ status: 0, stdout });
+    expect(await gradle([task], goodKey())).toMatchObject({ status: 0, stdout });
   });
 
-  test('a key may have a password of its own', () => {
+  test('a key may have a password of its own', async () => {
     const olderKey = { ...goodKey(), REGISTRY_KEYSTORE: inHome('older.jks') };
-    expectRefusal(gradle(['assembleRelease'], olderKey), 'Set REGISTRY_KEY_PASSWORD');
-    const { stdout } = gradle(['assembleRelease'], { ...olderKey, REGISTRY_KEY_PASSWORD: 'its-own-password' });
+    expectRefusal(await gradle(['assembleRelease'], olderKey), 'Set REGISTRY_KEY_PASSWORD');
+    const { stdout } = await gradle(['assembleRelease'], { ...olderKey, REGISTRY_KEY_PASSWORD: 'its-own-password' });
     expect(stdout).toBe(`Signed with ${inHome('older.jks')} ${PASSWORD} registry its-own-password`);
   });
 
   test.each(['app:assembleRelease', 'aR', 'bundleRelease', 'installRelease', 'build', 'packageReleaseUniversalApk'])(
     'with no key, %s stops before any task has run',
-    (task) => expectRefusal(gradle([task]), 'Set REGISTRY_KEYSTORE, REGISTRY_KEYSTORE_PASSWORD, REGISTRY_KEY_ALIAS in'),
+    async (task) =>
+      expectRefusal(await gradle([task]), 'Set REGISTRY_KEYSTORE, REGISTRY_KEYSTORE_PASSWORD, REGISTRY_KEY_ALIAS in'),
   );
 
-  test('a task that the check doesn’t know has no key to sign with', () => {
-    expect(gradle(['unforeseenTask']).stdout).toBe('Signed with null null null null');
+  test('a task that the check doesn’t know has no key to sign with', async () => {
+    expect((await gradle(['unforeseenTask'])).stdout).toBe('Signed with null null null null');
   });
 
-  test('debug builds, cleaning and tests work with no key, or a faulty one', () => {
+  test('debug builds, cleaning and tests work with no key, or a faulty one', async () => {
     for (const settings of [{}, { ...goodKey(), REGISTRY_KEYSTORE_PASSWORD: 'wrong' }]) {
-      const result = gradle(['clean', 'test', 'assembleDebug'], settings);
+      const result = await gradle(['clean', 'test', 'assembleDebug'], settings);
       expect(result).toMatchObject({ status: 0, stdout: expect.stringContaining('debug.keystore') });
     }
   });
@@ -122,15 +123,15 @@ describe.runIf(TEST_GRADLE)('the generated Android project, in Gradle', () => {
       () => ({ 'android.injected.signing.store.file': inHome('debug.keystore') }),
       'signing dialog',
     ],
-  ])('a release is refused with %s', (_, fault, reason) => {
-    expectRefusal(gradle(['assembleRelease'], { ...goodKey(), ...fault() }), reason);
+  ])('a release is refused with %s', async (_, fault, reason) => {
+    expectRefusal(await gradle(['assembleRelease'], { ...goodKey(), ...fault() }), reason);
   });
 
-  test('a release is refused if a later script puts the debug key back', () => {
+  test('a release is refused if a later script puts the debug key back', async () => {
     const file = inAndroid('app/build.gradle');
     const buildScript = readFileSync(file, 'utf8');
     onTestFinished(() => writeFileSync(file, buildScript));
     appendFileSync(file, 'android.buildTypes.release.signingConfig = android.signingConfigs.debug\n');
-    expectRefusal(gradle(['assembleRelease'], goodKey()), 'has replaced it');
+    expectRefusal(await gradle(['assembleRelease'], goodKey()), 'has replaced it');
   });
 });

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 
 import { expect, onTestFinished } from 'vitest';
 
@@ -38,6 +39,7 @@ export async function killUpgrades(stride) {
   await undisturbed.launch(NO_SIGNAL, () => void (statements += 1));
   expect(statements).toBeGreaterThan(2 * MIGRATIONS.length);
   for (let killAt = 0; killAt < statements; killAt += stride) {
+    await setImmediate();
     const device = newDevice();
     let count = 0;
     await new Promise((killed) =>
